@@ -1,0 +1,131 @@
+import { readdirSync } from 'node:fs';
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/__tests__/**', '**/*.test.*', '**/*.spec.*'];
+
+const BASE_LAYERS = ['domain', 'i18n', 'theme', 'api', 'services'];
+
+/** Maps each directory of src/ to the other directories that it may import. */
+const ALLOWED_IMPORTS = {
+  domain: [],
+  i18n: ['domain'],
+  theme: ['domain'],
+  api: ['domain', 'services'],
+  services: ['domain', 'api'],
+  store: ['domain', 'services'],
+  companion: [...BASE_LAYERS, 'store'],
+  hooks: [...BASE_LAYERS, 'store'],
+  components: [...BASE_LAYERS, 'hooks'],
+  platform: [...BASE_LAYERS, 'components', 'companion'],
+  features: [...BASE_LAYERS, 'store', 'hooks', 'components'],
+  navigation: [...BASE_LAYERS, 'store', 'hooks', 'components', 'features'],
+};
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, 'assets', 'types', ...allowed].map(name => `./${name}`),
+  message: `src/${layer} may import only from: ${[layer, ...allowed].join(', ')}.`,
+}));
+
+const featureNames = readdirSync(new URL('src/features', import.meta.url));
+const featureZones = featureNames.map(featureName => ({
+  target: `./src/features/${featureName}`,
+  from: './src/features',
+  except: [
+    `./${featureName}`,
+    ...featureNames.map(name => `./${name}/index.ts`),
+  ],
+  message: 'Import another feature through its index.ts.',
+}));
+
+const OVERSIZED_IMPORTS = [
+  { name: 'zod', message: 'Import zod/v3.' },
+  { name: 'moment-timezone', message: 'Use src/domain/timeZone.' },
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>.',
+  },
+];
+
+const NATIVE_IMPORTS = [
+  '@env',
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/datetimepicker',
+  '@react-native-community/netinfo',
+  'react-native-background-fetch',
+  'react-native-contacts',
+  'react-native-geolocation-service',
+  'react-native-maps',
+  'react-native-permissions',
+  'react-native-watch-connectivity',
+].map(name => ({ name, message: 'Only src/platform imports this module.' }));
+
+export default defineConfig(
+  globalIgnores(['**/build', '**/.build', 'ios/Pods', 'vendor', 'coverage']),
+  js.configs.recommended,
+  {
+    rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' },
+  },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescriptEslint.configs.recommended],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+    },
+  },
+  {
+    files: ['index.js', 'src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.d.ts'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./src', './index.js'], from: './dev' },
+            ...layerZones,
+            ...featureZones,
+          ],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { paths: [...OVERSIZED_IMPORTS, ...NATIVE_IMPORTS] },
+      ],
+    },
+  },
+  {
+    files: ['src/platform/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }] },
+  },
+);
