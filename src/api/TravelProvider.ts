@@ -1,0 +1,110 @@
+import type {
+  Board,
+  BoardDirection,
+  Coordinates,
+  Disruption,
+  Journey,
+  Location,
+  Mode,
+  SearchResult,
+  Stop,
+  StopReference,
+  TransitLeg,
+  TravelOptions,
+  Trip,
+  VehiclePosition,
+} from '../domain/types';
+
+export interface SearchRequest {
+  /** The text as the traveller typed it. */
+  text: string;
+  scope: 'all' | 'stops' | 'addresses';
+}
+
+export interface BoardRequest {
+  stop: StopReference;
+  direction: BoardDirection;
+  /** Null requests every mode. */
+  mode: Mode | null;
+  /** The minimum number of rows to request. */
+  rowCount: number;
+  /** `Board.nextCursor` of the previous page; null starts at the current time. */
+  cursor: string | null;
+}
+
+export interface PlanRequest {
+  from: Location;
+  to: Location;
+  dateTime: string;
+  arriveBy: boolean;
+  options: TravelOptions;
+  via: StopReference | null;
+}
+
+/** Opaque to callers, which pass it back unchanged. */
+export interface JourneyPageCursor {
+  direction: 'earlier' | 'later';
+  providerCursor: string | null;
+  /** Journeys already received that did not fit on the previous page. */
+  surplusJourneys: Journey[];
+}
+
+export interface JourneyPage {
+  /** At most JOURNEY_PAGE_SIZE journeys, in order of departure. */
+  journeys: Journey[];
+  earlierCursor: JourneyPageCursor | null;
+  laterCursor: JourneyPageCursor | null;
+}
+
+export type DisruptionScope = 'active' | 'planned';
+
+/** A GET request that native code can send at any later time. */
+export interface PreparedRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** Every asynchronous method rejects with a ProviderError unless it is aborted. */
+export interface TravelProvider {
+  searchLocations(
+    request: SearchRequest,
+    signal?: AbortSignal,
+  ): Promise<SearchResult[]>;
+  findNearestAddress(
+    position: Coordinates,
+    signal?: AbortSignal,
+  ): Promise<Location | null>;
+  getDepartures(request: BoardRequest, signal?: AbortSignal): Promise<Board>;
+  /** Returns the modes of all routes that the stop's board covers. */
+  getStopModes(stop: StopReference, signal?: AbortSignal): Promise<Mode[]>;
+  /** Returns stops sorted by distance. */
+  getNearbyStops(
+    position: Coordinates,
+    radiusMeters: number,
+    signal?: AbortSignal,
+  ): Promise<Stop[]>;
+  /**
+   * `from.stopId` and `to.stopId` of the returned journeys are current ids,
+   * which can differ from the requested ids.
+   */
+  planJourney(
+    request: PlanRequest,
+    cursor: JourneyPageCursor | null,
+    signal?: AbortSignal,
+  ): Promise<JourneyPage>;
+  /** Returns the current state of the legs that the provider can still match. */
+  refreshJourney(journey: Journey, signal?: AbortSignal): Promise<TransitLeg[]>;
+  getTrip(tripId: string, signal?: AbortSignal): Promise<Trip>;
+  getVehiclePositions(
+    tripId: string,
+    signal?: AbortSignal,
+  ): Promise<VehiclePosition[]>;
+  getDisruptions(
+    scope: DisruptionScope,
+    signal?: AbortSignal,
+  ): Promise<Disruption[]>;
+  /** For the iOS widget extension. Null when the source has no address. */
+  prepareBoardRequest(request: BoardRequest): PreparedRequest | null;
+  /** The request for the active disruptions. Null when the source has no address. */
+  prepareDisruptionsRequest(): PreparedRequest | null;
+}

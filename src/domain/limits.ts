@@ -1,0 +1,10 @@
+export const MAX_FAVOURITE_COUNT = 20;
+export const MAX_WIDGET_FAVOURITE_COUNT = 3;
+export const MAX_RECENT_STOP_COUNT = 10;
+export const MAX_RECENT_LOCATION_COUNT = 10;
+export const MAX_RECENT_PLAN_COUNT = 5;
+export const MAX_SAVED_JOURNEY_COUNT = 50;
+export const JOURNEY_PAGE_SIZE = 6;
+export const NEARBY_RADIUS_METERS = 1000;
+export const MIN_SEARCH_TEXT_LENGTH = 2;
+export const MAX_SEARCH_TEXT_LENGTH = 200;

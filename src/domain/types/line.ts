@@ -1,0 +1,27 @@
+export const MODES = ['bus', 'tram', 'metro', 'train', 'ferry'] as const;
+export type Mode = (typeof MODES)[number];
+
+/** The fields that identify a line on a departure, a trip and a leg. */
+export interface Line {
+  mode: Mode;
+  /** The badge text: "12", "F4", "IC", "SPR". Empty when it is unknown. */
+  line: string;
+  /** "#RRGGBB", or null for the mode's default colour. */
+  lineColor: string | null;
+  /** "Intercity", "Sprinter". Null for other modes and unknown categories. */
+  trainCategory: string | null;
+}
+
+/** One direction of one line at a stop. */
+export interface LineDirection {
+  mode: Mode;
+  line: string;
+  destination: string;
+}
+
+/** A plain-text operator message that is in effect. */
+export interface Notice {
+  title: string;
+  /** Empty when `title` is the complete message. */
+  text: string;
+}

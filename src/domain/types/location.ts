@@ -1,0 +1,59 @@
+import type { Mode } from './line';
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** Stop ids change between timetable feeds, so a reference includes coordinates. */
+export interface StopReference extends Coordinates {
+  id: string;
+  name: string;
+}
+
+export interface Stop extends StopReference {
+  /** Empty when the provider gives no town. `name` has no "Town, " prefix. */
+  town: string;
+  kind: 'stop' | 'station';
+  modes: Mode[];
+}
+
+export interface Location extends Coordinates {
+  label: string;
+  type: 'stop' | 'address' | 'gps' | 'contact';
+  stopId: string | null;
+}
+
+/** A journey end whose coordinates are read when the plan request is sent. */
+export interface CurrentLocation {
+  type: 'currentLocation';
+}
+
+export type JourneyEnd = Location | CurrentLocation;
+
+export interface StreetAddress {
+  street: string;
+  houseNumber: string | null;
+  postcode: string | null;
+}
+
+export interface SearchResult {
+  category: 'stop' | 'address' | 'street' | 'pointOfInterest';
+  /** The name without its town; `location.label` includes the town. */
+  name: string;
+  town: string;
+  location: Location;
+  /** Set when `category` is "stop". */
+  stop: Stop | null;
+  /** Set when `category` is "address" or "street". */
+  address: StreetAddress | null;
+}
+
+export const PLACE_SLOTS = ['home', 'school', 'work'] as const;
+export type PlaceSlot = (typeof PLACE_SLOTS)[number];
+
+export interface Place {
+  slot: PlaceSlot;
+  location: Location;
+  updatedAt: string;
+}

@@ -1,0 +1,42 @@
+import type { Line, Notice } from './line';
+import type { Coordinates } from './location';
+
+export interface EncodedPolyline {
+  points: string;
+  precision: number;
+}
+
+export interface TripStop {
+  name: string;
+  stopId: string | null;
+  /** Null when the provider has no position or reports 0,0. */
+  coordinates: Coordinates | null;
+  /** The planned arrival; at the first stop of a trip, the planned departure. */
+  time: string;
+  expectedTime: string | null;
+  /** The planned departure; at the last stop of a trip, the planned arrival. */
+  departureTime: string;
+  expectedDepartureTime: string | null;
+  platform: string | null;
+  plannedPlatform: string | null;
+  cancelled: boolean;
+}
+
+/** One run of one vehicle. */
+export interface Trip extends Line {
+  id: string;
+  destination: string;
+  operator: string | null;
+  stops: TripStop[];
+  /** Null when the provider has no shape; the route then joins the stops. */
+  geometry: EncodedPolyline | null;
+  cancelled: boolean;
+  realtime: boolean;
+  notices: Notice[];
+}
+
+export interface VehiclePosition extends Coordinates {
+  tripId: string;
+  bearing: number | null;
+  timestamp: string;
+}

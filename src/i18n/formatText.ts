@@ -1,0 +1,19 @@
+type OptionalText = string | null | undefined | false;
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Joins the non-empty parts of a visible caption: "1 u 4 min · 2 overstappen". */
+export function joinCaptionParts(parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty parts of a screen-reader label. */
+export function joinSpokenParts(parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}

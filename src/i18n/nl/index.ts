@@ -1,0 +1,33 @@
+import { common } from './common';
+import { companion } from './companion';
+import { departures } from './departures';
+import { device } from './device';
+import { disruptions } from './disruptions';
+import { journeys } from './journeys';
+import { nearby } from './nearby';
+import { places } from './places';
+import { planner } from './planner';
+import { search } from './search';
+import { settings } from './settings';
+import { states } from './states';
+import { time } from './time';
+import { transit } from './transit';
+import { trips } from './trips';
+
+export const nl = {
+  common,
+  companion,
+  departures,
+  device,
+  disruptions,
+  journeys,
+  nearby,
+  places,
+  planner,
+  search,
+  settings,
+  states,
+  time,
+  transit,
+  trips,
+} as const;

@@ -1,0 +1,24 @@
+import type { Line, Mode } from '../domain/types';
+import { calculateContrastRatio } from './contrast';
+
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
+const MIN_TEXT_CONTRAST_RATIO = 4.5;
+
+export const MODE_COLORS: Record<Mode, string> = {
+  train: '#FFC917',
+  tram: '#1344FF',
+  bus: '#047857',
+  metro: '#6D28D9',
+  ferry: '#0E7490',
+};
+
+export function getLineColor(line: Pick<Line, 'mode' | 'lineColor'>): string {
+  return line.lineColor ?? MODE_COLORS[line.mode];
+}
+
+/** Black reaches the minimum contrast on every colour on which white does not. */
+export function getContrastingTextColor(backgroundColor: string): string {
+  const whiteContrast = calculateContrastRatio(backgroundColor, WHITE);
+  return whiteContrast >= MIN_TEXT_CONTRAST_RATIO ? WHITE : BLACK;
+}
