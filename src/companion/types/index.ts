@@ -1,0 +1,4 @@
+export * from './snapshot';
+export * from './watchMessages';
+export * from './watchState';
+export * from './widgetExtension';
