@@ -7,6 +7,8 @@ export interface Spec extends TurboModule {
   writeItem(key: string, json: string): Promise<void>;
   /** Asks the system to redraw every widget from the stored snapshot. */
   reloadWidgets(): Promise<void>;
+  /** Reports whether the traveller has added at least one of the widgets. */
+  hasWidgets(): Promise<boolean>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeSharedStore');
