@@ -1,0 +1,114 @@
+import { isTransitLeg } from '../../../../src/domain/leg';
+import type {
+  Journey,
+  Leg,
+  LegEnd,
+  Location,
+  TransitLeg,
+  WalkLeg,
+} from '../../../../src/domain/types';
+import { findRunByTripId, formatMinute, type Run } from '../runs';
+import { createTrip } from '../trips';
+import { estimateWalkMeters, estimateWalkMinutes } from '../walking';
+import type { Itinerary } from './itineraries';
+
+type WalkEnd = Omit<Location, 'type'>;
+
+function createLegEnd({ route }: Run, stopIndex: number): LegEnd {
+  const { id, lat, lon } = route.stopTimes[stopIndex].stop;
+  return { stopId: id, lat, lon };
+}
+
+function createTransitLeg(
+  run: Run,
+  fromIndex: number,
+  toIndex: number,
+): TransitLeg {
+  const trip = createTrip(run);
+  const fromStop = trip.stops[fromIndex];
+  const toStop = trip.stops[toIndex];
+  return {
+    mode: trip.mode,
+    line: trip.line,
+    lineColor: trip.lineColor,
+    trainCategory: trip.trainCategory,
+    tripId: trip.id,
+    direction: trip.destination,
+    operator: trip.operator,
+    fromName: fromStop.name,
+    toName: toStop.name,
+    from: createLegEnd(run, fromIndex),
+    to: createLegEnd(run, toIndex),
+    depPlanned: fromStop.departureTime,
+    depExpected: fromStop.expectedDepartureTime,
+    arrPlanned: toStop.time,
+    arrExpected: toStop.expectedTime,
+    platform: fromStop.platform,
+    plannedPlatform: fromStop.plannedPlatform,
+    arrivalPlatform: toStop.platform,
+    plannedArrivalPlatform: toStop.plannedPlatform,
+    stops: trip.stops.slice(fromIndex + 1, toIndex),
+    geometry: null,
+    cancelled: trip.cancelled,
+    isFromSkipped: false,
+    isToSkipped: false,
+    isStaySeated: false,
+    notices: trip.notices,
+  };
+}
+
+function createWalkLeg(
+  from: WalkEnd,
+  to: WalkEnd,
+  startMinute: number,
+): WalkLeg {
+  return {
+    mode: 'walk',
+    fromName: from.label,
+    toName: to.label,
+    from: { stopId: from.stopId, lat: from.lat, lon: from.lon },
+    to: { stopId: to.stopId, lat: to.lat, lon: to.lon },
+    depPlanned: formatMinute(startMinute),
+    depExpected: null,
+    arrPlanned: formatMinute(startMinute + estimateWalkMinutes(from, to)),
+    arrExpected: null,
+    walkMeters: estimateWalkMeters(from, to),
+    geometry: null,
+  };
+}
+
+/** Every walk starts at `departureMinute`; createJourney aligns it with the vehicles. */
+export function createLegs(
+  { path, runs, departureMinute }: Itinerary,
+  from: Location,
+  to: Location,
+): Leg[] {
+  if (path.length === 0) {
+    return [createWalkLeg(from, to, departureMinute)];
+  }
+  const legs: Leg[] = [];
+  let walkStart: WalkEnd = from;
+  path.forEach(({ fromIndex, toIndex }, index) => {
+    const leg = createTransitLeg(runs[index], fromIndex, toIndex);
+    const walkEnd = { ...leg.from, label: leg.fromName };
+    legs.push(createWalkLeg(walkStart, walkEnd, departureMinute), leg);
+    walkStart = { ...leg.to, label: leg.toName };
+  });
+  legs.push(createWalkLeg(walkStart, to, departureMinute));
+  return legs.filter(leg => isTransitLeg(leg) || leg.walkMeters !== 0);
+}
+
+export function refreshLegs(journey: Journey, now: number): TransitLeg[] {
+  return journey.legs.filter(isTransitLeg).flatMap(({ tripId, from, to }) => {
+    const run = findRunByTripId(tripId, now);
+    if (!run) {
+      return [];
+    }
+    const [fromIndex, toIndex] = [from, to].map(({ stopId }) =>
+      run.route.stopTimes.findIndex(({ stop }) => stop.id === stopId),
+    );
+    return fromIndex === -1 || toIndex === -1
+      ? []
+      : [createTransitLeg(run, fromIndex, toIndex)];
+  });
+}

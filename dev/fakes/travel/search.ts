@@ -1,0 +1,59 @@
+import type { SearchRequest } from '../../../src/api/TravelProvider';
+import {
+  calculateDistanceMeters,
+  sortByDistance,
+} from '../../../src/domain/geometry';
+import { matchesQuery, normalizeText } from '../../../src/domain/text';
+import type {
+  Coordinates,
+  Location,
+  SearchResult,
+} from '../../../src/domain/types';
+import { ADDRESS_RESULTS, SEARCH_RESULTS } from './searchIndex';
+
+const MAX_RESULT_COUNT = 12;
+const MAX_ADDRESS_DISTANCE_METERS = 500;
+
+const SEARCH_ENTRIES = SEARCH_RESULTS.map(result => {
+  const prefix = result.stop?.kind === 'station' ? 'station' : '';
+  return { result, text: normalizeText(`${prefix} ${result.location.label}`) };
+});
+
+function isInScope(
+  result: SearchResult,
+  scope: SearchRequest['scope'],
+): boolean {
+  switch (scope) {
+    case 'all':
+      return true;
+    case 'stops':
+      return result.stop !== null;
+    case 'addresses':
+      return result.address !== null;
+  }
+}
+
+export function searchLocations({
+  text,
+  scope,
+}: SearchRequest): SearchResult[] {
+  const query = normalizeText(text)
+    .replace(/\bden bosch\b/, 's hertogenbosch')
+    .replace(/ cs$/, ' centraal');
+  if (query === '') {
+    return [];
+  }
+  return SEARCH_ENTRIES.filter(entry => matchesQuery(entry.text, query))
+    .map(({ result }) => result)
+    .filter(result => isInScope(result, scope))
+    .slice(0, MAX_RESULT_COUNT);
+}
+
+export function findNearestAddress(position: Coordinates): Location | null {
+  const locations = ADDRESS_RESULTS.map(({ location }) => location).filter(
+    location =>
+      calculateDistanceMeters(position, location) <=
+      MAX_ADDRESS_DISTANCE_METERS,
+  );
+  return sortByDistance(locations, position)[0] ?? null;
+}
