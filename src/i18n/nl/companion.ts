@@ -1,1 +1,46 @@
-export const companion = {} as const;
+export const companion = {
+  noFavourites: 'Kies een favoriete halte in Zometeen',
+  notLoaded: 'Nog niet bijgewerkt',
+  outOfDate: 'Niet meer actueel',
+  errors: {
+    offline: 'Telefoon heeft geen internet',
+    notFound: 'Halte niet gevonden',
+    notConfigured: 'Niet beschikbaar',
+    unavailable: 'Tijdelijk niet beschikbaar',
+    invalidRequest: 'Er ging iets mis. Probeer het opnieuw.',
+    unsupportedVersion: 'Werk Zometeen bij op je telefoon en je horloge',
+  },
+  board: {
+    filter: 'Alleen jouw lijnen',
+    empty: { departures: 'Geen vertrekken', arrivals: 'Geen aankomsten' },
+    emptyForFilter: {
+      departures: 'Geen vertrekken van jouw lijnen',
+      arrivals: 'Geen aankomsten van jouw lijnen',
+    },
+  },
+  nearby: {
+    empty: 'Geen haltes binnen {{distance}}',
+  },
+  disruptions: {
+    empty: 'Geen treinstoringen',
+    count_one: '{{count}} treinstoring',
+    count_other: '{{count}} treinstoringen',
+    overflow: 'Nog {{remainingCount}} op je telefoon',
+    since: 'Sinds {{time}}',
+    until: 'Tot {{time}}',
+    kind: {
+      disruption: 'Storing',
+      works: 'Werkzaamheden',
+      announcement: 'Mededeling',
+    },
+  },
+  journey: {
+    from: 'vanaf {{name}}',
+    depart: 'Loop naar {{name}}',
+    continuesAs: 'verder als {{line}}',
+    alight: 'Uitstappen: {{name}}',
+    arrive: 'Aankomst: {{name}}',
+    walk: '{{duration}} lopen',
+    cancelled: 'Dit reisadvies vervalt',
+  },
+} as const;

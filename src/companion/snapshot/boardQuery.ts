@@ -1,0 +1,52 @@
+import type { BoardRequest } from '../../api/TravelProvider';
+import { getLineDirectionKey } from '../../domain/board';
+import { restoreStop } from '../../domain/stop';
+import type {
+  BoardDirection,
+  Favourite,
+  LineDirection,
+  Stop,
+  StopReference,
+} from '../../domain/types';
+
+export const MAX_ROW_COUNT = 40;
+// The provider cannot filter by line, so a filtered board requests more rows.
+const FILTERED_REQUEST_ROW_COUNT = 120;
+
+/** What one board of a widget or the watch shows. */
+export interface BoardQuery {
+  stop: StopReference;
+  direction: BoardDirection;
+  lineFilter: LineDirection[];
+}
+
+/** Omits the fields of `stop` that no payload declares. */
+export function createStopReference(stop: Stop): StopReference {
+  const { id, name, lat, lon } = stop;
+  return { id, name, lat, lon };
+}
+
+export function createFavouriteQuery(favourite: Favourite): BoardQuery {
+  return {
+    stop: createStopReference(restoreStop(favourite)),
+    direction: 'departures',
+    lineFilter: favourite.lineFilter,
+  };
+}
+
+export function getBoardKey(query: BoardQuery): string {
+  const lineKeys = query.lineFilter.map(getLineDirectionKey).sort();
+  return [query.direction, query.stop.id, ...lineKeys].join(';');
+}
+
+export function createBoardRequest(query: BoardQuery): BoardRequest {
+  const { stop, direction, lineFilter } = query;
+  const modes = [...new Set(lineFilter.map(({ mode }) => mode))];
+  return {
+    stop,
+    direction,
+    mode: modes.length === 1 ? modes[0] : null,
+    rowCount: modes.length > 0 ? FILTERED_REQUEST_ROW_COUNT : MAX_ROW_COUNT,
+    cursor: null,
+  };
+}

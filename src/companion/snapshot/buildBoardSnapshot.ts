@@ -1,0 +1,73 @@
+import {
+  applyLineFilter,
+  buildBoardRows,
+  getDepartureTime,
+  type BoardRow,
+} from '../../domain/board';
+import { createStopLink } from '../../domain/links';
+import { getExpiryTime } from '../../domain/time';
+import type { Departure } from '../../domain/types';
+import { i18n } from '../../i18n/i18n';
+import type { BoardSnapshot } from '../types';
+import { getBoardKey, MAX_ROW_COUNT, type BoardQuery } from './boardQuery';
+import { buildRowSnapshot } from './buildRowSnapshot';
+import { createUpdateTime } from './payloadTime';
+
+function filterDepartures(
+  departures: Departure[],
+  { direction, lineFilter }: BoardQuery,
+): Departure[] {
+  if (direction === 'departures' || lineFilter.length === 0) {
+    return applyLineFilter(departures, lineFilter);
+  }
+  // The `destination` of an arrival is its origin, so only the line can match.
+  return departures.filter(arrival =>
+    lineFilter.some(
+      ({ mode, line }) => mode === arrival.mode && line === arrival.line,
+    ),
+  );
+}
+
+/** A cancelled train stays on the board for as long as its replacement does. */
+function getRowExpiryTime(row: BoardRow, nextRow?: BoardRow): number {
+  const { departure } = nextRow?.isReplacement ? nextRow : row;
+  return getExpiryTime(getDepartureTime(departure));
+}
+
+export function buildBoardWithoutData(
+  query: BoardQuery,
+  emptyText: string,
+): BoardSnapshot {
+  return {
+    key: getBoardKey(query),
+    stop: query.stop,
+    link: createStopLink(query.stop),
+    updatedAt: null,
+    rows: [],
+    filterText:
+      query.lineFilter.length > 0 ? i18n.t('companion.board.filter') : null,
+    emptyText,
+    outOfDateText: i18n.t('companion.outOfDate'),
+  };
+}
+
+export function buildBoardSnapshot(
+  query: BoardQuery,
+  departures: Departure[],
+  now: number,
+): BoardSnapshot {
+  const { direction, lineFilter } = query;
+  const emptyText =
+    lineFilter.length > 0
+      ? i18n.t(`companion.board.emptyForFilter.${direction}`)
+      : i18n.t(`companion.board.empty.${direction}`);
+  const rows = buildBoardRows(filterDepartures(departures, query), now);
+  return {
+    ...buildBoardWithoutData(query, emptyText),
+    updatedAt: createUpdateTime(now),
+    rows: rows.slice(0, MAX_ROW_COUNT).map((row, index) => {
+      const expiryTime = getRowExpiryTime(row, rows[index + 1]);
+      return buildRowSnapshot(row, { direction, expiryTime, now });
+    }),
+  };
+}

@@ -1,0 +1,12 @@
+import { getPrimaryMode } from '../../domain/stop';
+import type { Stop } from '../../domain/types';
+import { createStopReference } from '../snapshot/boardQuery';
+import type { WatchStop } from '../types';
+
+export function buildWatchStop(stop: Stop, caption: string): WatchStop {
+  return {
+    stop: createStopReference(stop),
+    mode: getPrimaryMode(stop.modes),
+    caption: caption || null,
+  };
+}

@@ -1,0 +1,27 @@
+// WatchConnectivity has the lower limits: 262,144 bytes for the application
+// context and 65,536 bytes for a message. These values leave room for framing.
+export const MAX_STATE_BYTES = 250_000;
+export const MAX_REPLY_BYTES = 60_000;
+
+/**
+ * Returns ASCII-only JSON, whose length is its size in bytes. A property list
+ * stores a string with any other character as UTF-16, which doubles its size.
+ */
+export function serializePayload(payload: unknown): string {
+  return JSON.stringify(payload).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+/** Returns the leading items that fit in `maxBytes` as elements of a JSON array. */
+export function takeWithinSize<Item>(items: Item[], maxBytes: number): Item[] {
+  let byteCount = 0;
+  for (const [index, item] of items.entries()) {
+    byteCount += serializePayload(item).length + ','.length;
+    if (byteCount > maxBytes) {
+      return items.slice(0, index);
+    }
+  }
+  return items;
+}
