@@ -1,0 +1,40 @@
+import type {
+  BoardRequest,
+  PlanRequest,
+} from '../../../../src/api/TravelProvider';
+import { createIsoTime, parseTestTime } from '../../../testing/factories';
+import { createFakeTravelProvider } from '../createFakeTravelProvider';
+import { getSampleLocation, getSampleStop } from '../sampleData';
+
+export function createProviderAt(clockTime = '09:58') {
+  return createFakeTravelProvider({
+    getCurrentTime: () => parseTestTime(clockTime),
+  });
+}
+
+export function createBoardRequest(
+  overrides: Partial<BoardRequest> = {},
+): BoardRequest {
+  return {
+    stop: getSampleStop('leidseplein'),
+    direction: 'departures',
+    mode: null,
+    rowCount: 8,
+    cursor: null,
+    ...overrides,
+  };
+}
+
+export function createPlanRequest(
+  overrides: Partial<PlanRequest> = {},
+): PlanRequest {
+  return {
+    from: getSampleLocation('Kerkstraat 1, Amsterdam'),
+    to: getSampleLocation('Domplein 9, Utrecht'),
+    dateTime: createIsoTime('09:58'),
+    arriveBy: false,
+    options: { excludedModes: [], extraTransferMinutes: 0 },
+    via: null,
+    ...overrides,
+  };
+}
