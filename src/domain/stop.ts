@@ -1,7 +1,21 @@
+import { calculateDistanceMeters } from './geometry';
 import { normalizeText } from './text';
-import type { Location, Mode, Stop, StoredStop } from './types';
+import type { Location, Mode, Stop, StopReference, StoredStop } from './types';
 
 const MODES_BY_PROMINENCE: Mode[] = ['train', 'metro', 'ferry', 'tram', 'bus'];
+
+const MAX_SAME_STOP_DISTANCE_METERS = 250;
+
+/** An id alone is not enough: a new timetable feed can change or reassign it. */
+export function isSameStop(
+  first: StopReference,
+  second: StopReference,
+): boolean {
+  return (
+    (first.id === second.id || first.name === second.name) &&
+    calculateDistanceMeters(first, second) <= MAX_SAME_STOP_DISTANCE_METERS
+  );
+}
 
 /** Returns the mode whose icon represents a stop. */
 export function getPrimaryMode(modes: Mode[]): Mode {

@@ -1,5 +1,10 @@
 import type { Line, Mode, Notice } from './line';
-import type { Coordinates, Location } from './location';
+import type {
+  Coordinates,
+  JourneyEnd,
+  Location,
+  StopReference,
+} from './location';
 import type { EncodedPolyline, TripStop } from './trip';
 
 export interface LegEnd extends Coordinates {
@@ -65,4 +70,20 @@ export interface Journey {
 export interface TravelOptions {
   excludedModes: Mode[];
   extraTransferMinutes: number;
+}
+
+/** What the traveller asks for, before "Nu" and the current location are resolved. */
+export interface JourneySearch {
+  from: JourneyEnd;
+  to: JourneyEnd;
+  /** Epoch milliseconds; null means the moment at which the request is sent. */
+  time: number | null;
+  arriveBy: boolean;
+  via: StopReference | null;
+}
+
+export interface RecentPlan {
+  from: JourneyEnd;
+  to: JourneyEnd;
+  usedAt: string;
 }

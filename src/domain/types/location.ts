@@ -57,3 +57,7 @@ export interface Place {
   location: Location;
   updatedAt: string;
 }
+
+export interface RecentLocation extends SearchResult {
+  usedAt: string;
+}

@@ -1,0 +1,41 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { PlanForm, PlanFormStore } from './planFormStore';
+import type {
+  UserDataActions,
+  UserDataState,
+  UserDataStore,
+} from './userDataStore';
+
+export interface Stores {
+  userDataStore: UserDataStore;
+  planFormStore: PlanFormStore;
+}
+
+export const StoresContext = createContext<Stores | null>(null);
+
+function useStores(): Stores {
+  const stores = useContext(StoresContext);
+  if (stores === null) {
+    throw new Error('useStores requires a StoresContext ancestor');
+  }
+  return stores;
+}
+
+export function useUserData<Selection>(
+  selector: (state: UserDataState) => Selection,
+): Selection {
+  return useStore(useStores().userDataStore, selector);
+}
+
+export function useUserDataActions(): UserDataActions {
+  return useUserData(state => state.actions);
+}
+
+export function usePlanForm(): PlanForm {
+  return useStore(useStores().planFormStore);
+}
+
+export function useUpdatePlanForm(): (changes: Partial<PlanForm>) => void {
+  return useStores().planFormStore.setState;
+}

@@ -1,0 +1,55 @@
+import type {
+  Favourite,
+  Journey,
+  Place,
+  RecentLocation,
+  RecentPlan,
+  RecentStop,
+  TravelOptions,
+} from '../domain/types';
+
+export interface ItemByCollection {
+  favourites: Favourite;
+  places: Place;
+  savedJourneys: Journey;
+  recentStops: RecentStop;
+  recentLocations: RecentLocation;
+  recentPlans: RecentPlan;
+  /** Holds at most one item; read it with `selectTravelOptions`. */
+  travelOptions: TravelOptions;
+}
+
+export type CollectionName = keyof ItemByCollection;
+
+/** Everything that a traveller stores. */
+export type UserData = { [Name in CollectionName]: ItemByCollection[Name][] };
+
+export const EMPTY_USER_DATA: UserData = {
+  favourites: [],
+  places: [],
+  savedJourneys: [],
+  recentStops: [],
+  recentLocations: [],
+  recentPlans: [],
+  travelOptions: [],
+};
+
+const DEFAULT_TRAVEL_OPTIONS: TravelOptions = {
+  excludedModes: [],
+  extraTransferMinutes: 0,
+};
+
+export function selectTravelOptions(userData: UserData): TravelOptions {
+  return userData.travelOptions[0] ?? DEFAULT_TRAVEL_OPTIONS;
+}
+
+export type UpdateRefusal = 'duplicate' | 'limitReached';
+export type UpdateResult = 'stored' | 'writeFailed' | UpdateRefusal;
+
+/** Runs `getNextItems` after all earlier updates, and stores its result. */
+export type UpdateCollection = <Name extends CollectionName>(
+  name: Name,
+  getNextItems: (
+    items: ItemByCollection[Name][],
+  ) => ItemByCollection[Name][] | UpdateRefusal,
+) => Promise<UpdateResult>;

@@ -1,0 +1,76 @@
+import type { z } from 'zod/v3';
+import type { JourneyEnd, StoredStop } from '../../domain/types';
+import type { CollectionName, ItemByCollection } from '../UserData';
+import {
+  favouriteSchema,
+  placeSchema,
+  recentLocationSchema,
+  recentPlanSchema,
+  recentStopSchema,
+  travelOptionsSchema,
+} from './itemSchemas';
+import { journeySchema } from './journeySchema';
+
+interface CollectionDefinition<Item> {
+  schema: z.ZodType<Item>;
+  /** The last part of the storage key. It excludes stop ids, which change. */
+  getItemKey: (item: Item) => string;
+  compareItems?: (first: Item, second: Item) => number;
+}
+
+function getStopKey({ lat, lon, stopName }: StoredStop): string {
+  return `${lat},${lon},${stopName}`;
+}
+
+function getJourneyEndKey(end: JourneyEnd): string {
+  return end.type === 'currentLocation' ? end.type : `${end.lat},${end.lon}`;
+}
+
+function compareRecency(
+  first: { usedAt: string },
+  second: { usedAt: string },
+): number {
+  return Date.parse(second.usedAt) - Date.parse(first.usedAt);
+}
+
+export const COLLECTIONS: {
+  [Name in CollectionName]: CollectionDefinition<ItemByCollection[Name]>;
+} = {
+  favourites: {
+    schema: favouriteSchema,
+    getItemKey: getStopKey,
+    compareItems: (first, second) => first.order - second.order,
+  },
+  places: { schema: placeSchema, getItemKey: place => place.slot },
+  savedJourneys: {
+    schema: journeySchema,
+    getItemKey: journey => journey.id,
+    compareItems: (first, second) =>
+      Date.parse(first.departure) - Date.parse(second.departure),
+  },
+  recentStops: {
+    schema: recentStopSchema,
+    getItemKey: getStopKey,
+    compareItems: compareRecency,
+  },
+  recentLocations: {
+    schema: recentLocationSchema,
+    getItemKey: ({ location }) => getJourneyEndKey(location),
+    compareItems: compareRecency,
+  },
+  recentPlans: {
+    schema: recentPlanSchema,
+    getItemKey: ({ from, to }) =>
+      `${getJourneyEndKey(from)};${getJourneyEndKey(to)}`,
+    compareItems: compareRecency,
+  },
+  travelOptions: { schema: travelOptionsSchema, getItemKey: () => 'default' },
+};
+
+export function sortItems<Name extends CollectionName>(
+  name: Name,
+  items: ItemByCollection[Name][],
+): ItemByCollection[Name][] {
+  const { compareItems } = COLLECTIONS[name];
+  return compareItems ? [...items].sort(compareItems) : items;
+}

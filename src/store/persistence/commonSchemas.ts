@@ -1,0 +1,16 @@
+import { z } from 'zod/v3';
+import { MODES } from '../../domain/types';
+
+export const isoTimeSchema = z
+  .string()
+  .refine(text => !Number.isNaN(Date.parse(text)));
+
+export const modeSchema = z.enum(MODES);
+
+export const coordinatesSchema = z.object({ lat: z.number(), lon: z.number() });
+
+export const locationSchema = coordinatesSchema.extend({
+  label: z.string(),
+  type: z.enum(['stop', 'address', 'gps', 'contact']),
+  stopId: z.string().nullable(),
+});

@@ -1,0 +1,71 @@
+import { z } from 'zod/v3';
+import { PLACE_SLOTS } from '../../domain/types';
+import {
+  coordinatesSchema,
+  isoTimeSchema,
+  locationSchema,
+  modeSchema,
+} from './commonSchemas';
+
+const stopDetailsSchema = coordinatesSchema.extend({
+  town: z.string(),
+  kind: z.enum(['stop', 'station']),
+  modes: z.array(modeSchema),
+});
+
+const storedStopSchema = stopDetailsSchema.extend({
+  stopId: z.string(),
+  stopName: z.string(),
+});
+
+export const favouriteSchema = storedStopSchema.extend({
+  order: z.number(),
+  inWidget: z.boolean(),
+  lineFilter: z.array(
+    z.object({ mode: modeSchema, line: z.string(), destination: z.string() }),
+  ),
+});
+
+export const recentStopSchema = storedStopSchema.extend({
+  usedAt: isoTimeSchema,
+});
+
+export const placeSchema = z.object({
+  slot: z.enum(PLACE_SLOTS),
+  location: locationSchema,
+  updatedAt: isoTimeSchema,
+});
+
+export const recentLocationSchema = z.object({
+  category: z.enum(['stop', 'address', 'street', 'pointOfInterest']),
+  name: z.string(),
+  town: z.string(),
+  location: locationSchema,
+  stop: stopDetailsSchema
+    .extend({ id: z.string(), name: z.string() })
+    .nullable(),
+  address: z
+    .object({
+      street: z.string(),
+      houseNumber: z.string().nullable(),
+      postcode: z.string().nullable(),
+    })
+    .nullable(),
+  usedAt: isoTimeSchema,
+});
+
+const journeyEndSchema = z.union([
+  locationSchema,
+  z.object({ type: z.literal('currentLocation') }),
+]);
+
+export const recentPlanSchema = z.object({
+  from: journeyEndSchema,
+  to: journeyEndSchema,
+  usedAt: isoTimeSchema,
+});
+
+export const travelOptionsSchema = z.object({
+  excludedModes: z.array(modeSchema),
+  extraTransferMinutes: z.number(),
+});

@@ -1,0 +1,125 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { formatIsoTime } from '../domain/time';
+import type { Services } from '../services/Services';
+import {
+  createFavouriteActions,
+  type FavouriteActions,
+} from './actions/favouriteActions';
+import {
+  createPreferenceActions,
+  type PreferenceActions,
+} from './actions/preferenceActions';
+import {
+  createRecentActions,
+  type RecentActions,
+} from './actions/recentActions';
+import {
+  createSavedJourneyActions,
+  type SavedJourneyActions,
+} from './actions/savedJourneyActions';
+import {
+  createStopRepairActions,
+  type StopRepairActions,
+} from './actions/stopRepairActions';
+import { sortItems } from './persistence/collections';
+import {
+  loadUserData,
+  writeCollectionChanges,
+} from './persistence/userDataStorage';
+import {
+  EMPTY_USER_DATA,
+  type UpdateCollection,
+  type UserData,
+} from './UserData';
+
+export type UserDataActions = FavouriteActions &
+  PreferenceActions &
+  RecentActions &
+  SavedJourneyActions &
+  StopRepairActions;
+
+export interface UserDataState extends UserData {
+  hydrationStatus: 'pending' | 'hydrated' | 'failed';
+  /** A new object for each failure, so that each one is reported. */
+  storageFailure: { operation: 'read' | 'write' } | null;
+  actions: UserDataActions;
+}
+
+export type UserDataStore = StoreApi<UserDataState>;
+
+/**
+ * Creates the store and starts its hydration. Updates run one at a time, after
+ * hydration, and change the state only once storage has accepted them.
+ */
+export function createUserDataStore({
+  storage,
+  clock,
+}: Pick<Services, 'storage' | 'clock'>): UserDataStore {
+  async function hydrateState(): Promise<void> {
+    try {
+      const userData = await loadUserData(storage);
+      store.setState({ ...userData, hydrationStatus: 'hydrated' });
+    } catch {
+      store.setState({
+        hydrationStatus: 'failed',
+        storageFailure: { operation: 'read' },
+      });
+    }
+  }
+
+  const applyUpdate: UpdateCollection = async (name, getNextItems) => {
+    if (store.getState().hydrationStatus === 'failed') {
+      await hydrateState();
+    }
+    if (store.getState().hydrationStatus === 'failed') {
+      return 'writeFailed';
+    }
+
+    const userData: UserData = store.getState();
+    const items = userData[name];
+    const nextItems = getNextItems(items);
+    if (typeof nextItems === 'string') {
+      return nextItems;
+    }
+
+    try {
+      await writeCollectionChanges(storage, name, items, nextItems);
+    } catch {
+      // An update of several records can fail after its first record.
+      await hydrateState();
+      store.setState({ storageFailure: { operation: 'write' } });
+      return 'writeFailed';
+    }
+    if (!shallow(items, nextItems)) {
+      store.setState({ [name]: sortItems(name, nextItems) });
+    }
+    return 'stored';
+  };
+
+  const updateCollection: UpdateCollection = (name, getNextItems) => {
+    const result = previousOperation.then(() =>
+      applyUpdate(name, getNextItems),
+    );
+    previousOperation = Promise.allSettled([result]);
+    return result;
+  };
+
+  const getIsoTime = (): string => formatIsoTime(clock.getCurrentTime());
+
+  const store = createStore<UserDataState>(() => ({
+    ...EMPTY_USER_DATA,
+    hydrationStatus: 'pending',
+    storageFailure: null,
+    actions: {
+      ...createFavouriteActions(updateCollection),
+      ...createPreferenceActions(updateCollection, getIsoTime),
+      ...createRecentActions(updateCollection, getIsoTime),
+      ...createSavedJourneyActions(updateCollection, getIsoTime),
+      ...createStopRepairActions(updateCollection),
+    },
+  }));
+  let previousOperation: Promise<unknown> = hydrateState();
+
+  return store;
+}
