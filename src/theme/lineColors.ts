@@ -1,9 +1,11 @@
 import type { Line, Mode } from '../domain/types';
+import type { Colors } from './colors';
 import { calculateContrastRatio } from './contrast';
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const MIN_TEXT_CONTRAST_RATIO = 4.5;
+const MIN_STROKE_CONTRAST_RATIO = 1.3;
 
 export const MODE_COLORS: Record<Mode, string> = {
   train: '#FFC917',
@@ -21,4 +23,10 @@ export function getLineColor(line: Pick<Line, 'mode' | 'lineColor'>): string {
 export function getContrastingTextColor(backgroundColor: string): string {
   const whiteContrast = calculateContrastRatio(backgroundColor, WHITE);
   return whiteContrast >= MIN_TEXT_CONTRAST_RATIO ? WHITE : BLACK;
+}
+
+/** Returns `color`, or grey when a stroke in `color` would be invisible on a card. */
+export function getVisibleStrokeColor(color: string, colors: Colors): string {
+  const contrast = calculateContrastRatio(color, colors.cardBackground);
+  return contrast >= MIN_STROKE_CONTRAST_RATIO ? color : colors.captionText;
 }

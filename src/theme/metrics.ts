@@ -10,7 +10,13 @@ export const radii = {
   pill: 999,
 };
 
-export const sizes = { touchTarget: 48, header: 56, button: 54, tile: 38 };
+export const sizes = {
+  touchTarget: 48,
+  header: 56,
+  tabBar: 56,
+  button: 54,
+  tile: 38,
+};
 
 export const iconSizes = { sm: 14, md: 18, lg: 22, xl: 32 };
 

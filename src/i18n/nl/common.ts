@@ -1,1 +1,32 @@
-export const common = {} as const;
+export const common = {
+  wordmark: 'zometeen',
+  back: 'Terug',
+  close: 'Sluiten',
+  closeSheet: 'Paneel sluiten',
+  closeSheetHint: 'Gaat terug naar het scherm erachter',
+  clearText: 'Tekst wissen',
+  undo: 'Ongedaan maken',
+  retry: 'Opnieuw proberen',
+  settings: 'Instellingen',
+  openSettings: 'Open instellingen',
+  currentLocation: 'Huidige locatie',
+  unnamedOrigin: 'Vertrekpunt',
+  unnamedDestination: 'Bestemming',
+  expandSheet: 'Paneel vergroten of verkleinen',
+  moreNotices_one: 'Nog {{count}} melding',
+  moreNotices_other: 'Nog {{count}} meldingen',
+  place: { home: 'Thuis', school: 'School', work: 'Werk' },
+  tabLabel: {
+    Plan: 'Plannen',
+    Departures: 'Vertrek',
+    Nearby: 'Dichtbij',
+    Saved: 'Bewaard',
+    Disruptions: 'Storingen',
+  },
+  tabTitle: {
+    Departures: 'Vertrektijden',
+    Nearby: 'Dichtbij',
+    Saved: 'Bewaard',
+    Disruptions: 'Storingen',
+  },
+} as const;

@@ -1,12 +1,15 @@
 import { common } from './common';
 import { companion } from './companion';
+import { contacts } from './contacts';
 import { departures } from './departures';
 import { device } from './device';
 import { disruptions } from './disruptions';
+import { journeyDetail } from './journeyDetail';
 import { journeys } from './journeys';
 import { nearby } from './nearby';
 import { places } from './places';
 import { planner } from './planner';
+import { saved } from './saved';
 import { search } from './search';
 import { settings } from './settings';
 import { states } from './states';
@@ -17,13 +20,16 @@ import { trips } from './trips';
 export const nl = {
   common,
   companion,
+  contacts,
   departures,
   device,
   disruptions,
+  journeyDetail,
   journeys,
   nearby,
   places,
   planner,
+  saved,
   search,
   settings,
   states,

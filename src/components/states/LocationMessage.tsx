@@ -1,0 +1,62 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useServices,
+  type LocationFailure,
+  type PermissionStatus,
+} from '../../services';
+import { StateMessage, type Action, type StateMessageProps } from '../ui';
+
+/** Why the device position is unknown. */
+export type LocationProblem = LocationFailure | 'requestable';
+
+export const LOCATION_PROBLEM_BY_PERMISSION: Record<
+  PermissionStatus,
+  LocationProblem | null
+> = {
+  granted: null,
+  limited: null,
+  requestable: 'requestable',
+  blocked: 'permissionDenied',
+  unavailable: 'servicesDisabled',
+};
+
+interface LocationMessageProps extends Pick<
+  StateMessageProps,
+  'secondaryAction' | 'isInline'
+> {
+  problem: LocationProblem;
+  /** Requests the permission or the position again. */
+  onRetry: () => void;
+}
+
+export function LocationMessage({
+  problem,
+  onRetry,
+  ...messageProps
+}: LocationMessageProps): ReactElement {
+  const { t } = useTranslation();
+  const { permissionService } = useServices();
+  const settingsAction: Action = {
+    label: t('common.openSettings'),
+    onPress: () => permissionService.openSettings(),
+  };
+  const actions: Record<LocationProblem, Action> = {
+    requestable: { label: t('states.location.allow'), onPress: onRetry },
+    timeout: { label: t('common.retry'), onPress: onRetry },
+    permissionDenied: settingsAction,
+    servicesDisabled: settingsAction,
+  };
+
+  return (
+    <StateMessage
+      {...messageProps}
+      icon={problem === 'requestable' ? LocateFixed : MapPinOff}
+      title={t(`states.location.${problem}.title`)}
+      text={t(`states.location.${problem}.text`)}
+      action={actions[problem]}
+    />
+  );
+}

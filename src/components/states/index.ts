@@ -1,0 +1,6 @@
+export * from './CrashScreen';
+export * from './FailureMessage';
+export * from './LocationMessage';
+export * from './OfflineBanner';
+export * from './ProviderContent';
+export * from './retryLoad';

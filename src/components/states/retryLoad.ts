@@ -1,0 +1,12 @@
+import type { LoadState } from '../../hooks/useLoadState';
+import { i18n } from '../../i18n/i18n';
+import { showToast } from '../ui';
+
+/** Offline, no request is sent, so a toast acknowledges the tap. */
+export function retryLoad({ failure, refreshData }: LoadState): void {
+  if (failure === 'offline') {
+    showToast({ message: i18n.t('states.stillOffline'), severity: 'warning' });
+  } else {
+    refreshData();
+  }
+}

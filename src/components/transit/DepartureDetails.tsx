@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Tag, Text } from '../ui';
+import type { DepartureRowModel } from './departureRowModel';
+import { PlatformTag } from './PlatformTag';
+
+/** The destination, and under it "10:00 +4 → 10:04" with the tags. */
+export function DepartureDetails({
+  row,
+}: {
+  row: DepartureRowModel;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text
+        variant="rowTitle"
+        color={row.cancelled ? 'captionText' : 'text'}
+        isStruckThrough={row.cancelled}
+      >
+        {row.title}
+      </Text>
+      <View style={styles.details}>
+        <View style={styles.times}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            isTabular
+            isStruckThrough={row.cancelled}
+          >
+            {row.plannedTimeText}
+          </Text>
+          {row.delayText && (
+            <Text variant="caption" weight="bold" color="danger" isTabular>
+              {row.delayText}
+            </Text>
+          )}
+          {row.expectedTimeText && (
+            <>
+              <Text variant="caption" color="captionText">
+                →
+              </Text>
+              <Text variant="caption" weight="bold" isTabular>
+                {row.expectedTimeText}
+              </Text>
+            </>
+          )}
+        </View>
+        <PlatformTag
+          mode={row.mode}
+          platform={row.platform}
+          plannedPlatform={row.plannedPlatform}
+        />
+        {row.isReplacement && (
+          <Tag label={t('transit.replacementTrain')} severity="primary" />
+        )}
+        {row.isScheduleOnly && (
+          <Text variant="caption" color="captionText">
+            {t('transit.scheduleOnly')}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+    marginTop: 2,
+  },
+  times: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+  },
+});

@@ -1,0 +1,75 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { spacing } from '../../theme';
+import { SkeletonBlock, Tag, Touchable } from '../ui';
+import { Countdown } from './Countdown';
+import { DepartureDetails } from './DepartureDetails';
+import type { DepartureRowModel } from './departureRowModel';
+import { LINE_BADGE_SIZE, LineBadge } from './LineBadge';
+
+interface DepartureRowProps extends DepartureRowModel {
+  /** Must keep its identity between renders, or the row renders each time. */
+  onPress: (tripId: string, plannedTime: string) => void;
+}
+
+export const DepartureRow = memo(function DepartureRow({
+  onPress,
+  ...row
+}: DepartureRowProps): ReactElement {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <Touchable
+      accessibilityLabel={row.accessibilityLabel}
+      onPress={() => onPress(row.tripId, row.plannedTime)}
+      style={styles.row}
+    >
+      <View style={styles.columns}>
+        <LineBadge
+          mode={row.mode}
+          line={row.line}
+          lineColor={row.lineColor}
+          isMuted={row.cancelled}
+        />
+        <View style={styles.details}>
+          {!hasLargeText && <DepartureDetails row={row} />}
+        </View>
+        {row.cancelled ? (
+          <Tag label={t('transit.cancelled')} severity="danger" />
+        ) : (
+          <Countdown {...row} />
+        )}
+      </View>
+      {hasLargeText && <DepartureDetails row={row} />}
+    </Touchable>
+  );
+});
+
+/** The shape of a DepartureRow, for use inside a Skeleton. */
+export function DepartureRowSkeleton(): ReactElement {
+  return (
+    <View style={[styles.row, styles.columns]}>
+      <SkeletonBlock {...LINE_BADGE_SIZE} />
+      <View style={[styles.details, styles.skeletonDetails]}>
+        <SkeletonBlock width="70%" height={14} />
+        <SkeletonBlock width="40%" height={12} />
+      </View>
+      <SkeletonBlock width={44} height={22} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 68,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
+  skeletonDetails: { gap: spacing.sm },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Line } from '../../domain/types';
+import {
+  getContrastingTextColor,
+  getLineColor,
+  getVisibleStrokeColor,
+  iconSizes,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
+import { Text } from '../ui';
+import { MODE_ICONS } from './icons';
+
+export const LINE_BADGE_SIZE = { width: 60, height: 28 };
+
+interface LineBadgeProps extends Pick<Line, 'mode' | 'line' | 'lineColor'> {
+  /** Draws the badge in grey, for a cancelled or past trip. */
+  isMuted?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function LineBadge({
+  mode,
+  line,
+  lineColor,
+  isMuted,
+  style,
+}: LineBadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const ModeIcon = MODE_ICONS[mode];
+  const color = getLineColor({ mode, lineColor });
+  const textColor = isMuted
+    ? colors.secondaryText
+    : getContrastingTextColor(color);
+  const surfaceStyle = isMuted
+    ? { backgroundColor: colors.border, borderColor: colors.border }
+    : {
+        backgroundColor: color,
+        borderColor: getVisibleStrokeColor(color, colors),
+      };
+
+  return (
+    <View style={[styles.badge, surfaceStyle, style]}>
+      <ModeIcon size={iconSizes.sm} color={textColor} style={styles.icon} />
+      {line ? (
+        <Text
+          variant="label"
+          weight="bold"
+          numberOfLines={1}
+          style={[styles.line, { color: textColor }]}
+        >
+          {line}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: LINE_BADGE_SIZE.width,
+    minHeight: LINE_BADGE_SIZE.height,
+    maxWidth: 2 * LINE_BADGE_SIZE.width,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs + 1,
+    borderWidth: 1,
+    borderRadius: radii.badge,
+  },
+  icon: { flexShrink: 0 },
+  line: { flexShrink: 1 },
+});

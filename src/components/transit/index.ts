@@ -1,0 +1,11 @@
+export * from './CompactDepartureRow';
+export * from './DepartureRow';
+export * from './departureRowModel';
+export * from './icons';
+export * from './LineBadge';
+export * from './MapSymbol';
+export * from './NoticeList';
+export * from './PlatformTag';
+export * from './TimelineRow';
+export * from './TimelineTime';
+export type { RailStroke } from './TimelineRail';

@@ -1,0 +1,135 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { COMMON_SHEET_PROPS, SheetHandle } from './SheetSurface';
+import { Text } from './Text';
+
+interface DialogSheetProps extends PropsWithChildren {
+  /** A heading, or an element that replaces it. */
+  title: string | ReactElement;
+  onClose: () => void;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+      accessibilityLabel={t('common.closeSheet')}
+      accessibilityHint={t('common.closeSheetHint')}
+    />
+  );
+}
+
+/**
+ * A modal sheet that is open while it is mounted. Its children render in a
+ * portal outside the screen, so they cannot use the screen's navigation hooks.
+ */
+export function DialogSheet({
+  title,
+  onClose,
+  children,
+}: DialogSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      {...COMMON_SHEET_PROPS}
+      ref={sheetRef}
+      topInset={insets.top + spacing.sm}
+      backdropComponent={Backdrop}
+      handleComponent={SheetHandle}
+      // A content drag would compete with time wheels and horizontal lists.
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        <View style={styles.header}>
+          {typeof title === 'string' ? (
+            <Text
+              variant="headline"
+              accessibilityRole="header"
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          <IconButton
+            icon={X}
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.md,
+    marginBottom: -spacing.xs,
+  },
+  title: { flex: 1 },
+});

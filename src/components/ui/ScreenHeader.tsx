@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joinSpokenParts } from '../../i18n/formatText';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+
+const SIDE_BUTTON_WIDTH = sizes.touchTarget + spacing.lg;
+
+interface HeaderTitleProps {
+  title: string;
+  subtitle?: string;
+}
+
+function HeaderTitle({ title, subtitle }: HeaderTitleProps): ReactElement {
+  // The native header does not limit the width of a custom title.
+  const maxWidth = useWindowDimensions().width - 2 * SIDE_BUTTON_WIDTH;
+  const textProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    style: styles.text,
+  };
+  return (
+    <View
+      accessible
+      accessibilityRole="header"
+      accessibilityLabel={joinSpokenParts([title, subtitle])}
+      style={{ maxWidth }}
+    >
+      <Text variant="rowTitle" weight="bold" {...textProps}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="tag" weight="medium" color="captionText" {...textProps}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface ScreenHeaderProps extends HeaderTitleProps {
+  rightButton?: ReactElement;
+}
+
+/** Sets the content of the platform's header for the screen that renders it. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  rightButton,
+}: ScreenHeaderProps): null {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerTitle: () => <HeaderTitle title={title} subtitle={subtitle} />,
+      headerRight: rightButton && (() => rightButton),
+    } satisfies NativeStackNavigationOptions);
+  }, [navigation, rightButton, subtitle, title]);
+
+  return null;
+}
+
+const styles = StyleSheet.create({ text: { textAlign: 'center' } });

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TRACK_INSET = 5;
+const TRACK_PADDING = 3;
+
+interface SegmentedControlProps<Value> {
+  segments: { value: Value; label: string }[];
+  selectedValue: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({
+  segments,
+  selectedValue,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessibilityRole="radiogroup" style={[styles.control, style]}>
+      <View style={styles.track} />
+      {segments.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={label}
+            accessibilityRole="radio"
+            accessibilityLabel={label}
+            aria-checked={isSelected}
+            onPress={() => onChange(value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'captionText'}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  control: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    paddingHorizontal: TRACK_PADDING,
+  },
+  track: {
+    position: 'absolute',
+    top: TRACK_INSET,
+    bottom: TRACK_INSET,
+    left: 0,
+    right: 0,
+    borderRadius: radii.input,
+    backgroundColor: colors.screenBackground,
+  },
+  touchTarget: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: TRACK_INSET + TRACK_PADDING,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm + 2,
+    borderRadius: radii.input - TRACK_PADDING,
+  },
+  selected: { backgroundColor: colors.selectedSegment },
+  label: { textAlign: 'center' },
+}));

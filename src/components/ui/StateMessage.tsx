@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface StateMessageProps {
+  icon: LucideIcon;
+  title: string;
+  text: string;
+  action?: Action;
+  secondaryAction?: Action;
+  /** Omits the scroll view, for a message inside a list or a sheet. */
+  isInline?: boolean;
+}
+
+/** An empty, error or permission state: icon, title, one sentence and an action. */
+export function StateMessage({
+  icon,
+  title,
+  text,
+  action,
+  secondaryAction,
+  isInline,
+}: StateMessageProps): ReactElement {
+  const styles = useStyles();
+  const message = (
+    <View style={styles.message}>
+      <View style={styles.tile}>
+        <Icon icon={icon} size="xl" color="primaryText" />
+      </View>
+      <Text
+        variant="section"
+        accessibilityRole="header"
+        aria-live="polite"
+        style={styles.centeredText}
+      >
+        {title}
+      </Text>
+      <Text color="secondaryText" style={styles.centeredText}>
+        {text}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
+    </View>
+  );
+
+  return isInline ? (
+    message
+  ) : (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      {message}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  message: {
+    width: '100%',
+    maxWidth: 348,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  tile: {
+    width: 72,
+    height: 72,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.illustrationBackground,
+  },
+  centeredText: { textAlign: 'center' },
+  action: { marginTop: spacing.md },
+}));

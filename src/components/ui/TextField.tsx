@@ -1,0 +1,108 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  createStylesHook,
+  fontFamilies,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface TextFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onSubmitEditing'
+> {
+  /** The placeholder, and the name that a screen reader speaks. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  icon?: LucideIcon;
+  /** Draws a bordered white field, for use on the grey screen background. */
+  isOutlined?: boolean;
+  /** BottomSheetTextInput, for a field inside a sheet. */
+  inputComponent?: ComponentType<TextInputProps>;
+}
+
+export function TextField({
+  label,
+  icon = Search,
+  isOutlined,
+  inputComponent: Input = TextInput,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        styles.field,
+        isOutlined && styles.outlined,
+        isFocused && styles.focused,
+      ]}
+    >
+      <Icon icon={icon} color="captionText" />
+      <Input
+        {...inputProps}
+        accessibilityLabel={label}
+        placeholder={label}
+        placeholderTextColor={colors.captionText}
+        cursorColor={colors.primaryText}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon={CircleX}
+          color="captionText"
+          accessibilityLabel={t('common.clearText')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.inputBackground,
+    borderRadius: radii.input,
+    backgroundColor: colors.inputBackground,
+  },
+  outlined: {
+    borderColor: colors.border,
+    backgroundColor: colors.cardBackground,
+  },
+  focused: { borderColor: colors.primary },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm + 2,
+    color: colors.text,
+    fontFamily: fontFamilies.medium,
+    fontSize: typography.rowTitle.fontSize,
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
