@@ -25,7 +25,7 @@ const decimalSchema = z
   .transform(Number);
 const latitudeSchema = decimalSchema.pipe(z.number().min(-90).max(90));
 const longitudeSchema = decimalSchema.pipe(z.number().min(-180).max(180));
-const coordinatesSchema = z
+export const coordinatesSchema = z
   .string()
   .transform(text => text.split(','))
   .pipe(z.tuple([latitudeSchema, longitudeSchema]))
@@ -71,10 +71,13 @@ function readLinkTarget(path: string): LinkTarget {
   return { kind: 'tab', tab: tabSchema.parse(routeName) };
 }
 
-/** Parses the part of a link after LINK_PREFIX. Returns null when it is invalid. */
-export function parseLinkPath(path: string): LinkTarget | null {
+/** Returns null when `url` is not a valid link. */
+export function parseLink(url: string): LinkTarget | null {
+  if (!url.toLowerCase().startsWith(LINK_PREFIX)) {
+    return null;
+  }
   try {
-    return readLinkTarget(path);
+    return readLinkTarget(url.slice(LINK_PREFIX.length));
   } catch {
     return null;
   }

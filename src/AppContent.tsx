@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CrashScreen } from './components/states';
+import { showToast, ToastHost } from './components/ui';
+import { AppNavigation } from './navigation/AppNavigation';
+import { useUserData } from './store';
+import { createStylesHook, useTheme } from './theme';
+
+function useStorageFailureToast(): void {
+  const { t } = useTranslation();
+  const storageFailure = useUserData(state => state.storageFailure);
+
+  useEffect(() => {
+    if (storageFailure !== null) {
+      showToast({
+        message: t(`states.storage.${storageFailure.operation}`),
+        severity: 'danger',
+      });
+    }
+  }, [storageFailure, t]);
+}
+
+export function AppContent(): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const queryClient = useQueryClient();
+  useStorageFailureToast();
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* Cached data that caused a crash would cause it again after the reset. */}
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onReset={() => queryClient.clear()}
+      >
+        <AppNavigation />
+      </ErrorBoundary>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  root: { flex: 1, backgroundColor: colors.screenBackground },
+}));

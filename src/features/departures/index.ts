@@ -1,0 +1,2 @@
+export { DeparturesScreen } from './screens/DeparturesScreen';
+export { StopBoardScreen } from './screens/StopBoardScreen';

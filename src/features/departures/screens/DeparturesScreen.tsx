@@ -1,0 +1,3 @@
+export function DeparturesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StopBoardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisruptionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { JourneyDetailScreen } from './screens/JourneyDetailScreen';
+export { AlternativesScreen } from './screens/AlternativesScreen';

@@ -1,0 +1,3 @@
+export function AlternativesScreen(): null {
+  return null;
+}

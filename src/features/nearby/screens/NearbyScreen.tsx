@@ -1,0 +1,3 @@
+export function NearbyScreen(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { PlanScreen } from './screens/PlanScreen';
+export { LocationSearchScreen } from './screens/LocationSearchScreen';

@@ -1,0 +1,3 @@
+export function LocationSearchScreen(): null {
+  return null;
+}

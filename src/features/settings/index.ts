@@ -1,0 +1,2 @@
+export { SettingsScreen } from './screens/SettingsScreen';
+export { AttributionScreen } from './screens/AttributionScreen';

@@ -1,0 +1,3 @@
+export function AttributionScreen(): null {
+  return null;
+}

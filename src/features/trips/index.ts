@@ -1,0 +1,2 @@
+export { TripDetailScreen } from './screens/TripDetailScreen';
+export { VehicleMapScreen } from './screens/VehicleMapScreen';

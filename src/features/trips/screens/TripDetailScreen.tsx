@@ -1,0 +1,3 @@
+export function TripDetailScreen(): null {
+  return null;
+}

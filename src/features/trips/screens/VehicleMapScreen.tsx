@@ -1,0 +1,3 @@
+export function VehicleMapScreen(): null {
+  return null;
+}

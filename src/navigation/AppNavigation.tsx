@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useServices } from '../services';
+import { useUserData } from '../store';
+import { createLinkState } from './linkState';
+import { RootNavigator } from './RootNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+/** Mounts the screens once the stored data, the cache and the launch link are read. */
+export function AppNavigation(): ReactElement | null {
+  const { deepLinkService } = useServices();
+  const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef();
+  const isRestoringCache = useIsRestoring();
+  const isHydrating = useUserData(state => state.hydrationStatus === 'pending');
+  const [launchLink, setLaunchLink] = useState<{ url: string | null }>();
+
+  useEffect(() => {
+    void deepLinkService
+      .getInitialUrl()
+      .then(url => setLaunchLink(newerLink => newerLink ?? { url }));
+
+    return deepLinkService.addListener(url => {
+      if (navigationRef.isReady()) {
+        navigationRef.resetRoot(createLinkState(url));
+      } else {
+        setLaunchLink({ url });
+      }
+    });
+  }, [deepLinkService, navigationRef]);
+
+  if (isRestoringCache || isHydrating || launchLink === undefined) {
+    return null;
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={
+        launchLink.url === null ? undefined : createLinkState(launchLink.url)
+      }
+      documentTitle={{ enabled: false }}
+    >
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
