@@ -1,3 +1,4 @@
+import { buildGeocoderText } from '../../../src/api/http/motis/searchText';
 import type { SearchRequest } from '../../../src/api/TravelProvider';
 import {
   calculateDistanceMeters,
@@ -14,9 +15,17 @@ import { ADDRESS_RESULTS, SEARCH_RESULTS } from './searchIndex';
 const MAX_RESULT_COUNT = 12;
 const MAX_ADDRESS_DISTANCE_METERS = 500;
 
+/** Applies the adapter's aliases. Text that is too short for them still matches. */
+function normalizeSearchText(text: string): string {
+  return normalizeText(buildGeocoderText(text) ?? text);
+}
+
 const SEARCH_ENTRIES = SEARCH_RESULTS.map(result => {
   const prefix = result.stop?.kind === 'station' ? 'station' : '';
-  return { result, text: normalizeText(`${prefix} ${result.location.label}`) };
+  return {
+    result,
+    text: normalizeSearchText(`${prefix} ${result.location.label}`),
+  };
 });
 
 function isInScope(
@@ -37,9 +46,7 @@ export function searchLocations({
   text,
   scope,
 }: SearchRequest): SearchResult[] {
-  const query = normalizeText(text)
-    .replace(/\bden bosch\b/, 's hertogenbosch')
-    .replace(/ cs$/, ' centraal');
+  const query = normalizeSearchText(text);
   if (query === '') {
     return [];
   }

@@ -20,7 +20,9 @@ test.each([
   ['station delft', 'Delft'],
   ['rotterdam', 'Rotterdam Centraal'],
   ['  LÉIDSE ', 'Leidseplein'],
-  ['Neude 11, Utrecht', 'Neude 11'],
+  ['ut', 'Utrecht Centraal'],
+  ['cs centrum', 'CS Centrumzijde'],
+  ['Neude 11, 3512 AE Utrecht', 'Neude 11'],
 ])('searchLocations for "%s" ranks %s first', async (text, expectedName) => {
   const [firstName] = await searchNames(text);
 
