@@ -1,0 +1,19 @@
+import type { AppStateMonitor } from '../../src/services';
+import { createEmitter } from './createEmitter';
+
+export interface FakeAppStateMonitor extends AppStateMonitor {
+  setActive(isActive: boolean): void;
+}
+
+export function createFakeAppStateMonitor(): FakeAppStateMonitor {
+  const emitter = createEmitter<boolean>();
+  let isActive = true;
+  return {
+    isActive: () => isActive,
+    addListener: emitter.addListener,
+    setActive(value) {
+      isActive = value;
+      emitter.emitValue(value);
+    },
+  };
+}

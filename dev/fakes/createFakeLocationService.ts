@@ -1,0 +1,62 @@
+import type { Coordinates } from '../../src/domain/types';
+import type {
+  LocationFailure,
+  LocationResult,
+  LocationService,
+} from '../../src/services';
+import { createEmitter } from './createEmitter';
+import type { FakePermissionService } from './createFakePermissionService';
+
+export interface FakePosition extends Coordinates {
+  accuracyMeters?: number;
+}
+
+/** About 200 m from Leidseplein in Amsterdam. */
+const DEFAULT_POSITION: FakePosition = { lat: 52.3653, lon: 4.8851 };
+const DEFAULT_ACCURACY_METERS = 10;
+
+export interface FakeLocationService extends LocationService {
+  /** Moves the device and ends a failure. */
+  setPosition(position: FakePosition): void;
+  setFailure(failure: LocationFailure): void;
+  getWatcherCount(): number;
+}
+
+function createPositionResult({
+  lat,
+  lon,
+  accuracyMeters = DEFAULT_ACCURACY_METERS,
+}: FakePosition): LocationResult {
+  return { position: { lat, lon, accuracyMeters }, failure: null };
+}
+
+export function createFakeLocationService(
+  permissionService: FakePermissionService,
+  initialPosition: FakePosition = DEFAULT_POSITION,
+): FakeLocationService {
+  const emitter = createEmitter<LocationResult>();
+  let sensorResult = createPositionResult(initialPosition);
+
+  function getResult(): LocationResult {
+    const status = permissionService.getStatus('location');
+    return status === 'granted' || status === 'limited'
+      ? sensorResult
+      : { position: null, failure: 'permissionDenied' };
+  }
+
+  function setResult(result: LocationResult): void {
+    sensorResult = result;
+    emitter.emitValue(getResult());
+  }
+
+  return {
+    getCurrentPosition: async () => getResult(),
+    watchPosition(listener) {
+      listener(getResult());
+      return emitter.addListener(listener);
+    },
+    setPosition: position => setResult(createPositionResult(position)),
+    setFailure: failure => setResult({ position: null, failure }),
+    getWatcherCount: emitter.getListenerCount,
+  };
+}

@@ -1,0 +1,15 @@
+import type { SharedStore } from '../../src/services';
+import { createFakeStorage, type FakeStorage } from './createFakeStorage';
+
+export type FakeSharedStore = SharedStore &
+  Pick<FakeStorage, 'getRecords' | 'setWritesFailing'>;
+
+export function createFakeSharedStore(): FakeSharedStore {
+  const storage = createFakeStorage();
+  return {
+    readItem: storage.getItem,
+    writeItem: storage.setItem,
+    getRecords: storage.getRecords,
+    setWritesFailing: storage.setWritesFailing,
+  };
+}

@@ -1,0 +1,72 @@
+import type { Coordinates } from '../../../src/domain/types';
+import type { MapViewProps } from '../../../src/services';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Projection {
+  pixelsPerMeter: number;
+  projectCoordinates(coordinates: Coordinates): Point;
+}
+
+const METERS_PER_LATITUDE_DEGREE = 111_270;
+/** At 52° north. */
+const METERS_PER_LONGITUDE_DEGREE = 68_500;
+const EDGE_MARGIN = 36;
+const MAX_PIXELS_PER_METER = 0.6;
+const DEFAULT_CENTER: Coordinates = { lat: 52.3731, lon: 4.8926 };
+
+function convertToMeters({ lat, lon }: Coordinates): Point {
+  return {
+    x: lon * METERS_PER_LONGITUDE_DEGREE,
+    y: -lat * METERS_PER_LATITUDE_DEGREE,
+  };
+}
+
+function measureRange(values: number[]): { center: number; length: number } {
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  return { center: (minimum + maximum) / 2, length: maximum - minimum };
+}
+
+function subtractMargins(length: number): number {
+  return Math.max(length - 2 * EDGE_MARGIN, EDGE_MARGIN);
+}
+
+/** Fits `fittedCoordinates` into the part of `size` that `padding` leaves visible. */
+export function createProjection(
+  fittedCoordinates: Coordinates[],
+  size: Size,
+  padding: MapViewProps['padding'],
+): Projection {
+  const points = (
+    fittedCoordinates.length > 0 ? fittedCoordinates : [DEFAULT_CENTER]
+  ).map(convertToMeters);
+  const xRange = measureRange(points.map(point => point.x));
+  const yRange = measureRange(points.map(point => point.y));
+  const visibleHeight = size.height - padding.top - padding.bottom;
+  const pixelsPerMeter = Math.min(
+    subtractMargins(size.width) / xRange.length,
+    subtractMargins(visibleHeight) / yRange.length,
+    MAX_PIXELS_PER_METER,
+  );
+  const center = { x: size.width / 2, y: padding.top + visibleHeight / 2 };
+
+  return {
+    pixelsPerMeter,
+    projectCoordinates(coordinates) {
+      const { x, y } = convertToMeters(coordinates);
+      return {
+        x: center.x + (x - xRange.center) * pixelsPerMeter,
+        y: center.y + (y - yRange.center) * pixelsPerMeter,
+      };
+    },
+  };
+}

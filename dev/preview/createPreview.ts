@@ -1,0 +1,72 @@
+import { formatIsoTime } from '../../src/domain/time';
+import type { Services } from '../../src/services';
+import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
+import {
+  createFakeServices,
+  type FakeServices,
+  type FakeServicesOptions,
+} from '../fakes/createFakeServices';
+import type { ScenarioStep } from '../scenarios/Scenario';
+import { startScenarios } from '../scenarios/start';
+import { createPersistentStorage, readSavedRecords } from './browserStorage';
+import type { PreviewParameters } from './parsePreviewParameters';
+
+export interface Preview {
+  /** The services that the app receives. */
+  services: Services;
+  fakeServices: FakeServices;
+  steps: ScenarioStep[];
+}
+
+function applyParameters({
+  scenario,
+  clockStartTime,
+  position,
+  link,
+}: PreviewParameters): FakeServicesOptions {
+  const defaultStartTime = startScenarios.includes(scenario)
+    ? formatIsoTime(Date.now())
+    : DEFAULT_CLOCK_START_TIME;
+  return {
+    ...scenario,
+    clockStartTime:
+      clockStartTime ?? scenario.clockStartTime ?? defaultStartTime,
+    link: link ?? scenario.link,
+    ...(position && {
+      position,
+      permissions: { ...scenario.permissions, location: 'granted' },
+    }),
+  };
+}
+
+function followBrowserState({
+  networkMonitor,
+  appStateMonitor,
+}: FakeServices): void {
+  if (!navigator.onLine) {
+    networkMonitor.setOnline(false);
+  }
+  addEventListener('online', () => networkMonitor.setOnline(true));
+  addEventListener('offline', () => networkMonitor.setOnline(false));
+  document.addEventListener('visibilitychange', () =>
+    appStateMonitor.setActive(!document.hidden),
+  );
+}
+
+export function createPreview(parameters: PreviewParameters): Preview {
+  const { scenario, link } = parameters;
+  // Steps start from the scenario's own screen and depend on its initial data.
+  const steps = link === undefined ? (scenario.steps ?? []) : [];
+  const savedRecords = steps.length === 0 ? readSavedRecords(scenario) : null;
+  const fakeServices = createFakeServices({
+    ...applyParameters(parameters),
+    ...(savedRecords && { userData: {}, storageRecords: savedRecords }),
+  });
+  followBrowserState(fakeServices);
+
+  const services: Services = {
+    ...fakeServices,
+    storage: createPersistentStorage(fakeServices.storage, scenario),
+  };
+  return { services, fakeServices, steps };
+}

@@ -1,0 +1,68 @@
+import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
+import { defineConfig, type Plugin } from 'vite';
+
+const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+// The libraries ship their browser implementations as .web.js files.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+/** Compiles Reanimated's worklets, as babel.config.js does for Metro. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: { include: /\.(js|tsx?)$/, exclude: /node_modules\/\.vite\// },
+      code: /['"]worklet['"]|react-native-(reanimated|worklets)/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['typescript', 'jsx'],
+        },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      });
+      return { code: result?.code ?? code, map: result?.map };
+    },
+  },
+};
+
+/** Servers that share a dependency cache invalidate each other's modules. */
+const cachePerPortPlugin: Plugin = {
+  name: 'cache-per-port',
+  config: ({ server }) => ({
+    cacheDir: `${PROJECT_DIRECTORY}node_modules/.vite/${server?.port}`,
+  }),
+};
+
+export default defineConfig({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  envDir: PROJECT_DIRECTORY,
+  envPrefix: ['MOTIS_', 'VEHICLE_', 'DISRUPTIONS_', 'DATA_SOURCES_'],
+  server: { port: 5173 },
+  plugins: [workletsPlugin, cachePerPortPlugin],
+  define: { global: 'globalThis', __DEV__: 'true' },
+  oxc: { jsx: { runtime: 'automatic' } },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: EXTENSIONS,
+    // The default includes "jsnext:main", which loads moment and its locale twice.
+    mainFields: ['browser', 'module', 'main'],
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [workletsPlugin],
+      moduleTypes: { '.js': 'jsx' },
+      resolve: { extensions: EXTENSIONS },
+    },
+  },
+});

@@ -1,0 +1,74 @@
+import { createStoredStop } from '../../src/domain/stop';
+import { formatIsoTime, HOUR_MS } from '../../src/domain/time';
+import type {
+  Favourite,
+  RecentLocation,
+  RecentStop,
+} from '../../src/domain/types';
+import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
+import type { FakeServicesOptions } from '../fakes/createFakeServices';
+import { getSampleLocation, getSampleStop } from '../fakes/travel/sampleData';
+import { searchLocations } from '../fakes/travel/search';
+
+/** Returns an earlier time for each higher `index`. */
+function createPastTime(index: number): string {
+  return formatIsoTime(
+    Date.parse(DEFAULT_CLOCK_START_TIME) - (24 + index) * HOUR_MS,
+  );
+}
+
+const favourites: Favourite[] = [
+  'leidseplein',
+  'utrecht-centraal',
+  'ndsm-werf',
+].map((stopId, index) => ({
+  ...createStoredStop(getSampleStop(stopId)),
+  order: index,
+  inWidget: true,
+  lineFilter: [],
+}));
+
+const recentStops: RecentStop[] = ['amsterdam-zuid', 'beurs', 'neude'].map(
+  (stopId, index) => ({
+    ...createStoredStop(getSampleStop(stopId)),
+    usedAt: createPastTime(index),
+  }),
+);
+
+const recentLocations: RecentLocation[] = [
+  'Domplein 9',
+  'Rotterdam Centraal',
+  'Schiphol Airport',
+].map((text, index) => ({
+  ...searchLocations({ text, scope: 'all' })[0],
+  usedAt: createPastTime(index),
+}));
+
+const homeLocation = getSampleLocation('Kerkstraat 1');
+const workLocation = getSampleLocation('Zuidplein 1');
+
+/** The device of a regular traveller. Other scenarios and tests spread it. */
+export const COMMUTER = {
+  permissions: { location: 'granted' },
+  userData: {
+    favourites,
+    recentStops,
+    recentLocations,
+    places: [
+      { slot: 'home', location: homeLocation, updatedAt: createPastTime(0) },
+      { slot: 'work', location: workLocation, updatedAt: createPastTime(0) },
+    ],
+    recentPlans: [
+      {
+        from: homeLocation,
+        to: getSampleLocation('Rotterdam Centraal'),
+        usedAt: createPastTime(0),
+      },
+      {
+        from: getSampleLocation('Amsterdam Zuid'),
+        to: getSampleLocation('Schiphol Airport'),
+        usedAt: createPastTime(1),
+      },
+    ],
+  },
+} satisfies FakeServicesOptions;

@@ -1,0 +1,24 @@
+import { departuresScenarios } from './departures';
+import { disruptionsScenarios } from './disruptions';
+import { journeysScenarios } from './journeys';
+import { nearbyScenarios } from './nearby';
+import { placesScenarios } from './places';
+import { plannerScenarios } from './planner';
+import type { Scenario } from './Scenario';
+import { settingsScenarios } from './settings';
+import { startScenarios } from './start';
+import { tripsScenarios } from './trips';
+
+export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
+  Start: startScenarios,
+  Planner: plannerScenarios,
+  Places: placesScenarios,
+  Journeys: journeysScenarios,
+  Departures: departuresScenarios,
+  Trips: tripsScenarios,
+  Nearby: nearbyScenarios,
+  Disruptions: disruptionsScenarios,
+  Settings: settingsScenarios,
+};
+
+export const SCENARIOS: Scenario[] = Object.values(SCENARIO_GROUPS).flat();

@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './baseConfig';
+
+export default defineConfig(baseConfig, { testMatch: '*.spec.ts' });

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './baseConfig';
+import type { PreviewOptions } from './previewTest';
+
+const REGULAR_PHONE = {
+  viewport: { width: 390, height: 844 },
+  safeAreaInsets: { top: 47, bottom: 34 },
+};
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+  safeAreaInsets: { top: 20, bottom: 0 },
+};
+
+export default defineConfig<PreviewOptions>(baseConfig, {
+  testMatch: 'screenshots.ts',
+  // Reanimated then skips to the end of each animation.
+  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  projects: [
+    { name: 'light', use: { ...REGULAR_PHONE, colorScheme: 'light' } },
+    { name: 'dark', use: { ...REGULAR_PHONE, colorScheme: 'dark' } },
+    { name: 'light-small', use: { ...SMALL_PHONE, colorScheme: 'light' } },
+    { name: 'dark-small', use: { ...SMALL_PHONE, colorScheme: 'dark' } },
+  ],
+});
