@@ -1,0 +1,123 @@
+import { MINUTE_MS, SECOND_MS } from '../../domain/time';
+import type { Clock } from '../../services/device';
+import { ProviderError, type ProviderErrorKind } from '../ProviderError';
+import {
+  sendRequest,
+  type HttpRequest,
+  type ResponseBodies,
+} from './sendRequest';
+
+const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+
+interface ClientRequest extends HttpRequest {
+  /** Classifies a response with status 400, which is otherwise "rejected". */
+  classifyBadRequest?: (body: string) => ProviderErrorKind;
+}
+
+export interface HttpClient {
+  /** The headers that every request carries. */
+  commonHeaders: Record<string, string>;
+  getJson(request: ClientRequest): Promise<unknown>;
+  getBytes(request: ClientRequest): Promise<Uint8Array>;
+}
+
+interface Backoff {
+  endTime: number;
+  /** The number of consecutive responses with status 429. */
+  refusalCount: number;
+}
+
+function classifyStatus(status: number): ProviderErrorKind {
+  if (status === 404) {
+    return 'notFound';
+  }
+  if (status === 429) {
+    return 'rateLimited';
+  }
+  return status >= 500 ? 'server' : 'rejected';
+}
+
+/** `retryAfter` holds seconds or an HTTP date. Without it, the delay doubles. */
+function calculateBackoff(
+  retryAfter: string,
+  refusalCount: number,
+  now: number,
+): Backoff {
+  const requestedDelayMs = /^\d+$/.test(retryAfter)
+    ? Number(retryAfter) * SECOND_MS
+    : Date.parse(retryAfter) - now;
+  const delayMs =
+    requestedDelayMs >= 0
+      ? requestedDelayMs
+      : INITIAL_BACKOFF_MS * 2 ** (refusalCount - 1);
+  return { endTime: now + Math.min(delayMs, MAX_BACKOFF_MS), refusalCount };
+}
+
+export function createHttpClient(
+  userAgent: string | null,
+  clock: Clock,
+): HttpClient {
+  const commonHeaders: Record<string, string> = userAgent
+    ? { 'User-Agent': userAgent }
+    : {};
+  // Servers limit each endpoint separately: a refused plan must not block boards.
+  const backoffsByEndpoint = new Map<string, Backoff>();
+
+  async function getBody<Type extends keyof ResponseBodies>(
+    request: ClientRequest,
+    responseType: Type,
+  ): Promise<ResponseBodies[Type]> {
+    const { endpointName, classifyBadRequest } = request;
+    const backoff = backoffsByEndpoint.get(endpointName);
+    if (backoff && clock.getCurrentTime() < backoff.endTime) {
+      throw new ProviderError(
+        'rateLimited',
+        `GET ${endpointName} was not sent during the backoff after status 429`,
+      );
+    }
+
+    const { status, headers, data } = await sendRequest(
+      { ...request, headers: { ...commonHeaders, ...request.headers } },
+      responseType,
+    );
+    if (status >= 200 && status < 300) {
+      backoffsByEndpoint.delete(endpointName);
+      return data;
+    }
+    if (status === 429) {
+      backoffsByEndpoint.set(
+        endpointName,
+        calculateBackoff(
+          String(headers['retry-after'] ?? ''),
+          (backoff?.refusalCount ?? 0) + 1,
+          clock.getCurrentTime(),
+        ),
+      );
+    }
+    throw new ProviderError(
+      status === 400 && classifyBadRequest
+        ? classifyBadRequest(String(data))
+        : classifyStatus(status),
+      `GET ${endpointName} returned status ${status}`,
+    );
+  }
+
+  return {
+    commonHeaders,
+    async getJson(request) {
+      const body = await getBody(request, 'text');
+      try {
+        return JSON.parse(body);
+      } catch {
+        throw new ProviderError(
+          'invalidResponse',
+          `GET ${request.endpointName} returned a body that is not JSON`,
+        );
+      }
+    },
+    async getBytes(request) {
+      return new Uint8Array(await getBody(request, 'arraybuffer'));
+    },
+  };
+}

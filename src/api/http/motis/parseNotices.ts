@@ -1,0 +1,60 @@
+import { z } from 'zod/v3';
+import type { Notice } from '../../../domain/types';
+import { removeDuplicates } from '../collections';
+import { convertHtmlToText } from '../convertHtmlToText';
+
+const periodSchema = z.object({
+  start: z.string().nullish(),
+  end: z.string().nullish(),
+});
+
+const alertSchema = z.object({
+  headerText: z.string(),
+  descriptionText: z.string().nullish(),
+  communicationPeriod: z.array(periodSchema).nullish(),
+  impactPeriod: z.array(periodSchema).nullish(),
+});
+
+type Alert = z.infer<typeof alertSchema>;
+
+function isInEffect(alert: Alert, startTime: number, endTime: number): boolean {
+  const periods = [
+    ...(alert.communicationPeriod ?? []),
+    ...(alert.impactPeriod ?? []),
+  ];
+  return (
+    periods.length === 0 ||
+    periods.some(({ start, end }) => {
+      // An open bound is either absent or 1970-01-01T00:00:00Z.
+      const periodStart = Date.parse(start ?? '') || -Infinity;
+      const periodEnd = Date.parse(end ?? '') || Infinity;
+      return periodStart <= endTime && startTime < periodEnd;
+    })
+  );
+}
+
+/** Some operators append an English translation after " -- ". */
+function extractDutchText(text: string): string {
+  return convertHtmlToText(text.split(' -- ')[0]);
+}
+
+function convertAlert(alert: Alert): Notice {
+  const title = extractDutchText(alert.headerText);
+  const text = extractDutchText(alert.descriptionText ?? '');
+  // The header is often a copy of the description, truncated when that is long.
+  return text.startsWith(title) ? { title: text, text: '' } : { title, text };
+}
+
+/** Returns the distinct valid `alerts` that are in effect between both times. */
+export function parseNotices(
+  alerts: unknown[],
+  startTime: number,
+  endTime: number,
+): Notice[] {
+  const notices = alerts
+    .flatMap(alert => alertSchema.safeParse(alert).data ?? [])
+    .filter(alert => isInEffect(alert, startTime, endTime))
+    .map(convertAlert)
+    .filter(notice => notice.title !== '');
+  return removeDuplicates(notices, ({ title, text }) => `${title}\n${text}`);
+}

@@ -1,0 +1,50 @@
+import { MAX_SEARCH_TEXT_LENGTH } from '../../../domain/limits';
+import { containsPostcode, removePostcode } from '../../../domain/postcode';
+
+/** The geocoder returns an empty array for shorter text. */
+const MIN_GEOCODER_TEXT_LENGTH = 3;
+
+/** Everyday names, with their spelling in the timetable. */
+const ALIASES: [RegExp, string][] = [
+  [/(?<!van )\bden bosch\b/i, "'s-Hertogenbosch"],
+  [/'?\bs[- ]gravenhage\b/i, 'Den Haag'],
+  [/\ba'dam\b/i, 'Amsterdam'],
+  [/\br'dam\b/i, 'Rotterdam'],
+  [/\bcs\b/i, 'Centraal'],
+];
+
+const STATION_WORD_PATTERN = /(^| )(ns[- ]?|trein)?station( |$)/i;
+
+function getSearchableText(text: string): string | null {
+  return text.length >= MIN_GEOCODER_TEXT_LENGTH ? text : null;
+}
+
+/** Returns the text to send, or null when the geocoder cannot match anything. */
+export function buildGeocoderText(typedText: string): string | null {
+  // Array.from keeps surrogate pairs whole; encodeURIComponent rejects a half.
+  const text = Array.from(typedText.trim())
+    .slice(0, MAX_SEARCH_TEXT_LENGTH)
+    .join('')
+    .normalize('NFC')
+    .replace(/[‘’ʼ`´]/g, "'")
+    .replace(/[‐‑–—]/g, '-')
+    .replace(/\s+/g, ' ');
+  // The geocoder does not index postcodes, and one in the text spoils the match.
+  const remainingText = removePostcode(text);
+  if (containsPostcode(text) && !/[a-z]{3}/i.test(remainingText)) {
+    return null;
+  }
+  return getSearchableText(
+    ALIASES.reduce(
+      (result, [pattern, name]) => result.replace(pattern, name),
+      remainingText,
+    ),
+  );
+}
+
+/** Returns "delft" for "station delft"; null when `text` asks for no station. */
+export function extractStationName(text: string): string | null {
+  return STATION_WORD_PATTERN.test(text)
+    ? getSearchableText(text.replace(STATION_WORD_PATTERN, ' ').trim())
+    : null;
+}
