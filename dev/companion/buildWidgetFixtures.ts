@@ -8,6 +8,7 @@ import {
 } from '../../src/companion/snapshot/boardQuery';
 import {
   buildWidgetSnapshot,
+  NO_RESULTS,
   type WidgetResults,
   type WidgetSnapshotInput,
 } from '../../src/companion/snapshot/buildWidgetSnapshot';
@@ -114,9 +115,7 @@ export function buildWidgetFixtures(): Record<string, unknown> {
         [],
       ),
     }),
-    'snapshot-not-loaded': buildFixtureSnapshot({
-      results: { boards: new Map(), disruptions: undefined },
-    }),
+    'snapshot-not-loaded': buildFixtureSnapshot({ results: NO_RESULTS }),
     'snapshot-unavailable': buildFixtureSnapshot({
       results: createResults({}, null),
     }),

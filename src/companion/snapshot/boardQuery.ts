@@ -34,9 +34,14 @@ export function createFavouriteQuery(favourite: Favourite): BoardQuery {
   };
 }
 
-export function getBoardKey(query: BoardQuery): string {
-  const lineKeys = query.lineFilter.map(getLineDirectionKey).sort();
-  return [query.direction, query.stop.id, ...lineKeys].join(';');
+/** Excludes the stop id, which a new timetable feed can change or reassign. */
+export function getBoardKey({
+  stop,
+  direction,
+  lineFilter,
+}: BoardQuery): string {
+  const lineKeys = lineFilter.map(getLineDirectionKey).sort();
+  return [direction, stop.name, stop.lat, stop.lon, ...lineKeys].join(';');
 }
 
 export function createBoardRequest(query: BoardQuery): BoardRequest {

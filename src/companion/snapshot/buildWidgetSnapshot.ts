@@ -1,4 +1,4 @@
-import { createTabLink } from '../../domain/links';
+import { createStopLink, createTabLink } from '../../domain/links';
 import type { Board, Disruption, Favourite } from '../../domain/types';
 import { i18n } from '../../i18n/i18n';
 import {
@@ -25,6 +25,11 @@ export interface WidgetResults {
   boards: Map<string, SourceResult<Board>>;
   disruptions: SourceResult<Disruption[]>;
 }
+
+export const NO_RESULTS: WidgetResults = {
+  boards: new Map(),
+  disruptions: undefined,
+};
 
 export interface WidgetSnapshotInput {
   /** The favourites that the widgets show, in order. */
@@ -56,7 +61,8 @@ function buildFavouriteBoard(
   const result = results.boards.get(key);
   const previous = previousSnapshot?.boards.find(board => board.key === key);
   if (previous && shouldKeepPrevious(previous, result)) {
-    return previous;
+    // The stop id can have been repaired since `previous` was built.
+    return { ...previous, stop: query.stop, link: createStopLink(query.stop) };
   }
   return result?.status === 'fulfilled'
     ? buildBoardSnapshot(query, result.value.departures, now)

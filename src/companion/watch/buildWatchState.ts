@@ -1,6 +1,6 @@
-import { getJourneyDepartureTime } from '../../domain/journey';
 import { getDistinctTown, restoreStop } from '../../domain/stop';
-import type { Favourite, Journey } from '../../domain/types';
+import type { Journey } from '../../domain/types';
+import type { UserData } from '../../store';
 import {
   convertToEpochSeconds,
   createUpdateTime,
@@ -19,23 +19,24 @@ import {
   takeWithinSize,
 } from './payloadSize';
 
-export interface WatchUserData {
-  favourites: Favourite[];
-  savedJourneys: Journey[];
+export type WatchUserData = Pick<UserData, 'favourites' | 'savedJourneys'>;
+
+// A poll replaces one saved journey; the cache avoids formatting the other 49.
+const watchJourneyCache = new WeakMap<Journey, WatchJourney>();
+
+function getWatchJourney(journey: Journey): WatchJourney {
+  const watchJourney =
+    watchJourneyCache.get(journey) ?? buildWatchJourney(journey);
+  watchJourneyCache.set(journey, watchJourney);
+  return watchJourney;
 }
 
 /** Beyond `maxBytes`, omits the oldest past journeys and then the latest ones. */
-function buildJourneysWithinSize(
-  savedJourneys: Journey[],
+function limitJourneys(
+  journeys: WatchJourney[],
   maxBytes: number,
   now: number,
 ): WatchJourney[] {
-  const journeys = [...savedJourneys]
-    .sort(
-      (first, second) =>
-        getJourneyDepartureTime(first) - getJourneyDepartureTime(second),
-    )
-    .map(buildWatchJourney);
   const hasEnded = (journey: WatchJourney): boolean =>
     journey.endEpochSeconds <= convertToEpochSeconds(now);
   const journeysByPriority = [
@@ -61,8 +62,6 @@ export function buildWatchState(
     snapshot,
   };
   const availableBytes = MAX_STATE_BYTES - serializePayload(state).length;
-  return {
-    ...state,
-    journeys: buildJourneysWithinSize(savedJourneys, availableBytes, now),
-  };
+  const journeys = savedJourneys.map(getWatchJourney);
+  return { ...state, journeys: limitJourneys(journeys, availableBytes, now) };
 }

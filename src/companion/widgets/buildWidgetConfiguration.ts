@@ -17,13 +17,10 @@ type RequestFactory = Pick<
 
 /** Returns the favourites chosen for the widgets, else the first favourite. */
 function selectWidgetFavourites(favourites: Favourite[]): Favourite[] {
-  const sortedFavourites = [...favourites].sort(
-    (first, second) => first.order - second.order,
-  );
-  const chosenFavourites = sortedFavourites.filter(({ inWidget }) => inWidget);
+  const chosenFavourites = favourites.filter(({ inWidget }) => inWidget);
   return chosenFavourites.length > 0
     ? chosenFavourites.slice(0, MAX_WIDGET_FAVOURITE_COUNT)
-    : sortedFavourites.slice(0, 1);
+    : favourites.slice(0, 1);
 }
 
 export function buildWidgetConfiguration(

@@ -1,0 +1,7 @@
+export { startCompanionSync } from './startCompanionSync';
+export {
+  handleWatchRequest,
+  type WatchServices,
+} from './watch/handleWatchRequest';
+export { refreshWidgets } from './widgets/refreshWidgets';
+export { SNAPSHOT_KEY } from './widgets/widgetStore';

@@ -1,0 +1,45 @@
+import type { TravelProvider } from '../../api/TravelProvider';
+import type { Services } from '../../services';
+import {
+  createBoardRequest,
+  getBoardKey,
+  type BoardQuery,
+} from '../snapshot/boardQuery';
+import type { WidgetResults } from '../snapshot/buildWidgetSnapshot';
+import { claimRefresh, storeResults } from './widgetStore';
+
+async function requestBoards(
+  travelProvider: TravelProvider,
+  queries: BoardQuery[],
+): Promise<WidgetResults['boards']> {
+  const results = await Promise.allSettled(
+    queries.map(query =>
+      travelProvider.getDepartures(createBoardRequest(query)),
+    ),
+  );
+  return new Map(
+    queries.map((query, index) => [getBoardKey(query), results[index]]),
+  );
+}
+
+/**
+ * Requests every source when the last refresh is at least 5 minutes old, and
+ * otherwise only `addedBoards`.
+ */
+export async function refreshWidgets(
+  services: Pick<Services, 'travelProvider' | 'sharedStore' | 'clock'>,
+  addedBoards: BoardQuery[] = [],
+): Promise<void> {
+  const { travelProvider } = services;
+  const dueBoards = await claimRefresh(services);
+  if (dueBoards !== null) {
+    const [boards, [disruptions]] = await Promise.all([
+      requestBoards(travelProvider, dueBoards),
+      Promise.allSettled([travelProvider.getDisruptions('active')]),
+    ]);
+    await storeResults(services, { boards, disruptions });
+  } else if (addedBoards.length > 0) {
+    const boards = await requestBoards(travelProvider, addedBoards);
+    await storeResults(services, { boards, disruptions: undefined });
+  }
+}

@@ -1,0 +1,3 @@
+export { nativeSharedStore } from './nativeSharedStore';
+export { nativeWatchChannel } from './nativeWatchChannel';
+export { registerBackgroundTasks } from './registerBackgroundTasks';
