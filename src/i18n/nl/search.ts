@@ -1,1 +1,20 @@
-export const search = {} as const;
+export const search = {
+  category: { address: 'Adres', street: 'Straat', pointOfInterest: 'Plek' },
+  source: { favourite: 'favoriet', recent: 'recent gebruikt' },
+  tooShort: {
+    title: 'Typ nog even door',
+    text: 'Met een paar letters meer vinden we wat je zoekt.',
+  },
+  tooLong: {
+    title: 'Je zoektekst is te lang',
+    text: 'Gebruik hooguit {{maxLength}} tekens.',
+  },
+  postcode: {
+    title: 'Zoek op straat en plaats',
+    text: 'Op postcode zoeken kan niet. Typ de straat en de plaatsnaam.',
+  },
+  noResults: {
+    title: 'Niets gevonden',
+    text: 'Controleer de spelling of voeg de plaatsnaam toe.',
+  },
+} as const;

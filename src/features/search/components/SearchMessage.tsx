@@ -1,0 +1,29 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StateMessage } from '../../../components/ui';
+import { MAX_SEARCH_TEXT_LENGTH } from '../../../domain/limits';
+import { getEmptySearchReason } from '../../../domain/searchText';
+
+const REASON_ICONS = {
+  tooShort: Keyboard,
+  tooLong: Keyboard,
+  postcode: Signpost,
+  noResults: SearchX,
+};
+
+/** Explains why `text` has no results. */
+export function SearchMessage({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const reason = getEmptySearchReason(text);
+  return (
+    <StateMessage
+      isInline
+      icon={REASON_ICONS[reason]}
+      title={t(`search.${reason}.title`)}
+      text={t(`search.${reason}.text`, { maxLength: MAX_SEARCH_TEXT_LENGTH })}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Star from 'lucide-react-native/icons/star';
+import { memo, type ReactElement } from 'react';
+import { MODE_ICONS, PLACE_ICONS } from '../../../components/transit';
+import { Icon, IconTile, ListRow } from '../../../components/ui';
+import {
+  isPlaceSlot,
+  type SearchSuggestion,
+} from '../../../domain/searchSuggestions';
+import { getPrimaryMode } from '../../../domain/stop';
+import type { SearchResult } from '../../../domain/types';
+import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
+import { i18n } from '../../../i18n/i18n';
+import type { Severity } from '../../../theme';
+
+export type SelectResult = (
+  result: SearchResult,
+  source: SearchSuggestion['source'],
+) => void;
+
+interface RowContent {
+  icon: LucideIcon;
+  severity: Severity;
+  details: string[];
+}
+
+function getRowContent({ result, source }: SearchSuggestion): RowContent {
+  if (isPlaceSlot(source)) {
+    return {
+      icon: PLACE_ICONS[source],
+      severity: 'primary',
+      details: [result.location.label],
+    };
+  }
+  if (result.category === 'stop') {
+    const mode = getPrimaryMode(result.stop?.modes ?? []);
+    return {
+      icon: MODE_ICONS[mode],
+      severity: 'primary',
+      details: [i18n.t(`transit.stopKind.${mode}`), result.town],
+    };
+  }
+  return {
+    icon: result.category === 'pointOfInterest' ? Landmark : MapPin,
+    severity: 'neutral',
+    details: [i18n.t(`search.category.${result.category}`), result.town],
+  };
+}
+
+export const SuggestionRow = memo(function SuggestionRow({
+  result,
+  source,
+  onSelect,
+}: SearchSuggestion & { onSelect: SelectResult }): ReactElement {
+  const { icon, severity, details } = getRowContent({ result, source });
+  const spokenSource =
+    (source === 'favourite' || source === 'recent') &&
+    i18n.t(`search.source.${source}`);
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} severity={severity} />}
+      title={result.name}
+      subtitle={joinCaptionParts(details)}
+      trailing={
+        <>
+          {source === 'favourite' && (
+            <Icon icon={Star} color="favourite" isFilled />
+          )}
+          {source === 'recent' && <Icon icon={History} color="captionText" />}
+        </>
+      }
+      accessibilityLabel={joinSpokenParts([
+        result.name,
+        ...details,
+        spokenSource,
+      ])}
+      onPress={() => onSelect(result, source)}
+    />
+  );
+});

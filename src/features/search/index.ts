@@ -1,0 +1,3 @@
+export { SearchResults } from './components/SearchResults';
+export { SuggestionList } from './components/SuggestionList';
+export type { SelectResult } from './components/SuggestionRow';
