@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import {
   initialWindowMetrics,
@@ -8,6 +8,7 @@ import {
 import { createQueryClient } from './api/queryClient';
 import { createPersistOptions } from './api/queryPersistence';
 import { AppContent } from './AppContent';
+import { startCompanionSync } from './companion';
 import { i18n } from './i18n/i18n';
 import { ServicesContext, type Services } from './services';
 import {
@@ -24,6 +25,11 @@ export function App({ services }: { services: Services }): ReactElement {
     userDataStore: createUserDataStore(services),
     planFormStore: createPlanFormStore(),
   }));
+
+  useEffect(
+    () => startCompanionSync(services, stores.userDataStore),
+    [services, stores],
+  );
 
   return (
     <ServicesContext value={services}>

@@ -1,21 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
-  BoardDirection,
   JourneySearch,
   PlaceSlot,
+  SelectedTripStop,
   Stop,
   StopReference,
 } from '../domain/types';
 
 export type JourneyEndField = 'from' | 'to';
-
-/** The traveller's call on a trip. A loop trip calls twice at one stop. */
-export interface SelectedTripStop {
-  name: string;
-  plannedTime: string;
-  direction: BoardDirection;
-}
 
 export interface TripParams {
   tripId: string;

@@ -45,6 +45,6 @@ export function TimelineRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.lg },
+  row: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.lg },
   content: { flex: 1, paddingLeft: spacing.md },
 });

@@ -9,3 +9,4 @@ export * from './PlatformTag';
 export * from './TimelineRow';
 export * from './TimelineTime';
 export type { RailStroke } from './TimelineRail';
+export * from './TransitMap';

@@ -1,3 +1,4 @@
+import type { BoardDirection } from './board';
 import type { Line, Notice } from './line';
 import type { Coordinates } from './location';
 
@@ -20,6 +21,13 @@ export interface TripStop {
   platform: string | null;
   plannedPlatform: string | null;
   cancelled: boolean;
+}
+
+/** The traveller's call on a trip. A loop trip calls twice at one stop. */
+export interface SelectedTripStop {
+  name: string;
+  plannedTime: string;
+  direction: BoardDirection;
 }
 
 /** One run of one vehicle. */

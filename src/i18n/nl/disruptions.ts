@@ -1,1 +1,41 @@
-export const disruptions = {} as const;
+export const disruptions = {
+  heading: {
+    disruption: 'Storingen',
+    announcement: 'Mededelingen',
+    currentWorks: 'Werkzaamheden',
+    plannedWorks: 'Geplande werkzaamheden',
+  },
+  type: {
+    disruption: 'Storing',
+    announcement: 'Mededeling',
+    currentWorks: 'Werkzaamheden',
+    plannedWorks: 'Geplande werkzaamheden',
+  },
+  caption: 'Alleen treinen · bijgewerkt {{time}}',
+  none: 'Geen treinstoringen',
+  noneText: 'Er zijn nu geen storingen of werkzaamheden op het spoor bekend.',
+  refresh: 'Vernieuwen',
+  plannedFailure: 'De geplande werkzaamheden zijn niet opgehaald.',
+  searchLabel: 'Zoek op station',
+  noMatch: 'Niets gevonden',
+  noMatchText: 'Geen melding noemt dit station. Controleer ook de spelling.',
+  showAll: 'Toon alles',
+  onJourney: 'Op je bewaarde reis',
+  atFavourite: 'Favoriet · {{stationName}}',
+  period: {
+    since: 'sinds {{start}}',
+    from: 'vanaf {{start}}',
+    untilAbout: 'tot ongeveer {{end}}',
+    unknownEnd: 'eindtijd onbekend',
+    dayRange: '{{start}} t/m {{end}}',
+    timeRange: '{{start}} tot {{end}}',
+    now: 'nu',
+  },
+  detail: {
+    section: 'Traject',
+    period: 'Periode',
+    alternativeTransport: 'Vervangend vervoer',
+    additionalTravelTime: 'Extra reistijd',
+    advice: 'Reisadvies',
+  },
+} as const;

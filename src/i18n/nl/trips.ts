@@ -1,1 +1,19 @@
-export const trips = {} as const;
+export const trips = {
+  title: 'Rit',
+  selectedStop: 'Jouw halte',
+  selectedStation: 'Jouw station',
+  nextStop: 'Volgende halte',
+  nextStation: 'Volgend station',
+  cancelledStop: 'Vervalt',
+  passedStop: 'al geweest',
+  arrivesAt: 'Aankomst {{time}}',
+  departsAt: 'Vertrek {{time}}',
+  openBoardHint: 'Opent de vertrektijden',
+  followOnMap: 'Volg op de kaart',
+  recenter: 'Kaart centreren',
+  vehicleMarker: 'Positie van {{line}}',
+  positionLoading: 'Live positie zoeken…',
+  positionUnavailable: 'Live positie niet beschikbaar',
+  positionAge: 'Laatst bijgewerkt {{age}} geleden',
+  seconds: '{{seconds}} s',
+} as const;

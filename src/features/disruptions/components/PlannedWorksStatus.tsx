@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { retryLoad } from '../../../components/states';
+import {
+  Button,
+  Card,
+  ListRowSkeleton,
+  Skeleton,
+  Text,
+} from '../../../components/ui';
+import type { LoadState } from '../../../hooks/useLoadState';
+
+/** The end of the list while the planned works, a separate request, are missing. */
+export function PlannedWorksStatus({
+  loadState,
+}: {
+  loadState: LoadState;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (loadState.updatedAt !== null) {
+    return null;
+  }
+  if (loadState.failure === null) {
+    return (
+      <Skeleton>
+        <Card>
+          <ListRowSkeleton />
+        </Card>
+      </Skeleton>
+    );
+  }
+  return (
+    <>
+      <Text color="secondaryText" style={styles.text}>
+        {t('disruptions.plannedFailure')}
+      </Text>
+      <Button
+        variant="text"
+        label={t('common.retry')}
+        onPress={() => retryLoad(loadState)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ text: { textAlign: 'center' } });

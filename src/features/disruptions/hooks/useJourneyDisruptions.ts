@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { affectsJourney } from '../../../domain/disruptionRelevance';
+import { getLegArrivalTime } from '../../../domain/leg';
+import type { Disruption, Journey } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useDisruptions } from './useDisruptions';
+
+/** Returns the disruptions and works at the stations of a journey's remaining trains. */
+export function useJourneyDisruptions(journey: Journey): Disruption[] {
+  const now = useCurrentTime();
+  const hasTrainAhead = journey.legs.some(
+    leg => leg.mode === 'train' && getLegArrivalTime(leg) >= now,
+  );
+  const { disruptions } = useDisruptions(now, hasTrainAhead);
+  return useMemo(
+    () =>
+      disruptions.filter(disruption =>
+        affectsJourney(disruption, journey, now),
+      ),
+    [disruptions, journey, now],
+  );
+}

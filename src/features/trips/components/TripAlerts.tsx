@@ -1,0 +1,57 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { NoticeList } from '../../../components/transit';
+import { Callout } from '../../../components/ui';
+import { getTripChanges } from '../../../domain/trip';
+import type { Trip } from '../../../domain/types';
+import { i18n } from '../../../i18n/i18n';
+import { spacing } from '../../../theme';
+
+function formatTripChanges(trip: Trip): string[] {
+  if (trip.cancelled) {
+    return [i18n.t('transit.cancelled')];
+  }
+  const { earlyTerminus, skippedStops } = getTripChanges(trip);
+  const messages: string[] = [];
+  if (earlyTerminus) {
+    messages.push(
+      i18n.t('transit.shortened', { stopName: earlyTerminus.name }),
+    );
+  }
+  if (skippedStops.length > 0) {
+    const stopName = skippedStops.map(stop => stop.name).join(', ');
+    messages.push(i18n.t('transit.skippedStop', { stopName }));
+  }
+  return messages;
+}
+
+export function TripAlerts({ trip }: { trip: Trip }): ReactElement | null {
+  const messages = formatTripChanges(trip);
+  if (messages.length === 0 && trip.notices.length === 0) {
+    return null;
+  }
+  return (
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.alerts}>
+      {messages.map(message => (
+        <Callout
+          key={message}
+          icon={TriangleAlert}
+          text={message}
+          severity="danger"
+        />
+      ))}
+      <NoticeList notices={trip.notices} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The alerts stay in view while the stop list scrolls to the traveller's stop.
+  scrollView: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  alerts: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});
