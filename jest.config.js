@@ -16,6 +16,7 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
+    '<rootDir>/dev/testing/mockNodeHandles.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/failOnConsoleOutput.ts'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -39,7 +39,9 @@ function Wheel({
   function selectOptionAtOffset(offset: number): void {
     const option = Math.round(offset / ROW_HEIGHT);
     const isInRange = option >= 0 && option < optionCount;
-    if (isInRange && option !== scrolledValueRef.current) {
+    // react-native-web reports a final offset of 0 after the wheel has unmounted.
+    const isMounted = scrollViewRef.current !== null;
+    if (isMounted && isInRange && option !== scrolledValueRef.current) {
       scrolledValueRef.current = option;
       onChange(option);
     }

@@ -9,6 +9,7 @@ import {
 import type { ScenarioStep } from '../scenarios/Scenario';
 import { startScenarios } from '../scenarios/start';
 import { createPersistentStorage, readSavedRecords } from './browserStorage';
+import { createPreviewProvider } from './createPreviewProvider';
 import type { PreviewParameters } from './parsePreviewParameters';
 
 export interface Preview {
@@ -64,8 +65,13 @@ export function createPreview(parameters: PreviewParameters): Preview {
   });
   followBrowserState(fakeServices);
 
+  const { DATA_SOURCES_URL } = import.meta.env;
   const services: Services = {
     ...fakeServices,
+    ...(DATA_SOURCES_URL && {
+      appInfo: { ...fakeServices.appInfo, dataSourcesUrl: DATA_SOURCES_URL },
+    }),
+    travelProvider: createPreviewProvider(parameters, fakeServices),
     storage: createPersistentStorage(fakeServices.storage, scenario),
   };
   return { services, fakeServices, steps };

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../../../src/domain/types';
 import type { MapViewProps } from '../../../src/services';
+import { MAP_EDGE_PADDING } from '../../../src/theme/mapStyles';
 
 export interface Size {
   width: number;
@@ -19,7 +20,7 @@ export interface Projection {
 const METERS_PER_LATITUDE_DEGREE = 111_270;
 /** At 52° north. */
 const METERS_PER_LONGITUDE_DEGREE = 68_500;
-const EDGE_MARGIN = 36;
+const MIN_FITTED_LENGTH = 48;
 const MAX_PIXELS_PER_METER = 0.6;
 const DEFAULT_CENTER: Coordinates = { lat: 52.3731, lon: 4.8926 };
 
@@ -36,10 +37,6 @@ function measureRange(values: number[]): { center: number; length: number } {
   return { center: (minimum + maximum) / 2, length: maximum - minimum };
 }
 
-function subtractMargins(length: number): number {
-  return Math.max(length - 2 * EDGE_MARGIN, EDGE_MARGIN);
-}
-
 /** Fits `fittedCoordinates` into the part of `size` that `padding` leaves visible. */
 export function createProjection(
   fittedCoordinates: Coordinates[],
@@ -51,13 +48,15 @@ export function createProjection(
   ).map(convertToMeters);
   const xRange = measureRange(points.map(point => point.x));
   const yRange = measureRange(points.map(point => point.y));
-  const visibleHeight = size.height - padding.top - padding.bottom;
+  const top = padding.top + MAP_EDGE_PADDING.top;
+  const bottom = size.height - padding.bottom - MAP_EDGE_PADDING.bottom;
+  const width = size.width - MAP_EDGE_PADDING.left - MAP_EDGE_PADDING.right;
   const pixelsPerMeter = Math.min(
-    subtractMargins(size.width) / xRange.length,
-    subtractMargins(visibleHeight) / yRange.length,
+    Math.max(width, MIN_FITTED_LENGTH) / xRange.length,
+    Math.max(bottom - top, MIN_FITTED_LENGTH) / yRange.length,
     MAX_PIXELS_PER_METER,
   );
-  const center = { x: size.width / 2, y: padding.top + visibleHeight / 2 };
+  const center = { x: size.width / 2, y: (top + bottom) / 2 };
 
   return {
     pixelsPerMeter,
