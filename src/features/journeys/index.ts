@@ -1,1 +1,10 @@
+export { ActiveJourneyCard } from './components/ActiveJourneyCard';
+export { CommuteCard } from './components/CommuteCard';
+export { GuidanceCard } from './components/GuidanceCard';
+export { JourneyResults } from './components/JourneyResults';
+export { JourneyTimes } from './components/JourneyTimes';
+export { describeBlockingStatus, describeStep } from './describeGuidance';
+export * from './formatJourney';
+export { useJourneyPlan } from './hooks/useJourneyPlan';
+export { useLiveJourneys } from './hooks/useLiveJourneys';
 export { ResultsScreen } from './screens/ResultsScreen';

@@ -1,1 +1,65 @@
-export const journeys = {} as const;
+export const journeys = {
+  spokenPeriod: 'Vertrek {{departure}}, aankomst {{arrival}}',
+  spokenLineSeparator: ', dan ',
+  walkOnly: 'lopen',
+  status: {
+    cancelled: '{{line}} rijdt niet',
+    journeyCancelled: 'Dit reisadvies vervalt',
+    missedTransfer: 'Overstap waarschijnlijk niet haalbaar',
+    missedTransferCause:
+      'Je bent {{duration}} te laat voor {{line}} in {{stopName}}',
+    tightTransfer: 'Krappe overstap · {{duration}}',
+    spareTime: '{{duration}} over',
+  },
+  results: {
+    title: 'Naar {{name}}',
+    via: 'via {{name}}',
+    arriveBy: 'aankomst {{time}}',
+    earlier: 'Eerder',
+    later: 'Later',
+    fastest: 'Snelste',
+    departsIn: 'vertrek {{countdown}}',
+    departed: 'vertrokken',
+    pageFailure: {
+      earlier: 'Eerdere reizen laden is niet gelukt',
+      later: 'Latere reizen laden is niet gelukt',
+    },
+    emptyPage: {
+      earlier: 'Geen eerdere reizen gevonden',
+      later: 'Geen latere reizen gevonden',
+    },
+    editSearch: 'Reis aanpassen',
+    sameEnds: 'Je bent er al',
+    offline: {
+      title: 'Plannen kan niet offline',
+      text: 'Zodra je verbinding hebt, zoeken we je reis. Bewaarde reizen kun je wel bekijken.',
+      action: 'Naar bewaarde reizen',
+    },
+    empty: {
+      title: 'Geen reis gevonden',
+      text: 'Probeer een ander tijdstip of een halte in de buurt.',
+      optionsText: 'Misschien zijn je reisopties te streng.',
+      ignoreOptions: 'Zoek zonder reisopties',
+    },
+  },
+  countdown: 'over {{duration}}',
+  guidance: {
+    underWay: 'Nu onderweg',
+    imminent: 'Zo meteen',
+    arrival: 'aankomst {{time}}',
+    depart: 'Vertrek {{countdown}}',
+    board: 'Instappen {{countdown}}',
+    alight: 'Uitstappen {{countdown}}',
+    alightAfterStops: 'Uitstappen over {{stopCount}} haltes',
+    arrive: 'Aankomst {{countdown}}',
+    walkTo: 'Loop naar {{name}}',
+    from: 'vanaf {{name}}',
+    nextStop: 'Volgende halte: {{name}}',
+    continuesAs: 'Vanaf {{name}} verder als {{line}}',
+    showAlternatives: 'Bekijk je reis en alternatieven',
+  },
+  commute: {
+    title: { home: 'Naar huis', school: 'Naar school', work: 'Naar werk' },
+    planNow: 'Plan je reis vanaf {{name}}',
+  },
+} as const;

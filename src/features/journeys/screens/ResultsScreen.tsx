@@ -1,3 +1,73 @@
-export function ResultsScreen(): null {
-  return null;
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '../../../components/ui';
+import type { Journey, JourneySearch } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { usePermission } from '../../../hooks/usePermission';
+import { joinCaptionParts } from '../../../i18n/formatText';
+import {
+  formatClockTime,
+  formatDayAndTime,
+  formatRelativeDay,
+} from '../../../i18n/formatTime';
+import { i18n } from '../../../i18n/i18n';
+import type { ScreenProps } from '../../../types/navigation';
+import { formatEndLabel } from '../formatJourney';
+import { useJourneyPlan } from '../hooks/useJourneyPlan';
+import { ResultsScreenView } from './ResultsScreen.view';
+
+function formatSubtitle(search: JourneySearch, now: number): string {
+  const time = search.time ?? now;
+  return joinCaptionParts([
+    formatEndLabel(search.from),
+    search.arriveBy
+      ? i18n.t('journeys.results.arriveBy', {
+          time: formatDayAndTime(time, now),
+        })
+      : `${formatRelativeDay(time, now)} ${formatClockTime(time)}`,
+    search.via && i18n.t('journeys.results.via', { name: search.via.name }),
+  ]);
+}
+
+export function ResultsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Results'>): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const plan = useJourneyPlan(route.params);
+  const locationPermission = usePermission('location');
+
+  const openJourney = useCallback(
+    ({ id }: Journey) =>
+      navigation.navigate('JourneyDetail', { journeyId: id }),
+    [navigation],
+  );
+
+  async function retryLocation(): Promise<void> {
+    await locationPermission.requestPermission();
+    plan.loadState.refreshData();
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('journeys.results.title', {
+          name: formatEndLabel(plan.search.to),
+        })}
+        subtitle={formatSubtitle(plan.search, now)}
+      />
+      <ResultsScreenView
+        plan={plan}
+        now={now}
+        locationStatus={locationPermission.status}
+        onJourneyPress={openJourney}
+        onEditSearch={() => navigation.goBack()}
+        onOpenSaved={() =>
+          navigation.navigate('Tabs', { screen: 'SavedTab' }, { pop: true })
+        }
+        onRetryLocation={retryLocation}
+      />
+    </>
+  );
 }

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityProps } from 'react-native';
+import {
+  Tag,
+  Text,
+  TouchableCard,
+  type TagProps,
+} from '../../../components/ui';
+import { getJourneyPhase } from '../../../domain/guidance';
+import { getJourneyArrivalTime } from '../../../domain/journey';
+import {
+  getJourneyStatus,
+  isBlockingStatus,
+} from '../../../domain/journeyStatus';
+import { findNextStep } from '../../../domain/journeySteps';
+import type { Journey, Place } from '../../../domain/types';
+import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
+import { formatClockTime } from '../../../i18n/formatTime';
+import { describeBlockingStatus, describeStep } from '../describeGuidance';
+import { createStatusTag, formatEndName } from '../formatJourney';
+import { CardRow } from './CardRow';
+import { LegBar } from './LegBar';
+
+interface GuidanceCardProps extends AccessibilityProps {
+  journey: Journey;
+  places: Place[];
+  now: number;
+  /** Shown when the journey has no status of its own. */
+  fallbackTag: TagProps | null;
+  onPress: () => void;
+}
+
+/** The next step of a journey that is under way or imminent. */
+export function GuidanceCard({
+  journey,
+  places,
+  now,
+  fallbackTag,
+  ...touchableProps
+}: GuidanceCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const step = findNextStep(journey, now);
+  if (step === null) {
+    return null;
+  }
+
+  const status = getJourneyStatus(journey.legs, now);
+  const isBlocked = status !== null && isBlockingStatus(status);
+  const { title, caption } = isBlocked
+    ? describeBlockingStatus(status)
+    : describeStep(step, now);
+  const isStatusInTitle =
+    isBlocked || (status?.kind === 'platformChange' && status.leg === step.leg);
+  const tag =
+    status && !isStatusInTitle ? createStatusTag(status) : fallbackTag;
+  const phase =
+    getJourneyPhase(journey, now) === 'underWay'
+      ? t('journeys.guidance.underWay')
+      : t('journeys.guidance.imminent');
+  const destinationParts = [
+    formatEndName(journey, 'to', places),
+    !isBlocked &&
+      t('journeys.guidance.arrival', {
+        time: formatClockTime(getJourneyArrivalTime(journey)),
+      }),
+  ];
+
+  return (
+    <TouchableCard
+      {...touchableProps}
+      isHighlighted
+      accessibilityLabel={joinSpokenParts([
+        phase,
+        title,
+        caption,
+        tag?.label,
+        ...destinationParts,
+      ])}
+    >
+      <CardRow>
+        <Tag label={phase} severity="primary" />
+        <Text variant="caption" color="captionText">
+          {joinCaptionParts(destinationParts)}
+        </Text>
+      </CardRow>
+      <View>
+        <Text variant="headline" color={isBlocked ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        <Text variant="caption" color="captionText">
+          {caption}
+        </Text>
+      </View>
+      <LegBar legs={journey.legs} />
+      {(isBlocked || tag) && (
+        <CardRow>
+          {isBlocked && (
+            <Text variant="label" color="primaryText">
+              {t('journeys.guidance.showAlternatives')}
+            </Text>
+          )}
+          {tag && <Tag {...tag} />}
+        </CardRow>
+      )}
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,149 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProviderContent, retryLoad } from '../../../components/states';
+import {
+  Button,
+  Skeleton,
+  Text,
+  type Action,
+  type StateMessageProps,
+} from '../../../components/ui';
+import {
+  findFastestJourney,
+  getAvailableJourneys,
+  type PageDirection,
+} from '../../../domain/journeyList';
+import type { Journey, Leg } from '../../../domain/types';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { formatDayAndTime } from '../../../i18n/formatTime';
+import { i18n } from '../../../i18n/i18n';
+import { sizes, spacing } from '../../../theme';
+import type { JourneyPlanState } from '../hooks/useJourneyPlan';
+import { JourneyCard, JourneyCardSkeleton } from './JourneyCard';
+
+interface JourneyResultsProps {
+  plan: JourneyPlanState;
+  now: number;
+  precedingLegs?: Leg[];
+  /** Replaces the "Eerder" button. */
+  header?: ReactElement;
+  /** Leaves the screen when no journey is found. */
+  exitAction: Action;
+  onJourneyPress: (journey: Journey) => void;
+}
+
+function createEmptyMessage(
+  { ignoreOptions }: JourneyPlanState,
+  exitAction: Action,
+): StateMessageProps {
+  const message = {
+    icon: RouteOff,
+    title: i18n.t('journeys.results.empty.title'),
+    text: i18n.t('journeys.results.empty.text'),
+    action: exitAction,
+  };
+  if (ignoreOptions === null) {
+    return message;
+  }
+  return {
+    ...message,
+    text: i18n.t('journeys.results.empty.optionsText'),
+    action: {
+      label: i18n.t('journeys.results.empty.ignoreOptions'),
+      onPress: ignoreOptions,
+    },
+    secondaryAction: exitAction,
+  };
+}
+
+/** The journeys of a plan with its paging buttons, or its loading, empty or error state. */
+export function JourneyResults({
+  plan,
+  now,
+  precedingLegs,
+  header,
+  exitAction,
+  onJourneyPress,
+}: JourneyResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const { journeys, loadState } = plan;
+  const nextJourney = getAvailableJourneys(journeys, now).at(0);
+  const fastestJourney = findFastestJourney(journeys, now);
+
+  function renderPageButton(direction: PageDirection): ReactElement {
+    const paging = plan.paging[direction];
+    return paging ? (
+      <Button
+        variant="text"
+        icon={direction === 'earlier' ? ChevronUp : ChevronDown}
+        label={t(`journeys.results.${direction}`)}
+        isLoading={paging.isLoading}
+        onPress={paging.loadPage}
+      />
+    ) : (
+      <View style={styles.spacer} />
+    );
+  }
+
+  return (
+    <ProviderContent
+      loadState={loadState}
+      skeleton={
+        <View style={styles.skeleton}>
+          <Skeleton repeatCount={5}>
+            <JourneyCardSkeleton />
+          </Skeleton>
+        </View>
+      }
+      emptyMessage={
+        journeys.length === 0 ? createEmptyMessage(plan, exitAction) : null
+      }
+    >
+      <FlashList
+        data={journeys}
+        keyExtractor={journey => journey.id}
+        renderItem={({ item }) => (
+          <JourneyCard
+            journey={item}
+            precedingLegs={precedingLegs}
+            now={now}
+            isNext={item === nextJourney}
+            isFastest={item === fastestJourney}
+            onPress={onJourneyPress}
+          />
+        )}
+        ListHeaderComponent={header ?? renderPageButton('earlier')}
+        ListFooterComponent={
+          <View style={{ paddingBottom }}>
+            {renderPageButton('later')}
+            <Text
+              variant="caption"
+              color="captionText"
+              style={styles.updateTime}
+            >
+              {t('time.updatedAt', {
+                time: formatDayAndTime(loadState.updatedAt ?? now, now),
+              })}
+            </Text>
+          </View>
+        }
+        refreshing={loadState.isRefreshing}
+        onRefresh={() => retryLoad(loadState)}
+        contentContainerStyle={styles.list}
+      />
+    </ProviderContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
+  skeleton: { paddingHorizontal: spacing.lg, paddingTop: sizes.touchTarget },
+  spacer: { height: spacing.md },
+  updateTime: { textAlign: 'center' },
+});

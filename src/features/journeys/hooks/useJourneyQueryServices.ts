@@ -1,0 +1,20 @@
+import type { JourneyQueryServices } from '../../../api/queries/journey';
+import { mergeNewerCopy } from '../../../domain/realtimeMerge';
+import { useServices } from '../../../services';
+import { useUserDataActions } from '../../../store';
+
+/** Connects journey queries to the stored data that their responses update. */
+export function useJourneyQueryServices(): JourneyQueryServices {
+  const { travelProvider, clock, locationService } = useServices();
+  const { updateSavedJourney, repairStopId } = useUserDataActions();
+  return {
+    travelProvider,
+    clock,
+    locationService,
+    onJourneyUpdate: journey =>
+      updateSavedJourney(journey.id, savedJourney =>
+        mergeNewerCopy(savedJourney, journey),
+      ),
+    onStopIdChange: repairStopId,
+  };
+}

@@ -1,0 +1,83 @@
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  LOCATION_PROBLEM_BY_PERMISSION,
+  LocationMessage,
+} from '../../../components/states';
+import { StateMessage, type Action } from '../../../components/ui';
+import type { Journey } from '../../../domain/types';
+import type { PermissionStatus } from '../../../services';
+import { JourneyResults } from '../components/JourneyResults';
+import type { JourneyPlanState } from '../hooks/useJourneyPlan';
+
+interface ResultsScreenViewProps {
+  plan: JourneyPlanState;
+  now: number;
+  locationStatus: PermissionStatus | null;
+  onJourneyPress: (journey: Journey) => void;
+  onEditSearch: () => void;
+  onOpenSaved: () => void;
+  onRetryLocation: () => void;
+}
+
+export function ResultsScreenView({
+  plan,
+  now,
+  locationStatus,
+  onJourneyPress,
+  onEditSearch,
+  onOpenSaved,
+  onRetryLocation,
+}: ResultsScreenViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { searchFailure, loadState } = plan;
+  const editAction: Action = {
+    label: t('journeys.results.editSearch'),
+    onPress: onEditSearch,
+  };
+
+  if (searchFailure === 'sameEnds') {
+    return (
+      <StateMessage
+        icon={MapPinCheck}
+        title={t('journeys.results.sameEnds')}
+        text={t('planner.problem.sameEnds')}
+        action={editAction}
+      />
+    );
+  }
+  if (searchFailure !== null) {
+    const permissionProblem =
+      locationStatus && LOCATION_PROBLEM_BY_PERMISSION[locationStatus];
+    return (
+      <LocationMessage
+        problem={permissionProblem ?? searchFailure}
+        onRetry={onRetryLocation}
+        secondaryAction={editAction}
+      />
+    );
+  }
+  if (loadState.failure === 'offline' && loadState.updatedAt === null) {
+    return (
+      <StateMessage
+        icon={WifiOff}
+        title={t('journeys.results.offline.title')}
+        text={t('journeys.results.offline.text')}
+        action={{
+          label: t('journeys.results.offline.action'),
+          onPress: onOpenSaved,
+        }}
+      />
+    );
+  }
+  return (
+    <JourneyResults
+      plan={plan}
+      now={now}
+      exitAction={editAction}
+      onJourneyPress={onJourneyPress}
+    />
+  );
+}
