@@ -1,0 +1,69 @@
+import { parseDisruptionsResponse } from '../../api/http/disruptions/parseDisruptionsResponse';
+import { parseBoardResponse } from '../../api/http/motis/parseBoardResponse';
+import { ProviderError } from '../../api/ProviderError';
+import { SECOND_MS } from '../../domain/time';
+import {
+  createBoardRequest,
+  createFavouriteQuery,
+  getBoardKey,
+} from '../snapshot/boardQuery';
+import { buildWidgetSnapshot } from '../snapshot/buildWidgetSnapshot';
+import type { SourceResult } from '../snapshot/sourceResult';
+import { PAYLOAD_VERSION, type WidgetScriptInput } from '../types';
+import { DISRUPTIONS_REQUEST_KEY } from './buildWidgetConfiguration';
+import { parseConfiguration, parseSnapshot } from './parseDocuments';
+
+/** Converts a WidgetScriptInput to a WidgetSnapshot, both as JSON. */
+export function runWidgetScript(inputJson: string): string {
+  const input: WidgetScriptInput = JSON.parse(inputJson);
+  const configuration = parseConfiguration(input.configurationJson);
+  if (configuration === null) {
+    throw new Error(
+      `configurationJson is not a WidgetConfiguration of version ${PAYLOAD_VERSION}`,
+    );
+  }
+  const { favourites, requests } = configuration;
+  const now = input.nowEpochSeconds * SECOND_MS;
+
+  function parseResponse<Value>(
+    key: string,
+    parseBody: (body: unknown) => Value,
+  ): SourceResult<Value> {
+    if (!requests.some(request => request.key === key)) {
+      const message = `The configuration has no request with key "${key}"`;
+      return {
+        status: 'rejected',
+        reason: new ProviderError('notConfigured', message),
+      };
+    }
+    try {
+      // A failed download has no body, for which JSON.parse throws too.
+      const value = parseBody(JSON.parse(input.responseBodies[key]));
+      return { status: 'fulfilled', value };
+    } catch (reason) {
+      return { status: 'rejected', reason };
+    }
+  }
+
+  const boards = new Map(
+    favourites.map(createFavouriteQuery).map(query => {
+      const key = getBoardKey(query);
+      const request = createBoardRequest(query);
+      return [
+        key,
+        parseResponse(key, body => parseBoardResponse(body, request, now)),
+      ];
+    }),
+  );
+  const disruptions = parseResponse(DISRUPTIONS_REQUEST_KEY, body =>
+    parseDisruptionsResponse(body, now),
+  );
+  return JSON.stringify(
+    buildWidgetSnapshot({
+      favourites,
+      results: { boards, disruptions },
+      previousSnapshot: parseSnapshot(input.snapshotJson),
+      now,
+    }),
+  );
+}
