@@ -46,12 +46,13 @@ export function getBoardKey({
 
 export function createBoardRequest(query: BoardQuery): BoardRequest {
   const { stop, direction, lineFilter } = query;
-  const modes = [...new Set(lineFilter.map(({ mode }) => mode))];
   return {
     stop,
     direction,
-    mode: modes.length === 1 ? modes[0] : null,
-    rowCount: modes.length > 0 ? FILTERED_REQUEST_ROW_COUNT : MAX_ROW_COUNT,
+    // Only a prepared request for every mode outlives a change of the stop id.
+    mode: null,
+    rowCount:
+      lineFilter.length > 0 ? FILTERED_REQUEST_ROW_COUNT : MAX_ROW_COUNT,
     cursor: null,
   };
 }

@@ -7,11 +7,12 @@ import {
 import { createStopLink } from '../../domain/links';
 import { getExpiryTime } from '../../domain/time';
 import type { Departure } from '../../domain/types';
+import { formatClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 import type { BoardSnapshot } from '../types';
 import { getBoardKey, MAX_ROW_COUNT, type BoardQuery } from './boardQuery';
 import { buildRowSnapshot } from './buildRowSnapshot';
-import { createUpdateTime } from './payloadTime';
+import { createUpdateTime, formatDayPrefix } from './payloadTime';
 
 function filterDepartures(
   departures: Departure[],
@@ -32,6 +33,23 @@ function filterDepartures(
 function getRowExpiryTime(row: BoardRow, nextRow?: BoardRow): number {
   const { departure } = nextRow?.isReplacement ? nextRow : row;
   return getExpiryTime(getDepartureTime(departure));
+}
+
+function formatEmptyText(
+  { direction, lineFilter }: BoardQuery,
+  departures: Departure[],
+  now: number,
+): string {
+  if (lineFilter.length === 0 || departures.length === 0) {
+    return i18n.t(`companion.board.empty.${direction}`);
+  }
+  // At a hub the response spans less than an hour, and a chosen line can run later.
+  const lastTime = Math.max(
+    ...departures.map(({ plannedTime }) => Date.parse(plannedTime)),
+  );
+  return i18n.t(`companion.board.emptyForFilter.${direction}`, {
+    time: formatDayPrefix(lastTime, now) + formatClockTime(lastTime),
+  });
 }
 
 export function buildBoardWithoutData(
@@ -56,14 +74,10 @@ export function buildBoardSnapshot(
   departures: Departure[],
   now: number,
 ): BoardSnapshot {
-  const { direction, lineFilter } = query;
-  const emptyText =
-    lineFilter.length > 0
-      ? i18n.t(`companion.board.emptyForFilter.${direction}`)
-      : i18n.t(`companion.board.empty.${direction}`);
+  const { direction } = query;
   const rows = buildBoardRows(filterDepartures(departures, query), now);
   return {
-    ...buildBoardWithoutData(query, emptyText),
+    ...buildBoardWithoutData(query, formatEmptyText(query, departures, now)),
     updatedAt: createUpdateTime(now),
     rows: rows.slice(0, MAX_ROW_COUNT).map((row, index) => {
       const expiryTime = getRowExpiryTime(row, rows[index + 1]);

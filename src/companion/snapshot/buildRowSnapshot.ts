@@ -12,7 +12,7 @@ import { getContrastingTextColor, getLineColor } from '../../theme/lineColors';
 import type { RowSnapshot } from '../types';
 import {
   convertToEpochSeconds,
-  formatLaterDay,
+  formatDayPrefix,
   getDisplayedTime,
 } from './payloadTime';
 
@@ -40,8 +40,7 @@ export function buildRowSnapshot(
   const { destination, platform, plannedPlatform, cancelled } = departure;
   const badgeColor = getLineColor(departure);
   const time = getDisplayedTime(departure.plannedTime, departure.expectedTime);
-  const day = formatLaterDay(time, now);
-  const dayPrefix = day === null ? '' : `${day} `;
+  const dayPrefix = formatDayPrefix(time, now);
   const clockText = formatClockTime(time);
   const spokenTime = dayPrefix + i18n.t('time.spokenAt', { time: clockText });
   return {

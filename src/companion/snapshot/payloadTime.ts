@@ -46,14 +46,14 @@ export function formatDateAndTime(time: number): string {
   return `${formatDate(time)} ${formatClockTime(time)}`;
 }
 
-/** Null until the coming night ends, then "za", and after a week "za 13 mrt". */
-export function formatLaterDay(time: number, now: number): string | null {
+/** Empty until the coming night ends, then "za ", and after a week "za 13 mrt ". */
+export function formatDayPrefix(time: number, now: number): string {
   if (time < now || formatDistantDay(time, now) === null) {
-    return null;
+    return '';
   }
   return calculateDayOffset(time, now) < DAYS_PER_WEEK
-    ? formatDateParts(time).weekday
-    : formatDate(time);
+    ? `${formatDateParts(time).weekday} `
+    : `${formatDate(time)} `;
 }
 
 /**

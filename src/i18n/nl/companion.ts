@@ -14,8 +14,8 @@ export const companion = {
     filter: 'Alleen jouw lijnen',
     empty: { departures: 'Geen vertrekken', arrivals: 'Geen aankomsten' },
     emptyForFilter: {
-      departures: 'Geen vertrekken van jouw lijnen',
-      arrivals: 'Geen aankomsten van jouw lijnen',
+      departures: 'Geen vertrekken van jouw lijnen tot {{time}}',
+      arrivals: 'Geen aankomsten van jouw lijnen tot {{time}}',
     },
   },
   nearby: {

@@ -1,0 +1,72 @@
+import {
+  createDisruption,
+  createIsoTime,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
+import { ProviderError } from '../../../api/ProviderError';
+import { buildDisruptionSummary } from '../buildDisruptionSummary';
+
+const now = parseTestTime('10:00');
+
+function buildSummary(disruptions) {
+  const value = disruptions.map(createDisruption);
+  return buildDisruptionSummary({ status: 'fulfilled', value }, now);
+}
+
+describe('buildDisruptionSummary', () => {
+  test('does not count works, announcements or future disruptions', () => {
+    const summary = buildSummary([
+      {},
+      { type: 'works' },
+      { isAnnouncement: true },
+      { start: createIsoTime('18:00') },
+    ]);
+    expect(summary).toMatchObject({ count: 1, summaryText: '1 treinstoring' });
+  });
+
+  test('returns the first 2 of 3 headlines', () => {
+    const summary = buildSummary([
+      { section: 'A' },
+      { section: 'B' },
+      { section: 'C' },
+    ]);
+    expect(summary).toMatchObject({
+      count: 3,
+      headlines: [{ title: 'A' }, { title: 'B' }],
+    });
+  });
+
+  test('uses the title as the headline when section is empty', () => {
+    expect(buildSummary([{ section: '', title: 'Storm' }]).headlines).toEqual([
+      { title: 'Storm', subtitle: null },
+    ]);
+  });
+
+  test('returns "Geen treinstoringen" for an empty list', () => {
+    expect(buildSummary([])).toMatchObject({
+      count: 0,
+      summaryText: 'Geen treinstoringen',
+    });
+  });
+
+  test('expires 2 hours after the update', () => {
+    expect(buildSummary([]).expiryEpochSeconds).toBe(
+      parseTestTime('12:00') / 1000,
+    );
+  });
+
+  test.each([
+    ['notConfigured', 'Niet beschikbaar'],
+    ['server', 'Tijdelijk niet beschikbaar'],
+    ['network', 'Tijdelijk niet beschikbaar'],
+  ])('returns no count for a %s failure', (kind, summaryText) => {
+    const reason = new ProviderError(kind, 'Simulated failure');
+    expect(
+      buildDisruptionSummary({ status: 'rejected', reason }, now),
+    ).toMatchObject({
+      count: null,
+      updatedAt: null,
+      summaryText,
+    });
+  });
+});

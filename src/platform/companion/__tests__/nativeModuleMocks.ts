@@ -1,0 +1,22 @@
+// Import this before the module under test, which looks the modules up on load.
+import { NativeModules } from 'react-native';
+
+export const sharedStoreModule = {
+  readItem: jest.fn(),
+  writeItem: jest.fn(),
+  reloadWidgets: jest.fn(),
+  hasWidgets: jest.fn(),
+};
+
+export const wearChannelModule = { sendState: jest.fn(), sendReply: jest.fn() };
+
+export const watchConnectivityModule = {
+  updateApplicationContext: jest.fn(),
+  replyToMessageWithId: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+
+NativeModules.NativeSharedStore = sharedStoreModule;
+NativeModules.NativeWearChannel = wearChannelModule;
+NativeModules.WatchConnectivity = watchConnectivityModule;
