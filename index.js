@@ -1,9 +1,7 @@
-/**
- * @format
- */
+// The entry point of release builds. Debug builds start from dev/index.js.
+import { App } from './src/App';
+import { createNativeServices } from './src/platform/createNativeServices';
+import { createConfiguredProvider } from './src/platform/environment';
+import { registerApp } from './src/platform/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(App, createNativeServices(createConfiguredProvider));

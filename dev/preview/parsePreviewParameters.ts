@@ -48,19 +48,9 @@ const EXPECTED_FORMATS: Record<ParameterName, string> = {
   disruptionsUrl: 'an http or https URL',
 };
 
-/** Throws an Error that names the unknown or invalid parameter of `query`. */
+/** Throws an Error that names the first invalid parameter of `query`. */
 export function parsePreviewParameters(query: string): PreviewParameters {
   const values = Object.fromEntries(new URLSearchParams(query));
-  const knownNames = Object.keys(EXPECTED_FORMATS);
-  const unknownName = Object.keys(values).find(
-    name => !knownNames.includes(name),
-  );
-  if (unknownName !== undefined) {
-    throw new Error(
-      `Unknown query parameter "${unknownName}". Expected one of: ${knownNames.join(', ')}. A link or URL that contains "&" must be percent-encoded.`,
-    );
-  }
-
   const result = parametersSchema.safeParse(values);
   if (!result.success) {
     const name = result.error.issues[0].path[0] as ParameterName;

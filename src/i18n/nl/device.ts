@@ -1,1 +1,5 @@
-export const device = {} as const;
+export const device = {
+  mapUnavailable: 'Kaart niet beschikbaar',
+  changeTime: 'Tijd wijzigen',
+  changeTimeLabel: 'Tijd wijzigen, nu {{time}}',
+} as const;
