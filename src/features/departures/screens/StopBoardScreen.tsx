@@ -1,3 +1,94 @@
-export function StopBoardScreen(): null {
-  return null;
+import Star from 'lucide-react-native/icons/star';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ScreenHeader } from '../../../components/ui';
+import { createStopLocation, getDistinctTown } from '../../../domain/stop';
+import type { BoardDirection, Mode } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useUpdatePlanForm } from '../../../store';
+import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
+import { StopOptionsSheet } from '../components/StopOptionsSheet';
+import { useBoard } from '../hooks/useBoard';
+import { useBoardStop } from '../hooks/useBoardStop';
+import { useFavouriteToggle } from '../hooks/useFavouriteToggle';
+import { StopBoardScreenView } from './StopBoardScreen.view';
+
+export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
+  const { navigation, route } = props;
+  const { name } = route.params.stop;
+  const { t } = useTranslation();
+  const updatePlanForm = useUpdatePlanForm();
+  const now = useCurrentTime();
+  const [direction, setDirection] = useState<BoardDirection>('departures');
+  const [mode, setMode] = useState<Mode | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const board = useBoard({ stop: route.params.stop, direction, mode }, now);
+  const stop = useBoardStop(props, board.firstPage);
+  const { favourite, toggleFavourite } = useFavouriteToggle(stop);
+
+  const openTrip = useCallback(
+    (tripId: string, plannedTime: string) =>
+      navigation.navigate('TripDetail', {
+        tripId,
+        selectedStop: { name, plannedTime, direction },
+      }),
+    [direction, name, navigation],
+  );
+
+  function planJourney(field: JourneyEndField): void {
+    if (stop === undefined) {
+      return;
+    }
+    setIsSheetOpen(false);
+    updatePlanForm({ [field]: createStopLocation(stop) });
+    navigation.popTo('Tabs', {
+      screen: 'PlanTab',
+      params: { screen: 'Plan', pop: true },
+    });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        subtitle={stop && getDistinctTown(name, stop.town)}
+        rightButton={
+          stop && (
+            <IconButton
+              icon={Star}
+              color={favourite ? 'favourite' : 'text'}
+              isFilled={favourite !== undefined}
+              accessibilityLabel={
+                favourite
+                  ? t('departures.favourite.remove')
+                  : t('departures.favourite.add')
+              }
+              onPress={toggleFavourite}
+            />
+          )
+        }
+      />
+      <StopBoardScreenView
+        board={board}
+        direction={direction}
+        mode={mode}
+        now={now}
+        onChangeDirection={setDirection}
+        onChangeMode={setMode}
+        onOpenOptions={stop && (() => setIsSheetOpen(true))}
+        onOpenTrip={openTrip}
+        onPlanFromStop={() => planJourney('from')}
+      />
+      {stop && isSheetOpen && (
+        <StopOptionsSheet
+          stop={stop}
+          favourite={favourite}
+          onAddFavourite={toggleFavourite}
+          onPlanJourney={planJourney}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

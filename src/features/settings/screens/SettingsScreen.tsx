@@ -1,3 +1,55 @@
-export function SettingsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader, showToast } from '../../../components/ui';
+import { useServices } from '../../../services';
+import { useUserData, useUserDataActions } from '../../../store';
+import type { ScreenProps } from '../../../types/navigation';
+import { useWidgetFavourites } from '../hooks/useWidgetFavourites';
+import { SettingsScreenView } from './SettingsScreen.view';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const { appInfo } = useServices();
+  const { clearRecentItems } = useUserDataActions();
+  const widgetFavourites = useWidgetFavourites();
+  const places = useUserData(state => state.places);
+  const hasRecentStops = useUserData(state => state.recentStops.length > 0);
+  const hasRecentSearches = useUserData(
+    state => state.recentLocations.length > 0 || state.recentPlans.length > 0,
+  );
+
+  async function clearRecentStops(): Promise<void> {
+    if ((await clearRecentItems('recentStops')) === 'stored') {
+      showToast({ message: t('settings.data.recentStopsCleared') });
+    }
+  }
+
+  async function clearRecentSearches(): Promise<void> {
+    const results = await Promise.all([
+      clearRecentItems('recentLocations'),
+      clearRecentItems('recentPlans'),
+    ]);
+    if (results.every(result => result === 'stored')) {
+      showToast({ message: t('settings.data.recentSearchesCleared') });
+    }
+  }
+
+  return (
+    <>
+      <ScreenHeader title={t('common.settings')} />
+      <SettingsScreenView
+        places={places}
+        widgetFavourites={widgetFavourites}
+        version={appInfo.version}
+        hasRecentStops={hasRecentStops}
+        hasRecentSearches={hasRecentSearches}
+        onOpenPlace={slot => navigation.navigate('Places', { slot })}
+        onClearRecentStops={clearRecentStops}
+        onClearRecentSearches={clearRecentSearches}
+        onOpenAttribution={() => navigation.navigate('Attribution')}
+      />
+    </>
+  );
 }

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  createDepartureRowModel,
+  DepartureRow,
+  NoticeList,
+} from '../../../components/transit';
+import {
+  Divider,
+  StateMessage,
+  type StateMessageProps,
+} from '../../../components/ui';
+import type { BoardDirection } from '../../../domain/types';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { isDataFresh } from '../../../hooks/useLoadState';
+import { spacing } from '../../../theme';
+import type { BoardState } from '../hooks/useBoard';
+import { BoardFooter } from './BoardFooter';
+
+interface BoardListProps {
+  board: BoardState;
+  direction: BoardDirection;
+  now: number;
+  /** Shown under the notices, which can explain why the board is empty. */
+  emptyMessage: StateMessageProps;
+  onOpenTrip: (tripId: string, plannedTime: string) => void;
+}
+
+export function BoardList({
+  board: { rows, firstPage, laterPages, loadState },
+  direction,
+  now,
+  emptyMessage,
+  onOpenTrip,
+}: BoardListProps): ReactElement {
+  const paddingBottom = useBottomInset();
+  const isFresh = isDataFresh(loadState, now);
+  // The cursor of an old page points to the past, and a failure must not repeat itself.
+  const canLoadOnScroll = isFresh && laterPages.status === 'idle';
+
+  return (
+    <FlashList
+      testID="board-list"
+      data={rows}
+      keyExtractor={row => row.key}
+      renderItem={({ item }) => (
+        <DepartureRow
+          {...createDepartureRowModel(item, { now, direction, isFresh })}
+          onPress={onOpenTrip}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <NoticeList
+          notices={firstPage?.value.notices ?? []}
+          style={styles.notices}
+        />
+      }
+      ListEmptyComponent={<StateMessage {...emptyMessage} isInline />}
+      ListFooterComponent={
+        <BoardFooter
+          status={laterPages.status}
+          onLoadNextPage={laterPages.loadNextPage}
+        />
+      }
+      onEndReached={canLoadOnScroll ? laterPages.loadNextPage : null}
+      refreshing={loadState.isRefreshing}
+      onRefresh={loadState.refreshData}
+      // By default the list would follow a delayed first row, past earlier rows.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+});

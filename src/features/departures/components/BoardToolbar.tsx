@@ -1,0 +1,73 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, SegmentedControl, Text } from '../../../components/ui';
+import type { BoardDirection } from '../../../domain/types';
+import type { LoadState } from '../../../hooks/useLoadState';
+import { formatDayAndTime } from '../../../i18n/formatTime';
+import { spacing } from '../../../theme';
+
+interface BoardToolbarProps {
+  direction: BoardDirection;
+  loadState: LoadState;
+  now: number;
+  onChangeDirection: (direction: BoardDirection) => void;
+  /** Undefined hides the options button. */
+  onOpenOptions: (() => void) | undefined;
+}
+
+export function BoardToolbar({
+  direction,
+  loadState: { updatedAt, failure },
+  now,
+  onChangeDirection,
+  onOpenOptions,
+}: BoardToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.toolbar}>
+      <SegmentedControl<BoardDirection>
+        segments={[
+          { value: 'departures', label: t('transit.departure') },
+          { value: 'arrivals', label: t('transit.arrival') },
+        ]}
+        selectedValue={direction}
+        onChange={onChangeDirection}
+      />
+      <View style={styles.trailing}>
+        {/* After a failure, the Offline banner shows the time. */}
+        {updatedAt !== null && failure === null && (
+          <Text variant="caption" color="captionText" style={styles.updateTime}>
+            {t('time.updatedAt', { time: formatDayAndTime(updatedAt, now) })}
+          </Text>
+        )}
+        {onOpenOptions && (
+          <IconButton
+            icon={Ellipsis}
+            accessibilityLabel={t('departures.options.open')}
+            onPress={onOpenOptions}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+  trailing: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  updateTime: { flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,96 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  createBoardQueryOptions,
+  createDeparturesQueryOptions,
+  LINE_SEARCH_ROW_COUNT,
+} from '../../../api/queries/board';
+import { OfflineBanner } from '../../../components/states';
+import { DepartureRowSkeleton, LineBadge } from '../../../components/transit';
+import { ListCard, Skeleton, Text } from '../../../components/ui';
+import { getLineDirectionKey } from '../../../domain/board';
+import {
+  includesLineDirection,
+  listLineOptions,
+  toggleLineDirection,
+} from '../../../domain/lineFilter';
+import type { LineDirection, StopReference } from '../../../domain/types';
+import { useLoadState } from '../../../hooks/useLoadState';
+import { formatLineDestination } from '../../../i18n/formatTransit';
+import { useServices } from '../../../services';
+import { useUserDataActions } from '../../../store';
+import { LineOptionRow } from './LineOptionRow';
+
+interface LineFilterEditorProps {
+  stop: StopReference;
+  lineFilter: LineDirection[];
+}
+
+/** Lists the lines and directions of a favourite, and stores each change at once. */
+export function LineFilterEditor({
+  stop,
+  lineFilter,
+}: LineFilterEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { setLineFilter } = useUserDataActions();
+  // A line that is not running stays listed after it is unchecked.
+  const [initialLineFilter] = useState(lineFilter);
+
+  const { data: firstPage } = useQuery({
+    ...createDeparturesQueryOptions(services, stop),
+    enabled: false,
+  });
+  const query = useQuery({
+    ...createBoardQueryOptions(
+      services,
+      { stop, direction: 'departures', mode: null },
+      LINE_SEARCH_ROW_COUNT,
+    ),
+    refetchInterval: false,
+  });
+  const page = query.data ?? firstPage;
+  const loadState = useLoadState(query, page?.receivedAt);
+  const options = listLineOptions(page?.value.departures ?? [], [
+    ...initialLineFilter,
+    ...lineFilter,
+  ]);
+
+  return (
+    <>
+      <Text color="secondaryText">
+        {t('departures.lineFilter.explanation')}
+      </Text>
+      <ListCard>
+        {loadState.failure && <OfflineBanner loadState={loadState} />}
+        <LineOptionRow
+          title={t('departures.lineFilter.allLines')}
+          accessibilityLabel={t('departures.lineFilter.allLines')}
+          isChecked={lineFilter.length === 0}
+          onPress={() => setLineFilter(stop, [])}
+        />
+        {options.map(option => (
+          <LineOptionRow
+            key={getLineDirectionKey(option)}
+            leading={<LineBadge {...option} />}
+            title={option.destination}
+            accessibilityLabel={formatLineDestination(
+              option,
+              option.destination,
+            )}
+            isChecked={includesLineDirection(lineFilter, option)}
+            onPress={() =>
+              setLineFilter(stop, toggleLineDirection(lineFilter, option))
+            }
+          />
+        ))}
+        {query.isLoading && (
+          <Skeleton>
+            <DepartureRowSkeleton />
+          </Skeleton>
+        )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ui';
+import { findFavourite } from '../../../domain/favourites';
+import { MAX_FAVOURITE_COUNT } from '../../../domain/limits';
+import type { Favourite, Stop } from '../../../domain/types';
+import {
+  useUserData,
+  useUserDataActions,
+  type UpdateResult,
+} from '../../../store';
+
+interface FavouriteToggle {
+  favourite: Favourite | undefined;
+  toggleFavourite: () => void;
+}
+
+export function useFavouriteToggle(stop: Stop | undefined): FavouriteToggle {
+  const { t } = useTranslation();
+  const actions = useUserDataActions();
+  const favourite = useUserData(
+    state => stop && findFavourite(state.favourites, stop),
+  );
+
+  function showAddResult(result: UpdateResult): void {
+    if (result === 'stored') {
+      showToast({ message: t('departures.favourite.added') });
+    } else if (result === 'limitReached') {
+      showToast({
+        message: t('departures.favourite.limitReached', {
+          count: MAX_FAVOURITE_COUNT,
+        }),
+        severity: 'warning',
+      });
+    }
+  }
+
+  async function toggleFavourite(): Promise<void> {
+    if (stop === undefined) {
+      return;
+    }
+    if (favourite === undefined) {
+      showAddResult(await actions.addFavourite(stop));
+    } else if ((await actions.removeFavourite(stop)) === 'stored') {
+      showToast({
+        message: t('departures.favourite.removed'),
+        action: {
+          label: t('common.undo'),
+          onPress: () =>
+            actions.restoreFavourite(favourite).then(showAddResult),
+        },
+      });
+    }
+  }
+
+  return { favourite, toggleFavourite };
+}

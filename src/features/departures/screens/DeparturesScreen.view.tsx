@@ -1,0 +1,76 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfflineBanner } from '../../../components/states';
+import {
+  KeyboardAvoidingScreen,
+  StateMessage,
+  TextField,
+} from '../../../components/ui';
+import { isSearchActive } from '../../../domain/searchText';
+import { SearchResults } from '../../search';
+import {
+  StoredStopList,
+  type StoredStopListProps,
+} from '../components/StoredStopList';
+import { useStyles } from './DeparturesScreen.styles';
+
+interface DeparturesScreenViewProps extends StoredStopListProps {
+  searchText: string;
+  onChangeSearchText: (text: string) => void;
+  onOpenNearby: () => void;
+}
+
+export function DeparturesScreenView({
+  searchText,
+  onChangeSearchText,
+  onOpenNearby,
+  ...listProps
+}: DeparturesScreenViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { favourites, favouriteList, recentStops, onOpenStop } = listProps;
+  const isSearching = isSearchActive(searchText);
+
+  function renderContent(): ReactElement {
+    if (isSearching) {
+      return (
+        <SearchResults
+          text={searchText}
+          scope="stops"
+          onSelect={({ stop }) => stop && onOpenStop(stop)}
+        />
+      );
+    }
+    if (favourites.length > 0 || recentStops.length > 0) {
+      return <StoredStopList {...listProps} />;
+    }
+    return (
+      <StateMessage
+        icon={Star}
+        title={t('departures.welcome.title')}
+        text={t('departures.welcome.text')}
+        action={{
+          label: t('departures.welcome.action'),
+          onPress: onOpenNearby,
+        }}
+      />
+    );
+  }
+
+  return (
+    <KeyboardAvoidingScreen style={isSearching && styles.searching}>
+      {!isSearching && <OfflineBanner loadState={favouriteList.loadState} />}
+      <View style={styles.searchField}>
+        <TextField
+          label={t('departures.searchLabel')}
+          value={searchText}
+          onChangeText={onChangeSearchText}
+          isOutlined
+        />
+      </View>
+      {renderContent()}
+    </KeyboardAvoidingScreen>
+  );
+}

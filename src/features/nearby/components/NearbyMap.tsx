@@ -1,0 +1,86 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TransitMap } from '../../../components/transit';
+import { IconButton } from '../../../components/ui';
+import { roundPosition, type NearbyStop } from '../../../domain/nearby';
+import { getPrimaryMode } from '../../../domain/stop';
+import { getStopKey } from '../../../domain/stopBoard';
+import type { Coordinates, Stop } from '../../../domain/types';
+import { i18n } from '../../../i18n/i18n';
+import type { MapCamera, MapMarker } from '../../../services';
+import { MODE_COLORS, spacing } from '../../../theme';
+
+const CAMERA_STOP_COUNT = 6;
+
+interface NearbyMapProps {
+  position: Coordinates;
+  nearbyStops: NearbyStop[];
+  bottomPadding: number;
+  onOpenStop: (stop: Stop) => void;
+}
+
+function createStopMarker(stop: Stop): MapMarker {
+  const mode = getPrimaryMode(stop.modes);
+  return {
+    id: getStopKey(stop),
+    coordinates: stop,
+    symbol: { kind: 'stop', mode, color: MODE_COLORS[mode] },
+    accessibilityLabel: `${i18n.t(`transit.stopKind.${mode}`)} ${stop.name}`,
+  };
+}
+
+export const NearbyMap = memo(function NearbyMap({
+  position,
+  nearbyStops,
+  bottomPadding,
+  onOpenStop,
+}: NearbyMapProps): ReactElement {
+  const { t } = useTranslation();
+  const [recenterCount, setRecenterCount] = useState(0);
+  const stops = nearbyStops.map(({ stop }) => stop);
+  const hasStops = stops.length > 0;
+
+  // The camera follows a move to another grid cell, not each position fix.
+  const camera: MapCamera = {
+    key: JSON.stringify([roundPosition(position), hasStops, recenterCount]),
+    coordinates: [position, ...stops.slice(0, CAMERA_STOP_COUNT)],
+  };
+  const deviceMarker: MapMarker = {
+    id: 'devicePosition',
+    coordinates: position,
+    symbol: { kind: 'devicePosition' },
+    accessibilityLabel: t('nearby.devicePosition'),
+  };
+
+  function openMarker(markerId: string): void {
+    const stop = stops.find(item => getStopKey(item) === markerId);
+    if (stop) {
+      onOpenStop(stop);
+    }
+  }
+
+  return (
+    <>
+      <TransitMap
+        camera={camera}
+        polylines={[]}
+        markers={[deviceMarker, ...stops.map(createStopMarker)]}
+        padding={{ top: 0, bottom: bottomPadding }}
+        onMarkerPress={openMarker}
+      />
+      <IconButton
+        icon={LocateFixed}
+        isFloating
+        accessibilityLabel={t('nearby.recenter')}
+        onPress={() => setRecenterCount(count => count + 1)}
+        style={styles.recenterButton}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  recenterButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useRef, useState } from 'react';
+import {
+  LOCATION_PROBLEM_BY_PERMISSION,
+  type LocationProblem,
+} from '../../../components/states';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import {
+  isPermissionGranted,
+  usePermission,
+} from '../../../hooks/usePermission';
+import {
+  useServices,
+  type DevicePosition,
+  type LocationResult,
+} from '../../../services';
+
+interface WatchedPosition {
+  /** Null until the first fix. */
+  position: DevicePosition | null;
+  problem: LocationProblem | null;
+  isPermissionLimited: boolean;
+  /** Prompts for the permission, or restarts the watch once it is granted. */
+  retryPositioning: () => void;
+}
+
+/** Prompts for permission once, then follows the device while the screen is visible. */
+export function useWatchedPosition(): WatchedPosition {
+  const { locationService } = useServices();
+  const { status, requestPermission } = usePermission('location');
+  const isGranted = isPermissionGranted(status);
+  const isVisible = useIsScreenVisible();
+  const hasPromptedRef = useRef(false);
+  const [result, setResult] = useState<LocationResult | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    if (isVisible && status === 'requestable' && !hasPromptedRef.current) {
+      hasPromptedRef.current = true;
+      void requestPermission();
+    }
+  }, [isVisible, requestPermission, status]);
+
+  useEffect(() => {
+    if (isVisible && isGranted) {
+      return locationService.watchPosition(setResult);
+    }
+  }, [isGranted, isVisible, locationService, retryCount]);
+
+  function restartWatch(): void {
+    setResult(null);
+    setRetryCount(count => count + 1);
+  }
+
+  const permissionProblem = status && LOCATION_PROBLEM_BY_PERMISSION[status];
+  return {
+    position: result?.position ?? null,
+    problem: permissionProblem ?? result?.failure ?? null,
+    isPermissionLimited: status === 'limited',
+    retryPositioning: isGranted ? restartWatch : requestPermission,
+  };
+}
