@@ -1,17 +1,9 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '../../../domain/limits';
+import { expandPlaceNameAliases } from '../../../domain/placeNameAliases';
 import { containsPostcode, removePostcode } from '../../../domain/postcode';
 
 /** The geocoder returns an empty array for shorter text. */
 const MIN_GEOCODER_TEXT_LENGTH = 3;
-
-/** Everyday names, with their spelling in the timetable. */
-const ALIASES: [RegExp, string][] = [
-  [/(?<!van )\bden bosch\b/i, "'s-Hertogenbosch"],
-  [/'?\bs[- ]gravenhage\b/i, 'Den Haag'],
-  [/\ba'dam\b/i, 'Amsterdam'],
-  [/\br'dam\b/i, 'Rotterdam'],
-  [/\bcs\b/i, 'Centraal'],
-];
 
 const STATION_WORD_PATTERN = /(^| )(ns[- ]?|trein)?station( |$)/i;
 
@@ -21,10 +13,11 @@ function getSearchableText(text: string): string | null {
 
 /** Returns the text to send, or null when the geocoder cannot match anything. */
 export function buildGeocoderText(typedText: string): string | null {
-  // Array.from keeps surrogate pairs whole; encodeURIComponent rejects a half.
-  const text = Array.from(typedText.trim())
+  const text = typedText
+    .trim()
     .slice(0, MAX_SEARCH_TEXT_LENGTH)
-    .join('')
+    // No name holds an emoji, and encodeURIComponent throws for half of one.
+    .replace(/[\ud800-\udfff]/g, '')
     .normalize('NFC')
     .replace(/[‘’ʼ`´]/g, "'")
     .replace(/[‐‑–—]/g, '-')
@@ -34,12 +27,7 @@ export function buildGeocoderText(typedText: string): string | null {
   if (containsPostcode(text) && !/[a-z]{3}/i.test(remainingText)) {
     return null;
   }
-  return getSearchableText(
-    ALIASES.reduce(
-      (result, [pattern, name]) => result.replace(pattern, name),
-      remainingText,
-    ),
-  );
+  return getSearchableText(expandPlaceNameAliases(remainingText));
 }
 
 /** Returns "delft" for "station delft"; null when `text` asks for no station. */

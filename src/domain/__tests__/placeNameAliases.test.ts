@@ -1,0 +1,12 @@
+import { expandPlaceNameAliases } from '../placeNameAliases';
+
+test.each([
+  ['station Den  Bosch', "station 's-Hertogenbosch"],
+  ['’s-Gravenhage', 'Den Haag'],
+  ['a’dam cs', 'Amsterdam Centraal'],
+  ["R'dam Blaak", 'Rotterdam Blaak'],
+  ['Johannes van den Bosch', 'Johannes van den Bosch'],
+  ['Olympics', 'Olympics'],
+])('expandPlaceNameAliases("%s") returns "%s"', (text, expectedText) => {
+  expect(expandPlaceNameAliases(text)).toBe(expectedText);
+});
