@@ -79,7 +79,7 @@ export async function sendRequest<Type extends keyof ResponseBodies>(
       signal?.removeEventListener('abort', abortRequest);
     });
 
-  // Progress events are throttled, and on Android they report no size for text.
+  // Progress events are throttled, and on Android they count no bytes of text.
   if (getBodySize(response.data) > MAX_RESPONSE_BYTES) {
     throw createSizeError(endpointName);
   }

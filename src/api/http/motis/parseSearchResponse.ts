@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { findPostcode } from '../../../domain/postcode';
-import { createLocationLabel, createStopLocation } from '../../../domain/stop';
+import { createStopResult } from '../../../domain/searchSuggestions';
+import { createLocationLabel } from '../../../domain/stop';
 import type { SearchResult, Stop } from '../../../domain/types';
 import { removeDuplicates } from '../collections';
 import { parseRows } from '../validation';
@@ -40,12 +41,6 @@ function getTown(match: Match): string {
     ? undefined
     : match.areas.find(area => area.adminLevel === TOWN_ADMIN_LEVEL);
   return (townArea ?? match.areas.find(area => area.default))?.name ?? '';
-}
-
-function createStopResult(stop: Stop): SearchResult {
-  const { name, town } = stop;
-  const location = createStopLocation(stop);
-  return { category: 'stop', name, town, location, stop, address: null };
 }
 
 function convertStopMatch(match: Match): SearchResult {
