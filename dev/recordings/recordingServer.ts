@@ -31,8 +31,12 @@ export interface RecordingServer extends LoopbackServer {
   ): void;
 }
 
+export function getRecordingPath(file: string): string {
+  return join(process.env.RECORDINGS_DIRECTORY ?? '', file);
+}
+
 export function readRecording(file: string): Buffer {
-  return readFileSync(join(process.env.RECORDINGS_DIRECTORY ?? '', file));
+  return readFileSync(getRecordingPath(file));
 }
 
 export function readRecordingIndex(): IndexedRecording[] {
