@@ -1,3 +1,160 @@
+import type { Contact } from '../../src/services';
+import { COMMUTER } from './commuter';
 import type { Scenario } from './Scenario';
 
-export const placesScenarios: Scenario[] = [];
+/** Returns a contact whose address is stored on one line. */
+export function createContact(name: string, street: string): Contact {
+  return {
+    id: name,
+    name,
+    postalAddresses: [{ street, postcode: '', town: '' }],
+  };
+}
+
+export function createLargeAddressBook(): Contact[] {
+  return Array.from({ length: 5000 }, (_, index) =>
+    createContact(
+      `Klant ${String(index + 1).padStart(4, '0')}`,
+      `Kerkstraat ${(index % 40) + 1}, Amsterdam`,
+    ),
+  );
+}
+
+const editorScenarios: Scenario[] = [
+  {
+    ...COMMUTER,
+    name: 'placesEditor',
+    description: 'The Places editor, opened from the empty School chip',
+    steps: [{ press: 'School instellen' }],
+    expectedText: 'Gebruik huidige locatie',
+  },
+  {
+    ...COMMUTER,
+    name: 'placesSearch',
+    description: 'Search results inside the open card',
+    steps: [
+      { press: 'School instellen' },
+      { type: 'markt', into: 'Zoek een adres of halte' },
+    ],
+    expectedText: 'Grote Markt 2',
+  },
+  {
+    ...COMMUTER,
+    name: 'placesCleared',
+    description: 'A cleared place can be restored',
+    steps: [{ press: 'School instellen' }, { press: 'Werk wissen' }],
+    expectedText: 'Ongedaan maken',
+  },
+  {
+    name: 'placesApproximateLocation',
+    description: 'An approximate position is not stored as an address',
+    permissions: { location: 'limited' },
+    steps: [{ press: 'Thuis instellen' }, { press: 'Gebruik huidige locatie' }],
+    expectedText: /niet precies genoeg/,
+  },
+  {
+    name: 'placesOffline',
+    description: 'The address of the current position cannot be requested',
+    isOffline: true,
+    steps: [{ press: 'Thuis instellen' }, { press: 'Gebruik huidige locatie' }],
+    expectedText: /^Je adres opzoeken is niet gelukt/,
+  },
+];
+
+const contactScenarios: Scenario[] = [
+  {
+    name: 'contactsList',
+    description: 'One row per postal address',
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Neude 11, Utrecht',
+  },
+  {
+    name: 'contactsLarge',
+    description: 'An address book of 5,000 contacts',
+    configure: ({ contactService }) =>
+      contactService.setContacts(createLargeAddressBook()),
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Klant 0001',
+  },
+  {
+    name: 'contactsEmpty',
+    description: 'No contact has a postal address',
+    configure: ({ contactService }) => contactService.setContacts([]),
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Geen contacten met een adres',
+  },
+  {
+    name: 'contactsNoMatch',
+    description: 'No contact matches the search text',
+    steps: [
+      { press: 'Contacten' },
+      { waitFor: 'Huisarts' },
+      { type: 'bakker', into: 'Zoek een contact' },
+    ],
+    expectedText: 'Geen contact gevonden',
+  },
+  {
+    name: 'contactsReadFailure',
+    description: 'The address book cannot be read',
+    configure: ({ contactService }) => contactService.setReadsFailing(true),
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Contacten lezen is niet gelukt',
+  },
+  {
+    name: 'contactsUnresolved',
+    description: 'An address without a match, ready to edit',
+    steps: [{ press: 'Contacten' }, { press: /^Sportclub/ }],
+    expectedText: 'Adres niet gevonden',
+  },
+  {
+    name: 'contactsDoubtfulMatch',
+    description: 'An address without a house number lists candidates',
+    configure: ({ contactService }) =>
+      contactService.setContacts([
+        createContact('Kapper', 'Kerkstraat, Amsterdam'),
+      ]),
+    steps: [{ press: 'Contacten' }, { press: /^Kapper/ }],
+    expectedText: 'Of bedoel je',
+  },
+  {
+    name: 'contactsOffline',
+    description: 'An address cannot be resolved offline',
+    isOffline: true,
+    steps: [{ press: 'Contacten' }, { press: /^Huisarts/ }],
+    expectedText: 'Je bent offline',
+  },
+  {
+    name: 'contactsDenied',
+    description: 'The contacts prompt was declined and can be shown again',
+    configure: ({ permissionService }) =>
+      permissionService.setPromptResult('contacts', 'requestable'),
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Toegang geven',
+  },
+  {
+    name: 'contactsBlocked',
+    description: 'Only the system settings can grant contacts access',
+    permissions: { contacts: 'blocked' },
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Open instellingen',
+  },
+  {
+    name: 'contactsLimited',
+    description: 'Only a subset of the contacts is shared',
+    permissions: { contacts: 'limited' },
+    steps: [{ press: 'Contacten' }, { waitFor: 'Huisarts' }],
+    expectedText: 'Meer delen',
+  },
+  {
+    name: 'contactsUnavailable',
+    description: 'The device offers no contacts',
+    permissions: { contacts: 'unavailable' },
+    steps: [{ press: 'Contacten' }],
+    expectedText: 'Contacten niet beschikbaar',
+  },
+];
+
+export const placesScenarios: Scenario[] = [
+  ...editorScenarios,
+  ...contactScenarios,
+];

@@ -1,3 +1,194 @@
-import type { Scenario } from './Scenario';
+import { MAX_SEARCH_TEXT_LENGTH } from '../../src/domain/limits';
+import type { ResponseMode } from '../fakes/travel/createFakeTravelProvider';
+import { COMMUTER } from './commuter';
+import type { Scenario, ScenarioStep } from './Scenario';
 
-export const plannerScenarios: Scenario[] = [];
+/** Opens the destination search and types `text`. */
+export function createSearchSteps(text: string): ScenarioStep[] {
+  return [{ press: /^Naar,/ }, { type: text, into: 'Zoek een adres of halte' }];
+}
+
+/** Adds Gouda as the via stop, starting in the travel options sheet. */
+export const ADD_VIA_STEPS: ScenarioStep[] = [
+  { press: 'Halte of station toevoegen' },
+  { type: 'gouda', into: 'Zoek een halte of station' },
+  { press: /^Gouda, Station/ },
+];
+
+function createResponseModeStep(mode: ResponseMode): ScenarioStep {
+  return { run: ({ travelProvider }) => travelProvider.setResponseMode(mode) };
+}
+
+const formScenarios: Scenario[] = [
+  {
+    ...COMMUTER,
+    name: 'planFilled',
+    description: 'Plan with a destination, a picked time and a via stop',
+    steps: [
+      ...createSearchSteps('domplein 9'),
+      { press: /^Domplein 9, Adres/ },
+      { press: /^Datum en tijd/ },
+      { press: 'Morgen' },
+      { press: /^Vertrek morgen/ },
+      { press: 'Reisopties' },
+      ...ADD_VIA_STEPS,
+      { press: 'Toepassen' },
+    ],
+    expectedText: 'Reisopties, 1 actief',
+  },
+  {
+    ...COMMUTER,
+    name: 'planInvalid',
+    description: 'Plan submitted without a destination',
+    steps: [{ waitFor: 'Van, Huidige locatie' }, { press: 'Plan je reis' }],
+    expectedText: 'Kies waar je heen gaat.',
+  },
+  {
+    ...COMMUTER,
+    name: 'planOffline',
+    description: 'Planning is disabled offline',
+    isOffline: true,
+    expectedText: /^Je bent offline/,
+  },
+  {
+    name: 'planDateTime',
+    description: 'The date and time sheet',
+    steps: [{ press: /^Datum en tijd/ }, { press: 'Over 1 uur' }],
+    expectedText: 'Wanneer reis je?',
+  },
+  {
+    name: 'planOptions',
+    description: 'The travel options sheet with stored choices',
+    userData: {
+      travelOptions: [{ excludedModes: ['ferry'], extraTransferMinutes: 5 }],
+    },
+    steps: [{ press: 'Reisopties, 2 actief' }],
+    expectedText: 'Toepassen',
+  },
+  {
+    name: 'planOptionsLastMode',
+    description: 'The last selected mode cannot be excluded',
+    userData: {
+      travelOptions: [
+        {
+          excludedModes: ['bus', 'tram', 'metro', 'ferry'],
+          extraTransferMinutes: 0,
+        },
+      ],
+    },
+    steps: [{ press: /^Reisopties/ }, ...ADD_VIA_STEPS, { press: 'Trein' }],
+    expectedText: /minstens één/,
+  },
+];
+
+const currentLocationScenarios: Scenario[] = [
+  {
+    name: 'planLocationDenied',
+    description: 'The location prompt was declined and can be shown again',
+    configure: ({ permissionService }) =>
+      permissionService.setPromptResult('location', 'requestable'),
+    steps: [{ press: 'Huidige locatie' }],
+    expectedText: 'Locatie toestaan',
+  },
+  {
+    name: 'planLocationBlocked',
+    description: 'Only the system settings can grant location access',
+    permissions: { location: 'blocked' },
+    steps: [{ press: 'Huidige locatie' }],
+    expectedText: 'Open instellingen',
+  },
+  {
+    name: 'planLocationServicesOff',
+    description: 'Location services are off on the device',
+    permissions: { location: 'unavailable' },
+    steps: [{ press: 'Huidige locatie' }],
+    expectedText: 'Locatievoorzieningen staan uit',
+  },
+  {
+    name: 'planLocationTimeout',
+    description: 'The device finds no position in time',
+    configure: ({ locationService }) => locationService.setFailure('timeout'),
+    steps: [{ press: 'Huidige locatie' }],
+    expectedText: 'Locatie niet gevonden',
+  },
+  {
+    name: 'planLocationApproximate',
+    description: 'Only the approximate location is granted',
+    permissions: { location: 'limited' },
+    steps: [{ press: 'Huidige locatie' }],
+    expectedText: /^Je locatie is niet precies/,
+  },
+];
+
+const searchScenarios: Scenario[] = [
+  {
+    ...COMMUTER,
+    name: 'searchStart',
+    description: 'Location search with shortcuts, recents and favourites',
+    steps: [{ press: /^Naar,/ }],
+    expectedText: 'Recent',
+  },
+  {
+    name: 'searchFirstUse',
+    description: 'Location search without stored locations',
+    steps: [{ press: /^Van,/ }],
+    expectedText: /^Typ een adres/,
+  },
+  {
+    ...COMMUTER,
+    name: 'searchResults',
+    description: 'Stored locations followed by the provider’s results',
+    steps: createSearchSteps('utrecht dom'),
+    expectedText: 'Domtoren',
+  },
+  {
+    name: 'searchLoading',
+    description: 'The first response has not arrived',
+    steps: [createResponseModeStep('pending'), ...createSearchSteps('utrecht')],
+    expectedText: 'Bezig met laden',
+  },
+  {
+    name: 'searchTwoCharacters',
+    description: 'Two characters without a match',
+    steps: createSearchSteps('qx'),
+    expectedText: 'Typ nog even door',
+  },
+  {
+    name: 'searchPostcode',
+    description: 'A postcode without street and town',
+    steps: createSearchSteps('2741 jv 12'),
+    expectedText: 'Zoek op straat en plaats',
+  },
+  {
+    name: 'searchNoResults',
+    description: 'Text without a match',
+    steps: createSearchSteps('qqqqxxxx'),
+    expectedText: 'Niets gevonden',
+  },
+  {
+    name: 'searchTooLong',
+    description: 'Text longer than MAX_SEARCH_TEXT_LENGTH',
+    steps: createSearchSteps('a'.repeat(MAX_SEARCH_TEXT_LENGTH + 1)),
+    expectedText: 'Je zoektekst is te lang',
+  },
+  {
+    name: 'searchTimeout',
+    description: 'The search request times out',
+    steps: [createResponseModeStep('timeout'), ...createSearchSteps('utrecht')],
+    expectedText: 'Het duurt te lang',
+  },
+  {
+    ...COMMUTER,
+    name: 'searchOffline',
+    description: 'Offline, stored locations are still found',
+    isOffline: true,
+    steps: createSearchSteps('amsterdam'),
+    expectedText: /^Leidseplein.*favoriet$/,
+  },
+];
+
+export const plannerScenarios: Scenario[] = [
+  ...formScenarios,
+  ...currentLocationScenarios,
+  ...searchScenarios,
+];

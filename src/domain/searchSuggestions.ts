@@ -1,3 +1,4 @@
+import { expandPlaceNameAliases } from './placeNameAliases';
 import { createStopLocation, isSameStop, restoreStop } from './stop';
 import { matchesQuery, normalizeText } from './text';
 import {
@@ -54,12 +55,12 @@ export function createSuggestions(
   return results.map(result => ({ result, source }));
 }
 
-/** Returns places, then favourites, then recents. */
+/** Returns places, then favourites, then the other recents. */
 export function listStoredSuggestions(
   { places, favourites, recentLocations, recentStops }: StoredLocations,
   getPlaceName: (slot: PlaceSlot) => string,
 ): SearchSuggestion[] {
-  return [
+  return removeRepeatedResults([
     ...places.map(place => ({
       result: createPlaceResult(place, getPlaceName(place.slot)),
       source: place.slot,
@@ -73,7 +74,7 @@ export function listStoredSuggestions(
       recentStops.map(restoreStop).map(createStopResult),
       'recent',
     ),
-  ];
+  ]);
 }
 
 function isSameResult(first: SearchResult, second: SearchResult): boolean {
@@ -96,7 +97,9 @@ function removeRepeatedResults(
 
 function getSearchableText({ name, location, stop }: SearchResult): string {
   const stationKeyword = stop?.kind === 'station' ? 'station' : '';
-  return normalizeText(`${stationKeyword} ${name} ${location.label}`);
+  return normalizeText(
+    `${stationKeyword} ${name} ${expandPlaceNameAliases(location.label)}`,
+  );
 }
 
 /** Lists the stored suggestions that match `text`, then the other provider results. */
@@ -105,16 +108,13 @@ export function mergeSuggestions(
   storedSuggestions: SearchSuggestion[],
   providerResults: SearchResult[],
 ): SearchSuggestion[] {
-  const query = normalizeText(text);
+  const query = normalizeText(expandPlaceNameAliases(text));
   const storedMatches = storedSuggestions.filter(
     ({ result }) =>
       query !== '' && matchesQuery(getSearchableText(result), query),
   );
   return removeRepeatedResults([
-    ...removeRepeatedResults(storedMatches).slice(
-      0,
-      MAX_STORED_SUGGESTION_COUNT,
-    ),
+    ...storedMatches.slice(0, MAX_STORED_SUGGESTION_COUNT),
     ...createSuggestions(providerResults, 'provider'),
   ]);
 }

@@ -1,8 +1,4 @@
-import {
-  keepPreviousData,
-  queryOptions,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../domain/time';
 import type { SearchResult } from '../../domain/types';
 import type { SearchRequest, TravelProvider } from '../TravelProvider';
@@ -29,7 +25,6 @@ export function createSearchQueryOptions(
         signal,
       ),
     }),
-    placeholderData: keepPreviousData,
     staleTime: SEARCH_CACHE_AGE_MS,
     gcTime: SEARCH_CACHE_AGE_MS,
   });

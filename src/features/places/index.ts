@@ -1,1 +1,9 @@
+export { LocationProblemSheet } from './components/LocationProblemSheet';
+export { useDeviceLocator } from './hooks/useDeviceLocator';
+export {
+  applyPlaceAddress,
+  applyPlaceName,
+  createPlaceEnd,
+  isPlaceEnd,
+} from './placeEnds';
 export { PlacesScreen } from './screens/PlacesScreen';

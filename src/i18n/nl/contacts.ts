@@ -1,1 +1,42 @@
-export const contacts = {} as const;
+export const contacts = {
+  title: 'Contacten',
+  subtitle: 'Alleen contacten met een adres',
+  searchLabel: 'Zoek een contact',
+  unnamed: 'Contact zonder naam',
+  allow: 'Toegang geven',
+  limited: 'Je deelt maar een deel van je contacten.',
+  shareMore: 'Meer delen',
+  access: {
+    requestable: {
+      title: 'Reis naar een contact',
+      text: 'Zometeen leest je contacten om hun adres in te vullen. Alleen het adres dat je kiest verlaat je telefoon, nooit een naam.',
+    },
+    blocked: {
+      title: 'Geen toegang tot je contacten',
+      text: 'Geef Zometeen toegang om het adres van een contact in te vullen. Namen verlaten je telefoon nooit.',
+    },
+    unavailable: {
+      title: 'Contacten niet beschikbaar',
+      text: 'Op dit toestel kan Zometeen geen contacten lezen. Je kunt het adres wel zelf typen.',
+    },
+  },
+  readFailed: {
+    title: 'Contacten lezen is niet gelukt',
+    text: 'Je telefoon gaf je contacten niet door. Probeer het nog eens.',
+  },
+  empty: {
+    title: 'Geen contacten met een adres',
+    text: 'Geef een contact een adres in je contacten-app, dan zie je het hier.',
+  },
+  noMatch: {
+    title: 'Geen contact gevonden',
+    text: 'Zoek op naam, straat of plaats.',
+  },
+  unresolved: {
+    title: 'Adres niet gevonden',
+    text: 'We kunnen het adres van {{name}} niet vinden. Pas het aan en zoek opnieuw.',
+    fieldLabel: 'Straat, huisnummer en plaats',
+    search: 'Zoek dit adres',
+    candidates: 'Of bedoel je',
+  },
+} as const;

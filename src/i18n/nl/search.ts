@@ -1,4 +1,13 @@
 export const search = {
+  fieldLabel: {
+    all: 'Zoek een adres of halte',
+    stops: 'Zoek een halte of station',
+  },
+  hint: {
+    all: 'Typ een adres, een halte, een station of een bekende plek.',
+    stops: 'Typ de halte of het station waar je langs wilt reizen.',
+  },
+  section: { recent: 'Recent', favourite: 'Favorieten' },
   category: { address: 'Adres', street: 'Straat', pointOfInterest: 'Plek' },
   source: { favourite: 'favoriet', recent: 'recent gebruikt' },
   tooShort: {

@@ -1,3 +1,46 @@
-export function ContactsScreen(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from 'react';
+import type { SearchResult } from '../../../domain/types';
+import {
+  isPermissionGranted,
+  usePermission,
+} from '../../../hooks/usePermission';
+import { useServices } from '../../../services';
+import { useUpdatePlanForm } from '../../../store';
+import type { ScreenProps } from '../../../types/navigation';
+import { useAddressLookup } from '../hooks/useAddressLookup';
+import { useContactEntries } from '../hooks/useContactEntries';
+import { ContactsView } from './ContactsScreen.view';
+
+export function ContactsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Contacts'>): ReactElement {
+  const { permissionService } = useServices();
+  const updatePlanForm = useUpdatePlanForm();
+  const { status, requestPermission } = usePermission('contacts');
+  const contactEntries = useContactEntries(isPermissionGranted(status));
+  const lookup = useAddressLookup(fillField);
+  const [text, setText] = useState('');
+
+  useEffect(() => {
+    void requestPermission();
+  }, [requestPermission]);
+
+  function fillField({ location }: SearchResult): void {
+    updatePlanForm({ [route.params.field]: { ...location, type: 'contact' } });
+    navigation.popTo('Tabs');
+  }
+
+  return (
+    <ContactsView
+      status={status}
+      contactEntries={contactEntries}
+      lookup={lookup}
+      text={text}
+      onChangeText={setText}
+      onSelectResult={fillField}
+      onRequestAccess={requestPermission}
+      onOpenSettings={() => permissionService.openSettings()}
+    />
+  );
 }

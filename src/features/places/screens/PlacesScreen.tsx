@@ -1,3 +1,60 @@
-export function PlacesScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ui';
+import type { Location, PlaceSlot } from '../../../domain/types';
+import { useUpdatePlanForm, useUserData } from '../../../store';
+import type { ScreenProps } from '../../../types/navigation';
+import { usePlaceActions } from '../hooks/usePlaceActions';
+import { createPlaceEnd } from '../placeEnds';
+import { PlacesView } from './PlacesScreen.view';
+
+export function PlacesScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Places'>): ReactElement {
+  const { t } = useTranslation();
+  const places = useUserData(state => state.places);
+  const updatePlanForm = useUpdatePlanForm();
+  const { storePlace, clearPlace } = usePlaceActions();
+  const [openSlot, setOpenSlot] = useState<PlaceSlot | null>(params.slot);
+  const [text, setText] = useState('');
+
+  function changeOpenSlot(slot: PlaceSlot | null): void {
+    setOpenSlot(slot);
+    setText('');
+  }
+
+  async function selectLocation(
+    slot: PlaceSlot,
+    location: Location,
+  ): Promise<void> {
+    const isStored = await storePlace(slot, location);
+    if (!isStored || !navigation.isFocused()) {
+      return;
+    }
+    if (params.field && slot === params.slot) {
+      updatePlanForm({ [params.field]: createPlaceEnd(slot, location) });
+      navigation.popTo('Tabs');
+    } else {
+      changeOpenSlot(null);
+    }
+    showToast({
+      message: t('places.stored', {
+        name: t(`common.place.${slot}`),
+        address: location.label,
+      }),
+    });
+  }
+
+  return (
+    <PlacesView
+      places={places}
+      openSlot={openSlot}
+      text={text}
+      onChangeText={setText}
+      onToggle={slot => changeOpenSlot(slot === openSlot ? null : slot)}
+      onSelect={selectLocation}
+      onClear={clearPlace}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { createSearchQueryOptions } from '../../../api/queries/search';
 import {
   mergeSuggestions,
@@ -27,6 +27,7 @@ export function useLocationSearch(
   const query = useQuery({
     ...createSearchQueryOptions(travelProvider, { text, scope }),
     enabled: useIsTypingPaused(text),
+    placeholderData: keepPreviousData,
   });
   const loadState = useLoadState(query, undefined);
   const isAnswered = query.data !== undefined && !query.isPlaceholderData;

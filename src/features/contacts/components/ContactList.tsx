@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import BookUser from 'lucide-react-native/icons/book-user';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Divider,
+  ListRowSkeleton,
+  Skeleton,
+  StateMessage,
+} from '../../../components/ui';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { filterContactEntries, type ContactEntry } from '../contactEntries';
+import type { ContactEntries } from '../hooks/useContactEntries';
+import { ContactRow } from './ContactRow';
+
+const SKELETON_ROW_COUNT = 6;
+
+interface ContactListProps extends ContactEntries {
+  text: string;
+  loadingEntry: ContactEntry | null;
+  onSelect: (entry: ContactEntry) => void;
+}
+
+export function ContactList({
+  entries,
+  hasFailed,
+  reloadEntries,
+  text,
+  loadingEntry,
+  onSelect,
+}: ContactListProps): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const listRef = useRef<FlashListRef<ContactEntry>>(null);
+  const deferredText = useDeferredValue(text);
+  const matches = useMemo(
+    () => filterContactEntries(entries ?? [], deferredText),
+    [deferredText, entries],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [deferredText]);
+
+  if (entries === undefined) {
+    return hasFailed ? (
+      <StateMessage
+        icon={CircleAlert}
+        title={t('contacts.readFailed.title')}
+        text={t('contacts.readFailed.text')}
+        action={{ label: t('common.retry'), onPress: reloadEntries }}
+      />
+    ) : (
+      <Skeleton repeatCount={SKELETON_ROW_COUNT}>
+        <ListRowSkeleton />
+      </Skeleton>
+    );
+  }
+  if (matches.length === 0) {
+    const reason = entries.length === 0 ? 'empty' : 'noMatch';
+    return (
+      <StateMessage
+        icon={reason === 'empty' ? BookUser : SearchX}
+        title={t(`contacts.${reason}.title`)}
+        text={t(`contacts.${reason}.text`)}
+      />
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      keyExtractor={entry => entry.key}
+      renderItem={({ item }) => (
+        <ContactRow
+          entry={item}
+          isLoading={item === loadingEntry}
+          onSelect={onSelect}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}

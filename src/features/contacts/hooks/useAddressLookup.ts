@@ -1,0 +1,90 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { createSearchQueryOptions } from '../../../api/queries/search';
+import { retryLoad } from '../../../components/states';
+import { findAddressMatch } from '../../../domain/addressMatching';
+import {
+  buildAddressQuery,
+  parseAddress,
+  type ParsedAddress,
+} from '../../../domain/addressParsing';
+import type { SearchResult } from '../../../domain/types';
+import { useLoadState, type LoadFailure } from '../../../hooks/useLoadState';
+import { useServices } from '../../../services';
+import type { ContactEntry } from '../contactEntries';
+
+export interface UnresolvedAddress {
+  entry: ContactEntry;
+  /** Doubtful matches, which only the traveller can accept. */
+  candidates: SearchResult[];
+  failure: LoadFailure | null;
+  isLoading: boolean;
+}
+
+export interface AddressLookup {
+  loadingEntry: ContactEntry | null;
+  unresolvedAddress: UnresolvedAddress | null;
+  lookUpEntry: (entry: ContactEntry) => void;
+  lookUpEditedText: (text: string) => void;
+  cancelLookup: () => void;
+}
+
+/** Geocodes a contact's address, and calls `onResolved` only for a certain match. */
+export function useAddressLookup(
+  onResolved: (result: SearchResult) => void,
+): AddressLookup {
+  const { travelProvider } = useServices();
+  const [entry, setEntry] = useState<ContactEntry | null>(null);
+  const [editedAddress, setEditedAddress] = useState<ParsedAddress | null>(
+    null,
+  );
+  const address = entry && (editedAddress ?? entry.address);
+  const text = address ? buildAddressQuery(address) : '';
+
+  const query = useQuery({
+    ...createSearchQueryOptions(travelProvider, { text, scope: 'addresses' }),
+    enabled: address !== null,
+  });
+  const loadState = useLoadState(query, undefined);
+  const results = query.data?.results;
+  const failure = results ? null : loadState.failure;
+  const match = address && findAddressMatch(address, results ?? []);
+  const needsCorrection =
+    match === null && Boolean(results || failure || editedAddress);
+
+  const handleMatch = useEffectEvent(onResolved);
+  useEffect(() => {
+    if (match) {
+      handleMatch(match);
+    }
+  }, [match]);
+
+  const lookUpEntry = useCallback((nextEntry: ContactEntry) => {
+    setEntry(nextEntry);
+    setEditedAddress(null);
+  }, []);
+
+  function lookUpEditedText(editedText: string): void {
+    const nextAddress = parseAddress(editedText);
+    setEditedAddress(nextAddress);
+    if (buildAddressQuery(nextAddress) === text) {
+      retryLoad(loadState);
+    }
+  }
+
+  return {
+    loadingEntry: query.isFetching ? entry : null,
+    unresolvedAddress:
+      entry && needsCorrection
+        ? {
+            entry,
+            candidates: results ?? [],
+            failure,
+            isLoading: query.isFetching,
+          }
+        : null,
+    lookUpEntry,
+    lookUpEditedText,
+    cancelLookup: () => setEntry(null),
+  };
+}

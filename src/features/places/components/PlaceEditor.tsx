@@ -1,0 +1,86 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Callout, TextField } from '../../../components/ui';
+import { isSearchActive } from '../../../domain/searchText';
+import type { Location } from '../../../domain/types';
+import { spacing } from '../../../theme';
+import { SearchResults } from '../../search';
+import { useCurrentAddress } from '../hooks/useCurrentAddress';
+import { LocationProblemSheet } from './LocationProblemSheet';
+
+interface PlaceEditorProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSelect: (location: Location) => void;
+}
+
+function CurrentAddressButton({
+  onSelect,
+}: Pick<PlaceEditorProps, 'onSelect'>): ReactElement {
+  const { t } = useTranslation();
+  const { findAddress, isLoading, problem, locator } =
+    useCurrentAddress(onSelect);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={LocateFixed}
+        label={t('places.useCurrentLocation')}
+        isLoading={isLoading}
+        onPress={findAddress}
+      />
+      {problem && (
+        <Callout
+          icon={CircleAlert}
+          severity="warning"
+          text={t(`places.problem.${problem}`)}
+        />
+      )}
+      <LocationProblemSheet locator={locator} />
+    </>
+  );
+}
+
+export function PlaceEditor({
+  text,
+  onChangeText,
+  onSelect,
+}: PlaceEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const isSearching = isSearchActive(text);
+  return (
+    <>
+      <View
+        style={[styles.controls, isSearching && styles.controlsAboveResults]}
+      >
+        <TextField
+          autoFocus
+          label={t('search.fieldLabel.all')}
+          value={text}
+          onChangeText={onChangeText}
+        />
+        {!isSearching && <CurrentAddressButton onSelect={onSelect} />}
+      </View>
+      {isSearching && (
+        <SearchResults
+          isInline
+          text={text}
+          scope="all"
+          onSelect={result => onSelect(result.location)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  controlsAboveResults: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,110 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  LOCATION_PROBLEM_BY_PERMISSION,
+  type LocationProblem,
+} from '../../../components/states';
+import type { Coordinates } from '../../../domain/types';
+import {
+  isPermissionGranted,
+  usePermission,
+} from '../../../hooks/usePermission';
+import {
+  useServices,
+  type LocationService,
+  type PermissionStatus,
+} from '../../../services';
+
+const MAX_PRECISE_ACCURACY_METERS = 100;
+
+export interface LocationFix extends Coordinates {
+  isApproximate: boolean;
+}
+
+export interface DeviceLocator {
+  /** Requests the permission where needed, then one position. */
+  locateDevice: () => void;
+  isLocating: boolean;
+  problem: LocationProblem | null;
+  dismissProblem: () => void;
+}
+
+async function getLocationFix(
+  locationService: LocationService,
+  status: PermissionStatus,
+): Promise<LocationFix | LocationProblem> {
+  const permissionProblem = LOCATION_PROBLEM_BY_PERMISSION[status];
+  if (permissionProblem !== null) {
+    return permissionProblem;
+  }
+  const { position, failure } = await locationService.getCurrentPosition();
+  if (position === null) {
+    return failure;
+  }
+  const { lat, lon, accuracyMeters } = position;
+  const isApproximate =
+    status === 'limited' || accuracyMeters > MAX_PRECISE_ACCURACY_METERS;
+  return { lat, lon, isApproximate };
+}
+
+/** `onLocated` is not called when the traveller has left the screen meanwhile. */
+export function useDeviceLocator(
+  onLocated: (fix: LocationFix) => void,
+): DeviceLocator {
+  const { locationService, permissionService, appStateMonitor } = useServices();
+  const { status, requestPermission } = usePermission('location');
+  const [problem, setProblem] = useState<LocationProblem | null>(null);
+
+  const { mutate, reset, isPending } = useMutation({
+    mutationFn: async (pendingStatus: Promise<PermissionStatus>) =>
+      getLocationFix(locationService, await pendingStatus),
+    networkMode: 'always',
+  });
+  useFocusEffect(useCallback(() => reset, [reset]));
+
+  function handleResult(result: LocationFix | LocationProblem): void {
+    if (typeof result === 'string') {
+      setProblem(result);
+    } else {
+      setProblem(null);
+      onLocated(result);
+    }
+  }
+
+  function startAttempt({ canPrompt }: { canPrompt: boolean }): void {
+    if (!isPending) {
+      mutate(
+        canPrompt
+          ? requestPermission()
+          : permissionService.checkPermission('location'),
+        {
+          onSuccess: handleResult,
+        },
+      );
+    }
+  }
+
+  // The traveller may have solved the problem in the system settings.
+  const handleAppStateChange = useEffectEvent((isActive: boolean) => {
+    if (isActive && problem !== null) {
+      startAttempt({ canPrompt: false });
+    }
+  });
+  useEffect(
+    () =>
+      appStateMonitor.addListener(isActive => handleAppStateChange(isActive)),
+    [appStateMonitor],
+  );
+
+  return {
+    locateDevice: () =>
+      startAttempt({ canPrompt: !isPermissionGranted(status) }),
+    isLocating: isPending,
+    problem,
+    dismissProblem() {
+      reset();
+      setProblem(null);
+    },
+  };
+}

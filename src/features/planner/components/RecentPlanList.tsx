@@ -1,0 +1,50 @@
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  SectionTitle,
+} from '../../../components/ui';
+import type { RecentPlan } from '../../../domain/types';
+import { formatEndLabel } from '../../journeys';
+
+export type PlanEnds = Pick<RecentPlan, 'from' | 'to'>;
+
+interface RecentPlanListProps {
+  plans: PlanEnds[];
+  onSelect: (plan: PlanEnds) => void;
+}
+
+export function RecentPlanList({
+  plans,
+  onSelect,
+}: RecentPlanListProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t('planner.recentPlans.title')} />
+      <ListCard>
+        {plans.map((plan, index) => {
+          const from = formatEndLabel(plan.from);
+          const to = formatEndLabel(plan.to);
+          return (
+            <ListRow
+              key={index}
+              hasChevron
+              leading={<IconTile icon={History} />}
+              title={to}
+              subtitle={t('planner.recentPlans.origin', { from })}
+              accessibilityLabel={t('planner.recentPlans.spokenRow', {
+                from,
+                to,
+              })}
+              onPress={() => onSelect(plan)}
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { createStylesHook, spacing } from '../../../theme';
+
+export const useStyles = createStylesHook(colors => ({
+  screen: { backgroundColor: colors.cardBackground },
+  field: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  rows: { marginHorizontal: -spacing.lg },
+  hint: { padding: spacing.xl, textAlign: 'center' },
+}));

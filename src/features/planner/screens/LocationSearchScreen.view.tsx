@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingScreen,
+  ScreenHeader,
+  ScreenScrollView,
+  SectionTitle,
+  Text,
+  TextField,
+} from '../../../components/ui';
+import type { SearchSuggestion } from '../../../domain/searchSuggestions';
+import { isSearchActive } from '../../../domain/searchText';
+import type { JourneyEnd } from '../../../domain/types';
+import type { JourneyEndField } from '../../../types/navigation';
+import {
+  SearchResults,
+  SuggestionList,
+  type SearchScope,
+  type SelectResult,
+} from '../../search';
+import { ShortcutChips } from '../components/ShortcutChips';
+import { useStyles } from './LocationSearchScreen.styles';
+
+const SECTION_SOURCES = ['recent', 'favourite'] as const;
+
+interface LocationSearchViewProps {
+  field: JourneyEndField | 'via';
+  scope: SearchScope;
+  text: string;
+  storedSuggestions: SearchSuggestion[];
+  onChangeText: (text: string) => void;
+  onSelect: SelectResult;
+  onFill: (field: JourneyEndField, end: JourneyEnd) => void;
+}
+
+export function LocationSearchView({
+  field,
+  scope,
+  text,
+  storedSuggestions,
+  onChangeText,
+  onSelect,
+  onFill,
+}: LocationSearchViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sections = SECTION_SOURCES.map(source => ({
+    source,
+    suggestions: storedSuggestions.filter(
+      suggestion => suggestion.source === source,
+    ),
+  })).filter(({ suggestions }) => suggestions.length > 0);
+
+  return (
+    <KeyboardAvoidingScreen style={styles.screen}>
+      <ScreenHeader title={t(`planner.field.${field}`)} />
+      <View style={styles.field}>
+        <TextField
+          autoFocus
+          label={t(`search.fieldLabel.${scope}`)}
+          value={text}
+          onChangeText={onChangeText}
+        />
+      </View>
+      {isSearchActive(text) ? (
+        <SearchResults text={text} scope={scope} onSelect={onSelect} />
+      ) : (
+        <ScreenScrollView keyboardDismissMode="on-drag">
+          {field !== 'via' && <ShortcutChips field={field} onFill={onFill} />}
+          {sections.map(({ source, suggestions }) => (
+            <View key={source}>
+              <SectionTitle title={t(`search.section.${source}`)} />
+              <View style={styles.rows}>
+                <SuggestionList suggestions={suggestions} onSelect={onSelect} />
+              </View>
+            </View>
+          ))}
+          {sections.length === 0 && (
+            <Text color="captionText" style={styles.hint}>
+              {t(`search.hint.${scope}`)}
+            </Text>
+          )}
+        </ScreenScrollView>
+      )}
+    </KeyboardAvoidingScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, ScreenScrollView } from '../../../components/ui';
+import type { PlanProblem } from '../../../domain/planValidation';
+import { ActiveJourneyCard, CommuteCard } from '../../journeys';
+import {
+  PlanFormCard,
+  type PlanFormCardProps,
+} from '../components/PlanFormCard';
+import { RecentPlanList, type PlanEnds } from '../components/RecentPlanList';
+import { ShortcutChips } from '../components/ShortcutChips';
+
+interface PlanViewProps extends PlanFormCardProps {
+  problem: PlanProblem | null;
+  isOnline: boolean;
+  recentPlans: PlanEnds[];
+  onSubmit: (ends?: PlanEnds) => void;
+}
+
+export function PlanView({
+  problem,
+  isOnline,
+  recentPlans,
+  onSubmit,
+  ...formProps
+}: PlanViewProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenScrollView>
+      <ActiveJourneyCard />
+      <PlanFormCard {...formProps} />
+      {problem && (
+        <Callout
+          icon={CircleAlert}
+          severity="danger"
+          text={t(`planner.problem.${problem}`)}
+        />
+      )}
+      <ShortcutChips
+        field="to"
+        currentLocationField="from"
+        onFill={(field, end) => formProps.onChange({ [field]: end })}
+      />
+      {!isOnline && (
+        <Callout
+          icon={WifiOff}
+          severity="warning"
+          text={t('planner.offline')}
+        />
+      )}
+      <Button
+        label={t('planner.submit')}
+        trailingIcon={ArrowRight}
+        isDisabled={!isOnline}
+        onPress={onSubmit}
+      />
+      <CommuteCard />
+      {recentPlans.length > 0 && (
+        <RecentPlanList plans={recentPlans} onSelect={onSubmit} />
+      )}
+    </ScreenScrollView>
+  );
+}
