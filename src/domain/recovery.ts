@@ -9,7 +9,8 @@ export interface RecoveryPoint {
   /** The legs that bring the traveller to `location`. */
   retainedLegs: Leg[];
   location: Location;
-  time: number;
+  /** Null when the traveller is already there. */
+  time: number | null;
 }
 
 function createLegEndLocation(label: string, end: LegEnd): Location {
@@ -63,7 +64,7 @@ export function findRecoveryPoint(
     : removeTrailingWalks(previousLegs);
 
   function createPoint(location: Location, time: number): RecoveryPoint {
-    return { retainedLegs, location, time: Math.max(time, now) };
+    return { retainedLegs, location, time: time > now ? time : null };
   }
 
   const lastLeg = retainedLegs.at(-1);

@@ -10,10 +10,11 @@ import type {
   Place,
   TransitLeg,
 } from '../../domain/types';
-import { joinSpokenParts } from '../../i18n/formatText';
+import { capitalizeFirstLetter, joinSpokenParts } from '../../i18n/formatText';
 import {
   formatClockTime,
   formatDuration,
+  formatRelativeDay,
   formatSpokenCountdown,
   getCountdownMinutes,
 } from '../../i18n/formatTime';
@@ -66,6 +67,11 @@ export function formatTimeUntil(time: number, now: number): string {
   return minutes
     ? i18n.t('journeys.countdown', { duration: formatDuration(minutes) })
     : formatSpokenCountdown(time, now);
+}
+
+/** "Vandaag" or "Vr 5 mrt" */
+export function formatJourneyDay({ departure }: Journey, now: number): string {
+  return capitalizeFirstLetter(formatRelativeDay(Date.parse(departure), now));
 }
 
 /** "2 overstappen", "rechtstreeks" or "lopen" */

@@ -1,10 +1,15 @@
 export { ActiveJourneyCard } from './components/ActiveJourneyCard';
 export { CommuteCard } from './components/CommuteCard';
-export { GuidanceCard } from './components/GuidanceCard';
+export {
+  GuidanceCard,
+  type GuidanceCardProps,
+} from './components/GuidanceCard';
 export { JourneyResults } from './components/JourneyResults';
 export { JourneyTimes } from './components/JourneyTimes';
+export { UpdateTime } from './components/UpdateTime';
 export { describeBlockingStatus, describeStep } from './describeGuidance';
 export * from './formatJourney';
 export { useJourneyPlan } from './hooks/useJourneyPlan';
 export { useLiveJourneys } from './hooks/useLiveJourneys';
+export { useRemoveJourneys } from './hooks/useRemoveJourneys';
 export { ResultsScreen } from './screens/ResultsScreen';

@@ -1,6 +1,7 @@
 export const journeys = {
   spokenPeriod: 'Vertrek {{departure}}, aankomst {{arrival}}',
   spokenLineSeparator: ', dan ',
+  openSaved: 'Naar bewaarde reizen',
   walkOnly: 'lopen',
   status: {
     cancelled: '{{line}} rijdt niet',
@@ -33,7 +34,6 @@ export const journeys = {
     offline: {
       title: 'Plannen kan niet offline',
       text: 'Zodra je verbinding hebt, zoeken we je reis. Bewaarde reizen kun je wel bekijken.',
-      action: 'Naar bewaarde reizen',
     },
     empty: {
       title: 'Geen reis gevonden',

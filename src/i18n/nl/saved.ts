@@ -1,1 +1,21 @@
-export const saved = {} as const;
+export const saved = {
+  upcoming: 'Binnenkort',
+  past: 'Afgelopen',
+  spokenEnds: '{{from}} naar {{to}}',
+  remove: 'Verwijder',
+  removed_one: 'Reis verwijderd',
+  removed_other: '{{count}} reizen verwijderd',
+  restoreFailure:
+    'Terugzetten kan niet: je hebt al {{maxCount}} reizen bewaard',
+  removeOld_one: 'Verwijder {{count}} reis ouder dan {{dayCount}} dagen',
+  removeOld_other: 'Verwijder {{count}} reizen ouder dan {{dayCount}} dagen',
+  affected: {
+    disruption: 'Storing op je route',
+    works: 'Werkzaamheden op je route',
+  },
+  empty: {
+    title: 'Nog geen reizen bewaard',
+    text: 'Bewaar een reis om hem onderweg te volgen, ook offline en op je horloge.',
+    action: 'Plan een reis',
+  },
+} as const;

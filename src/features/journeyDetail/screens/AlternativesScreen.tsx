@@ -1,3 +1,57 @@
-export function AlternativesScreen(): null {
-  return null;
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScreenHeader,
+  StateMessage,
+  type Action,
+} from '../../../components/ui';
+import { applyAlternative, findRecoveryPoint } from '../../../domain/recovery';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import type { ScreenProps } from '../../../types/navigation';
+import { AlternativeList } from '../components/AlternativeList';
+import { useKnownJourney } from '../hooks/useKnownJourney';
+import { useReplaceJourney } from '../hooks/useReplaceJourney';
+
+export function AlternativesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Alternatives'>): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const { journey } = useKnownJourney(route.params.journeyId);
+  const replaceJourney = useReplaceJourney(navigation);
+  const recoveryPoint = journey && findRecoveryPoint(journey, now);
+  const backAction: Action = {
+    label: t('journeyDetail.alternatives.back'),
+    onPress: navigation.goBack,
+  };
+
+  if (journey === null || recoveryPoint === null) {
+    return (
+      <>
+        <ScreenHeader title={t('journeyDetail.alternatives.title')} />
+        <StateMessage
+          icon={CircleCheck}
+          title={t('journeyDetail.alternatives.unnecessary.title')}
+          text={t('journeyDetail.alternatives.unnecessary.text')}
+          action={backAction}
+        />
+      </>
+    );
+  }
+  return (
+    <AlternativeList
+      recoveryPoint={recoveryPoint}
+      destination={journey.to}
+      now={now}
+      exitAction={backAction}
+      onSelect={alternative =>
+        replaceJourney(
+          journey,
+          applyAlternative(journey, recoveryPoint, alternative),
+        )
+      }
+    />
+  );
 }

@@ -1,3 +1,103 @@
-export function JourneyDetailScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ui';
+import { createReturnSearch } from '../../../domain/returnJourney';
+import type { Journey, TransitLeg } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useServices } from '../../../services';
+import { useUpdatePlanForm, useUserDataActions } from '../../../store';
+import type { ScreenProps } from '../../../types/navigation';
+import { useRemoveJourneys } from '../../journeys';
+import { JourneyNotFound } from '../components/JourneyNotFound';
+import { SaveLimitSheet } from '../components/SaveLimitSheet';
+import { formatShareText } from '../formatShareText';
+import { useKnownJourney } from '../hooks/useKnownJourney';
+import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
+
+export function JourneyDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'JourneyDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { shareService } = useServices();
+  const { saveJourney } = useUserDataActions();
+  const removeJourneys = useRemoveJourneys();
+  const updatePlanForm = useUpdatePlanForm();
+  const now = useCurrentTime();
+  const { journey, isSaved, loadState } = useKnownJourney(
+    route.params.journeyId,
+  );
+  const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false);
+
+  async function storeJourney(openJourney: Journey): Promise<void> {
+    const result = await saveJourney(openJourney);
+    if (result === 'stored') {
+      showToast({ message: t('journeyDetail.savedMessage') });
+    } else if (result === 'duplicate') {
+      showToast({
+        message: t('journeyDetail.duplicateMessage'),
+        action: {
+          label: t('saved.remove'),
+          onPress: () => removeJourneys([openJourney]),
+        },
+      });
+    } else if (result === 'limitReached') {
+      setIsLimitSheetOpen(true);
+    }
+  }
+
+  function planReturn(openJourney: Journey): void {
+    const search = createReturnSearch(
+      openJourney,
+      now,
+      t('common.unnamedOrigin'),
+    );
+    updatePlanForm(search);
+    navigation.navigate('Results', search);
+  }
+
+  function openLeg({ mode, tripId, fromName, depPlanned }: TransitLeg): void {
+    navigation.navigate(mode === 'train' ? 'TripDetail' : 'VehicleMap', {
+      tripId,
+      selectedStop: {
+        name: fromName,
+        plannedTime: depPlanned,
+        direction: 'departures',
+      },
+    });
+  }
+
+  function openSaved(): void {
+    setIsLimitSheetOpen(false);
+    navigation.popTo('Tabs', { screen: 'SavedTab' });
+  }
+
+  if (journey === null) {
+    return <JourneyNotFound onBack={navigation.goBack} />;
+  }
+  return (
+    <>
+      <JourneyDetailScreenView
+        journey={journey}
+        isSaved={isSaved}
+        loadState={loadState}
+        now={now}
+        onBack={navigation.goBack}
+        onSave={() => storeJourney(journey)}
+        onRemove={() => removeJourneys([journey])}
+        onShare={() => shareService.shareText(formatShareText(journey))}
+        onPlanReturn={() => planReturn(journey)}
+        onLegPress={openLeg}
+        onOpenAlternatives={() =>
+          navigation.navigate('Alternatives', route.params)
+        }
+      />
+      {isLimitSheetOpen && (
+        <SaveLimitSheet
+          onOpenSaved={openSaved}
+          onClose={() => setIsLimitSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -22,7 +22,7 @@ import { createStatusTag, formatEndName } from '../formatJourney';
 import { CardRow } from './CardRow';
 import { LegBar } from './LegBar';
 
-interface GuidanceCardProps extends AccessibilityProps {
+export interface GuidanceCardProps extends AccessibilityProps {
   journey: Journey;
   places: Place[];
   now: number;

@@ -9,7 +9,6 @@ import { ProviderContent, retryLoad } from '../../../components/states';
 import {
   Button,
   Skeleton,
-  Text,
   type Action,
   type StateMessageProps,
 } from '../../../components/ui';
@@ -20,11 +19,11 @@ import {
 } from '../../../domain/journeyList';
 import type { Journey, Leg } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { formatDayAndTime } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
 import { sizes, spacing } from '../../../theme';
 import type { JourneyPlanState } from '../hooks/useJourneyPlan';
 import { JourneyCard, JourneyCardSkeleton } from './JourneyCard';
+import { UpdateTime } from './UpdateTime';
 
 interface JourneyResultsProps {
   plan: JourneyPlanState;
@@ -122,15 +121,7 @@ export function JourneyResults({
         ListFooterComponent={
           <View style={{ paddingBottom }}>
             {renderPageButton('later')}
-            <Text
-              variant="caption"
-              color="captionText"
-              style={styles.updateTime}
-            >
-              {t('time.updatedAt', {
-                time: formatDayAndTime(loadState.updatedAt ?? now, now),
-              })}
-            </Text>
+            <UpdateTime time={loadState.updatedAt} now={now} />
           </View>
         }
         refreshing={loadState.isRefreshing}
@@ -145,5 +136,4 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
   skeleton: { paddingHorizontal: spacing.lg, paddingTop: sizes.touchTarget },
   spacer: { height: spacing.md },
-  updateTime: { textAlign: 'center' },
 });

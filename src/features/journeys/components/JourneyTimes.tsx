@@ -5,10 +5,12 @@ import type { Journey } from '../../../domain/types';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay } from '../../../i18n/formatTransit';
 
-interface JourneyTimesProps extends Pick<TextProps, 'color' | 'style'> {
+interface JourneyTimesProps extends Pick<TextProps, 'color'> {
   journey: Journey;
   variant?: 'headline' | 'caption';
   isCancelled?: boolean;
+  /** Omits the deviations. */
+  isPast?: boolean;
 }
 
 /** "10:07 +4 – 11:16": the planned times, each followed by its deviation. */
@@ -16,15 +18,15 @@ export function JourneyTimes({
   journey: { departure, arrival, legs },
   variant = 'headline',
   isCancelled,
+  isPast,
   color,
-  style,
 }: JourneyTimesProps): ReactElement {
   function renderDeviation(
     plannedTime: string,
     expectedTime: string | null,
   ): ReactElement | null {
     const delayMinutes = calculateDelayMinutes(plannedTime, expectedTime);
-    if (isCancelled || delayMinutes === 0) {
+    if (isCancelled || isPast || delayMinutes === 0) {
       return null;
     }
     const text =
@@ -47,7 +49,6 @@ export function JourneyTimes({
       color={isCancelled ? 'captionText' : color}
       isTabular
       isStruckThrough={isCancelled}
-      style={style}
     >
       {formatClockTime(Date.parse(departure))}
       {renderDeviation(departure, legs[0].depExpected)}

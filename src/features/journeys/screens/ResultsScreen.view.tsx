@@ -66,7 +66,7 @@ export function ResultsScreenView({
         title={t('journeys.results.offline.title')}
         text={t('journeys.results.offline.text')}
         action={{
-          label: t('journeys.results.offline.action'),
+          label: t('journeys.openSaved'),
           onPress: onOpenSaved,
         }}
       />

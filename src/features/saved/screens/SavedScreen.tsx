@@ -1,3 +1,39 @@
-export function SavedScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { isJourneyPolled } from '../../../domain/guidance';
+import { groupSavedJourneys } from '../../../domain/savedJourneys';
+import type { Journey } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useUserData } from '../../../store';
+import { useLiveJourneys, useRemoveJourneys } from '../../journeys';
+import { SavedScreenView } from './SavedScreen.view';
+
+export function SavedScreen(): ReactElement {
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const places = useUserData(state => state.places);
+  const savedJourneys = useUserData(state => state.savedJourneys);
+  const { journeys, loadState } = useLiveJourneys(
+    savedJourneys,
+    isJourneyPolled,
+  );
+  const removeJourneys = useRemoveJourneys();
+
+  const openJourney = useCallback(
+    ({ id }: Journey) =>
+      navigation.navigate('JourneyDetail', { journeyId: id }),
+    [navigation],
+  );
+
+  return (
+    <SavedScreenView
+      groups={groupSavedJourneys(journeys, now)}
+      places={places}
+      loadState={loadState}
+      now={now}
+      onOpen={openJourney}
+      onRemove={removeJourneys}
+      onPlan={() => navigation.navigate('Tabs', { screen: 'PlanTab' })}
+    />
+  );
 }

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isJourneyActive, isJourneyExpired } from '../../../domain/guidance';
+import {
+  isBlockingStatus,
+  type JourneyStatus,
+} from '../../../domain/journeyStatus';
+import { findNextStep } from '../../../domain/journeySteps';
+import type { Journey } from '../../../domain/types';
+import { describeBlockingStatus, describeStep } from '../../journeys';
+import { JourneyBanner } from './JourneyBanner';
+
+interface JourneyGuidanceProps {
+  journey: Journey;
+  status: JourneyStatus | null;
+  isSaved: boolean;
+  now: number;
+  onOpenAlternatives: () => void;
+}
+
+/** Offers recovery for a blocked journey; otherwise shows a saved journey's next step. */
+export function JourneyGuidance({
+  journey,
+  status,
+  isSaved,
+  now,
+  onOpenAlternatives,
+}: JourneyGuidanceProps): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (status && isBlockingStatus(status)) {
+    const action = {
+      label: t('journeyDetail.alternatives.open'),
+      onPress: onOpenAlternatives,
+    };
+    return (
+      <JourneyBanner
+        {...describeBlockingStatus(status)}
+        severity="danger"
+        action={isJourneyExpired(journey, now) ? undefined : action}
+      />
+    );
+  }
+
+  const step = findNextStep(journey, now);
+  return step && isSaved && isJourneyActive(journey, now) ? (
+    <JourneyBanner {...describeStep(step, now)} severity="primary" />
+  ) : null;
+}

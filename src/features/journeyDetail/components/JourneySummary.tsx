@@ -1,0 +1,81 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Text } from '../../../components/ui';
+import { calculateJourneyMinutes } from '../../../domain/journey';
+import type { Journey } from '../../../domain/types';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
+import { formatDuration } from '../../../i18n/formatTime';
+import { createStylesHook, spacing } from '../../../theme';
+import {
+  formatJourneyDay,
+  formatJourneyTransfers,
+  formatSpokenPeriod,
+  JourneyTimes,
+} from '../../journeys';
+
+interface JourneySummaryProps {
+  journey: Journey;
+  now: number;
+  isCancelled: boolean;
+  isSaved: boolean;
+  onSave: () => void;
+}
+
+export function JourneySummary({
+  journey,
+  now,
+  isCancelled,
+  isSaved,
+  onSave,
+}: JourneySummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const captionParts = [
+    formatJourneyDay(journey, now),
+    formatDuration(calculateJourneyMinutes(journey)),
+    formatJourneyTransfers(journey),
+  ];
+
+  return (
+    <View style={[styles.summary, !hasLargeText && styles.columns]}>
+      <View
+        accessible
+        accessibilityRole="header"
+        accessibilityLabel={joinSpokenParts([
+          formatSpokenPeriod(journey),
+          ...captionParts,
+        ])}
+        style={!hasLargeText && styles.texts}
+      >
+        <JourneyTimes journey={journey} isCancelled={isCancelled} />
+        <Text variant="caption" color="captionText">
+          {joinCaptionParts(captionParts)}
+        </Text>
+      </View>
+      <Button
+        isCompact
+        variant={isSaved ? 'secondary' : 'primary'}
+        icon={isSaved ? BookmarkCheck : Bookmark}
+        label={t(isSaved ? 'journeyDetail.saved' : 'journeyDetail.save')}
+        onPress={onSave}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  summary: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+}));

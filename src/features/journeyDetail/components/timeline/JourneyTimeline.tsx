@@ -1,0 +1,121 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { RailStroke } from '../../../../components/transit';
+import { getJourneyPhase } from '../../../../domain/guidance';
+import {
+  isJourneyFeasible,
+  isLegContinued,
+} from '../../../../domain/journeyStatus';
+import {
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isTransitLeg,
+} from '../../../../domain/leg';
+import { getTransfer } from '../../../../domain/transfers';
+import type { Journey, TransitLeg, WalkLeg } from '../../../../domain/types';
+import { useTheme } from '../../../../theme';
+import { ConnectionRow } from './ConnectionRow';
+import { getLegStroke, getWalkStroke } from './getLegStroke';
+import { StopRow } from './StopRow';
+import { TransitLegRows } from './TransitLegRows';
+
+interface JourneyTimelineProps {
+  journey: Journey;
+  now: number;
+  onLegPress: (leg: TransitLeg) => void;
+}
+
+export function JourneyTimeline({
+  journey,
+  now,
+  onLegPress,
+}: JourneyTimelineProps): ReactElement {
+  const { colors } = useTheme();
+  const { legs } = journey;
+  const walkStroke = getWalkStroke(colors);
+  // The rows before progressTime are drawn as passed.
+  const progressTime =
+    getJourneyPhase(journey, now) === 'underWay' && isJourneyFeasible(legs)
+      ? now
+      : 0;
+
+  function renderConnection(index: number, walk: WalkLeg | null): ReactElement {
+    const leg = legs[index];
+    const nextLeg = legs.at(index + 1);
+    const startTime = walk ? getLegDepartureTime(walk) : getLegArrivalTime(leg);
+    const endTime = nextLeg ? getLegDepartureTime(nextLeg) : Infinity;
+    return (
+      <ConnectionRow
+        walk={walk}
+        transfer={getTransfer(legs, index + 1)}
+        isCurrent={progressTime >= startTime && progressTime < endTime}
+      />
+    );
+  }
+
+  function renderWalkLeg(leg: WalkLeg, index: number): ReactElement {
+    return (
+      <>
+        {index === 0 && (
+          <StopRow
+            name={leg.fromName}
+            plannedTime={leg.depPlanned}
+            expectedTime={leg.depExpected}
+            isPassed={progressTime >= getLegDepartureTime(leg)}
+            nodeColor={colors.inactive}
+            strokeBelow={walkStroke}
+          />
+        )}
+        {renderConnection(index, leg)}
+        {index === legs.length - 1 && (
+          <StopRow
+            name={leg.toName}
+            plannedTime={leg.arrPlanned}
+            expectedTime={leg.arrExpected}
+            isPassed={false}
+            nodeColor={colors.text}
+            strokeAbove={walkStroke}
+          />
+        )}
+      </>
+    );
+  }
+
+  function getApproachStroke(leg: TransitLeg, index: number): RailStroke {
+    const hasDeparted = progressTime >= getLegDepartureTime(leg);
+    return leg.isStaySeated
+      ? getLegStroke(legs[index - 1], hasDeparted, colors)
+      : walkStroke;
+  }
+
+  function renderTransitLeg(leg: TransitLeg, index: number): ReactElement {
+    const nextLeg = legs.at(index + 1);
+    const isContinued = isLegContinued(legs, index);
+    const hasDirectTransfer = nextLeg && isTransitLeg(nextLeg) && !isContinued;
+    return (
+      <>
+        <TransitLegRows
+          leg={leg}
+          progressTime={progressTime}
+          isContinued={isContinued}
+          strokeAbove={index > 0 ? getApproachStroke(leg, index) : undefined}
+          strokeBelow={nextLeg && walkStroke}
+          onPress={() => onLegPress(leg)}
+        />
+        {hasDirectTransfer && renderConnection(index, null)}
+      </>
+    );
+  }
+
+  return (
+    <View>
+      {legs.map((leg, index) => (
+        <Fragment key={index}>
+          {isTransitLeg(leg)
+            ? renderTransitLeg(leg, index)
+            : renderWalkLeg(leg, index)}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

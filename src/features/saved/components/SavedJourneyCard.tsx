@@ -1,0 +1,93 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Tag, Text, TouchableCard } from '../../../components/ui';
+import {
+  getJourneyStatus,
+  isCancellationStatus,
+} from '../../../domain/journeyStatus';
+import { joinSpokenParts } from '../../../i18n/formatText';
+import { createStylesHook, spacing } from '../../../theme';
+import {
+  createStatusTag,
+  formatEndName,
+  formatJourneyDay,
+  formatJourneyTransfers,
+  formatSpokenPeriod,
+  JourneyTimes,
+  type GuidanceCardProps,
+} from '../../journeys';
+
+interface SavedJourneyCardProps extends GuidanceCardProps {
+  isPast: boolean;
+}
+
+export function SavedJourneyCard({
+  journey,
+  places,
+  now,
+  fallbackTag,
+  isPast,
+  ...touchableProps
+}: SavedJourneyCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const from = formatEndName(journey, 'from', places);
+  const to = formatEndName(journey, 'to', places);
+  const day = formatJourneyDay(journey, now);
+  const transfers = formatJourneyTransfers(journey);
+  const status = getJourneyStatus(journey.legs, now);
+  const tag = status ? createStatusTag(status) : fallbackTag;
+
+  return (
+    <TouchableCard
+      {...touchableProps}
+      accessibilityLabel={joinSpokenParts([
+        t('saved.spokenEnds', { from, to }),
+        day,
+        formatSpokenPeriod(journey),
+        transfers,
+        tag?.label,
+      ])}
+      style={[styles.card, isPast && styles.past]}
+    >
+      <View style={styles.texts}>
+        <Text variant="rowTitle" color={isPast ? 'captionText' : 'text'}>
+          {`${from} → ${to}`}
+        </Text>
+        <Text variant="caption" color="captionText">
+          {`${day} · `}
+          <JourneyTimes
+            journey={journey}
+            variant="caption"
+            color="captionText"
+            isCancelled={isCancellationStatus(status)}
+            isPast={isPast}
+          />
+          {` · ${transfers}`}
+        </Text>
+        {tag && (
+          <View style={styles.tag}>
+            <Tag
+              label={tag.label}
+              severity={isPast ? 'neutral' : tag.severity}
+            />
+          </View>
+        )}
+      </View>
+      <Icon icon={ChevronRight} color="captionText" />
+    </TouchableCard>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
+  past: { backgroundColor: colors.screenBackground },
+  texts: { flex: 1 },
+  tag: { alignItems: 'flex-start', marginTop: spacing.xs + 2 },
+}));

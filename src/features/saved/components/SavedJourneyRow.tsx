@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { TagProps } from '../../../components/ui';
+import type { Disruption, Journey, Place } from '../../../domain/types';
+import { i18n } from '../../../i18n/i18n';
+import { spacing } from '../../../theme';
+import { useJourneyDisruptions } from '../../disruptions';
+import { GuidanceCard, type GuidanceCardProps } from '../../journeys';
+import { SavedJourneyCard } from './SavedJourneyCard';
+import { SwipeToDelete } from './SwipeToDelete';
+
+export type SavedGroupName = 'active' | 'upcoming' | 'past';
+
+interface SavedJourneyRowProps {
+  journey: Journey;
+  group: SavedGroupName;
+  places: Place[];
+  now: number;
+  onOpen: (journey: Journey) => void;
+  onRemove: (journeys: Journey[]) => void;
+}
+
+function createDisruptionTag(disruptions: Disruption[]): TagProps | null {
+  if (disruptions.length === 0) {
+    return null;
+  }
+  return disruptions.some(({ type }) => type === 'disruption')
+    ? { label: i18n.t('saved.affected.disruption'), severity: 'danger' }
+    : { label: i18n.t('saved.affected.works'), severity: 'warning' };
+}
+
+export const SavedJourneyRow = memo(function SavedJourneyRow({
+  journey,
+  group,
+  places,
+  now,
+  onOpen,
+  onRemove,
+}: SavedJourneyRowProps): ReactElement {
+  const { t } = useTranslation();
+  const disruptions = useJourneyDisruptions(journey);
+  const removeJourney = (): void => onRemove([journey]);
+  const cardProps: GuidanceCardProps = {
+    journey,
+    places,
+    now,
+    fallbackTag: createDisruptionTag(disruptions),
+    accessibilityActions: [{ name: 'delete', label: t('saved.remove') }],
+    onAccessibilityAction: removeJourney,
+    onPress: () => onOpen(journey),
+  };
+
+  return (
+    <View style={styles.row}>
+      {/* The key resets the swipe offset when the list recycles this row. */}
+      <SwipeToDelete key={journey.id} onDelete={removeJourney}>
+        {group === 'active' ? (
+          <GuidanceCard {...cardProps} />
+        ) : (
+          <SavedJourneyCard {...cardProps} isPast={group === 'past'} />
+        )}
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs + 1 } });

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfflineBanner, retryLoad } from '../../../components/states';
+import { Button, SectionTitle, StateMessage } from '../../../components/ui';
+import {
+  OLD_JOURNEY_AGE_DAYS,
+  type SavedJourneyGroups,
+} from '../../../domain/savedJourneys';
+import type { Journey, Place } from '../../../domain/types';
+import type { LoadState } from '../../../hooks/useLoadState';
+import {
+  SavedJourneyRow,
+  type SavedGroupName,
+} from '../components/SavedJourneyRow';
+import { useStyles } from './SavedScreen.styles';
+
+type ListItem =
+  | { group: SavedGroupName; journey: Journey }
+  /** The heading of `group`. */
+  | { group: 'upcoming' | 'past'; journey: null };
+
+interface SavedScreenViewProps {
+  groups: SavedJourneyGroups;
+  places: Place[];
+  loadState: LoadState;
+  now: number;
+  onOpen: (journey: Journey) => void;
+  onRemove: (journeys: Journey[]) => void;
+  onPlan: () => void;
+}
+
+function createListItems(groups: SavedJourneyGroups): ListItem[] {
+  const sectionItems = (['upcoming', 'past'] as const)
+    .filter(group => groups[group].length > 0)
+    .flatMap((group): ListItem[] => [
+      { group, journey: null },
+      ...groups[group].map(journey => ({ group, journey })),
+    ]);
+  return groups.active
+    ? [{ group: 'active', journey: groups.active }, ...sectionItems]
+    : sectionItems;
+}
+
+export function SavedScreenView({
+  groups,
+  loadState,
+  onPlan,
+  ...rowProps
+}: SavedScreenViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const items = createListItems(groups);
+
+  function renderItem({ group, journey }: ListItem): ReactElement {
+    return journey === null ? (
+      <View style={styles.heading}>
+        <SectionTitle title={t(`saved.${group}`)} />
+      </View>
+    ) : (
+      <SavedJourneyRow {...rowProps} journey={journey} group={group} />
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <StateMessage
+        icon={Bookmark}
+        title={t('saved.empty.title')}
+        text={t('saved.empty.text')}
+        action={{ label: t('saved.empty.action'), onPress: onPlan }}
+      />
+    );
+  }
+  return (
+    <>
+      <OfflineBanner loadState={loadState} />
+      <FlashList
+        data={items}
+        keyExtractor={({ group, journey }) => journey?.id ?? group}
+        getItemType={({ journey }) => (journey ? 'journey' : 'heading')}
+        renderItem={({ item }) => renderItem(item)}
+        // A journey that becomes active or is restored must appear at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={
+          groups.old.length > 0 ? (
+            <Button
+              variant="text"
+              label={t('saved.removeOld', {
+                count: groups.old.length,
+                dayCount: OLD_JOURNEY_AGE_DAYS,
+              })}
+              onPress={() => rowProps.onRemove(groups.old)}
+            />
+          ) : null
+        }
+        refreshing={loadState.isRefreshing}
+        onRefresh={() => retryLoad(loadState)}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
