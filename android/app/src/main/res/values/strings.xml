@@ -1,3 +1,9 @@
-<resources>
-    <string name="app_name">Zometeen</string>
+<resources xmlns:tools="http://schemas.android.com/tools" tools:locale="nl">
+    <string name="stop_widget_name">Vertrektijden</string>
+    <string name="stop_widget_description">De volgende 4 vertrekken van je eerste favoriet.</string>
+    <string name="favourites_widget_name">Favorieten</string>
+    <string name="favourites_widget_description">Drie favorieten met elk 2 vertrekken.</string>
+    <string name="disruptions_widget_name">Treinstoringen</string>
+    <string name="disruptions_widget_description">De actuele storingen op het spoor.</string>
+    <string name="widget_no_snapshot">Open Zometeen om te beginnen</string>
 </resources>
