@@ -44,7 +44,7 @@ export function buildDisruptionSummary(
     headlines: disruptions.slice(0, HEADLINE_COUNT).map(buildHeadline),
     summaryText:
       count === 0
-        ? i18n.t('companion.disruptions.empty')
+        ? i18n.t('disruptions.none')
         : i18n.t('companion.disruptions.count', { count }),
     outOfDateText,
   };

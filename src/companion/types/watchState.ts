@@ -25,7 +25,7 @@ export interface WatchJourneyStep {
   text: string;
   /** "vanaf Amsterdam Centraal" */
   caption: string | null;
-  /** "Rijdt niet" or "Stopt niet in Delft" */
+  /** "Rijdt niet", "Stopt niet in Delft" or "Krappe overstap · 1 min" */
   warningText: string | null;
 }
 
@@ -37,7 +37,7 @@ export interface WatchJourney {
   caption: string;
   /** "vr 5 mrt 09:46 – 10:21" */
   timeText: string;
-  /** "Dit reisadvies vervalt" */
+  /** "Dit reisadvies vervalt" or "Overstap waarschijnlijk niet haalbaar" */
   warningText: string | null;
   /** From this instant the journey is in the past. */
   endEpochSeconds: number;

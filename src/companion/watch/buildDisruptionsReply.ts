@@ -74,6 +74,6 @@ export function buildDisruptionsReply(
       remainingCount > 0
         ? i18n.t('companion.disruptions.overflow', { remainingCount })
         : null,
-    emptyText: i18n.t('companion.disruptions.empty'),
+    emptyText: i18n.t('disruptions.none'),
   };
 }

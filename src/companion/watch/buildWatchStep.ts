@@ -1,8 +1,9 @@
+import type { JourneyStatus } from '../../domain/journeyStatus';
 import type { JourneyStep } from '../../domain/journeySteps';
 import { calculateLegMinutes } from '../../domain/leg';
 import { hasPlatformChanged } from '../../domain/stop';
 import { calculateDelayMinutes } from '../../domain/time';
-import type { TransitLeg, WalkLeg } from '../../domain/types';
+import type { WalkLeg } from '../../domain/types';
 import { formatClockTime, formatDuration } from '../../i18n/formatTime';
 import {
   formatDelay,
@@ -16,12 +17,12 @@ import {
   getDisplayedTime,
 } from '../snapshot/payloadTime';
 import type { WatchJourneyStep } from '../types';
+import { formatStepWarning } from './formatWarnings';
 
 interface StepDescription {
   text: string;
   caption?: string;
   platform?: PlatformFields;
-  warningText?: string | null;
 }
 
 function formatWalk(leg: WalkLeg): string {
@@ -30,30 +31,18 @@ function formatWalk(leg: WalkLeg): string {
   });
 }
 
-function formatWarning(
-  leg: TransitLeg,
-  isSkipped: boolean,
-  stopName: string,
-): string | null {
-  if (leg.cancelled) {
-    return i18n.t('transit.cancelled');
-  }
-  return isSkipped ? i18n.t('transit.skippedStop', { stopName }) : null;
-}
-
 function describeStep({ kind, leg }: JourneyStep): StepDescription {
   switch (kind) {
     case 'depart':
       return {
-        text: i18n.t('companion.journey.depart', { name: leg.toName }),
+        text: i18n.t('journeys.guidance.walkTo', { name: leg.toName }),
         caption: formatWalk(leg),
       };
     case 'board':
       return {
         text: formatLineDestination(leg, leg.direction),
-        caption: i18n.t('companion.journey.from', { name: leg.fromName }),
+        caption: i18n.t('journeys.guidance.from', { name: leg.fromName }),
         platform: leg,
-        warningText: formatWarning(leg, leg.isFromSkipped, leg.fromName),
       };
     case 'staySeated':
       return {
@@ -61,7 +50,6 @@ function describeStep({ kind, leg }: JourneyStep): StepDescription {
         caption: i18n.t('companion.journey.continuesAs', {
           line: formatLineDestination(leg, leg.direction),
         }),
-        warningText: leg.cancelled ? i18n.t('transit.cancelled') : null,
       };
     case 'alight':
       return {
@@ -71,7 +59,6 @@ function describeStep({ kind, leg }: JourneyStep): StepDescription {
           platform: leg.arrivalPlatform,
           plannedPlatform: leg.plannedArrivalPlatform,
         },
-        warningText: formatWarning(leg, leg.isToSkipped, leg.toName),
       };
     case 'arrive':
       return {
@@ -81,13 +68,16 @@ function describeStep({ kind, leg }: JourneyStep): StepDescription {
   }
 }
 
-export function buildWatchStep(step: JourneyStep): WatchJourneyStep {
+export function buildWatchStep(
+  step: JourneyStep,
+  statuses: JourneyStatus[],
+): WatchJourneyStep {
   const { kind, leg } = step;
   const [plannedTime, expectedTime] =
     kind === 'alight' || kind === 'arrive'
       ? [leg.arrPlanned, leg.arrExpected]
       : [leg.depPlanned, leg.depExpected];
-  const { text, caption, platform, warningText } = describeStep(step);
+  const { text, caption, platform } = describeStep(step);
   return {
     startEpochSeconds: convertToEpochSeconds(step.startTime),
     endEpochSeconds: convertToEpochSeconds(step.endTime),
@@ -99,6 +89,6 @@ export function buildWatchStep(step: JourneyStep): WatchJourneyStep {
       hasPlatformChanged(platform.platform, platform.plannedPlatform),
     text,
     caption: caption ?? null,
-    warningText: warningText ?? null,
+    warningText: formatStepWarning(step, statuses),
   };
 }

@@ -1,5 +1,5 @@
-// WatchConnectivity has the lower limits: 262,144 bytes for the application
-// context and 65,536 bytes for a message. These values leave room for framing.
+// WatchConnectivity allows 262,144 bytes for the application context and 65,536
+// bytes for a message. These values leave room for the enclosing fields.
 export const MAX_STATE_BYTES = 250_000;
 export const MAX_REPLY_BYTES = 60_000;
 

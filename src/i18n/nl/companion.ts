@@ -22,7 +22,6 @@ export const companion = {
     empty: 'Geen haltes binnen {{distance}}',
   },
   disruptions: {
-    empty: 'Geen treinstoringen',
     count_one: '{{count}} treinstoring',
     count_other: '{{count}} treinstoringen',
     overflow: 'Nog {{remainingCount}} op je telefoon',
@@ -35,12 +34,9 @@ export const companion = {
     },
   },
   journey: {
-    from: 'vanaf {{name}}',
-    depart: 'Loop naar {{name}}',
     continuesAs: 'verder als {{line}}',
     alight: 'Uitstappen: {{name}}',
     arrive: 'Aankomst: {{name}}',
     walk: '{{duration}} lopen',
-    cancelled: 'Dit reisadvies vervalt',
   },
 } as const;

@@ -84,6 +84,24 @@ describe('buildWatchJourney', () => {
     ).toEqual([null, 'Stopt niet in Utrecht Centraal']);
   });
 
+  test('warns of a missed transfer on the journey and on the boarding step', () => {
+    const { warningText, steps } = buildFromLegs(
+      { arrExpected: createIsoTime('10:34') },
+      nextLegTimes,
+    );
+    expect(warningText).toBe('Overstap waarschijnlijk niet haalbaar');
+    expect(steps[2].warningText).toBe(warningText);
+  });
+
+  test('warns of a tight transfer only on the boarding step', () => {
+    const { warningText, steps } = buildFromLegs(
+      { arrExpected: createIsoTime('10:31') },
+      nextLegTimes,
+    );
+    expect(warningText).toBeNull();
+    expect(steps[2].warningText).toBe('Krappe overstap · 1 min');
+  });
+
   test('returns "Blijf zitten" when bus 3 continues as bus 4', () => {
     const bus = { mode: 'bus', trainCategory: null };
     const { steps } = buildFromLegs(
