@@ -59,9 +59,18 @@ export function DialogSheet({
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    sheet?.present();
+    return () => sheet?.dismiss();
   }, []);
+
+  function handleDismiss(): void {
+    // The closing animation of an unmounted sheet also ends in onDismiss.
+    if (sheetRef.current !== null) {
+      onClose();
+    }
+  }
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -87,7 +96,7 @@ export function DialogSheet({
       // A content drag would compete with time wheels and horizontal lists.
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
         accessibilityViewIsModal
