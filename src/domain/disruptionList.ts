@@ -4,6 +4,7 @@ import {
   type TravellerInterests,
 } from './disruptionRelevance';
 import { getDisruptionPhase } from './disruptions';
+import { expandPlaceNameAliases } from './placeNameAliases';
 import { matchesQuery, normalizeText } from './text';
 import type { Disruption } from './types';
 
@@ -72,7 +73,7 @@ export function filterEntriesByStation(
   entries: DisruptionEntry[],
   searchText: string,
 ): DisruptionEntry[] {
-  const query = normalizeText(searchText);
+  const query = normalizeText(expandPlaceNameAliases(searchText));
   if (query === '') {
     return entries;
   }

@@ -4,7 +4,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing, typography } from '../../theme';
 import { TimelineRail, type TimelineRailProps } from './TimelineRail';
 
-const TIME_COLUMN_WIDTH = 68;
+const TIME_COLUMN_WIDTH = 72;
 
 interface TimelineRowProps
   extends PropsWithChildren, Omit<TimelineRailProps, 'nodeCenterY'> {

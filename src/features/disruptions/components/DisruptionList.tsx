@@ -95,7 +95,7 @@ export function DisruptionList({
     <FlashList
       data={buildListItems(entries, isFiltered)}
       keyExtractor={item =>
-        'disruption' in item ? item.disruption.id : item.category
+        'disruption' in item ? item.disruption.id : `heading-${item.category}`
       }
       getItemType={item => ('disruption' in item ? 'entry' : 'heading')}
       renderItem={({ item, index }) => (

@@ -13,29 +13,33 @@ interface TripMapProps {
   trip: Trip;
   selectedStop: TripStop | undefined;
   vehicle: Coordinates | null;
+  isLocating: boolean;
 }
 
-/** Opens on the whole route. Only the recenter button moves the camera after that. */
+/** The camera moves when the first position request ends, then only on a recenter. */
 export const TripMap = memo(function TripMap({
   trip,
   selectedStop,
   vehicle,
+  isLocating,
 }: TripMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const [recenterCount, setRecenterCount] = useState(0);
   const route = useMemo(() => createTripRoute(trip), [trip]);
-  const cameraCoordinates =
-    recenterCount > 0 && vehicle
-      ? [vehicle, selectedStop?.coordinates ?? vehicle]
-      : route.coordinates;
+  const cameraCoordinates = vehicle
+    ? [vehicle, selectedStop?.coordinates ?? vehicle]
+    : route.coordinates;
 
   return (
     <View style={styles.map}>
       <TransitMap
         {...createMapOverlays({ trip, route, selectedStop, vehicle, colors })}
-        camera={{ key: String(recenterCount), coordinates: cameraCoordinates }}
+        camera={{
+          key: `${isLocating}-${recenterCount}`,
+          coordinates: cameraCoordinates,
+        }}
         padding={{ top: top + sizes.touchTarget, bottom: radii.sheet }}
       />
       <IconButton

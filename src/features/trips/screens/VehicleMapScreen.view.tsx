@@ -45,6 +45,7 @@ export function VehicleMapView({
           trip={trip}
           selectedStop={selectedStop}
           vehicle={positionState.position}
+          isLocating={positionState.isLocating}
         />
       )}
       <View style={[styles.panel, { paddingBottom }]}>

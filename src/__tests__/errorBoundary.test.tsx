@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../dev/testing/renderApp';
+
+async function renderCrashedApp() {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  return renderApp({
+    link: 'zometeen://disruptions',
+    configure: ({ travelProvider }) => {
+      travelProvider.getDisruptions = async scope =>
+        scope === 'planned' ? [null] : [];
+    },
+  });
+}
+
+test('a render error shows the crash screen', async () => {
+  await renderCrashedApp();
+  expect(screen.getByText('Er ging iets mis')).toBeOnTheScreen();
+});
+
+test('the retry button discards the cached data that caused the error', async () => {
+  const { services, runSteps } = await renderCrashedApp();
+  services.travelProvider.getDisruptions = async () => [];
+  await runSteps([{ press: 'Opnieuw proberen' }]);
+  expect(await screen.findByText('Geen treinstoringen')).toBeOnTheScreen();
+});
