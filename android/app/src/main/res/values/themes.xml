@@ -15,7 +15,7 @@
 
     <style name="Theme.Zometeen.TimePicker" parent="Theme.AppCompat.DayNight.Dialog">
         <item name="colorAccent">@color/primary</item>
-        <item name="android:colorBackgroundFloating">@color/card_background</item>
+        <item name="android:colorBackground">@color/card_background</item>
         <item name="dialogCornerRadius">24dp</item>
         <item name="android:buttonBarButtonStyle">@style/DialogButton</item>
     </style>

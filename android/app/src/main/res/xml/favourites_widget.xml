@@ -2,7 +2,7 @@
     android:description="@string/favourites_widget_description"
     android:initialLayout="@layout/widget_loading"
     android:minWidth="250dp"
-    android:minHeight="220dp"
+    android:minHeight="180dp"
     android:previewImage="@drawable/favourites_widget_preview"
     android:previewLayout="@layout/favourites_widget_preview"
     android:resizeMode="horizontal|vertical"
