@@ -12,16 +12,18 @@ import {
 } from '../../../src/theme/colors';
 import { fontFamilies } from '../../../src/theme/typography';
 import {
-  findCaptures,
   getBuildSettings,
   IOS_DIRECTORY,
-  listFiles,
   readInfoPlist,
   readSources,
-  readText,
-  ROOT_DIRECTORY,
   TARGET_NAMES,
 } from './iosProject';
+import {
+  findCaptures,
+  listFiles,
+  readText,
+  ROOT_DIRECTORY,
+} from './projectFiles';
 
 const appSources = readSources('Zometeen');
 const appInfoPlist = readInfoPlist('Zometeen');

@@ -1,4 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   PBXFileReference,
@@ -8,8 +7,8 @@ import {
   type AnyBuildPhase,
 } from '@bacons/xcode';
 import { flattenBuildSettings, parseFile } from '@bacons/xcode/xcconfig';
+import { readText, ROOT_DIRECTORY } from './projectFiles';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 export const IOS_DIRECTORY = path.join(ROOT_DIRECTORY, 'ios');
 
 export const TARGET_NAMES = [
@@ -19,32 +18,11 @@ export const TARGET_NAMES = [
   'ZometeenComplication',
 ];
 
-const GENERATED_DIRECTORY_NAMES = ['Pods', 'build', '.build'];
-
 export const project = XcodeProject.open(
   path.join(IOS_DIRECTORY, 'Zometeen.xcodeproj/project.pbxproj'),
 );
 
 export const fileReferences = [...project.values()].filter(PBXFileReference.is);
-
-/** `filePath` is absolute, or relative to the repository root. */
-export function readText(filePath: string) {
-  return readFileSync(path.resolve(ROOT_DIRECTORY, filePath), 'utf8');
-}
-
-/** Returns the first capture group of each match of the global `pattern`. */
-export function findCaptures(text: string, pattern: RegExp) {
-  return [...text.matchAll(pattern)].map(match => match[1]);
-}
-
-export function listFiles(directory: string): string[] {
-  return readdirSync(directory, { withFileTypes: true })
-    .filter(entry => !GENERATED_DIRECTORY_NAMES.includes(entry.name))
-    .flatMap(entry => {
-      const entryPath = path.join(directory, entry.name);
-      return entry.isDirectory() ? listFiles(entryPath) : [entryPath];
-    });
-}
 
 export function getTarget(targetName: string) {
   const target = project.rootObject.props.targets.find(

@@ -4,17 +4,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runInNewContext } from 'node:vm';
 import {
-  findCaptures,
   getBuildSettings,
   getResourcePaths,
   getScriptPhases,
   IOS_DIRECTORY,
-  listFiles,
   readInfoPlist,
   readSources,
-  readText,
   TARGET_NAMES,
 } from './iosProject';
+import { findCaptures, listFiles, readText } from './projectFiles';
 
 function getResourceNames(targetName: string) {
   return getResourcePaths(targetName).map(filePath => path.basename(filePath));

@@ -4,17 +4,15 @@ import { PBXCopyFilesBuildPhase } from '@bacons/xcode';
 import { version } from '../../../package.json';
 import {
   fileReferences,
-  findCaptures,
   getBuildSettings,
   getSourcePaths,
   getTarget,
   IOS_DIRECTORY,
-  listFiles,
   readInfoPlist,
   readSources,
-  readText,
   TARGET_NAMES,
 } from './iosProject';
+import { findCaptures, listFiles, readText } from './projectFiles';
 
 const PLUG_INS_DESTINATION = { dstSubfolderSpec: 13, dstPath: '' };
 const WATCH_DESTINATION = {
