@@ -182,8 +182,8 @@ const searchScenarios: Scenario[] = [
     name: 'searchOffline',
     description: 'Offline, stored locations are still found',
     isOffline: true,
-    steps: createSearchSteps('amsterdam'),
-    expectedText: /^Leidseplein.*favoriet$/,
+    steps: createSearchSteps('centraal'),
+    expectedText: /^Utrecht Centraal.*favoriet$/,
   },
 ];
 

@@ -16,7 +16,8 @@ const COUNTRY_PATTERN =
 
 /** A line for an addressee or a part of a building. */
 const DELIVERY_DETAIL_PATTERN =
-  /^(?:t\.?a\.?v|p\/a|c\/o|kamer|gebouw|unit|app(?:artement)?|(?:\d+e )?(?:etage|verdieping))\b/i;
+  /^(?:t\.?a\.?v|kamer|gebouw|unit|app(?:artement)?|(?:\d+e )?(?:etage|verdieping))(?:[ .:]|$)/i;
+const CARE_OF_PATTERN = /^(?:p\/a|c\/o) /i;
 
 /** "Prinsengracht 1001 hs" has the form of a postcode. */
 const POSTCODE_LIKE_NUMBER_PATTERN = /([a-z] \d{4}) ?(hs|bg)\b/;
@@ -33,7 +34,7 @@ const STREET_LINE_PATTERN = new RegExp(
 function splitAddressLines(text: string): string[] {
   return removePostcode(text)
     .split(', ')
-    .map(line => line.replace(COUNTRY_PATTERN, ''))
+    .map(line => line.replace(COUNTRY_PATTERN, '').replace(CARE_OF_PATTERN, ''))
     .filter(line => line !== '' && !DELIVERY_DETAIL_PATTERN.test(line));
 }
 
@@ -44,8 +45,8 @@ function parseLines(
   for (const [index, line] of lines.entries()) {
     const match = STREET_LINE_PATTERN.exec(line);
     if (match) {
-      const [, street, houseNumber, houseNumberSuffix, lineTown] = match;
-      const town = knownTown || lineTown || (lines[index + 1] ?? '');
+      const [, street, houseNumber, houseNumberSuffix, lineTown = ''] = match;
+      const town = knownTown || lines[index + 1] || lineTown;
       return { street, houseNumber, houseNumberSuffix, town };
     }
   }

@@ -95,10 +95,24 @@ function removeRepeatedResults(
   );
 }
 
-function getSearchableText({ name, location, stop }: SearchResult): string {
+function normalizeSearchText(text: string): string {
+  return normalizeText(expandPlaceNameAliases(text));
+}
+
+/** A town alone is no match: it would put every stored location above its station. */
+function matchesStoredResult(
+  { name, location, stop }: SearchResult,
+  query: string,
+): boolean {
+  const [labelWithoutTown] = location.label.split(',');
+  const nameText = normalizeSearchText(`${name} ${labelWithoutTown}`);
   const stationKeyword = stop?.kind === 'station' ? 'station' : '';
-  return normalizeText(
-    `${stationKeyword} ${name} ${expandPlaceNameAliases(location.label)}`,
+  const fullText = normalizeSearchText(
+    `${stationKeyword} ${name} ${location.label}`,
+  );
+  return (
+    matchesQuery(fullText, query) &&
+    query.split(' ').some(word => matchesQuery(nameText, word))
   );
 }
 
@@ -108,10 +122,9 @@ export function mergeSuggestions(
   storedSuggestions: SearchSuggestion[],
   providerResults: SearchResult[],
 ): SearchSuggestion[] {
-  const query = normalizeText(expandPlaceNameAliases(text));
+  const query = normalizeSearchText(text);
   const storedMatches = storedSuggestions.filter(
-    ({ result }) =>
-      query !== '' && matchesQuery(getSearchableText(result), query),
+    ({ result }) => query !== '' && matchesStoredResult(result, query),
   );
   return removeRepeatedResults([
     ...storedMatches.slice(0, MAX_STORED_SUGGESTION_COUNT),

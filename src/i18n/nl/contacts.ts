@@ -26,11 +26,15 @@ export const contacts = {
   },
   empty: {
     title: 'Geen contacten met een adres',
-    text: 'Geef een contact een adres in je contacten-app, dan zie je het hier.',
+    text: 'Voeg in je adresboek een adres toe aan een contact, dan zie je het hier.',
   },
   noMatch: {
     title: 'Geen contact gevonden',
     text: 'Zoek op naam, straat of plaats.',
+  },
+  resolving: {
+    title: 'Adres zoeken',
+    text: 'We zoeken het adres van {{name}} opnieuw. Dat duurt hooguit een paar seconden.',
   },
   unresolved: {
     title: 'Adres niet gevonden',

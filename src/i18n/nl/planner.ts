@@ -22,6 +22,8 @@ export const planner = {
   },
   recentPlans: {
     title: 'Recent gepland',
+    empty:
+      'Reizen die je plant komen hier te staan, zodat je ze met één tik opnieuw plant.',
     origin: 'vanaf {{from}}',
     spokenRow: 'Plan opnieuw van {{from}} naar {{to}}',
   },

@@ -30,9 +30,10 @@ export function UnresolvedAddressSheet({
 }: UnresolvedAddressSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(entry.addressLabel);
+  const statusKey = isLoading ? 'contacts.resolving' : 'contacts.unresolved';
   const messageKey = failure
     ? (`states.failure.${failure}` as const)
-    : 'contacts.unresolved';
+    : statusKey;
 
   function submitText(): void {
     if (isSearchActive(text)) {

@@ -1,10 +1,9 @@
 import { createStylesHook, radii, spacing } from '../../../theme';
 
 export const useStyles = createStylesHook(colors => ({
-  screen: { backgroundColor: colors.cardBackground },
+  screen: { backgroundColor: colors.cardBackground, paddingTop: spacing.md },
   field: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
   limitedNotice: {

@@ -59,13 +59,15 @@ export function ContactsView({
         />
       ) : (
         <>
-          <View style={styles.field}>
-            <TextField
-              label={t('contacts.searchLabel')}
-              value={text}
-              onChangeText={onChangeText}
-            />
-          </View>
+          {contactEntries.entries?.length !== 0 && (
+            <View style={styles.field}>
+              <TextField
+                label={t('contacts.searchLabel')}
+                value={text}
+                onChangeText={onChangeText}
+              />
+            </View>
+          )}
           {status === 'limited' && (
             <View style={styles.limitedNotice}>
               <Text

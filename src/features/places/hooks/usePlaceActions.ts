@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { showToast } from '../../../components/ui';
 import type { Location, Place, PlaceSlot } from '../../../domain/types';
 import {
@@ -46,6 +47,8 @@ export function usePlaceActions(): PlaceActions {
         return;
       }
       replaceFormEnds(place, location);
+      // On Android the keyboard would cover the toast.
+      Keyboard.dismiss();
       showToast({
         message: t('places.cleared', { name: t(`common.place.${slot}`) }),
         action: {

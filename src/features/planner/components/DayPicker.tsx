@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/ui';
 import {
@@ -29,15 +29,20 @@ export const DayPicker = memo(function DayPicker({
   onChange,
 }: DayPickerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const [xByDayOffset, setXByDayOffset] = useState<Record<number, number>>({});
-  const scrollX = Math.max(
-    0,
-    (xByDayOffset[selectedDayOffset] ?? 0) - SELECTED_DAY_INSET,
-  );
+  const xByDayOffsetRef = useRef(new Map<number, number>());
 
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollX });
-  }, [scrollX]);
+  const scrollToSelectedDay = useCallback(() => {
+    const x = xByDayOffsetRef.current.get(selectedDayOffset) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, x - SELECTED_DAY_INSET) });
+  }, [selectedDayOffset]);
+  useEffect(scrollToSelectedDay, [scrollToSelectedDay]);
+
+  function recordDayPosition(dayOffset: number, x: number): void {
+    xByDayOffsetRef.current.set(dayOffset, x);
+    if (dayOffset === selectedDayOffset) {
+      scrollToSelectedDay();
+    }
+  }
 
   return (
     <ScrollView
@@ -52,11 +57,8 @@ export const DayPicker = memo(function DayPicker({
           key={dayOffset}
           label={formatDayLabel(createLocalTime(now, dayOffset, NOON), now)}
           isSelected={dayOffset === selectedDayOffset}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setXByDayOffset(previous => ({
-              ...previous,
-              [dayOffset]: layout.x,
-            }))
+          onLayout={event =>
+            recordDayPosition(dayOffset, event.nativeEvent.layout.x)
           }
           onPress={() => onChange(dayOffset)}
         />

@@ -1,13 +1,17 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
+  Icon,
   IconTile,
   ListCard,
   ListRow,
   SectionTitle,
+  Text,
 } from '../../../components/ui';
 import type { RecentPlan } from '../../../domain/types';
+import { spacing } from '../../../theme';
 import { formatEndLabel } from '../../journeys';
 
 export type PlanEnds = Pick<RecentPlan, 'from' | 'to'>;
@@ -22,6 +26,17 @@ export function RecentPlanList({
   onSelect,
 }: RecentPlanListProps): ReactElement {
   const { t } = useTranslation();
+  if (plans.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <Icon icon={History} size="lg" color="captionText" />
+        <Text variant="caption" color="captionText" style={styles.emptyText}>
+          {t('planner.recentPlans.empty')}
+        </Text>
+      </View>
+    );
+  }
+
   return (
     <>
       <SectionTitle title={t('planner.recentPlans.title')} />
@@ -48,3 +63,8 @@ export function RecentPlanList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  emptyText: { maxWidth: 260, textAlign: 'center' },
+});

@@ -5,7 +5,7 @@ export const useStyles = createStylesHook(colors => ({
   field: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   rows: { marginHorizontal: -spacing.lg },
   hint: { padding: spacing.xl, textAlign: 'center' },

@@ -58,9 +58,7 @@ export function PlanView({
         onPress={onSubmit}
       />
       <CommuteCard />
-      {recentPlans.length > 0 && (
-        <RecentPlanList plans={recentPlans} onSelect={onSubmit} />
-      )}
+      <RecentPlanList plans={recentPlans} onSelect={onSubmit} />
     </ScreenScrollView>
   );
 }
