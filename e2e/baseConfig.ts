@@ -5,6 +5,7 @@ import { defineConfig } from '@playwright/test';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const previewPort = process.env.PREVIEW_PORT ?? '5174';
 const previewUrl = `http://localhost:${previewPort}`;
+const viteArguments = `--config dev/preview/vite.config.mts --outDir ../../build/preview/${previewPort} --logLevel error`;
 
 function findChromium(): string {
   const chromiumPath =
@@ -23,13 +24,13 @@ function findChromium(): string {
   return chromiumPath;
 }
 
-/** Starts the preview on PREVIEW_PORT, or reuses the server that runs there. */
+/** Builds and serves the preview on PREVIEW_PORT, or reuses the server that runs there. */
 export const baseConfig = defineConfig({
   // Playwright empties outputDir at the start, so concurrent runs cannot share one.
   outputDir: `../build/playwright/${previewPort}`,
   fullyParallel: true,
   reporter: 'list',
-  // The first page load includes Vite's compilation of the dependencies.
+  // The first page load from `npm run dev` includes the compilation of dependencies.
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
@@ -39,10 +40,16 @@ export const baseConfig = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${previewPort} --strictPort`,
+    command: `npx vite build ${viteArguments} && npx vite preview ${viteArguments} --port ${previewPort} --strictPort`,
+    cwd: '..',
+    timeout: 300_000,
     url: previewUrl,
-    // Selects the fake provider even when .env has an address.
-    env: { MOTIS_URL: '' },
+    env: {
+      // Selects the fake provider even when .env has an address.
+      MOTIS_URL: '',
+      // Keeps React's warnings, which fail a test.
+      NODE_ENV: 'development',
+    },
     reuseExistingServer: true,
   },
 });

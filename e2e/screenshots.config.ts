@@ -13,8 +13,12 @@ const SMALL_PHONE = {
 
 export default defineConfig<PreviewOptions>(baseConfig, {
   testMatch: 'screenshots.ts',
-  // Reanimated then skips to the end of each animation.
-  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    deviceScaleFactor: 2,
+    reuseContext: true,
+    // Reanimated then skips to the end of each animation.
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   projects: [
     { name: 'light', use: { ...REGULAR_PHONE, colorScheme: 'light' } },
     { name: 'dark', use: { ...REGULAR_PHONE, colorScheme: 'dark' } },

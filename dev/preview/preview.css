@@ -26,6 +26,11 @@ body {
   scrollbar-width: none;
 }
 
+/* react-native-web paints the thumb of an enabled Switch teal; a phone does not. */
+.app div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: var(--onPrimary) !important;
+}
+
 /* The app extends under the status bar only where a safe-area inset reserves it. */
 .app {
   position: fixed;

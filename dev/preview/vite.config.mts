@@ -7,6 +7,9 @@ const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 // The libraries ship their browser implementations as .web.js files.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
+// Some libraries ship JSX in .js files.
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+
 /** Compiles Reanimated's worklets, as babel.config.js does for Metro. */
 const workletsPlugin: Plugin = {
   name: 'worklets',
@@ -58,10 +61,17 @@ export default defineConfig({
     // The default includes "jsnext:main", which loads moment and its locale twice.
     mainFields: ['browser', 'module', 'main'],
   },
+  // Playwright uses a build: one bundle loads much faster than hundreds of modules.
+  build: {
+    minify: false,
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes: MODULE_TYPES },
+  },
   optimizeDeps: {
     rolldownOptions: {
       plugins: [workletsPlugin],
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },
     },
   },

@@ -17,7 +17,12 @@ function setActEnvironment(isEnabled: boolean): void {
 }
 
 export function enableFakeTimers(startTime: string): void {
-  jest.useFakeTimers({ now: Date.parse(startTime) });
+  jest.useFakeTimers({
+    now: Date.parse(startTime),
+    // StatusBar keeps an immediate between tests. Passing a fake one to the real
+    // clearImmediate stops all of Node's immediates.
+    doNotFake: ['setImmediate', 'clearImmediate'],
+  });
   setActEnvironment(true);
   configure({ asyncUtilTimeout: FAKE_WAIT_TIMEOUT_MS });
 }

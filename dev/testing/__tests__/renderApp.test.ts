@@ -1,4 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import {
+  createBodyHandler,
+  PROVIDER_PATHS,
+  startLoopbackServer,
+} from '../loopbackServer';
 import { renderApp } from '../renderApp';
 
 function getSelectedTab(name) {
@@ -39,4 +44,26 @@ test('runSteps rejects with the text on the screen when an element is missing', 
   await expect(runSteps([{ press: 'Onbekend' }])).rejects.toThrow(
     /"Onbekend".*zometeen/,
   );
+});
+
+describe('with hasRealTimers', () => {
+  let server;
+  beforeEach(async () => {
+    server = await startLoopbackServer();
+  });
+  afterEach(() => server.close());
+
+  test('renderApp shows a response of the HTTP provider', async () => {
+    server.setHandler(PROVIDER_PATHS.disruptions, createBodyHandler([]));
+
+    await renderApp({
+      link: 'zometeen://disruptions',
+      hasRealTimers: true,
+      overrideServices: ({ clock }) => ({
+        travelProvider: server.createProvider(clock),
+      }),
+    });
+
+    expect(await screen.findByText('Geen treinstoringen')).toBeOnTheScreen();
+  });
 });
