@@ -1,3 +1,10 @@
+import { detailScenarios } from './journeysDetail';
+import { resultsScenarios } from './journeysResults';
+import { savedScenarios } from './journeysSaved';
 import type { Scenario } from './Scenario';
 
-export const journeysScenarios: Scenario[] = [];
+export const journeysScenarios: Scenario[] = [
+  ...resultsScenarios,
+  ...detailScenarios,
+  ...savedScenarios,
+];

@@ -1,5 +1,6 @@
 import { calculateJourneyMinutes, getJourneyDepartureTime } from './journey';
 import { isJourneyFeasible } from './journeyStatus';
+import { getLegDepartureTime, isTransitLeg } from './leg';
 import { getExpiryTime } from './time';
 import type { Journey } from './types';
 
@@ -18,18 +19,23 @@ export function addJourneyPage(
     : [...journeys, ...newJourneys];
 }
 
-export function hasJourneyDeparted(journey: Journey, now: number): boolean {
-  return now >= getExpiryTime(getJourneyDepartureTime(journey));
+export function hasFirstVehicleDeparted(
+  { legs }: Journey,
+  now: number,
+): boolean {
+  const leg = legs.find(isTransitLeg);
+  return leg !== undefined && now >= getExpiryTime(getLegDepartureTime(leg));
 }
 
-/** Returns the journeys that are feasible and have not departed. */
+/** Returns the journeys that are feasible and whose departure time has not passed. */
 export function getAvailableJourneys(
   journeys: Journey[],
   now: number,
 ): Journey[] {
   return journeys.filter(
     journey =>
-      !hasJourneyDeparted(journey, now) && isJourneyFeasible(journey.legs),
+      now < getExpiryTime(getJourneyDepartureTime(journey)) &&
+      isJourneyFeasible(journey.legs),
   );
 }
 

@@ -49,7 +49,7 @@ function formatLegLines(leg: Leg): string[] {
   ].map(joinCaptionParts);
 }
 
-/** The text names a date and addresses, since "morgen" and "Thuis" depend on the reader. */
+/** The text names the date, since the recipient can read it on another day. */
 export function formatShareText(journey: Journey): string {
   const { departure, arrival, legs } = journey;
   const departureText = formatTime(departure, legs[0].depExpected);

@@ -62,10 +62,10 @@ export function describeStep(
           i18n.t('journeys.guidance.board', { countdown }),
           leg,
         ),
-        caption: joinCaptionParts([
-          formatLineDestination(leg, leg.direction),
-          i18n.t('journeys.guidance.from', { name: leg.fromName }),
-        ]),
+        caption: i18n.t('journeys.guidance.lineFrom', {
+          line: formatLineDestination(leg, leg.direction),
+          name: leg.fromName,
+        }),
       };
     case 'staySeated':
       return {

@@ -42,7 +42,7 @@ export function JourneyMapLayout({
       <JourneyMap
         journeyId={journey.id}
         legs={journey.legs}
-        topPadding={insets.top}
+        topPadding={insets.top + spacing.lg}
         bottomPadding={isCollapsed ? collapsedHeight : initialHeight}
       />
       <MapBackButton onPress={onBack} />

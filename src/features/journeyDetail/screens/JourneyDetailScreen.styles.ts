@@ -4,7 +4,8 @@ export const useStyles = createStylesHook(() => ({
   alerts: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm + 2,
   },
   footer: {
     gap: spacing.sm,

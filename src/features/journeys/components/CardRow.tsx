@@ -9,6 +9,7 @@ export function CardRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

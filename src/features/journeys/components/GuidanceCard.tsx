@@ -51,9 +51,9 @@ export function GuidanceCard({
     ? describeBlockingStatus(status)
     : describeStep(step, now);
   const isStatusInTitle =
-    isBlocked || (status?.kind === 'platformChange' && status.leg === step.leg);
-  const tag =
-    status && !isStatusInTitle ? createStatusTag(status) : fallbackTag;
+    status?.kind === 'platformChange' && status.leg === step.leg;
+  const statusTag = status && !isStatusInTitle ? createStatusTag(status) : null;
+  const tag = isBlocked ? null : (statusTag ?? fallbackTag);
   const phase =
     getJourneyPhase(journey, now) === 'underWay'
       ? t('journeys.guidance.underWay')
@@ -93,14 +93,14 @@ export function GuidanceCard({
         </Text>
       </View>
       <LegBar legs={journey.legs} />
-      {(isBlocked || tag) && (
+      {isBlocked && (
+        <Text variant="label" color="primaryText">
+          {t('journeys.guidance.showAlternatives')}
+        </Text>
+      )}
+      {tag && (
         <CardRow>
-          {isBlocked && (
-            <Text variant="label" color="primaryText">
-              {t('journeys.guidance.showAlternatives')}
-            </Text>
-          )}
-          {tag && <Tag {...tag} />}
+          <Tag {...tag} />
         </CardRow>
       )}
     </TouchableCard>

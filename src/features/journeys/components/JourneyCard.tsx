@@ -7,13 +7,12 @@ import {
   Tag,
   Text,
   TouchableCard,
-  type TagProps,
 } from '../../../components/ui';
 import {
   calculateJourneyMinutes,
   getJourneyDepartureTime,
 } from '../../../domain/journey';
-import { hasJourneyDeparted } from '../../../domain/journeyList';
+import { hasFirstVehicleDeparted } from '../../../domain/journeyList';
 import {
   getJourneyStatus,
   isBlockingStatus,
@@ -61,7 +60,7 @@ function formatDepartureNote(
     });
   }
   const day = formatDistantDay(time, now);
-  return day === null && hasJourneyDeparted(journey, now)
+  return day === null && hasFirstVehicleDeparted(journey, now)
     ? i18n.t('journeys.results.departed')
     : day;
 }
@@ -76,10 +75,8 @@ export const JourneyCard = memo(function JourneyCard({
 }: JourneyCardProps): ReactElement {
   const { t } = useTranslation();
   const status = getJourneyStatus([...precedingLegs, ...journey.legs], now);
-  const fastestTag: TagProps | null = isFastest
-    ? { label: t('journeys.results.fastest'), severity: 'primary' }
-    : null;
-  const tag = status ? createStatusTag(status) : fastestTag;
+  const statusTag = status && createStatusTag(status);
+  const fastestLabel = isFastest && t('journeys.results.fastest');
   const minutes = calculateJourneyMinutes(journey);
   const captionParts = [
     formatJourneyTransfers(journey),
@@ -93,7 +90,8 @@ export const JourneyCard = memo(function JourneyCard({
         t('time.spokenMinutes', { count: minutes }),
         formatSpokenLines(journey),
         ...captionParts,
-        tag?.label,
+        statusTag?.label,
+        fastestLabel,
       ])}
       onPress={() => onPress(journey)}
       style={styles.card}
@@ -115,7 +113,10 @@ export const JourneyCard = memo(function JourneyCard({
         <Text variant="caption" color="captionText" style={styles.caption}>
           {joinCaptionParts(captionParts)}
         </Text>
-        {tag && <Tag {...tag} />}
+        <CardRow>
+          {statusTag && <Tag {...statusTag} />}
+          {fastestLabel && <Tag label={fastestLabel} severity="primary" />}
+        </CardRow>
       </CardRow>
     </TouchableCard>
   );

@@ -105,6 +105,7 @@ export function JourneyResults({
       }
     >
       <FlashList
+        testID="journey-list"
         data={journeys}
         keyExtractor={journey => journey.id}
         renderItem={({ item }) => (

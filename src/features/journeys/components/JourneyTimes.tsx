@@ -9,11 +9,14 @@ interface JourneyTimesProps extends Pick<TextProps, 'color'> {
   journey: Journey;
   variant?: 'headline' | 'caption';
   isCancelled?: boolean;
-  /** Omits the deviations. */
+  /** Omits the delays. */
   isPast?: boolean;
 }
 
-/** "10:07 +4 – 11:16": the planned times, each followed by its deviation. */
+/**
+ * "10:07 +4 – 11:16": the planned times with their delays. An early time
+ * replaces its planned time, since an arrow inside a range is ambiguous.
+ */
 export function JourneyTimes({
   journey: { departure, arrival, legs },
   variant = 'headline',
@@ -21,25 +24,28 @@ export function JourneyTimes({
   isPast,
   color,
 }: JourneyTimesProps): ReactElement {
-  function renderDeviation(
+  function renderTime(
     plannedTime: string,
     expectedTime: string | null,
-  ): ReactElement | null {
-    const delayMinutes = calculateDelayMinutes(plannedTime, expectedTime);
-    if (isCancelled || isPast || delayMinutes === 0) {
-      return null;
-    }
-    const text =
-      formatDelay(delayMinutes) ??
-      `→ ${formatClockTime(getEffectiveTime(plannedTime, expectedTime))}`;
+  ): ReactElement {
+    const time = Math.min(
+      Date.parse(plannedTime),
+      getEffectiveTime(plannedTime, expectedTime),
+    );
+    const delay = formatDelay(calculateDelayMinutes(plannedTime, expectedTime));
     return (
-      <Text
-        variant={variant === 'headline' ? 'rowTitle' : variant}
-        weight="bold"
-        color={delayMinutes > 0 ? 'danger' : 'captionText'}
-      >
-        {` ${text}`}
-      </Text>
+      <>
+        {formatClockTime(time)}
+        {delay && !isCancelled && !isPast && (
+          <Text
+            variant={variant === 'headline' ? 'rowTitle' : variant}
+            weight="bold"
+            color="danger"
+          >
+            {` ${delay}`}
+          </Text>
+        )}
+      </>
     );
   }
 
@@ -50,10 +56,9 @@ export function JourneyTimes({
       isTabular
       isStruckThrough={isCancelled}
     >
-      {formatClockTime(Date.parse(departure))}
-      {renderDeviation(departure, legs[0].depExpected)}
-      {` – ${formatClockTime(Date.parse(arrival))}`}
-      {renderDeviation(arrival, legs[legs.length - 1].arrExpected)}
+      {renderTime(departure, legs[0].depExpected)}
+      {' – '}
+      {renderTime(arrival, legs[legs.length - 1].arrExpected)}
     </Text>
   );
 }

@@ -11,7 +11,7 @@ import {
   formatRelativeDay,
 } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
-import type { ScreenProps } from '../../../types/navigation';
+import type { ScreenProps, StackParamList } from '../../../types/navigation';
 import { formatEndLabel } from '../formatJourney';
 import { useJourneyPlan } from '../hooks/useJourneyPlan';
 import { ResultsScreenView } from './ResultsScreen.view';
@@ -44,6 +44,11 @@ export function ResultsScreen({
     [navigation],
   );
 
+  // Results is in a tab's stack, or above the tabs when it shows a return journey.
+  function openTab(params: StackParamList['Tabs']): void {
+    navigation.navigate('Tabs', params, { pop: true });
+  }
+
   async function retryLocation(): Promise<void> {
     await locationPermission.requestPermission();
     plan.loadState.refreshData();
@@ -62,10 +67,10 @@ export function ResultsScreen({
         now={now}
         locationStatus={locationPermission.status}
         onJourneyPress={openJourney}
-        onEditSearch={() => navigation.goBack()}
-        onOpenSaved={() =>
-          navigation.navigate('Tabs', { screen: 'SavedTab' }, { pop: true })
+        onEditSearch={() =>
+          openTab({ screen: 'PlanTab', params: { screen: 'Plan', pop: true } })
         }
+        onOpenSaved={() => openTab({ screen: 'SavedTab' })}
         onRetryLocation={retryLocation}
       />
     </>

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
+import {
+  createDetailOptions,
+  createSavedJourney,
+  SAMPLE_JOURNEYS,
+} from '../../../../dev/scenarios/journeysData';
+import { OPEN_ALTERNATIVES } from '../../../../dev/scenarios/journeysDetail';
+import { createIsoTime } from '../../../../dev/testing/factories';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { formatClockTime } from '../../../i18n/formatTime';
+import { loadUserData } from '../../../store';
+
+const { missedTransfer, cancelled } = SAMPLE_JOURNEYS;
+const DETAIL = createDetailOptions(missedTransfer);
+const CHOOSE_ALTERNATIVE = [OPEN_ALTERNATIVES, { press: /^Vertrek 10:46/ }];
+const UNDO = { press: 'Ongedaan maken' };
+const ORIGINAL_TIMES = '09:48 +12 – 10:40 +1';
+const RECOVERED_TIMES = '09:48 +12 – 11:00';
+
+async function readStoredArrivals({ storage }: FakeServices) {
+  const { savedJourneys } = await loadUserData(storage);
+  return savedJourneys.map(({ arrival }) =>
+    formatClockTime(Date.parse(arrival)),
+  );
+}
+
+test('alternatives start at the transfer stop at the expected arrival time', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+  const planJourney = jest.spyOn(services.travelProvider, 'planJourney');
+
+  await runSteps([OPEN_ALTERNATIVES, { waitFor: /^Vertrek 10:46/ }]);
+
+  expect(planJourney.mock.calls.map(([request]) => request)).toMatchObject([
+    {
+      from: { stopId: 'rotterdam-centraal' },
+      to: missedTransfer.to,
+      dateTime: createIsoTime('10:35'),
+    },
+  ]);
+});
+
+test('choosing an alternative replaces the rest of the saved journey', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+
+  await runSteps([...CHOOSE_ALTERNATIVE, { waitFor: RECOVERED_TIMES }]);
+
+  expect(await readStoredArrivals(services)).toEqual(['11:00']);
+});
+
+test('undo restores the journey on the screen and in storage', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+
+  await runSteps([...CHOOSE_ALTERNATIVE, UNDO, { waitFor: ORIGINAL_TIMES }]);
+
+  expect(await readStoredArrivals(services)).toEqual(['10:40']);
+});
+
+test('undo works after the detail has closed', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+
+  await runSteps([
+    ...CHOOSE_ALTERNATIVE,
+    { press: 'Terug' },
+    UNDO,
+    { waitFor: 'Bekijk je reis en alternatieven' },
+  ]);
+
+  expect(await readStoredArrivals(services)).toEqual(['10:40']);
+});
+
+test('undo keeps an alternative that was already saved', async () => {
+  const nextTrain = createSavedJourney('Utrecht Centraal', 'Woerden', '10:53');
+  const { services, runSteps } = await renderApp({
+    ...createDetailOptions(cancelled),
+    userData: { savedJourneys: [cancelled, nextTrain] },
+  });
+
+  await runSteps([
+    OPEN_ALTERNATIVES,
+    { press: /^Vertrek 10:53/ },
+    UNDO,
+    { waitFor: 'Dit reisadvies vervalt' },
+  ]);
+
+  expect(await readStoredArrivals(services)).toEqual(['10:33', '11:03']);
+});
+
+test('an unsaved journey is recovered without being saved', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+
+  await runSteps([
+    { press: 'Verwijder uit Bewaard' },
+    ...CHOOSE_ALTERNATIVE,
+    { waitFor: RECOVERED_TIMES },
+  ]);
+
+  expect(await readStoredArrivals(services)).toEqual([]);
+});
+
+test('a failed write keeps the original journey', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+  services.storage.setWritesFailing(true);
+
+  await runSteps([
+    ...CHOOSE_ALTERNATIVE,
+    { waitFor: /^Opslaan is niet gelukt/ },
+  ]);
+
+  expect(screen.getByText(ORIGINAL_TIMES)).toBeOnTheScreen();
+});

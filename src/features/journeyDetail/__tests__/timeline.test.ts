@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createDetailOptions,
+  createStaySeatedJourney,
+  SAMPLE_JOURNEYS,
+} from '../../../../dev/scenarios/journeysData';
+import { createIsoTime } from '../../../../dev/testing/factories';
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+const DETAIL = createDetailOptions(SAMPLE_JOURNEYS.imminent);
+
+test('a leg reads its line, direction, stop, delay and changed platform', async () => {
+  await renderApp(DETAIL);
+
+  expect(screen.getByLabelText(/^Intercity/)).toHaveAccessibleName(
+    'Intercity richting Nijmegen, Amsterdam Centraal, 10:25, 2 minuten vertraging, Spoor 5b (was 4)',
+  );
+});
+
+test('a transfer shows its walk and its spare minutes', async () => {
+  await renderApp(DETAIL);
+
+  expect(
+    screen.getByLabelText('3 min lopen, 190 m, 9 min over'),
+  ).toBeOnTheScreen();
+});
+
+test('the map draws one polyline for each of the 7 legs', async () => {
+  await renderApp(DETAIL);
+
+  expect(
+    screen.getAllByTestId('map-polyline', { includeHiddenElements: true }),
+  ).toHaveLength(7);
+});
+
+test('pressing the stop count lists the intermediate stops', async () => {
+  const { runSteps } = await renderApp(DETAIL);
+  expect(screen.queryByText('Koningsplein')).toBeNull();
+
+  await runSteps([{ press: '4 tussenstops, 9 min' }]);
+
+  expect(screen.getByText('Koningsplein')).toBeOnTheScreen();
+});
+
+test.each([
+  ['10:10', 'Nu, 4 tussenstops, 9 min'],
+  ['10:20', 'Nu, 3 min lopen, 190 m, 9 min over'],
+])(
+  'at %s the timeline marks the row "%s"',
+  async (clockTime, expectedLabel) => {
+    await renderApp({ ...DETAIL, clockStartTime: createIsoTime(clockTime) });
+
+    expect(screen.getByLabelText(/^Nu, /)).toHaveAccessibleName(expectedLabel);
+  },
+);
+
+test('a vehicle that continues as another line reads "Blijf zitten" without a transfer', async () => {
+  await renderApp(createDetailOptions(createStaySeatedJourney()));
+
+  expect(screen.getByText('Blijf zitten')).toBeOnTheScreen();
+  expect(screen.getByText(/rechtstreeks$/)).toBeOnTheScreen();
+});
+
+test('pressing a tram leg opens the vehicle map', async () => {
+  const { runSteps } = await renderApp(DETAIL);
+
+  await runSteps([{ press: /^Tram 2 richting/ }]);
+
+  expect(await screen.findByLabelText('Positie van Tram 2')).toBeOnTheScreen();
+});
+
+test('pressing a train leg opens the trip', async () => {
+  const { runSteps } = await renderApp(DETAIL);
+
+  await runSteps([{ press: /^Intercity richting/ }]);
+
+  expect(await screen.findByText('Arnhem Centraal')).toBeOnTheScreen();
+});

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createSavedOptions,
+  SAMPLE_JOURNEYS,
+} from '../../../../dev/scenarios/journeysData';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
+import { lightColors } from '../../../theme';
+
+const { underWay, tightTransfer, tomorrow, yesterday, old } = SAMPLE_JOURNEYS;
+const SAVED = createSavedOptions([
+  old,
+  yesterday,
+  underWay,
+  tightTransfer,
+  tomorrow,
+]);
+
+test('Saved lists the active journey, then upcoming and then past journeys', async () => {
+  await renderApp(SAVED);
+
+  const titles = screen
+    .getAllByText(/→|^Instappen|^Binnenkort$|^Afgelopen$/)
+    .map(text => text.props.children);
+
+  expect(titles).toEqual([
+    'Instappen over 6 min · spoor 2a',
+    'Binnenkort',
+    'Amsterdam Centraal → Woerden',
+    'Thuis → Rotterdam Centraal',
+    'Afgelopen',
+    'Werk → Thuis',
+    'Thuis → Nijmegen',
+  ]);
+});
+
+test('a past journey is grey', async () => {
+  await renderApp(SAVED);
+
+  expect(screen.getByText('Werk → Thuis')).toHaveStyle({
+    color: lightColors.captionText,
+  });
+});
+
+test('a journey from a device position is named after its first stop', async () => {
+  const from = {
+    ...tightTransfer.from,
+    type: 'gps',
+    label: 'Huidige locatie',
+  } as const;
+
+  await renderApp(createSavedOptions([{ ...tightTransfer, from }]));
+
+  expect(screen.getByText('Amsterdam Centraal → Woerden')).toBeOnTheScreen();
+});
+
+test('only the journeys of the coming hours are polled', async () => {
+  const { services, advanceClock } = await renderApp(SAVED);
+  const refreshJourney = jest.spyOn(services.travelProvider, 'refreshJourney');
+
+  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+
+  expect(refreshJourney.mock.calls.map(([journey]) => journey.id)).toEqual([
+    underWay.id,
+    tightTransfer.id,
+  ]);
+});
+
+test('no journey is polled while another tab is open', async () => {
+  const { services, runSteps, advanceClock } = await renderApp(SAVED);
+  const refreshJourney = jest.spyOn(services.travelProvider, 'refreshJourney');
+
+  await runSteps([{ press: 'Storingen' }]);
+  await advanceClock(2 * LIVE_REFETCH_INTERVAL_MS);
+
+  expect(refreshJourney).toHaveBeenCalledTimes(0);
+});
+
+test('the empty state leads to Plan', async () => {
+  const { runSteps } = await renderApp(createSavedOptions([]));
+
+  await runSteps([{ press: 'Plan een reis' }]);
+
+  expect(await screen.findByText('Plan je reis')).toBeOnTheScreen();
+});
