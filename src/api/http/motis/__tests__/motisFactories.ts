@@ -11,7 +11,7 @@ export const GRONINGEN = { lat: 53.2109, lon: 6.5641 };
 export const DELFT_STOP = { id: 'nl_delft', name: 'Delft', ...DELFT };
 export const TRIP_ID = '20270108_09:40_nl_1';
 
-export function moveNorth({ lat, lon }, meters) {
+export function moveNorth({ lat, lon }: typeof DELFT, meters: number) {
   return { lat: lat + meters / 111_250, lon };
 }
 
@@ -26,7 +26,7 @@ export function createPlace(overrides = {}) {
 }
 
 /** A place at which a trip arrives and departs at `clockTime`. */
-export function createCall(clockTime, overrides = {}) {
+export function createCall(clockTime: string, overrides = {}) {
   const time = createIsoTime(clockTime);
   return createPlace({
     scheduledArrival: time,
@@ -77,7 +77,7 @@ export function createBoardRequest(overrides = {}): BoardRequest {
   };
 }
 
-function createLegTimes(startClockTime, endClockTime) {
+function createLegTimes(startClockTime: string, endClockTime: string) {
   const startTime = createIsoTime(startClockTime);
   const endTime = createIsoTime(endClockTime);
   return {
@@ -108,7 +108,7 @@ export function createMotisLeg(start = '10:00', end = '10:12', overrides = {}) {
   };
 }
 
-export function createMotisWalk(start, end, overrides = {}) {
+export function createMotisWalk(start: string, end: string, overrides = {}) {
   return {
     mode: 'WALK',
     from: { name: 'START', ...DELFT },
@@ -119,7 +119,10 @@ export function createMotisWalk(start, end, overrides = {}) {
   };
 }
 
-export function createItinerary(legs = [createMotisLeg()], id = 'itinerary+1') {
+export function createItinerary(
+  legs: object[] = [createMotisLeg()],
+  id = 'itinerary+1',
+) {
   return { id, legs };
 }
 

@@ -10,7 +10,7 @@ export function createVehicle(overrides = {}) {
   };
 }
 
-export function encodeFeed(vehicles, feedTime) {
+export function encodeFeed(vehicles: object[], feedTime: number) {
   return transit_realtime.FeedMessage.encode({
     header: { gtfsRealtimeVersion: '2.0', timestamp: feedTime / 1000 },
     entity: vehicles.map((vehicle, index) => ({ id: String(index), vehicle })),
