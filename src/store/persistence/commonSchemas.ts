@@ -1,9 +1,11 @@
 import { z } from 'zod/v3';
 import { MODES } from '../../domain/types';
 
-export const isoTimeSchema = z
-  .string()
-  .refine(text => !Number.isNaN(Date.parse(text)));
+export function isIsoTime(value: unknown): boolean {
+  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
+}
+
+export const isoTimeSchema = z.custom<string>(isIsoTime);
 
 export const modeSchema = z.enum(MODES);
 

@@ -5,24 +5,12 @@ import {
   locationSchema,
   modeSchema,
 } from './commonSchemas';
+import { tripStopsSchema } from './tripStopsSchema';
 
 const optionalTextSchema = z.string().nullable();
 const optionalTimeSchema = isoTimeSchema.nullable();
 
 const legEndSchema = coordinatesSchema.extend({ stopId: optionalTextSchema });
-
-const tripStopSchema = z.object({
-  name: z.string(),
-  stopId: optionalTextSchema,
-  coordinates: coordinatesSchema.nullable(),
-  time: isoTimeSchema,
-  expectedTime: optionalTimeSchema,
-  departureTime: isoTimeSchema,
-  expectedDepartureTime: optionalTimeSchema,
-  platform: optionalTextSchema,
-  plannedPlatform: optionalTextSchema,
-  cancelled: z.boolean(),
-});
 
 const baseLegSchema = z.object({
   fromName: z.string(),
@@ -53,7 +41,7 @@ const transitLegSchema = baseLegSchema.extend({
   plannedPlatform: optionalTextSchema,
   arrivalPlatform: optionalTextSchema,
   plannedArrivalPlatform: optionalTextSchema,
-  stops: z.array(tripStopSchema),
+  stops: tripStopsSchema,
   cancelled: z.boolean(),
   isFromSkipped: z.boolean(),
   isToSkipped: z.boolean(),
