@@ -7,6 +7,7 @@ import type {
 } from '../../domain/types';
 import type { Services } from '../../services';
 import { loadUserData } from '../../store';
+import { loadCollection } from '../../store/persistence/userDataStorage';
 import {
   createBoardRequest,
   createStopReference,
@@ -39,7 +40,7 @@ async function requestBoard(
   stop: StopReference,
   direction: BoardDirection,
 ): Promise<BoardSnapshot> {
-  const { favourites } = await loadUserData(storage);
+  const favourites = await loadCollection(storage, 'favourites');
   const favourite = findFavourite(favourites, stop);
   const query = { stop, direction, lineFilter: favourite?.lineFilter ?? [] };
   const board = await travelProvider.getDepartures(createBoardRequest(query));
