@@ -25,6 +25,12 @@ import {
   ROOT_DIRECTORY,
 } from './projectFiles';
 
+// App Store Connect requires a description for an API that is linked but never called.
+const LINKED_API_USAGE_KEYS = [
+  'NSLocationAlwaysAndWhenInUseUsageDescription', // react-native-geolocation-service
+  'NSPhotoLibraryUsageDescription', // react-native-contacts
+];
+
 const appSources = readSources('Zometeen');
 const appInfoPlist = readInfoPlist('Zometeen');
 const packageSources = listFiles(
@@ -76,12 +82,12 @@ describe('the phone app', () => {
     expect(appInfoPlist.UIAppFonts).toEqual(expectedFontNames.sort());
   });
 
-  test('has exactly the usage descriptions that its permission handlers require', () => {
+  test('has exactly the usage descriptions that its libraries require', () => {
     const [handlerList] = findCaptures(
       readText('ios/Podfile'),
       /setup_permissions\((.+)\)/g,
     );
-    const expectedKeys = findCaptures(handlerList, /'(\w+)'/g).flatMap(name =>
+    const handlerKeys = findCaptures(handlerList, /'(\w+)'/g).flatMap(name =>
       findCaptures(
         readText(
           `node_modules/react-native-permissions/ios/${name}/RNPermissionHandler${name}.mm`,
@@ -89,6 +95,7 @@ describe('the phone app', () => {
         /@"(\w+UsageDescription\w*)"/g,
       ),
     );
+    const expectedKeys = [...handlerKeys, ...LINKED_API_USAGE_KEYS];
     const keys = Object.keys(appInfoPlist).filter(key =>
       key.includes('UsageDescription'),
     );
