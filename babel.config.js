@@ -1,4 +1,7 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
 const { readEnvironment } = require('./scripts/read-environment');
+
+const PRESET = 'module:@react-native/babel-preset';
 
 /** A Babel plugin without a visitor, which fails the build of its file. */
 function assertProviderIsConfigured() {
@@ -12,12 +15,18 @@ function assertProviderIsConfigured() {
 }
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [PRESET],
   plugins: [
     ['module:react-native-dotenv', { quiet: true }],
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    production: {
+      // Without the version, Babel copies its newer helpers into every module.
+      presets: [[PRESET, { enableBabelRuntime: runtimeVersion }]],
+    },
+  },
   overrides: [
     {
       test: filename => filename === require.resolve('./index.js'),

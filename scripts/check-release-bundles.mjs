@@ -34,6 +34,7 @@ function buildBundle(platform, bundlePath) {
       // The native builds also leave minification to hermesc.
       '--minify=false',
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${OUTPUT_DIRECTORY}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
     {
