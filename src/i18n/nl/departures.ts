@@ -4,7 +4,7 @@ export const departures = {
   recentStops: 'Recent bekeken',
   welcome: {
     title: 'Wanneer gaat de volgende?',
-    text: 'Zoek je halte en tik op de ster. De eerstvolgende ritten staan dan altijd hier klaar.',
+    text: 'Zoek je halte en tik op de ster. Dan zie je hier meteen de vertrektijden.',
     action: 'Haltes in de buurt',
   },
   noFavourites: {
@@ -28,6 +28,7 @@ export const departures = {
   board: {
     allModes: 'Alle',
     showAllModes: 'Toon alle vervoerswijzen',
+    planJourney: 'Plan een reis',
     loadLater: 'Latere ritten',
     pagingFailure: {
       failed: 'Latere ritten zijn niet geladen.',
@@ -46,8 +47,11 @@ export const departures = {
   },
   options: {
     open: 'Meer opties',
-    planFrom: 'Plan vanaf hier',
-    planTo: 'Plan hierheen',
+    planFrom: {
+      stop: 'Plan vanaf deze halte',
+      station: 'Plan vanaf dit station',
+    },
+    planTo: { stop: 'Plan naar deze halte', station: 'Plan naar dit station' },
     favouriteHint: 'Daarna kun je je eigen lijnen kiezen',
   },
   lineFilter: {

@@ -4,7 +4,7 @@ export const settings = {
     title: 'Haltes in widgets',
     count: '{{count}} van {{maxCount}}',
     explanation: 'Sleep om de volgorde van je favorieten te wijzigen.',
-    switchLabel: '{{stopName}} in widgets',
+    rowLabel: '{{stopName}} in widgets, plaats {{position}} van {{count}}',
     position: '{{stopName}}, plaats {{position}} van {{count}}',
     moveUp: 'Verplaats omhoog',
     moveDown: 'Verplaats omlaag',

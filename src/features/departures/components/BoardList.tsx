@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   createDepartureRowModel,
   DepartureRow,
@@ -57,7 +57,11 @@ export function BoardList({
           style={styles.notices}
         />
       }
-      ListEmptyComponent={<StateMessage {...emptyMessage} isInline />}
+      ListEmptyComponent={
+        <View style={styles.emptyMessage}>
+          <StateMessage {...emptyMessage} isInline />
+        </View>
+      }
       ListFooterComponent={
         <BoardFooter
           status={laterPages.status}
@@ -75,5 +79,6 @@ export function BoardList({
 }
 
 const styles = StyleSheet.create({
+  emptyMessage: { paddingTop: 2 * spacing.xl },
   notices: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

@@ -7,7 +7,7 @@ import {
   LINE_SEARCH_ROW_COUNT,
 } from '../../../api/queries/board';
 import { OfflineBanner } from '../../../components/states';
-import { DepartureRowSkeleton, LineBadge } from '../../../components/transit';
+import { DepartureRowSkeleton } from '../../../components/transit';
 import { ListCard, Skeleton, Text } from '../../../components/ui';
 import { getLineDirectionKey } from '../../../domain/board';
 import {
@@ -17,7 +17,6 @@ import {
 } from '../../../domain/lineFilter';
 import type { LineDirection, StopReference } from '../../../domain/types';
 import { useLoadState } from '../../../hooks/useLoadState';
-import { formatLineDestination } from '../../../i18n/formatTransit';
 import { useServices } from '../../../services';
 import { useUserDataActions } from '../../../store';
 import { LineOptionRow } from './LineOptionRow';
@@ -65,20 +64,14 @@ export function LineFilterEditor({
       <ListCard>
         {loadState.failure && <OfflineBanner loadState={loadState} />}
         <LineOptionRow
-          title={t('departures.lineFilter.allLines')}
-          accessibilityLabel={t('departures.lineFilter.allLines')}
+          option={null}
           isChecked={lineFilter.length === 0}
           onPress={() => setLineFilter(stop, [])}
         />
         {options.map(option => (
           <LineOptionRow
             key={getLineDirectionKey(option)}
-            leading={<LineBadge {...option} />}
-            title={option.destination}
-            accessibilityLabel={formatLineDestination(
-              option,
-              option.destination,
-            )}
+            option={option}
             isChecked={includesLineDirection(lineFilter, option)}
             onPress={() =>
               setLineFilter(stop, toggleLineDirection(lineFilter, option))

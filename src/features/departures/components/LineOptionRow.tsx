@@ -1,25 +1,38 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LineBadge } from '../../../components/transit';
 import { Icon, ListRow } from '../../../components/ui';
+import type { LineOption } from '../../../domain/lineFilter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { formatLineDestination } from '../../../i18n/formatTransit';
 import { createStylesHook, radii, spacing } from '../../../theme';
 
 interface LineOptionRowProps {
-  leading?: ReactElement;
-  title: string;
-  accessibilityLabel: string;
+  /** Null is the row for all lines. */
+  option: LineOption | null;
   isChecked: boolean;
   onPress: () => void;
 }
 
 export function LineOptionRow({
+  option,
   isChecked,
-  ...rowProps
+  onPress,
 }: LineOptionRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const hasBadge = !useHasLargeText() && option !== null;
+  const label = option
+    ? formatLineDestination(option, option.destination)
+    : t('departures.lineFilter.allLines');
+
   return (
     <ListRow
-      {...rowProps}
+      leading={hasBadge && <LineBadge {...option} />}
+      title={hasBadge ? option.destination : label}
+      accessibilityLabel={label}
       accessibilityRole="checkbox"
       aria-checked={isChecked}
       trailing={
@@ -27,6 +40,7 @@ export function LineOptionRow({
           {isChecked && <Icon icon={Check} color="onPrimary" />}
         </View>
       }
+      onPress={onPress}
       style={styles.row}
     />
   );

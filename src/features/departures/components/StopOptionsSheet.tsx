@@ -46,13 +46,13 @@ export function StopOptionsSheet({
       <ListCard>
         <ListRow
           leading={<IconTile icon={CircleDot} severity="primary" />}
-          title={t('departures.options.planFrom')}
+          title={t(`departures.options.planFrom.${stop.kind}`)}
           hasChevron
           onPress={() => onPlanJourney('from')}
         />
         <ListRow
           leading={<IconTile icon={MapPin} severity="primary" />}
-          title={t('departures.options.planTo')}
+          title={t(`departures.options.planTo.${stop.kind}`)}
           hasChevron
           onPress={() => onPlanJourney('to')}
         />

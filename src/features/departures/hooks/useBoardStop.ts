@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { BoardPage } from '../../../api/queries/board';
 import { findFavourite } from '../../../domain/favourites';
 import { restoreStop } from '../../../domain/stop';
@@ -9,34 +9,39 @@ import type { ScreenProps } from '../../../types/navigation';
 import { useStopIdRepair } from './useStopIdRepair';
 
 /**
- * Completes the route's stop, keeps its id current and adds it to the recent
- * stops. Returns undefined while only the StopReference of a link is known.
+ * Returns the board's stop with its current id, and adds it to the recent stops.
+ * After a link it is undefined until a favourite or `page` supplies the details.
  */
 export function useBoardStop(
   { navigation, route }: ScreenProps<'StopBoard'>,
   page: BoardPage | undefined,
 ): Stop | undefined {
-  const { stop } = route.params;
+  const reference = route.params.stop;
   const { addRecentStop } = useUserDataActions();
-  const favourite = useUserData(state => findFavourite(state.favourites, stop));
-  const currentId = useStopIdRepair(stop, page);
-  const responseStop = page?.value.stop;
-  const isRecordedRef = useRef(false);
+  const favourite = useUserData(state =>
+    findFavourite(state.favourites, reference),
+  );
+  const [linkedStop, setLinkedStop] = useState(
+    favourite && restoreStop(favourite),
+  );
+  const details = isCompleteStop(reference) ? reference : linkedStop;
+  if (details === undefined && page !== undefined) {
+    setLinkedStop(page.value.stop);
+  }
+  const id = useStopIdRepair(reference, page);
+  const stop = useMemo(() => details && { ...details, id }, [details, id]);
 
   useEffect(() => {
-    const details = favourite ? restoreStop(favourite) : responseStop;
-    if (details && (!isCompleteStop(stop) || stop.id !== currentId)) {
-      // The name and coordinates of `stop` stay, because they form the query key.
-      navigation.setParams({ stop: { ...details, ...stop, id: currentId } });
+    if (id !== reference.id) {
+      navigation.setParams({ stop: { ...reference, id } });
     }
-  }, [currentId, favourite, navigation, responseStop, stop]);
+  }, [id, navigation, reference]);
 
   useEffect(() => {
-    if (isCompleteStop(stop) && !isRecordedRef.current) {
-      isRecordedRef.current = true;
+    if (stop !== undefined) {
       void addRecentStop(stop);
     }
   }, [addRecentStop, stop]);
 
-  return isCompleteStop(stop) ? stop : undefined;
+  return stop;
 }

@@ -15,7 +15,6 @@ import { StopBoardScreenView } from './StopBoardScreen.view';
 
 export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
   const { navigation, route } = props;
-  const { name } = route.params.stop;
   const { t } = useTranslation();
   const updatePlanForm = useUpdatePlanForm();
   const now = useCurrentTime();
@@ -26,6 +25,7 @@ export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
   const board = useBoard({ stop: route.params.stop, direction, mode }, now);
   const stop = useBoardStop(props, board.firstPage);
   const { favourite, toggleFavourite } = useFavouriteToggle(stop);
+  const { name } = stop ?? route.params.stop;
 
   const openTrip = useCallback(
     (tripId: string, plannedTime: string) =>

@@ -47,7 +47,7 @@ export function StopBoardScreenView({
           title: t(`departures.board.emptyTitle.${direction}`),
           text: t('departures.board.emptyText'),
           action: {
-            label: t('departures.options.planFrom'),
+            label: t('departures.board.planJourney'),
             onPress: onPlanFromStop,
           },
         }

@@ -42,12 +42,13 @@ export function useWatchedPosition(): WatchedPosition {
 
   useEffect(() => {
     if (isVisible && isGranted) {
+      // A new watch keeps the last position on screen, but not the last failure.
+      setResult(lastResult => (lastResult?.position ? lastResult : null));
       return locationService.watchPosition(setResult);
     }
   }, [isGranted, isVisible, locationService, retryCount]);
 
   function restartWatch(): void {
-    setResult(null);
     setRetryCount(count => count + 1);
   }
 

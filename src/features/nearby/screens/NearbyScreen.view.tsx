@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MapSheet, SectionTitle, type Action } from '../../../components/ui';
 import { NEARBY_RADIUS_METERS } from '../../../domain/limits';
 import type { NearbyStop } from '../../../domain/nearby';
@@ -12,9 +12,8 @@ import { AccuracyWarning } from '../components/AccuracyWarning';
 import { NearbyMap } from '../components/NearbyMap';
 import { NearbySkeleton } from '../components/NearbySkeleton';
 import { NearbyStopList } from '../components/NearbyStopList';
+import { useSheetLayout } from '../hooks/useSheetLayout';
 import { styles } from './NearbyScreen.styles';
-
-const SNAP_POINTS: [string, string, string] = ['22%', '58%', '98%'];
 
 interface NearbyScreenViewProps {
   position: DevicePosition | null;
@@ -34,55 +33,56 @@ export function NearbyScreenView({
   onOpenStop,
 }: NearbyScreenViewProps): ReactElement {
   const { t } = useTranslation();
-  const [height, setHeight] = useState(useWindowDimensions().height);
-  const [snapIndex, setSnapIndex] = useState(1);
-  const sheetHeights = SNAP_POINTS.map(
-    percentage => (height * parseFloat(percentage)) / 100,
-  );
-  const [collapsedHeight, initialHeight] = sheetHeights;
   const count = nearbyStops.length;
+  const isLoading = loadState.updatedAt === null && loadState.failure === null;
+  const sheet = useSheetLayout(count === 0 && !isLoading);
   const radius = formatDistance(NEARBY_RADIUS_METERS);
 
   return (
     <View
       style={styles.screen}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event =>
+        sheet.updateScreenHeight(event.nativeEvent.layout.height)
+      }
     >
       {position && (
         <NearbyMap
           position={position}
           nearbyStops={nearbyStops}
-          bottomPadding={snapIndex === 0 ? collapsedHeight : initialHeight}
+          bottomPadding={sheet.mapPadding}
           onOpenStop={onOpenStop}
         />
       )}
-      <MapSheet snapPoints={SNAP_POINTS} onChange={setSnapIndex}>
-        <View style={styles.title}>
-          <SectionTitle
-            title={
-              position ? t('nearby.title', { radius }) : t('nearby.locating')
-            }
-            caption={count > 0 ? t('nearby.stopCount', { count }) : undefined}
-          />
-        </View>
-        {position ? (
-          <NearbyStopList
-            nearbyStops={nearbyStops}
-            loadState={loadState}
-            visibleHeight={sheetHeights[snapIndex]}
-            header={
-              <AccuracyWarning
-                accuracyMeters={position.accuracyMeters}
-                isPermissionLimited={isPermissionLimited}
-              />
-            }
-            searchAction={searchAction}
-            onOpenStop={onOpenStop}
-          />
-        ) : (
-          <NearbySkeleton />
-        )}
-      </MapSheet>
+      {/* At height 0 all snap points coincide, and the sheet would stay collapsed. */}
+      {sheet.height > 0 && (
+        <MapSheet snapPoints={sheet.snapPoints} onChange={sheet.setSnapIndex}>
+          <View style={styles.title}>
+            <SectionTitle
+              title={
+                position ? t('nearby.title', { radius }) : t('nearby.locating')
+              }
+              caption={count > 0 ? t('nearby.stopCount', { count }) : undefined}
+            />
+          </View>
+          {position ? (
+            <NearbyStopList
+              nearbyStops={nearbyStops}
+              loadState={loadState}
+              visibleHeight={sheet.height}
+              header={
+                <AccuracyWarning
+                  accuracyMeters={position.accuracyMeters}
+                  isPermissionLimited={isPermissionLimited}
+                />
+              }
+              searchAction={searchAction}
+              onOpenStop={onOpenStop}
+            />
+          ) : (
+            <NearbySkeleton />
+          )}
+        </MapSheet>
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Switch, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import { Icon, Text } from '../../../components/ui';
+import { Icon, Text, Touchable } from '../../../components/ui';
 import { createLocationLabel, getDistinctTown } from '../../../domain/stop';
 import type { Favourite } from '../../../domain/types';
 import {
@@ -22,6 +22,7 @@ interface WidgetFavouriteRowProps {
   onChangeInWidget: (favourite: Favourite, inWidget: boolean) => void;
 }
 
+/** For a screen reader, the name is the switch and has actions that replace the drag. */
 export function WidgetFavouriteRow({
   favourite,
   index,
@@ -45,7 +46,6 @@ export function WidgetFavouriteRow({
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {/* A screen reader uses the move actions instead of the handle. */}
       <Pressable
         testID="drag-handle"
         accessible={false}
@@ -55,9 +55,10 @@ export function WidgetFavouriteRow({
       >
         <Icon icon={GripVertical} color="captionText" />
       </Pressable>
-      <View
-        accessible
-        accessibilityLabel={t('settings.widgets.position', {
+      <Touchable
+        accessibilityRole="switch"
+        aria-checked={favourite.inWidget}
+        accessibilityLabel={t('settings.widgets.rowLabel', {
           stopName,
           position: index + 1,
           count: rowCount,
@@ -72,6 +73,7 @@ export function WidgetFavouriteRow({
             actionName === moveUpAction.name ? index - 1 : index + 1,
           )
         }
+        onPress={() => onChangeInWidget(favourite, !favourite.inWidget)}
         style={styles.names}
       >
         <Text variant="rowTitle">{favourite.stopName}</Text>
@@ -80,15 +82,15 @@ export function WidgetFavouriteRow({
             {town}
           </Text>
         )}
+      </Touchable>
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={favourite.inWidget}
+          onValueChange={inWidget => onChangeInWidget(favourite, inWidget)}
+          trackColor={{ false: colors.inactive, true: colors.primary }}
+          thumbColor={colors.onPrimary}
+        />
       </View>
-      <Switch
-        accessibilityLabel={t('settings.widgets.switchLabel', { stopName })}
-        value={favourite.inWidget}
-        onValueChange={inWidget => onChangeInWidget(favourite, inWidget)}
-        trackColor={{ false: colors.inactive, true: colors.primary }}
-        thumbColor={colors.onPrimary}
-        style={styles.switch}
-      />
     </View>
   );
 }
