@@ -1,3 +1,204 @@
-import type { Scenario } from './Scenario';
+import {
+  MAX_FAVOURITE_COUNT,
+  MAX_WIDGET_FAVOURITE_COUNT,
+} from '../../src/domain/limits';
+import { createStopLink, createTabLink } from '../../src/domain/links';
+import { createStoredStop } from '../../src/domain/stop';
+import type { Favourite } from '../../src/domain/types';
+import { getSampleStop, SAMPLE_STOPS } from '../fakes/travel/sampleData';
+import { COMMUTER } from './commuter';
+import type { Scenario, ScenarioStep } from './Scenario';
 
-export const departuresScenarios: Scenario[] = [];
+/** The maximum number of favourites, all of them stations. */
+export const FULL_FAVOURITES: Favourite[] = SAMPLE_STOPS.slice(
+  0,
+  MAX_FAVOURITE_COUNT,
+).map((stop, order) => ({
+  ...createStoredStop(stop),
+  order,
+  inWidget: order < MAX_WIDGET_FAVOURITE_COUNT,
+  lineFilter: [],
+}));
+
+const [leidseplein, ...otherFavourites] = COMMUTER.userData.favourites;
+const filteredFavourite: Favourite = {
+  ...leidseplein,
+  lineFilter: [
+    { mode: 'tram', line: '2', destination: 'Nieuw Sloten' },
+    { mode: 'bus', line: 'N84', destination: 'Amstelveen Busstation' },
+  ],
+};
+const FILTERED_USER_DATA = {
+  ...COMMUTER.userData,
+  favourites: [filteredFavourite, ...otherFavourites],
+};
+
+const TAB = { ...COMMUTER, link: createTabLink('departures') };
+const BOARD = { ...COMMUTER, link: createBoardLink('leidseplein') };
+const DISCONNECT_STEPS: ScenarioStep[] = [
+  { waitFor: 'Amstelstation' },
+  { run: services => services.networkMonitor.setOnline(false) },
+];
+
+export function createBoardLink(stopId: string): string {
+  return createStopLink(getSampleStop(stopId));
+}
+
+export const departuresScenarios: Scenario[] = [
+  {
+    ...TAB,
+    name: 'departures',
+    description: 'Favourites with live departures, and recent stops',
+    expectedText: 'Amstelstation',
+  },
+  {
+    link: TAB.link,
+    name: 'departuresFreshInstall',
+    description: 'No favourites and no recent stops',
+    expectedText: 'Wanneer gaat de volgende?',
+  },
+  {
+    ...TAB,
+    name: 'departuresNoFavourites',
+    description: 'Recent stops only',
+    userData: { recentStops: COMMUTER.userData.recentStops },
+    expectedText: 'Nog geen favorieten',
+  },
+  {
+    ...TAB,
+    name: 'departuresSearch',
+    description: 'Stop search results',
+    steps: [{ type: 'centraal', into: 'Zoek een halte of station' }],
+    expectedText: /^Leiden Centraal/,
+  },
+  {
+    ...TAB,
+    name: 'departuresLineFilter',
+    description: 'A favourite that is limited to chosen lines',
+    userData: FILTERED_USER_DATA,
+    expectedText: 'Nieuw Sloten',
+  },
+  {
+    ...TAB,
+    name: 'departuresLoading',
+    description: 'Cards without a response',
+    configure: services => services.travelProvider.setResponseMode('pending'),
+    expectedText: /Vertrektijden worden geladen/,
+  },
+  {
+    ...TAB,
+    name: 'departuresEmpty',
+    description: 'Cards of stops without departures',
+    configure: services => services.travelProvider.setResponseMode('empty'),
+    expectedText: 'Voorlopig geen vertrekken',
+  },
+  {
+    ...TAB,
+    name: 'departuresFailed',
+    description: 'Cards whose first request failed',
+    configure: services => services.travelProvider.setResponseMode('failing'),
+    expectedText: 'Vertrektijden niet geladen',
+  },
+  {
+    ...TAB,
+    name: 'departuresOffline',
+    description: 'Cached cards under the Offline banner',
+    steps: DISCONNECT_STEPS,
+    expectedText: /^Offline · gegevens van/,
+  },
+  {
+    ...BOARD,
+    name: 'board',
+    description: 'A bus and tram stop with every kind of row',
+    expectedText: 'Rijdt niet',
+  },
+  {
+    ...BOARD,
+    name: 'boardModeFilter',
+    description: 'Buses only',
+    steps: [{ press: 'Bus' }],
+    expectedText: /^Bus 357 naar/,
+  },
+  {
+    ...BOARD,
+    name: 'boardArrivals',
+    description: 'Arrivals at a station with one mode',
+    link: createBoardLink('utrecht-centraal'),
+    steps: [{ press: 'Aankomst' }],
+    expectedText: /^Intercity uit/,
+  },
+  {
+    ...BOARD,
+    name: 'boardNotice',
+    description: 'An expanded stop notice',
+    link: createBoardLink('vijzelgracht'),
+    steps: [{ press: 'Lift buiten gebruik' }],
+    expectedText: /^De lift naar het metroperron/,
+  },
+  {
+    ...BOARD,
+    name: 'boardOptions',
+    description: 'Planning from or to the stop',
+    steps: [{ press: 'Meer opties' }],
+    expectedText: 'Plan naar deze halte',
+  },
+  {
+    ...BOARD,
+    name: 'boardLineFilter',
+    description: 'Choosing lines; night bus N84 is chosen but not running',
+    userData: FILTERED_USER_DATA,
+    steps: [{ press: 'Meer opties' }, { press: /^Alleen mijn lijnen/ }],
+    expectedText: 'Bus N84 naar Amstelveen Busstation',
+  },
+  {
+    ...BOARD,
+    name: 'boardFavouriteRemoved',
+    description: 'The undo toast',
+    steps: [{ waitFor: 'Rijdt niet' }, { press: 'Verwijderen uit favorieten' }],
+    expectedText: 'Ongedaan maken',
+  },
+  {
+    ...BOARD,
+    name: 'boardFavouriteLimit',
+    description: 'The star is refused at 20 favourites',
+    userData: { favourites: FULL_FAVOURITES },
+    steps: [{ press: 'Toevoegen aan favorieten' }],
+    expectedText: /^Je hebt al 20 favorieten/,
+  },
+  {
+    ...BOARD,
+    name: 'boardLoading',
+    description: 'A board without a response',
+    configure: services => services.travelProvider.setResponseMode('pending'),
+    expectedText: 'Bezig met laden',
+  },
+  {
+    ...BOARD,
+    name: 'boardEmpty',
+    description: 'A stop without departures',
+    configure: services => services.travelProvider.setResponseMode('empty'),
+    expectedText: 'Geen vertrekken',
+  },
+  {
+    ...BOARD,
+    name: 'boardEmptyMode',
+    description: 'A mode without departures',
+    configure: services => services.travelProvider.setResponseMode('empty'),
+    steps: [{ press: 'Bus' }],
+    expectedText: 'Geen vertrekken voor deze vervoerswijze',
+  },
+  {
+    ...BOARD,
+    name: 'boardTimeout',
+    description: 'The first request timed out',
+    configure: services => services.travelProvider.setResponseMode('timeout'),
+    expectedText: 'Het duurt te lang',
+  },
+  {
+    ...BOARD,
+    name: 'boardOffline',
+    description: 'Cached rows under the Offline banner',
+    steps: DISCONNECT_STEPS,
+    expectedText: /^Offline · gegevens van/,
+  },
+];

@@ -1,3 +1,44 @@
-import type { Scenario } from './Scenario';
+import { COMMUTER } from './commuter';
+import { FULL_FAVOURITES } from './departures';
+import type { Scenario, ScenarioStep } from './Scenario';
 
-export const settingsScenarios: Scenario[] = [];
+const SETTINGS_STEPS: ScenarioStep[] = [{ press: 'Instellingen' }];
+const ATTRIBUTION_STEPS = [...SETTINGS_STEPS, { press: 'Bronvermelding' }];
+
+export const settingsScenarios: Scenario[] = [
+  {
+    ...COMMUTER,
+    name: 'settings',
+    description: 'Places, widget favourites and data',
+    steps: SETTINGS_STEPS,
+    expectedText: 'Haltes in widgets',
+  },
+  {
+    name: 'settingsFreshInstall',
+    description: 'No places, favourites or recents',
+    steps: SETTINGS_STEPS,
+    expectedText: 'Nog geen favorieten',
+  },
+  {
+    name: 'settingsWidgetLimit',
+    description: 'A fourth widget favourite is refused',
+    userData: { favourites: FULL_FAVOURITES },
+    steps: [...SETTINGS_STEPS, { press: /^Amsterdam Sloterdijk in widgets/ }],
+    expectedText: /^Er passen 3 haltes/,
+  },
+  {
+    name: 'attribution',
+    description: 'Data credits and licences',
+    configure: ({ appInfo }) => {
+      appInfo.dataSourcesUrl = 'https://provider.example/sources';
+    },
+    steps: ATTRIBUTION_STEPS,
+    expectedText: 'Alle bronnen van de aanbieder',
+  },
+  {
+    name: 'attributionLicense',
+    description: 'The text of the font licence',
+    steps: [...ATTRIBUTION_STEPS, { press: /^SIL Open Font License/ }],
+    expectedText: 'PREAMBLE',
+  },
+];

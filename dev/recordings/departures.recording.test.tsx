@@ -1,0 +1,179 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+import { createStopLink, createTabLink } from '../../src/domain/links';
+import { formatIsoTime } from '../../src/domain/time';
+import { loadUserData } from '../../src/store';
+import { createFavourite } from '../testing/factories';
+import { PROVIDER_PATHS } from '../testing/loopbackServer';
+import { renderApp, type RenderAppOptions } from '../testing/renderApp';
+import {
+  RECORDING_TIME,
+  startRecordingServer,
+  type RecordingServer,
+} from './recordingServer';
+
+const DELFT = {
+  id: 'nl-OpenOV_stoparea:18316',
+  name: 'Delft',
+  lat: 52.00654,
+  lon: 4.35652,
+};
+const UTRECHT = {
+  id: 'de-DELFI_000008400621',
+  name: 'Utrecht Centraal',
+  lat: 52.089397,
+  lon: 5.109861,
+};
+const ROW_LABEL = / naar .*, (nu|over|om)/;
+
+let server: RecordingServer;
+
+beforeEach(async () => {
+  server = await startRecordingServer();
+  server.serveRecording(
+    PROVIDER_PATHS.stop,
+    'motis-local/delft-stop-parent.json',
+  );
+  server.serveRecording(
+    PROVIDER_PATHS.stopTimes,
+    'motis-local/delft-stoptimes-departures.json',
+  );
+});
+
+afterEach(() => server.close());
+
+function renderRecordedApp(options: RenderAppOptions = {}) {
+  return renderApp({
+    link: createStopLink(DELFT),
+    clockStartTime: formatIsoTime(RECORDING_TIME),
+    hasRealTimers: true,
+    overrideServices: ({ clock }) => ({
+      travelProvider: server.createProvider(clock),
+    }),
+    ...options,
+  });
+}
+
+/** Scrolls through the board, and returns the text of each row in display order. */
+async function readBoardRows(options?: RenderAppOptions) {
+  const { user } = await renderRecordedApp(options);
+  await screen.findAllByLabelText(ROW_LABEL);
+  const rows: { text: string; isStruckThrough: boolean }[] = [];
+  for (let y = 0; y <= 4200; y += 600) {
+    await user.scrollTo(screen.getByTestId('board-list'), { y });
+    for (const row of screen.getAllByLabelText(ROW_LABEL)) {
+      const texts = within(row).getAllByText(/./);
+      rows[getItemIndex(row)] = {
+        text: texts.map(text => text.children.join('')).join(' '),
+        isStruckThrough: texts.some(
+          text =>
+            StyleSheet.flatten(text.props.style).textDecorationLine ===
+            'line-through',
+        ),
+      };
+    }
+  }
+  return rows;
+}
+
+/** FlashList recycles its cells, so the element order is not the display order. */
+function getItemIndex(element: ReactTestInstance): number {
+  return element.props.index ?? getItemIndex(element.parent!);
+}
+
+describe('delft-stoptimes-departures.json at 07:58', () => {
+  test('the Sprinter to Den Haag Centraal shows 08:04 +7 and is sorted at 08:11', async () => {
+    const texts = (await readBoardRows()).map(row => row.text);
+
+    expect(texts.slice(16, 19)).toEqual([
+      '19 Leidschendam 08:10 Perron C Dienstregeling 12 min',
+      'SPR Den Haag Centraal 08:04 +7 → 08:11 Spoor 2 13 min',
+      "455 's-Gravenzande 08:11 +1 → 08:12 Perron G 14 min",
+    ]);
+  });
+
+  test.each([
+    ['IC Vlissingen 08:06 Spoor 4 (was 3) 8 min', false],
+    ['455 Zoetermeer Centrum West 08:05 → 08:03 Perron F 5 min', false],
+    ['SPR Dordrecht 08:10 Rijdt niet', true],
+  ])(
+    'the board has the row "%s" with isStruckThrough %s',
+    async (text, isStruckThrough) => {
+      expect(await readBoardRows()).toContainEqual({ text, isStruckThrough });
+    },
+  );
+
+  test('no row shows "?"', async () => {
+    const rows = await readBoardRows();
+
+    expect(rows).toHaveLength(41);
+    expect(rows.filter(row => row.text.includes('?'))).toEqual([]);
+  });
+
+  test('the board has filters for Bus, Tram and Trein', async () => {
+    await renderRecordedApp();
+    await screen.findAllByLabelText(ROW_LABEL);
+
+    expect(
+      screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel),
+    ).toEqual(['Alle', 'Bus', 'Tram', 'Trein']);
+  });
+});
+
+test('the added train to Venlo follows the cancelled train as its replacement', async () => {
+  server.serveRecording(
+    PROVIDER_PATHS.stopTimes,
+    'motis-public/stoptimes_utrecht_centraal.json',
+  );
+
+  const rows = await readBoardRows({
+    link: createStopLink(UTRECHT),
+    clockStartTime: '2026-11-26T10:07:00+01:00',
+  });
+
+  expect(rows.slice(21, 23)).toEqual([
+    { text: 'IC Venlo 10:24 Rijdt niet', isStruckThrough: true },
+    { text: 'IC Venlo 10:24 Vervangende trein 17 min', isStruckThrough: false },
+  ]);
+});
+
+test('a favourite with an unknown id receives the id of the recorded response', async () => {
+  server.serveRecording(
+    PROVIDER_PATHS.stopTimes,
+    'motis-local/delft-stoptimes-unknown-stop-center-fallback.json',
+  );
+  const favourite = createFavourite({
+    stopId: 'nl-OpenOV_0',
+    stopName: DELFT.name,
+    lat: DELFT.lat,
+    lon: DELFT.lon,
+  });
+
+  const { services } = await renderRecordedApp({
+    link: createTabLink('departures'),
+    userData: { favourites: [favourite] },
+  });
+
+  await waitFor(async () => {
+    const { favourites } = await loadUserData(services.storage);
+    expect(favourites).toEqual([{ ...favourite, stopId: DELFT.id }]);
+  });
+});
+
+test('Nearby lists the stops of delft-map-stops-grouped.json by distance', async () => {
+  server.serveRecording(
+    PROVIDER_PATHS.mapStops,
+    'motis-local/delft-map-stops-grouped.json',
+  );
+
+  await renderRecordedApp({ link: createTabLink('nearby'), position: DELFT });
+
+  const rows = await screen.findAllByLabelText(/ lopen\. /);
+  expect(rows.map(row => row.props.accessibilityLabel.split('.')[0])).toEqual([
+    'Delft, 10 m, 1 minuut lopen',
+    'Delft Station, 150 m, 2 minuten lopen',
+    'Bolwerk, 370 m, 5 minuten lopen',
+    'Prinsenhof, 620 m, 9 minuten lopen',
+  ]);
+});

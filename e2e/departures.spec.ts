@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { dragElement } from './dragElement';
+import { openPreview, test } from './previewTest';
+
+test('scrolling a board loads rows that are more than an hour ahead', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'board' });
+  await page.getByTestId('board-list').hover();
+
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 1000);
+      return page.getByLabel(/, om 11:/).count();
+    })
+    .toBeGreaterThan(0);
+});
+
+test('dragging the Nearby sheet up loads the departures of the revealed rows', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'nearby' });
+  const row = page.getByLabel(/ lopen\. /).nth(6);
+  await expect(row).toHaveAccessibleName(/worden geladen$/);
+
+  await dragElement(page.getByText('Binnen 1 km'), { x: 0, y: -280 });
+
+  await expect(row).toBeInViewport();
+  await expect(row).toHaveAccessibleName(/ naar /);
+});
+
+test('the Nearby sheet has its initial height after returning from another tab', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'nearby' });
+  const row = page.getByLabel(/^Keizersgracht, /);
+  await expect(row).toBeInViewport();
+
+  await page.getByLabel('Vertrek', { exact: true }).click();
+  await expect(page.getByText('Pontsteiger')).toBeVisible();
+  await page.getByLabel('Dichtbij', { exact: true }).click();
+
+  await expect(row).toBeInViewport();
+});
+
+test('dragging a handle in Settings reorders the favourites', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'settings' });
+
+  await dragElement(page.getByTestId('drag-handle').first(), { x: 0, y: 130 });
+
+  await expect(
+    page.getByLabel('Leidseplein, Amsterdam in widgets, plaats 3 van 3'),
+  ).toBeVisible();
+});
