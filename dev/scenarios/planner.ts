@@ -15,6 +15,11 @@ export const ADD_VIA_STEPS: ScenarioStep[] = [
   { press: /^Gouda, Station/ },
 ];
 
+const LOCATE_STEPS: ScenarioStep[] = [
+  { waitFor: 'Plan je reis' },
+  { press: 'Huidige locatie' },
+];
+
 function createResponseModeStep(mode: ResponseMode): ScenarioStep {
   return { run: ({ travelProvider }) => travelProvider.setResponseMode(mode) };
 }
@@ -29,7 +34,9 @@ const formScenarios: Scenario[] = [
       { press: /^Domplein 9, Adres/ },
       { press: /^Datum en tijd/ },
       { press: 'Morgen' },
+      { waitFor: /^Vertrek morgen/ },
       { press: /^Vertrek morgen/ },
+      { waitFor: /^Datum en tijd, morgen/ },
       { press: 'Reisopties' },
       ...ADD_VIA_STEPS,
       { press: 'Toepassen' },
@@ -87,35 +94,35 @@ const currentLocationScenarios: Scenario[] = [
     description: 'The location prompt was declined and can be shown again',
     configure: ({ permissionService }) =>
       permissionService.setPromptResult('location', 'requestable'),
-    steps: [{ press: 'Huidige locatie' }],
+    steps: LOCATE_STEPS,
     expectedText: 'Locatie toestaan',
   },
   {
     name: 'planLocationBlocked',
     description: 'Only the system settings can grant location access',
     permissions: { location: 'blocked' },
-    steps: [{ press: 'Huidige locatie' }],
+    steps: LOCATE_STEPS,
     expectedText: 'Open instellingen',
   },
   {
     name: 'planLocationServicesOff',
     description: 'Location services are off on the device',
     permissions: { location: 'unavailable' },
-    steps: [{ press: 'Huidige locatie' }],
+    steps: LOCATE_STEPS,
     expectedText: 'Locatievoorzieningen staan uit',
   },
   {
     name: 'planLocationTimeout',
     description: 'The device finds no position in time',
     configure: ({ locationService }) => locationService.setFailure('timeout'),
-    steps: [{ press: 'Huidige locatie' }],
+    steps: LOCATE_STEPS,
     expectedText: 'Locatie niet gevonden',
   },
   {
     name: 'planLocationApproximate',
     description: 'Only the approximate location is granted',
     permissions: { location: 'limited' },
-    steps: [{ press: 'Huidige locatie' }],
+    steps: LOCATE_STEPS,
     expectedText: /^Je locatie is niet precies/,
   },
 ];

@@ -16,7 +16,6 @@ export const planner = {
   },
   shortcut: {
     setPlace: '{{name}} instellen',
-    locating: 'Locatie zoeken…',
     approximate:
       'Je locatie is niet precies. De looptijd naar de halte kan afwijken.',
   },

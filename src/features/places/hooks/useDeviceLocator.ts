@@ -16,7 +16,8 @@ import {
   type PermissionStatus,
 } from '../../../services';
 
-const MAX_PRECISE_ACCURACY_METERS = 100;
+/** Beyond this accuracy, the nearest address is likely to be in another street. */
+const MAX_ADDRESS_ACCURACY_METERS = 100;
 
 export interface LocationFix extends Coordinates {
   isApproximate: boolean;
@@ -44,7 +45,7 @@ async function getLocationFix(
   }
   const { lat, lon, accuracyMeters } = position;
   const isApproximate =
-    status === 'limited' || accuracyMeters > MAX_PRECISE_ACCURACY_METERS;
+    status === 'limited' || accuracyMeters > MAX_ADDRESS_ACCURACY_METERS;
   return { lat, lon, isApproximate };
 }
 

@@ -12,7 +12,7 @@ import {
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services';
 import type { PlanForm } from '../../../store';
-import { createStylesHook, radii, spacing } from '../../../theme';
+import { createStylesHook, radii, sizes, spacing } from '../../../theme';
 import { formatPlanTime } from '../formatPlan';
 import { ArriveByControl } from './ArriveByControl';
 import { DayPicker } from './DayPicker';
@@ -106,5 +106,5 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  preset: { flexGrow: 1 },
+  preset: { flexGrow: 1, minWidth: sizes.touchTarget },
 }));

@@ -50,10 +50,12 @@ export function PlanFormCard({
         )}
       </View>
       <View style={styles.footer}>
-        <ArriveByControl
-          arriveBy={arriveBy}
-          onChange={value => onChange({ arriveBy: value })}
-        />
+        <View style={styles.arriveBy}>
+          <ArriveByControl
+            arriveBy={arriveBy}
+            onChange={value => onChange({ arriveBy: value })}
+          />
+        </View>
         <View style={styles.buttons}>
           <TimeButton time={time} onPress={onEditTime} />
           <TileButton
@@ -85,5 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: spacing.sm,
   },
-  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  // The ratio lets the control grow only when it wraps onto a row of its own.
+  arriveBy: { flexGrow: 1, maxWidth: '100%' },
+  buttons: { flexGrow: 100, flexDirection: 'row', alignItems: 'center' },
 });

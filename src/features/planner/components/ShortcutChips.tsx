@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import SquareUser from 'lucide-react-native/icons/square-user';
@@ -43,12 +44,8 @@ function CurrentLocationChip({ field, onFill }: ShortcutProps): ReactElement {
   return (
     <>
       <Chip
-        icon={LocateFixed}
-        label={t(
-          locator.isLocating
-            ? 'planner.shortcut.locating'
-            : 'common.currentLocation',
-        )}
+        icon={locator.isLocating ? Hourglass : LocateFixed}
+        label={t('common.currentLocation')}
         isSelected={form[field]?.type === 'currentLocation'}
         aria-busy={locator.isLocating}
         onPress={locator.locateDevice}

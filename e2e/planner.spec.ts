@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+import { openPreview, test } from './previewTest';
+
+test('the options sheet returns after the via search and closes completely', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'planOptions' });
+  await page.getByLabel('+10 min').click();
+
+  await page.getByLabel('Halte of station toevoegen').click();
+  await page.getByLabel('Zoek een halte of station').fill('gouda');
+  await page.getByLabel(/^Gouda, Station/).click();
+
+  await expect(page.getByLabel('+10 min')).toBeChecked();
+  await page.getByLabel('Toepassen').click();
+  await expect(page.getByLabel('Paneel sluiten')).toHaveCount(0);
+});
+
+test('the date sheet reopens with a distant selected day in view', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'planDateTime' });
+  await page.getByLabel('zo 7 feb').click();
+  await page.getByLabel(/^Vertrek zo 7 feb/).click();
+  await expect(page.getByText('Wanneer reis je?')).toHaveCount(0);
+
+  await page.getByLabel(/^Datum en tijd/).click();
+
+  await expect(page.getByLabel('zo 7 feb', { exact: true })).toBeInViewport();
+});
+
+test('a search after scrolling through 5,000 contacts starts at the first match', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'contactsLarge' });
+  await page.getByText('Klant 0003').hover();
+  await page.mouse.wheel(0, 150_000);
+  await expect(page.getByText(/^Klant 2\d{3}$/).first()).toBeAttached();
+  expect(await page.getByText(/^Klant/).count()).toBeLessThan(100);
+
+  await page.getByLabel('Zoek een contact').fill('klant 0');
+
+  await expect(page.getByText('Klant 0001')).toBeInViewport();
+});
+
+test.describe('on a device in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('a picked time is Dutch time', async ({ page }) => {
+    await openPreview(page, {
+      scenario: 'commuter',
+      clockStartTime: '2027-03-20T09:00:00+01:00',
+    });
+    await page.getByLabel('Werk', { exact: true }).click();
+    await page.getByLabel(/^Datum en tijd/).click();
+
+    await page.getByLabel('ma 5 apr').click();
+    await page.getByLabel(/^Vertrek ma 5 apr om 09:0/).click();
+    await page.getByLabel('Plan je reis').click();
+
+    await expect(page.getByLabel(/^Vertrek .*09:\d\d/).first()).toBeVisible();
+  });
+});
