@@ -45,6 +45,8 @@ export const baseConfig = defineConfig({
     timeout: 300_000,
     url: previewUrl,
     env: {
+      // Selects Vite's cache directory, which concurrent runs cannot share.
+      PREVIEW_PORT: previewPort,
       // Selects the fake provider even when .env has an address.
       MOTIS_URL: '',
       // Keeps React's warnings, which fail a test.

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { DEFAULT_CLOCK_START_TIME } from '../dev/fakes/createFakeClock';
 import type { PreviewParameters } from '../dev/preview/parsePreviewParameters';
+import { SCENARIOS } from '../dev/scenarios';
 
 export interface PreviewOptions {
   safeAreaInsets: { top: number; bottom: number };
@@ -31,13 +32,14 @@ export const test = baseTest.extend<PreviewOptions>({
   },
 });
 
-/** Opens the preview at the default clock time and waits for the scenario's steps. */
+/** Opens the preview at a fixed clock time and waits for the scenario's steps. */
 export async function openPreview(
   page: Page,
   parameters: Partial<Record<keyof PreviewParameters, string>> = {},
 ): Promise<void> {
+  const scenario = SCENARIOS.find(({ name }) => name === parameters.scenario);
   const query = new URLSearchParams({
-    clockStartTime: DEFAULT_CLOCK_START_TIME,
+    clockStartTime: scenario?.clockStartTime ?? DEFAULT_CLOCK_START_TIME,
     ...parameters,
   });
   await page.goto(`/?${query}`);

@@ -3,6 +3,7 @@ import type { ScenarioDriver } from '../scenarios/runScenarioSteps';
 import type { TextMatcher } from '../scenarios/Scenario';
 
 const POLL_INTERVAL_MS = 50;
+const IDLE_TIMEOUT_MS = 2000;
 const MAX_POLL_COUNT = 200;
 
 function matchesText(text: string | null, matcher: TextMatcher): boolean {
@@ -44,8 +45,11 @@ async function waitForElement(
   description: string,
 ): Promise<HTMLElement> {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
-    // Waiting first lets React render the result of the previous step.
     await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    // When the browser is idle, React has run the effects that attach press handlers.
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }),
+    );
     const element = queryElement();
     if (element) {
       return element;

@@ -5,23 +5,24 @@ import { createPreview } from './createPreview';
 import { DesktopPage } from './DesktopPage';
 import { ErrorMessage } from './ErrorMessage';
 import { parsePreviewParameters } from './parsePreviewParameters';
-import { PhonePage } from './PhonePage';
 
 const wideWindowQuery = matchMedia('(min-width: 860px)');
 
-function createPage(): ReactElement {
+async function createPage(): Promise<ReactElement> {
   try {
     const parameters = parsePreviewParameters(location.search);
-    return wideWindowQuery.matches ? (
-      <DesktopPage selectedScenario={parameters.scenario} />
-    ) : (
-      <PhonePage {...createPreview(parameters)} />
-    );
+    if (wideWindowQuery.matches) {
+      return <DesktopPage selectedScenario={parameters.scenario} />;
+    }
+    // The page around the phone frame does not need the app's modules.
+    const { PhonePage } = await import('./PhonePage');
+    return <PhonePage {...createPreview(parameters)} />;
   } catch (error) {
     return <ErrorMessage error={error} />;
   }
 }
 
-await applyPageTheme();
-createRoot(document.getElementById('root')!).render(createPage());
+void Promise.all([createPage(), applyPageTheme()]).then(([page]) =>
+  createRoot(document.getElementById('root')!).render(page),
+);
 wideWindowQuery.addEventListener('change', () => location.reload());

@@ -51,7 +51,7 @@ export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   envDir: PROJECT_DIRECTORY,
   envPrefix: ['MOTIS_', 'VEHICLE_', 'DISRUPTIONS_', 'DATA_SOURCES_'],
-  server: { port: 5173 },
+  server: { port: Number(process.env.PREVIEW_PORT ?? 5173) },
   plugins: [workletsPlugin, cachePerPortPlugin],
   define: { global: 'globalThis', __DEV__: 'true' },
   oxc: { jsx: { runtime: 'automatic' } },
