@@ -1,5 +1,6 @@
 import {
-  findRelevance,
+  filterJourneyDisruptions,
+  findFavouriteRelevance,
   type DisruptionRelevance,
   type TravellerInterests,
 } from './disruptionRelevance';
@@ -49,17 +50,22 @@ export function mergeDisruptionLists(
 /** Sorts the entries that concern the traveller first, then by how near their start is. */
 export function buildDisruptionEntries(
   disruptions: Disruption[],
-  interests: TravellerInterests,
+  { favourites, savedJourneys }: TravellerInterests,
   now: number,
 ): DisruptionEntry[] {
+  const journeyDisruptions = new Set(
+    filterJourneyDisruptions(disruptions, savedJourneys, now),
+  );
   const getStartDistance = ({ start }: Disruption): number =>
     start === null ? 0 : Math.abs(Date.parse(start) - now);
 
   return disruptions
-    .map(disruption => ({
+    .map((disruption): DisruptionEntry => ({
       disruption,
       category: getDisruptionCategory(disruption, now),
-      relevance: findRelevance(disruption, interests, now),
+      relevance: journeyDisruptions.has(disruption)
+        ? { reason: 'journey' }
+        : findFavouriteRelevance(disruption, favourites),
     }))
     .sort(
       (first, second) =>

@@ -14,14 +14,6 @@ export interface TravellerInterests {
   savedJourneys: Journey[];
 }
 
-function findNamedStation(
-  disruption: Disruption,
-  stationNames: string[],
-): string | undefined {
-  const affectedNames = new Set(disruption.stationNames.map(normalizeText));
-  return stationNames.find(name => affectedNames.has(normalizeText(name)));
-}
-
 function getAssumedEndTime({ type, end }: Disruption, now: number): number {
   if (type === 'works') {
     return end === null ? Infinity : Date.parse(end);
@@ -32,53 +24,64 @@ function getAssumedEndTime({ type, end }: Disruption, now: number): number {
   );
 }
 
-function affectsLeg(
+function overlapsPeriod(
   disruption: Disruption,
   leg: TransitLeg,
   now: number,
 ): boolean {
   const startTime =
     disruption.start === null ? now : Date.parse(disruption.start);
-  const overlapsPeriod =
+  return (
     getLegArrivalTime(leg) >= Math.max(startTime, now) &&
-    getLegDepartureTime(leg) <= getAssumedEndTime(disruption, now);
-  if (!overlapsPeriod) {
-    return false;
-  }
-  const stationNames = [
-    leg.fromName,
-    ...leg.stops.map(stop => stop.name),
-    leg.toName,
-  ];
-  return findNamedStation(disruption, stationNames) !== undefined;
-}
-
-/** Reports whether a train leg that has yet to end calls at a named station in the period. */
-export function affectsJourney(
-  disruption: Disruption,
-  journey: Journey,
-  now: number,
-): boolean {
-  return journey.legs
-    .filter(isTransitLeg)
-    .some(leg => leg.mode === 'train' && affectsLeg(disruption, leg, now));
-}
-
-export function findRelevance(
-  disruption: Disruption,
-  { favourites, savedJourneys }: TravellerInterests,
-  now: number,
-): DisruptionRelevance | null {
-  if (savedJourneys.some(journey => affectsJourney(disruption, journey, now))) {
-    return { reason: 'journey' };
-  }
-  const stationName = findNamedStation(
-    disruption,
-    favourites
-      .filter(({ modes }) => modes.includes('train'))
-      .map(({ stopName }) => stopName),
+    getLegDepartureTime(leg) <= getAssumedEndTime(disruption, now)
   );
-  return stationName === undefined
-    ? null
-    : { reason: 'favourite', stationName };
+}
+
+/** Maps each normalized station name to the train legs that call there. */
+function indexTrainLegs(journeys: Journey[]): Map<string, TransitLeg[]> {
+  const trainLegs = journeys
+    .flatMap(journey => journey.legs.filter(isTransitLeg))
+    .filter(leg => leg.mode === 'train');
+  const legsByStation = new Map<string, TransitLeg[]>();
+  for (const leg of trainLegs) {
+    const names = [
+      leg.fromName,
+      ...leg.stops.map(stop => stop.name),
+      leg.toName,
+    ];
+    for (const name of names.map(normalizeText)) {
+      legsByStation.set(name, [...(legsByStation.get(name) ?? []), leg]);
+    }
+  }
+  return legsByStation;
+}
+
+/** Returns the disruptions in whose period a remaining train calls at a named station. */
+export function filterJourneyDisruptions(
+  disruptions: Disruption[],
+  journeys: Journey[],
+  now: number,
+): Disruption[] {
+  const legsByStation = indexTrainLegs(journeys);
+  return disruptions.filter(disruption =>
+    disruption.stationNames.some(name =>
+      legsByStation
+        .get(normalizeText(name))
+        ?.some(leg => overlapsPeriod(disruption, leg, now)),
+    ),
+  );
+}
+
+export function findFavouriteRelevance(
+  disruption: Disruption,
+  favourites: Favourite[],
+): DisruptionRelevance | null {
+  const affectedNames = new Set(disruption.stationNames.map(normalizeText));
+  const favourite = favourites.find(
+    ({ modes, stopName }) =>
+      modes.includes('train') && affectedNames.has(normalizeText(stopName)),
+  );
+  return favourite
+    ? { reason: 'favourite', stationName: favourite.stopName }
+    : null;
 }

@@ -12,7 +12,10 @@ import {
   getDisruptionCategory,
   mergeDisruptionLists,
 } from '../disruptionList';
-import { affectsJourney, findRelevance } from '../disruptionRelevance';
+import {
+  filterJourneyDisruptions,
+  findFavouriteRelevance,
+} from '../disruptionRelevance';
 
 const now = parseTestTime('09:58');
 const NEXT_WEEK = '2027-01-15T09:00:00Z';
@@ -58,24 +61,20 @@ test.each(["'s-Hertogenbosch", '’S-HERTOGEN', ' den  bosch ', 'marienberg'])(
   },
 );
 
-test('findRelevance ignores a bus stop with the name of the station', () => {
+test('findFavouriteRelevance ignores a bus stop with the name of the station', () => {
   const favourites = [createFavourite({ stopName: 'Gouda', modes: ['bus'] })];
-  expect(
-    findRelevance(createDisruption(), { favourites, savedJourneys: [] }, now),
-  ).toBeNull();
+  expect(findFavouriteRelevance(createDisruption(), favourites)).toBeNull();
 });
 
 test.each([
-  ['a train to a named station', {}, true],
-  ['a bus to a named station', { mode: 'bus' }, false],
-  ['a train to another station', { toName: 'Haarlem' }, false],
-  ['a train that has arrived', { arrPlanned: createIsoTime('09:30') }, false],
-  [
-    'a train next week',
-    { depPlanned: NEXT_WEEK, arrPlanned: NEXT_WEEK },
-    false,
-  ],
-])('affectsJourney of %s', (_, legFields, expectedResult) => {
+  ['a train to a named station', {}, 1],
+  ['a bus to a named station', { mode: 'bus' }, 0],
+  ['a train to another station', { toName: 'Haarlem' }, 0],
+  ['a train that has arrived', { arrPlanned: createIsoTime('09:30') }, 0],
+  ['a train next week', { depPlanned: NEXT_WEEK, arrPlanned: NEXT_WEEK }, 0],
+])('filterJourneyDisruptions of %s', (_, legFields, expectedCount) => {
   const journey = createTestJourney([createTransitLeg(legFields)]);
-  expect(affectsJourney(createDisruption(), journey, now)).toBe(expectedResult);
+  expect(
+    filterJourneyDisruptions([createDisruption()], [journey], now),
+  ).toHaveLength(expectedCount);
 });

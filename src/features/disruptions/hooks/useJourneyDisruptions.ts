@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { affectsJourney } from '../../../domain/disruptionRelevance';
+import { filterJourneyDisruptions } from '../../../domain/disruptionRelevance';
 import { getLegArrivalTime } from '../../../domain/leg';
 import type { Disruption, Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
@@ -13,10 +13,7 @@ export function useJourneyDisruptions(journey: Journey): Disruption[] {
   );
   const { disruptions } = useDisruptions(now, hasTrainAhead);
   return useMemo(
-    () =>
-      disruptions.filter(disruption =>
-        affectsJourney(disruption, journey, now),
-      ),
+    () => filterJourneyDisruptions(disruptions, [journey], now),
     [disruptions, journey, now],
   );
 }
