@@ -5,6 +5,8 @@ export const MAX_FRESH_POSITION_AGE_SECONDS = 60;
 
 /** The length of a degree of longitude, in degrees of latitude, at 52° north. */
 const LONGITUDE_SCALE = 0.616;
+/** About 50 m. */
+const STOP_RADIUS_DEGREES = 0.00045;
 
 /** Coupled vehicles each report a position for the same trip. */
 export function findLatestPosition(
@@ -57,4 +59,39 @@ export function calculateRouteProgress(
     }
   }
   return progress;
+}
+
+/** Returns the index at which `route` leaves `stop`, or its length when it never does. */
+function findExitIndex(
+  route: Coordinates[],
+  stop: Coordinates,
+  startIndex: number,
+): number {
+  let hasReachedStop = false;
+  for (let index = startIndex; index < route.length; index++) {
+    const isAtStop =
+      calculatePlanarDistance(route[index], stop) <= STOP_RADIUS_DEGREES;
+    if (hasReachedStop && !isAtStop) {
+      return index;
+    }
+    hasReachedStop = isAtStop;
+  }
+  return route.length;
+}
+
+/** Returns the progress of each stop, searching `route` onwards from the previous stop. */
+export function calculateStopProgress(
+  route: Coordinates[],
+  stops: Coordinates[],
+): number[] {
+  let progress = 0;
+  return stops.map(stop => {
+    const startIndex = Math.floor(progress);
+    const section = route.slice(
+      startIndex,
+      findExitIndex(route, stop, startIndex) + 1,
+    );
+    progress = startIndex + calculateRouteProgress(section, stop);
+    return progress;
+  });
 }

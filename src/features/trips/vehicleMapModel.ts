@@ -1,6 +1,9 @@
 import { getRouteCoordinates } from '../../domain/geometry';
 import type { Coordinates, Trip, TripStop } from '../../domain/types';
-import { calculateRouteProgress } from '../../domain/vehicle';
+import {
+  calculateRouteProgress,
+  calculateStopProgress,
+} from '../../domain/vehicle';
 import { formatLineName } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
 import type { MapMarker, MapPolyline } from '../../services';
@@ -36,20 +39,19 @@ export function createTripRoute(trip: Trip): TripRoute {
     trip.geometry,
     trip.stops.map(stop => stop.coordinates),
   );
+  const stops = trip.stops.flatMap(stop =>
+    stop.coordinates ? [{ stop, coordinates: stop.coordinates }] : [],
+  );
+  const progressValues = calculateStopProgress(
+    route,
+    stops.map(stop => stop.coordinates),
+  );
   return {
     coordinates: route,
-    stops: trip.stops.flatMap(stop => {
-      const { coordinates } = stop;
-      return coordinates
-        ? [
-            {
-              stop,
-              coordinates,
-              progress: calculateRouteProgress(route, coordinates),
-            },
-          ]
-        : [];
-    }),
+    stops: stops.map((stop, index) => ({
+      ...stop,
+      progress: progressValues[index],
+    })),
   };
 }
 
