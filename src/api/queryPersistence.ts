@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import type { Services } from '../services/Services';
@@ -31,6 +32,28 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/** Every cache event asks for a write of the whole cache; only new data gets one. */
+function createPersister(storage: Services['storage']): Persister {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: STORAGE_KEY,
+    serialize: serializeClient,
+  });
+  let writtenRevision: string | null = null;
+  return {
+    ...persister,
+    async persistClient(client) {
+      const revision = client.clientState.queries
+        .map(({ queryHash, state }) => queryHash + state.dataUpdatedAt)
+        .join();
+      if (revision !== writtenRevision) {
+        writtenRevision = revision;
+        await persister.persistClient(client);
+      }
+    },
+  };
+}
+
 export function createPersistOptions({
   storage,
   appInfo,
@@ -39,11 +62,7 @@ export function createPersistOptions({
   'storage' | 'appInfo'
 >): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: STORAGE_KEY,
-      serialize: serializeClient,
-    }),
+    persister: createPersister(storage),
     maxAge: MAX_CACHE_AGE_MS,
     // Domain types can change in any release, so each release has its own cache.
     buster: appInfo.version,

@@ -4,7 +4,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
-import { MAX_CACHE_AGE_MS } from '../queryClient';
+import { LIVE_REFETCH_INTERVAL_MS, MAX_CACHE_AGE_MS } from '../queryClient';
 import {
   createPersistOptions,
   MAX_PERSISTED_QUERY_COUNT,
@@ -75,4 +75,18 @@ test('the oldest query is dropped above MAX_PERSISTED_QUERY_COUNT', async () => 
 test('another app version restores nothing', async () => {
   await fetchQuery('board');
   expect(await getRestoredKeys('2')).toEqual([]);
+});
+
+test('a query without isPersisted causes no further write', async () => {
+  const storage = createFakeStorage();
+  const setItem = jest.spyOn(storage, 'setItem');
+  const options = createPersistOptions({ storage, appInfo: { version: '1' } });
+  await fetchQuery('board');
+  await persistQueryClientSave({ queryClient, ...options });
+  jest.advanceTimersByTime(LIVE_REFETCH_INTERVAL_MS);
+
+  await fetchQuery('search', { isPersisted: false });
+  await persistQueryClientSave({ queryClient, ...options });
+
+  expect(setItem).toHaveBeenCalledTimes(1);
 });
