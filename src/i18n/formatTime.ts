@@ -9,6 +9,10 @@ import { i18n } from './i18n';
 const MAX_COUNTDOWN_MINUTES = 59;
 const NIGHT_END_HOUR = 4;
 
+// Read once, because returnObjects translates every element on each call.
+const WEEKDAYS = i18n.t('time.weekdays', { returnObjects: true });
+const MONTHS = i18n.t('time.months', { returnObjects: true });
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -22,9 +26,7 @@ export function formatClockTime(time: number): string {
 /** "vr 5 mrt" */
 export function formatDate(time: number): string {
   const date = getLocalMoment(time);
-  const weekday = i18n.t('time.weekdays', { returnObjects: true })[date.day()];
-  const month = i18n.t('time.months', { returnObjects: true })[date.month()];
-  return `${weekday} ${date.date()} ${month}`;
+  return `${WEEKDAYS[date.day()]} ${date.date()} ${MONTHS[date.month()]}`;
 }
 
 /** "gisteren", "vandaag", "morgen" or "vr 5 mrt" */
