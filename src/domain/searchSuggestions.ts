@@ -123,11 +123,12 @@ export function mergeSuggestions(
   providerResults: SearchResult[],
 ): SearchSuggestion[] {
   const query = normalizeSearchText(text);
-  const storedMatches = storedSuggestions.filter(
-    ({ result }) => query !== '' && matchesStoredResult(result, query),
+  const storedMatches = storedSuggestions
+    .filter(({ result }) => query !== '' && matchesStoredResult(result, query))
+    .slice(0, MAX_STORED_SUGGESTION_COUNT);
+  // The provider has already merged its own results.
+  const otherResults = providerResults.filter(
+    result => !storedMatches.some(match => isSameResult(match.result, result)),
   );
-  return removeRepeatedResults([
-    ...storedMatches.slice(0, MAX_STORED_SUGGESTION_COUNT),
-    ...createSuggestions(providerResults, 'provider'),
-  ]);
+  return [...storedMatches, ...createSuggestions(otherResults, 'provider')];
 }
