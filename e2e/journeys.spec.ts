@@ -1,22 +1,13 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
+import { dragElement } from './dragElement';
 import { openPreview, test } from './previewTest';
-
-async function dragElement(
-  page: Page,
-  element: Locator,
-  offset: { x: number; y: number },
-) {
-  await element.hover();
-  const { x, y, width, height } = (await element.boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, {
-    steps: 12,
-  });
-  await page.mouse.up();
-}
 
 async function getTop(element: Locator) {
   return (await element.boundingBox())!.y;
+}
+
+async function expectInitialSheetPosition(summary: Locator) {
+  await expect.poll(() => getTop(summary)).toBeCloseTo(300, -2);
 }
 
 test('a journey deleted by a swipe stays deleted after a reload', async ({
@@ -25,13 +16,27 @@ test('a journey deleted by a swipe stays deleted after a reload', async ({
   await openPreview(page, { scenario: 'saved' });
   const row = page.getByLabel(/^Thuis naar Rotterdam Centraal/);
 
-  await dragElement(page, row, { x: -140, y: 0 });
+  await dragElement(row, { x: -140, y: 0 });
   await page.getByText('Verwijder', { exact: true }).nth(2).click();
   await expect(row).toHaveCount(0);
   await page.reload();
 
   await expect(page.getByText('Werk → Thuis')).toBeVisible();
   await expect(row).toHaveCount(0);
+});
+
+test('a swiped row closes on the first tap and opens its journey on a later one', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'saved' });
+  const row = page.getByLabel(/^Thuis naar Rotterdam Centraal/);
+  await dragElement(row, { x: -140, y: 0 });
+
+  await row.click({ force: true });
+  await expect.poll(async () => (await row.boundingBox())?.x).toBe(16);
+  await row.click();
+
+  await expect(page.getByText('Plan de terugreis')).toBeAttached();
 });
 
 test('Eerder leaves the visible journeys at their position', async ({
@@ -52,9 +57,23 @@ test('dragging the summary down collapses the sheet over the map', async ({
 }) => {
   await openPreview(page, { scenario: 'journeyDetail' });
   const summary = page.getByRole('heading', { name: /^Vertrek 10:03/ });
+  await expectInitialSheetPosition(summary);
 
-  await dragElement(page, summary, { x: 0, y: 420 });
+  await dragElement(summary, { x: 0, y: 420 });
 
   await expect.poll(() => getTop(summary)).toBeGreaterThan(750);
   await expect(summary).toBeInViewport({ ratio: 1 });
+});
+
+test('the sheet has its initial height after a visit to Alternatives', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'journeyCancelled' });
+  const summary = page.getByRole('heading', { name: /^Vertrek 10:23/ });
+
+  await page.getByLabel('Bekijk alternatieven').click();
+  await page.getByLabel(/^Vertrek 10:53/).click();
+  await page.getByLabel('Ongedaan maken').click();
+
+  await expectInitialSheetPosition(summary);
 });

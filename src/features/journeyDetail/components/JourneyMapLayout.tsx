@@ -31,14 +31,16 @@ export function JourneyMapLayout({
 }: JourneyMapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(useSafeAreaFrame().height);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const collapsedHeight = COLLAPSED_SHEET_HEIGHT + insets.bottom;
-  const initialHeight = Math.round(
-    useSafeAreaFrame().height * INITIAL_SHEET_FRACTION,
-  );
+  const initialHeight = Math.round(height * INITIAL_SHEET_FRACTION);
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
       <JourneyMap
         journeyId={journey.id}
         legs={journey.legs}
@@ -53,13 +55,16 @@ export function JourneyMapLayout({
         onPress={onShare}
         style={[styles.shareButton, { top: insets.top + spacing.sm }]}
       />
-      <MapSheet
-        snapPoints={[collapsedHeight, initialHeight, '100%']}
-        topInset={insets.top + BUTTON_AREA_HEIGHT}
-        onChange={snapIndex => setIsCollapsed(snapIndex === 0)}
-      >
-        {children}
-      </MapSheet>
+      {/* At height 0 all snap points coincide, and the sheet would stay collapsed. */}
+      {height > 0 && (
+        <MapSheet
+          snapPoints={[collapsedHeight, initialHeight, '100%']}
+          topInset={insets.top + BUTTON_AREA_HEIGHT}
+          onChange={snapIndex => setIsCollapsed(snapIndex === 0)}
+        >
+          {children}
+        </MapSheet>
+      )}
     </View>
   );
 }

@@ -41,25 +41,34 @@ export const SavedJourneyRow = memo(function SavedJourneyRow({
   const { t } = useTranslation();
   const disruptions = useJourneyDisruptions(journey);
   const removeJourney = (): void => onRemove([journey]);
-  const cardProps: GuidanceCardProps = {
-    journey,
-    places,
-    now,
-    fallbackTag: createDisruptionTag(disruptions),
-    accessibilityActions: [{ name: 'delete', label: t('saved.remove') }],
-    onAccessibilityAction: removeJourney,
-    onPress: () => onOpen(journey),
-  };
+
+  function renderCard(isSwiped: boolean): ReactElement {
+    const cardProps: GuidanceCardProps = {
+      journey,
+      places,
+      now,
+      fallbackTag: createDisruptionTag(disruptions),
+      accessibilityActions: [{ name: 'delete', label: t('saved.remove') }],
+      onAccessibilityAction: removeJourney,
+      onPress: () => {
+        // The card follows the finger, so the end of a swipe can count as a press.
+        if (!isSwiped) {
+          onOpen(journey);
+        }
+      },
+    };
+    return group === 'active' ? (
+      <GuidanceCard {...cardProps} />
+    ) : (
+      <SavedJourneyCard {...cardProps} isPast={group === 'past'} />
+    );
+  }
 
   return (
     <View style={styles.row}>
       {/* The key resets the swipe offset when the list recycles this row. */}
       <SwipeToDelete key={journey.id} onDelete={removeJourney}>
-        {group === 'active' ? (
-          <GuidanceCard {...cardProps} />
-        ) : (
-          <SavedJourneyCard {...cardProps} isPast={group === 'past'} />
-        )}
+        {renderCard}
       </SwipeToDelete>
     </View>
   );

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, {
@@ -38,19 +38,32 @@ function DeleteButton({ progress, onPress }: DeleteButtonProps): ReactElement {
   );
 }
 
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  /** `isSwiped` is true from the start of a swipe until the row has closed. */
+  children: (isSwiped: boolean) => ReactElement;
+}
+
 export function SwipeToDelete({
   onDelete,
   children,
-}: PropsWithChildren<{ onDelete: () => void }>): ReactElement {
+}: SwipeToDeleteProps): ReactElement {
+  const [isSwiped, setIsSwiped] = useState(false);
+  // A new callback would rebuild the pan gesture during the swipe.
+  const startSwipe = useCallback(() => setIsSwiped(true), []);
+  const endSwipe = useCallback(() => setIsSwiped(false), []);
+
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={startSwipe}
+      onSwipeableClose={endSwipe}
       childrenContainerStyle={useStyles().content}
       renderRightActions={progress => (
         <DeleteButton progress={progress} onPress={onDelete} />
       )}
     >
-      {children}
+      {children(isSwiped)}
     </ReanimatedSwipeable>
   );
 }
