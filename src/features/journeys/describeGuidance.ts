@@ -62,10 +62,10 @@ export function describeStep(
           i18n.t('journeys.guidance.board', { countdown }),
           leg,
         ),
-        caption: i18n.t('journeys.guidance.lineFrom', {
-          line: formatLineDestination(leg, leg.direction),
-          name: leg.fromName,
-        }),
+        caption: [
+          formatLineDestination(leg, leg.direction),
+          i18n.t('journeys.guidance.from', { name: leg.fromName }),
+        ].join('\n'),
       };
     case 'staySeated':
       return {

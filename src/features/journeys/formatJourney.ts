@@ -10,7 +10,8 @@ import type {
   Place,
   TransitLeg,
 } from '../../domain/types';
-import { capitalizeFirstLetter, joinSpokenParts } from '../../i18n/formatText';
+import { capitalizeFirstLetter } from '../../domain/text';
+import { joinSpokenParts } from '../../i18n/formatText';
 import {
   formatClockTime,
   formatDuration,

@@ -35,6 +35,7 @@ export const journeyDetail = {
     subtitle: 'Vanaf {{name}} · {{time}}',
     instruction:
       'Kies hoe je verder reist. Je keuze vervangt de rest van je reis.',
+    empty: 'Vanaf hier vinden we nu geen andere verbinding.',
     back: 'Terug naar je reis',
     applied: 'Je reis is aangepast',
     unnecessary: {

@@ -53,7 +53,7 @@ export const journeys = {
     alightAfterStops: 'Uitstappen over {{stopCount}} haltes',
     arrive: 'Aankomst {{countdown}}',
     walkTo: 'Loop naar {{name}}',
-    lineFrom: '{{line}}\nvanaf {{name}}',
+    from: 'vanaf {{name}}',
     nextStop: 'Volgende halte: {{name}}',
     continuesAs: 'Vanaf {{name}} verder als {{line}}',
     showAlternatives: 'Bekijk je reis en alternatieven',

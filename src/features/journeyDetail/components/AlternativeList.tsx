@@ -51,6 +51,7 @@ export function AlternativeList({
             {t('journeyDetail.alternatives.instruction')}
           </Text>
         }
+        emptyText={t('journeyDetail.alternatives.empty')}
         exitAction={exitAction}
         onJourneyPress={onSelect}
       />

@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
 import { calculateJourneyMinutes } from '../../../domain/journey';
 import type { Journey } from '../../../domain/types';
@@ -16,6 +16,9 @@ import {
   formatSpokenPeriod,
   JourneyTimes,
 } from '../../journeys';
+
+/** In a narrower window, the button's icon would wrap the times. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface JourneySummaryProps {
   journey: Journey;
@@ -35,6 +38,8 @@ export function JourneySummary({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const hasSpaceForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const icon = isSaved ? BookmarkCheck : Bookmark;
   const captionParts = [
     formatJourneyDay(journey, now),
     formatDuration(calculateJourneyMinutes(journey)),
@@ -60,7 +65,7 @@ export function JourneySummary({
       <Button
         isCompact
         variant={isSaved ? 'secondary' : 'primary'}
-        icon={isSaved ? BookmarkCheck : Bookmark}
+        icon={hasSpaceForIcon ? icon : undefined}
         label={t(isSaved ? 'journeyDetail.saved' : 'journeyDetail.save')}
         onPress={onSave}
       />

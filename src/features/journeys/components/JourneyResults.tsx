@@ -31,19 +31,21 @@ interface JourneyResultsProps {
   precedingLegs?: Leg[];
   /** Replaces the "Eerder" button. */
   header?: ReactElement;
-  /** Leaves the screen when no journey is found. */
+  /** Shown when no journey is found, above `exitAction`. */
+  emptyText: string;
   exitAction: Action;
   onJourneyPress: (journey: Journey) => void;
 }
 
 function createEmptyMessage(
   { ignoreOptions }: JourneyPlanState,
+  text: string,
   exitAction: Action,
 ): StateMessageProps {
   const message = {
     icon: RouteOff,
     title: i18n.t('journeys.results.empty.title'),
-    text: i18n.t('journeys.results.empty.text'),
+    text,
     action: exitAction,
   };
   if (ignoreOptions === null) {
@@ -66,6 +68,7 @@ export function JourneyResults({
   now,
   precedingLegs,
   header,
+  emptyText,
   exitAction,
   onJourneyPress,
 }: JourneyResultsProps): ReactElement {
@@ -101,7 +104,9 @@ export function JourneyResults({
         </View>
       }
       emptyMessage={
-        journeys.length === 0 ? createEmptyMessage(plan, exitAction) : null
+        journeys.length === 0
+          ? createEmptyMessage(plan, emptyText, exitAction)
+          : null
       }
     >
       <FlashList

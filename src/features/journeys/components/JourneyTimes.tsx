@@ -5,6 +5,8 @@ import type { Journey } from '../../../domain/types';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay } from '../../../i18n/formatTransit';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface JourneyTimesProps extends Pick<TextProps, 'color'> {
   journey: Journey;
   variant?: 'headline' | 'caption';
@@ -42,7 +44,7 @@ export function JourneyTimes({
             weight="bold"
             color="danger"
           >
-            {` ${delay}`}
+            {NO_BREAK_SPACE + delay}
           </Text>
         )}
       </>

@@ -76,6 +76,7 @@ export function ResultsScreenView({
     <JourneyResults
       plan={plan}
       now={now}
+      emptyText={t('journeys.results.empty.text')}
       exitAction={editAction}
       onJourneyPress={onJourneyPress}
     />

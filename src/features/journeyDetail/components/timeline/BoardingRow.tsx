@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineBadge } from '../../../../components/transit';
 import { Icon, Text, Touchable } from '../../../../components/ui';
 import type { TransitLeg } from '../../../../domain/types';
@@ -9,6 +9,9 @@ import { joinSpokenParts } from '../../../../i18n/formatText';
 import { spacing } from '../../../../theme';
 import { formatDirection, formatLineDirection } from '../../formatLeg';
 import { formatSpokenStop, StopRowContent, type StopRowProps } from './StopRow';
+
+/** With less space beside the badge, the direction moves below it. */
+const MIN_DIRECTION_WIDTH = 120;
 
 interface BoardingRowProps extends StopRowProps {
   leg: TransitLeg;
@@ -24,6 +27,7 @@ export function BoardingRow({
   ...stop
 }: BoardingRowProps): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = MIN_DIRECTION_WIDTH * useWindowDimensions().fontScale;
   const isTrain = leg.mode === 'train';
   return (
     <Touchable
@@ -44,15 +48,21 @@ export function BoardingRow({
           </Text>
         )}
         <View style={styles.line}>
-          <LineBadge
-            mode={leg.mode}
-            line={leg.line}
-            lineColor={leg.lineColor}
-            isMuted={leg.cancelled || isLegPassed}
-          />
-          <Text variant="label" weight="medium" style={styles.direction}>
-            {isTrain ? formatLineDirection(leg) : formatDirection(leg)}
-          </Text>
+          <View style={styles.lineName}>
+            <LineBadge
+              mode={leg.mode}
+              line={leg.line}
+              lineColor={leg.lineColor}
+              isMuted={leg.cancelled || isLegPassed}
+            />
+            <Text
+              variant="label"
+              weight="medium"
+              style={[styles.direction, { flexBasis }]}
+            >
+              {isTrain ? formatLineDirection(leg) : formatDirection(leg)}
+            </Text>
+          </View>
           <Icon icon={ChevronRight} color="captionText" />
         </View>
       </StopRowContent>
@@ -62,11 +72,19 @@ export function BoardingRow({
 
 const styles = StyleSheet.create({
   line: {
+    gap: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     marginTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
-  direction: { flex: 1 },
+  lineName: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  direction: { flexGrow: 1, flexShrink: 1 },
 });
