@@ -30,6 +30,10 @@ export function createFakePermissionService(
   const promptCounts = { location: 0, contacts: 0 };
   let openSettingsCount = 0;
 
+  async function openSettings(): Promise<void> {
+    openSettingsCount += 1;
+  }
+
   return {
     checkPermission: async name => statuses[name],
     async requestPermission(name) {
@@ -40,9 +44,8 @@ export function createFakePermissionService(
       }
       return statuses[name];
     },
-    async openSettings() {
-      openSettingsCount += 1;
-    },
+    openSettings,
+    openLocationSettings: openSettings,
     getStatus: name => statuses[name],
     setStatus(name, status) {
       statuses[name] = status;

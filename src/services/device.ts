@@ -41,6 +41,8 @@ export interface PermissionService {
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
+  /** Opens the device's location switch, where the platform has a link to it. */
+  openLocationSettings(): Promise<void>;
 }
 
 export interface DevicePosition extends Coordinates {

@@ -47,7 +47,10 @@ export function LocationMessage({
     requestable: { label: t('states.location.allow'), onPress: onRetry },
     timeout: { label: t('common.retry'), onPress: onRetry },
     permissionDenied: settingsAction,
-    servicesDisabled: settingsAction,
+    servicesDisabled: {
+      ...settingsAction,
+      onPress: () => permissionService.openLocationSettings(),
+    },
   };
 
   return (

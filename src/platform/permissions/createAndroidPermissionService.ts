@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import {
   checkMultiple,
   openSettings,
@@ -54,5 +55,7 @@ export function createAndroidPermissionService(): PermissionService {
       lastRequestResults.clear();
       return openSettings('application');
     },
+    openLocationSettings: () =>
+      Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
   };
 }

@@ -48,5 +48,6 @@ export function createIosPermissionService(): PermissionService {
     checkPermission: name => getStatus(name, check),
     requestPermission: name => getStatus(name, request),
     openSettings: () => openSettings('application'),
+    openLocationSettings: () => openSettings('application'),
   };
 }
