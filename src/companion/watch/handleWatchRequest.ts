@@ -6,7 +6,7 @@ import type {
   StopReference,
 } from '../../domain/types';
 import type { Services } from '../../services';
-import { loadUserData } from '../../store';
+import { loadUserData, type UserData } from '../../store';
 import { loadCollection } from '../../store/persistence/userDataStorage';
 import {
   createBoardRequest,
@@ -20,6 +20,7 @@ import {
   type BoardSnapshot,
   type WatchReplyBody,
 } from '../types';
+import { refreshWidgets } from '../widgets/refreshWidgets';
 import { buildDisruptionsReply } from './buildDisruptionsReply';
 import {
   buildErrorReply,
@@ -60,11 +61,19 @@ async function requestNearestBoard(
     : requestBoard(services, createStopReference(stops[0]), 'departures');
 }
 
+/** A glance without a position shows the snapshot, which may have no widget to refresh it. */
+async function sendState(services: WatchServices): Promise<void> {
+  const getUserData = (): Promise<UserData> => loadUserData(services.storage);
+  await pushWatchState(services, getUserData, { isForced: true });
+  await refreshWidgets(services);
+  await pushWatchState(services, getUserData);
+}
+
 async function buildReply(
   services: WatchServices,
   requestJson: string,
 ): Promise<WatchReplyBody> {
-  const { travelProvider, storage, clock } = services;
+  const { travelProvider, clock } = services;
   const request = parseWatchRequest(requestJson);
   switch (request.type) {
     case 'board': {
@@ -99,9 +108,7 @@ async function buildReply(
       );
     }
     case 'state':
-      await pushWatchState(services, () => loadUserData(storage), {
-        isForced: true,
-      });
+      await sendState(services);
       return { type: 'state' };
     case 'error':
       return request;

@@ -6,6 +6,8 @@ import stateRequest from '../../../../dev/companion/fixtures/request-state.json'
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createFavourite } from '../../../../dev/testing/factories';
 import { ProviderError } from '../../../api/ProviderError';
+import { buildWidgetConfiguration } from '../../widgets/buildWidgetConfiguration';
+import { storeConfiguration } from '../../widgets/widgetStore';
 import { handleWatchRequest } from '../handleWatchRequest';
 
 const NORTH_SEA = { lat: 53, lon: 3.5 };
@@ -115,6 +117,17 @@ describe('handleWatchRequest', () => {
       .getSentStates()
       .map(json => JSON.parse(json));
     expect(states.map(state => state.favourites.length)).toEqual([1, 1]);
+  });
+
+  test('refreshes a due snapshot for a state request', async () => {
+    const services = createFakeServices({ userData });
+    await storeConfiguration(
+      services,
+      buildWidgetConfiguration(services.travelProvider, userData.favourites),
+    );
+    await sendRequest(stateRequest, services);
+    const state = JSON.parse(services.watchChannel.getSentStates().at(-1));
+    expect(state.snapshot.disruptions.count).toBe(2);
   });
 });
 
