@@ -100,10 +100,22 @@ test('closing the sheet discards its changes', async () => {
   expect(await screen.findByLabelText('Datum en tijd, nu')).toBeOnTheScreen();
 });
 
+test('the Aankomst segment asks for a time when the form has none', async () => {
+  const { runSteps } = await renderPlanner();
+
+  await runSteps([{ press: 'Aankomst' }]);
+
+  expect(await screen.findByText('Wanneer reis je?')).toBeOnTheScreen();
+});
+
 test('the Aankomst segment sets arriveBy in the request', async () => {
   const { runSteps, submitPlan } = await renderPlanner();
 
-  await runSteps([{ press: 'Aankomst' }]);
+  await runSteps([
+    { press: 'Aankomst' },
+    { press: 'Over 1 uur' },
+    { press: /^Aankomst vandaag/ },
+  ]);
 
   expect((await submitPlan())?.arriveBy).toBe(true);
 });

@@ -30,6 +30,15 @@ export function PlanFormCard({
   onEditOptions,
 }: PlanFormCardProps): ReactElement {
   const { t } = useTranslation();
+
+  function changeArriveBy(value: boolean): void {
+    onChange({ arriveBy: value });
+    // Every journey that arrives now has already left.
+    if (value && time === null) {
+      onEditTime();
+    }
+  }
+
   return (
     <Card style={styles.card}>
       <JourneyEndFields
@@ -51,10 +60,7 @@ export function PlanFormCard({
       </View>
       <View style={styles.footer}>
         <View style={styles.arriveBy}>
-          <ArriveByControl
-            arriveBy={arriveBy}
-            onChange={value => onChange({ arriveBy: value })}
-          />
+          <ArriveByControl arriveBy={arriveBy} onChange={changeArriveBy} />
         </View>
         <View style={styles.buttons}>
           <TimeButton time={time} onPress={onEditTime} />
