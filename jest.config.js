@@ -1,3 +1,6 @@
+// A device zone other than the Dutch one exposes any use of the device's local time.
+process.env.TZ ??= 'America/New_York';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
