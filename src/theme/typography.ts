@@ -9,6 +9,7 @@ export const fontFamilies = {
 export type FontWeight = keyof typeof fontFamilies;
 
 export const typography = {
+  display: { fontSize: 44, lineHeight: 56, fontFamily: fontFamilies.bold },
   title: { fontSize: 22, lineHeight: 28, fontFamily: fontFamilies.bold },
   headline: { fontSize: 20, lineHeight: 26, fontFamily: fontFamilies.bold },
   section: { fontSize: 18, lineHeight: 24, fontFamily: fontFamilies.bold },

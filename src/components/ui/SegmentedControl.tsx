@@ -55,6 +55,7 @@ const useStyles = createStylesHook(colors => ({
   control: {
     maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: TRACK_PADDING,
   },
   track: {
@@ -78,6 +79,6 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.sm + 2,
     borderRadius: radii.input - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.selectedSegment },
+  selected: { backgroundColor: colors.raisedBackground },
   label: { textAlign: 'center' },
 }));

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, Touchable } from '../../components/ui';
 import type { TimePickerProps } from '../../services';
-import { createStylesHook, radii, spacing, typography } from '../../theme';
+import { createStylesHook, radii, spacing } from '../../theme';
 import { createPickerProps } from './createPickerProps';
-
-const TIME_TEXT_SCALE = 2;
 
 /** Android has no inline time picker, so a button opens its dialog. */
 export function AndroidTimePicker(props: TimePickerProps): ReactElement {
@@ -27,7 +25,7 @@ export function AndroidTimePicker(props: TimePickerProps): ReactElement {
         })
       }
     >
-      <Text variant="title" isTabular style={styles.time}>
+      <Text variant="display" isTabular>
         {timeText}
       </Text>
       <Text variant="label" color="primaryText">
@@ -44,9 +42,5 @@ const useStyles = createStylesHook(colors => ({
     padding: spacing.xl,
     borderRadius: radii.card,
     backgroundColor: colors.inputBackground,
-  },
-  time: {
-    fontSize: typography.title.fontSize * TIME_TEXT_SCALE,
-    lineHeight: typography.title.lineHeight * TIME_TEXT_SCALE,
   },
 }));

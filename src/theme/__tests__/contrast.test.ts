@@ -29,7 +29,8 @@ const COLOR_PAIRS = [
   ['onPrimary', 'primary'],
   ['onPrimary', 'dangerFill'],
   ['secondaryText', 'border'],
-  ['text', 'selectedSegment'],
+  ['text', 'raisedBackground'],
+  ['primaryText', 'raisedBackground'],
 ];
 
 test('calculateContrastRatio of black and white returns 21', () => {
