@@ -12,7 +12,7 @@ export interface FakePosition extends Coordinates {
 }
 
 /** About 200 m from Leidseplein in Amsterdam. */
-const DEFAULT_POSITION: FakePosition = { lat: 52.3653, lon: 4.8851 };
+const DEFAULT_POSITION: FakePosition = { lat: 52.3657, lon: 4.8815 };
 const DEFAULT_ACCURACY_METERS = 10;
 
 export interface FakeLocationService extends LocationService {

@@ -17,3 +17,7 @@ export function matchesQuery(
     .split(' ')
     .every(word => ` ${normalizedText}`.includes(` ${word}`));
 }
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

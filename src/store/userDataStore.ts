@@ -22,6 +22,7 @@ import {
   createStopRepairActions,
   type StopRepairActions,
 } from './actions/stopRepairActions';
+import { createTaskQueue } from './createTaskQueue';
 import { sortItems } from './persistence/collections';
 import {
   loadUserData,
@@ -97,13 +98,9 @@ export function createUserDataStore({
     return 'stored';
   };
 
-  const updateCollection: UpdateCollection = (name, getNextItems) => {
-    const result = previousOperation.then(() =>
-      applyUpdate(name, getNextItems),
-    );
-    previousOperation = Promise.allSettled([result]);
-    return result;
-  };
+  const enqueueTask = createTaskQueue();
+  const updateCollection: UpdateCollection = (name, getNextItems) =>
+    enqueueTask(() => applyUpdate(name, getNextItems));
 
   const getIsoTime = (): string => formatIsoTime(clock.getCurrentTime());
 
@@ -119,7 +116,7 @@ export function createUserDataStore({
       ...createStopRepairActions(updateCollection),
     },
   }));
-  let previousOperation: Promise<unknown> = hydrateState();
+  void enqueueTask(hydrateState);
 
   return store;
 }

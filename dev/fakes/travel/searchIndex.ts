@@ -1,12 +1,6 @@
-import {
-  createLocationLabel,
-  createStopLocation,
-} from '../../../src/domain/stop';
-import type {
-  SearchResult,
-  Stop,
-  StreetAddress,
-} from '../../../src/domain/types';
+import { createStopResult } from '../../../src/domain/searchSuggestions';
+import { createLocationLabel } from '../../../src/domain/stop';
+import type { SearchResult, StreetAddress } from '../../../src/domain/types';
 import {
   ADDRESSES_BY_TOWN,
   POINTS_OF_INTEREST_BY_TOWN,
@@ -14,17 +8,6 @@ import {
 } from './data/addresses';
 import type { PointRow } from './data/types';
 import { STOPS } from './network';
-
-function createStopResult(stop: Stop): SearchResult {
-  return {
-    category: 'stop',
-    name: stop.name,
-    town: stop.town,
-    location: createStopLocation(stop),
-    stop,
-    address: null,
-  };
-}
 
 function createPointResult(
   category: SearchResult['category'],

@@ -1,5 +1,5 @@
 import type { Services, WatchChannel } from '../../services';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../store/createTaskQueue';
 import {
   buildWidgetSnapshot,
   NO_RESULTS,

@@ -1,6 +1,6 @@
 // The widgets' documents in the shared store.
 import type { Services, SharedStore } from '../../services';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../store/createTaskQueue';
 import {
   createFavouriteQuery,
   getBoardKey,

@@ -12,14 +12,9 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { COMMON_SHEET_PROPS, SheetHandle } from './SheetSurface';
@@ -57,6 +52,7 @@ export function DialogSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  useAndroidBackButton(onClose);
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -71,20 +67,6 @@ export function DialogSheet({
       onClose();
     }
   }
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
 
   return (
     <BottomSheetModal

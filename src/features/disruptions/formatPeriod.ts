@@ -1,7 +1,8 @@
 import { calculateDayOffset } from '../../domain/time';
 import { getLocalMoment } from '../../domain/timeZone';
 import type { Disruption } from '../../domain/types';
-import { capitalizeFirstLetter, joinCaptionParts } from '../../i18n/formatText';
+import { capitalizeFirstLetter } from '../../domain/text';
+import { joinCaptionParts } from '../../i18n/formatText';
 import {
   formatClockTime,
   formatDayAndTime,

@@ -18,7 +18,7 @@ interface CollectionDefinition<Item> {
   compareItems?: (first: Item, second: Item) => number;
 }
 
-function getStopKey({ lat, lon, stopName }: StoredStop): string {
+function getStoredStopKey({ lat, lon, stopName }: StoredStop): string {
   return `${lat},${lon},${stopName}`;
 }
 
@@ -38,7 +38,7 @@ export const COLLECTIONS: {
 } = {
   favourites: {
     schema: favouriteSchema,
-    getItemKey: getStopKey,
+    getItemKey: getStoredStopKey,
     compareItems: (first, second) => first.order - second.order,
   },
   places: { schema: placeSchema, getItemKey: place => place.slot },
@@ -50,7 +50,7 @@ export const COLLECTIONS: {
   },
   recentStops: {
     schema: recentStopSchema,
-    getItemKey: getStopKey,
+    getItemKey: getStoredStopKey,
     compareItems: compareRecency,
   },
   recentLocations: {

@@ -1,4 +1,5 @@
 // Also runs in the iOS widget extension, which has only ECMAScript globals.
+import { capitalizeFirstLetter } from '../../../domain/text';
 import type { Disruption } from '../../../domain/types';
 import { convertHtmlToText } from '../convertHtmlToText';
 import { parseRows } from '../validation';
@@ -18,14 +19,10 @@ function joinParagraphs(paragraphs: (string | null | undefined)[]): string {
   return [...new Set(texts)].filter(text => text !== '').join('\n\n');
 }
 
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Some labels are sentence fragments: "er rijden stopbussen". */
 function formatSentence(label: string | null | undefined): string | null {
   const text = formatHeading(label ?? '');
-  return text === '' ? null : `${capitalizeText(text)}.`;
+  return text === '' ? null : `${capitalizeFirstLetter(text)}.`;
 }
 
 /**
@@ -39,7 +36,7 @@ function formatTitle(entry: SectionEntry, situation: string): string {
   );
   return formatHeading(
     cause && consequence && otherConsequences.length === 0
-      ? `${capitalizeText(consequence)} door ${cause}`
+      ? `${capitalizeFirstLetter(consequence)} door ${cause}`
       : situation,
   );
 }

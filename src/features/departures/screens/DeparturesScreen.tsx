@@ -1,8 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { restoreStop } from '../../../domain/stop';
 import type { Stop } from '../../../domain/types';
+import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { useUserData } from '../../../store';
 import { useStopList } from '../hooks/useStopList';
 import { DeparturesScreenView } from './DeparturesScreen.view';
@@ -13,7 +14,7 @@ export function DeparturesScreen(): ReactElement {
   const recentStops = useUserData(state => state.recentStops);
   const favouriteList = useStopList(favourites.map(restoreStop));
   const [searchText, setSearchText] = useState('');
-  const hasSearchText = searchText !== '';
+  const isSearching = useIsFocused() && searchText !== '';
 
   const openStop = useCallback(
     (stop: Stop) => {
@@ -24,22 +25,7 @@ export function DeparturesScreen(): ReactElement {
     [navigation],
   );
 
-  // Android's back button ends a search before it leaves the tab.
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !hasSearchText) {
-        return;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setSearchText('');
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [hasSearchText]),
-  );
+  useAndroidBackButton(isSearching ? () => setSearchText('') : null);
 
   return (
     <DeparturesScreenView

@@ -13,8 +13,8 @@ import {
 import type { Trip } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { LoadState } from '../../../hooks/useLoadState';
+import { capitalizeFirstLetter } from '../../../domain/text';
 import {
-  capitalizeFirstLetter,
   joinCaptionParts,
   lowercaseFirstLetter,
 } from '../../../i18n/formatText';
