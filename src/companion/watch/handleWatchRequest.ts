@@ -65,8 +65,10 @@ async function requestNearestBoard(
 async function sendState(services: WatchServices): Promise<void> {
   const getUserData = (): Promise<UserData> => loadUserData(services.storage);
   await pushWatchState(services, getUserData, { isForced: true });
-  await refreshWidgets(services);
-  await pushWatchState(services, getUserData);
+  const hasRefreshed = await refreshWidgets(services);
+  if (hasRefreshed) {
+    await pushWatchState(services, getUserData);
+  }
 }
 
 async function buildReply(

@@ -24,12 +24,12 @@ async function requestBoards(
 
 /**
  * Requests every source when the last refresh is at least 5 minutes old, and
- * otherwise only `addedBoards`.
+ * otherwise only `addedBoards`. Resolves with whether it sent a request.
  */
 export async function refreshWidgets(
   services: Pick<Services, 'travelProvider' | 'sharedStore' | 'clock'>,
   addedBoards: BoardQuery[] = [],
-): Promise<void> {
+): Promise<boolean> {
   const { travelProvider } = services;
   const dueBoards = await claimRefresh(services);
   if (dueBoards !== null) {
@@ -42,4 +42,5 @@ export async function refreshWidgets(
     const boards = await requestBoards(travelProvider, addedBoards);
     await storeResults(services, { boards, disruptions: undefined });
   }
+  return dueBoards !== null || addedBoards.length > 0;
 }

@@ -119,6 +119,13 @@ describe('handleWatchRequest', () => {
     expect(states.map(state => state.favourites.length)).toEqual([1, 1]);
   });
 
+  test('reads storage once for a state request when no refresh is due', async () => {
+    const services = createFakeServices({ userData });
+    const getMany = jest.spyOn(services.storage, 'getMany');
+    await sendRequest(stateRequest, services);
+    expect(getMany).toHaveBeenCalledTimes(1);
+  });
+
   test('refreshes a due snapshot for a state request', async () => {
     const services = createFakeServices({ userData });
     await storeConfiguration(
