@@ -21,6 +21,7 @@ import {
   type WatchReplyBody,
 } from '../types';
 import { refreshWidgets } from '../widgets/refreshWidgets';
+import { SNAPSHOT_KEY } from '../widgets/widgetStore';
 import { buildDisruptionsReply } from './buildDisruptionsReply';
 import {
   buildErrorReply,
@@ -64,9 +65,12 @@ async function requestNearestBoard(
 /** A glance without a position shows the snapshot, which may have no widget to refresh it. */
 async function sendState(services: WatchServices): Promise<void> {
   const getUserData = (): Promise<UserData> => loadUserData(services.storage);
+  const sentSnapshotJson = await services.sharedStore.readItem(SNAPSHOT_KEY);
   await pushWatchState(services, getUserData, { isForced: true });
-  const hasRefreshed = await refreshWidgets(services);
-  if (hasRefreshed) {
+  await refreshWidgets(services);
+  if (
+    (await services.sharedStore.readItem(SNAPSHOT_KEY)) !== sentSnapshotJson
+  ) {
     await pushWatchState(services, getUserData);
   }
 }

@@ -24,12 +24,12 @@ async function requestBoards(
 
 /**
  * Requests every source when the last refresh is at least 5 minutes old, and
- * otherwise only `addedBoards`. Resolves with whether it sent a request.
+ * otherwise only `addedBoards`.
  */
 export async function refreshWidgets(
   services: Pick<Services, 'travelProvider' | 'sharedStore' | 'clock'>,
   addedBoards: BoardQuery[] = [],
-): Promise<boolean> {
+): Promise<void> {
   const { travelProvider } = services;
   const dueBoards = await claimRefresh(services);
   if (dueBoards !== null) {
@@ -42,5 +42,4 @@ export async function refreshWidgets(
     const boards = await requestBoards(travelProvider, addedBoards);
     await storeResults(services, { boards, disruptions: undefined });
   }
-  return dueBoards !== null || addedBoards.length > 0;
 }
