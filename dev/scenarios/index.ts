@@ -1,5 +1,6 @@
 import { departuresScenarios } from './departures';
 import { disruptionsScenarios } from './disruptions';
+import { extremeScenarios } from './extremes';
 import { journeysScenarios } from './journeys';
 import { nearbyScenarios } from './nearby';
 import { placesScenarios } from './places';
@@ -19,6 +20,7 @@ export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
   Nearby: nearbyScenarios,
   Disruptions: disruptionsScenarios,
   Settings: settingsScenarios,
+  Extremes: extremeScenarios,
 };
 
 export const SCENARIOS: Scenario[] = Object.values(SCENARIO_GROUPS).flat();
