@@ -1,4 +1,8 @@
-export { encodeUserData, loadUserData } from './persistence/userDataStorage';
+export {
+  encodeUserData,
+  loadCollection,
+  loadUserData,
+} from './persistence/userDataStorage';
 export * from './planFormStore';
 export * from './StoresContext';
 export {

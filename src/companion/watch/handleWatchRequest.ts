@@ -6,8 +6,7 @@ import type {
   StopReference,
 } from '../../domain/types';
 import type { Services } from '../../services';
-import { loadUserData, type UserData } from '../../store';
-import { loadCollection } from '../../store/persistence/userDataStorage';
+import { loadCollection, loadUserData, type UserData } from '../../store';
 import {
   createBoardRequest,
   createStopReference,

@@ -24,7 +24,6 @@ export const CompactDepartureRow = memo(function CompactDepartureRow(
         weight="medium"
         color={row.cancelled ? 'captionText' : 'text'}
         isStruckThrough={row.cancelled}
-        numberOfLines={hasLargeText ? undefined : 1}
         style={styles.title}
       >
         {row.title}

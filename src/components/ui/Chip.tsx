@@ -58,8 +58,8 @@ const useStyles = createStylesHook(colors => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md + 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,

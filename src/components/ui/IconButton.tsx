@@ -46,7 +46,7 @@ const useStyles = createStylesHook(colors => ({
   },
   floating: {
     borderRadius: radii.pill,
-    backgroundColor: colors.cardBackground,
+    backgroundColor: colors.raisedBackground,
     boxShadow: FLOATING_SHADOW,
   },
 }));

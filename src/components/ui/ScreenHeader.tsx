@@ -18,6 +18,8 @@ function HeaderTitle({ title, subtitle }: HeaderTitleProps): ReactElement {
   const maxWidth = useWindowDimensions().width - 2 * SIDE_BUTTON_WIDTH;
   const textProps = {
     numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    minimumFontScale: 0.8,
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
     style: styles.text,
   };
