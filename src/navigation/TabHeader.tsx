@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../components/ui';
-import { createStylesHook, sizes, spacing } from '../theme';
+import { createStylesHook, MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme';
 import type { TabRootName } from './tabs';
 
 export function TabHeader({
@@ -31,7 +31,7 @@ export function TabHeader({
         color={isPlanTab ? 'primaryText' : 'text'}
         accessibilityRole="header"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {isPlanTab ? t('common.wordmark') : t(`common.tabTitle.${rootName}`)}

@@ -47,6 +47,7 @@ function createTabOptions({
         variant="tabLabel"
         weight={focused ? 'bold' : 'semiBold'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={{ color }}
       >
