@@ -1,8 +1,9 @@
 import { getJourneyDepartureTime } from './journey';
 import { buildJourneySteps } from './journeySteps';
 import { isJourneyFeasible } from './journeyStatus';
-import { getEffectiveTime, getExpiryTime, HOUR_MS } from './time';
-import type { Journey, TransitLeg, TripStop } from './types';
+import { HOUR_MS } from './time';
+import { isStopPassed } from './trip';
+import type { Journey, TransitLeg } from './types';
 
 const GUIDANCE_LEAD_TIME_MS = HOUR_MS;
 const POLLING_LEAD_TIME_MS = 3 * HOUR_MS;
@@ -63,17 +64,10 @@ export function isJourneyPolled(journey: Journey, now: number): boolean {
   );
 }
 
-export function isLegStopPassed(stop: TripStop, now: number): boolean {
-  const { departureTime, expectedDepartureTime } = stop;
-  return (
-    now >= getExpiryTime(getEffectiveTime(departureTime, expectedDepartureTime))
-  );
-}
-
 /** Counts the calls that the vehicle still makes, including the alighting stop. */
 export function countRemainingStops(leg: TransitLeg, now: number): number {
   const stopsAhead = leg.stops.filter(
-    stop => !stop.cancelled && !isLegStopPassed(stop, now),
+    stop => !stop.cancelled && !isStopPassed(stop, now),
   );
   return stopsAhead.length + 1;
 }

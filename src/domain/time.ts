@@ -82,6 +82,20 @@ export function getEffectiveTime(
   return Date.parse(plannedTime) + delayMinutes * MINUTE_MS;
 }
 
+/**
+ * Returns the time for a text with room for only one: the planned time, which
+ * "+N" follows, or the expected time of an early vehicle.
+ */
+export function getDisplayedTime(
+  plannedTime: string,
+  expectedTime: string | null,
+): number {
+  return Math.min(
+    Date.parse(plannedTime),
+    getEffectiveTime(plannedTime, expectedTime),
+  );
+}
+
 /** An event reads "Nu" during its clock minute and expires when that minute ends. */
 export function getExpiryTime(time: number): number {
   return truncateToMinute(time) + MINUTE_MS;

@@ -47,8 +47,9 @@ export function findSelectedStop(
   );
 }
 
-function getStopDepartureTime(stop: TripStop): number {
-  return getEffectiveTime(stop.departureTime, stop.expectedDepartureTime);
+export function isStopPassed(stop: TripStop, now: number): boolean {
+  const time = getEffectiveTime(stop.departureTime, stop.expectedDepartureTime);
+  return now >= getExpiryTime(time);
 }
 
 /** Returns the index of the first served stop ahead, or the stop count after the last. */
@@ -60,7 +61,7 @@ export function findNextStopIndex(
     return 0;
   }
   const index = stops.findIndex(
-    stop => !stop.cancelled && getExpiryTime(getStopDepartureTime(stop)) > now,
+    stop => !stop.cancelled && !isStopPassed(stop, now),
   );
   return index === -1 ? stops.length : index;
 }
@@ -110,7 +111,7 @@ export function createTripDeparture(
     platform: stop.platform,
     plannedPlatform: stop.plannedPlatform,
     cancelled: trip.cancelled || stop.cancelled,
-    realtime: trip.realtime,
+    realtime: expectedTime !== null,
     isAdded: false,
   };
 }

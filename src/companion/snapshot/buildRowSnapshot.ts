@@ -1,5 +1,6 @@
 import type { BoardRow } from '../../domain/board';
 import { hasPlatformChanged } from '../../domain/stop';
+import { getDisplayedTime } from '../../domain/time';
 import type { BoardDirection } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import {
@@ -10,11 +11,7 @@ import {
 import { i18n } from '../../i18n/i18n';
 import { getContrastingTextColor, getLineColor } from '../../theme/lineColors';
 import type { RowSnapshot } from '../types';
-import {
-  convertToEpochSeconds,
-  formatDayPrefix,
-  getDisplayedTime,
-} from './payloadTime';
+import { convertToEpochSeconds, formatDayPrefix } from './payloadTime';
 
 interface RowContext {
   direction: BoardDirection;

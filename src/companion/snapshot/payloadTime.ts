@@ -2,9 +2,7 @@
 // payload is drawn hours after it is built.
 import {
   calculateDayOffset,
-  calculateDelayMinutes,
   createLocalTime,
-  getEffectiveTime,
   MINUTE_MS,
   SECOND_MS,
 } from '../../domain/time';
@@ -54,17 +52,4 @@ export function formatDayPrefix(time: number, now: number): string {
   return calculateDayOffset(time, now) < DAYS_PER_WEEK
     ? `${formatDateParts(time).weekday} `
     : `${formatDate(time)} `;
-}
-
-/**
- * Returns the planned time, which "+N" follows. A row has room for one time,
- * so an early vehicle shows its expected time.
- */
-export function getDisplayedTime(
-  plannedTime: string,
-  expectedTime: string | null,
-): number {
-  return calculateDelayMinutes(plannedTime, expectedTime) < 0
-    ? getEffectiveTime(plannedTime, expectedTime)
-    : Date.parse(plannedTime);
 }

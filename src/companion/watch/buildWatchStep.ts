@@ -2,7 +2,7 @@ import type { JourneyStatus } from '../../domain/journeyStatus';
 import type { JourneyStep } from '../../domain/journeySteps';
 import { calculateLegMinutes } from '../../domain/leg';
 import { hasPlatformChanged } from '../../domain/stop';
-import { calculateDelayMinutes } from '../../domain/time';
+import { calculateDelayMinutes, getDisplayedTime } from '../../domain/time';
 import type { WalkLeg } from '../../domain/types';
 import { formatClockTime, formatDuration } from '../../i18n/formatTime';
 import {
@@ -12,10 +12,7 @@ import {
   type PlatformFields,
 } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
-import {
-  convertToEpochSeconds,
-  getDisplayedTime,
-} from '../snapshot/payloadTime';
+import { convertToEpochSeconds } from '../snapshot/payloadTime';
 import type { WatchJourneyStep } from '../types';
 import { formatStepWarning } from './formatWarnings';
 

@@ -7,6 +7,7 @@ import {
   createLocalTime,
   formatIsoTime,
   getClockTime,
+  getDisplayedTime,
   getEffectiveTime,
 } from '../time';
 
@@ -120,3 +121,15 @@ test('getEffectiveTime is within 30 s of expectedTime', () => {
     SEED,
   );
 });
+
+test.each([
+  ['10:04', '10:00'],
+  ['09:57', '09:57'],
+])(
+  'getDisplayedTime of 10:00 expected at %s returns %s',
+  (expectedTime, displayedTime) => {
+    expect(
+      getDisplayedTime(createIsoTime('10:00'), createIsoTime(expectedTime)),
+    ).toBe(parseTestTime(displayedTime));
+  },
+);

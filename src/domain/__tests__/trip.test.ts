@@ -4,7 +4,12 @@ import {
   createTripStop,
   parseTestTime,
 } from '../../../dev/testing/factories';
-import { findNextStopIndex, findSelectedStop, getTripChanges } from '../trip';
+import {
+  createTripDeparture,
+  findNextStopIndex,
+  findSelectedStop,
+  getTripChanges,
+} from '../trip';
 
 /** One stop per letter, at 10:00, 10:10 and so on. */
 function createLetterTrip(stopNames, cancelledNames = '') {
@@ -69,4 +74,10 @@ test('getTripChanges reports a cancelled intermediate stop as skipped', () => {
     earlyTerminus: null,
     skippedStops: [{ name: 'B' }],
   });
+});
+
+test('createTripDeparture is not realtime at a stop without a prediction', () => {
+  const trip = createTrip({ realtime: true });
+  const stop = createTripStop({ expectedTime: null });
+  expect(createTripDeparture(trip, stop, 'departures').realtime).toBe(false);
 });

@@ -4,7 +4,7 @@ import {
   listJourneyStatuses,
 } from '../../domain/journeyStatus';
 import { isTransitLeg } from '../../domain/leg';
-import { calculateDelayMinutes } from '../../domain/time';
+import { calculateDelayMinutes, getDisplayedTime } from '../../domain/time';
 import type { Journey, Leg } from '../../domain/types';
 import { joinCaptionParts } from '../../i18n/formatText';
 import {
@@ -23,7 +23,7 @@ import {
 import { formatLineDirection, formatWalkDuration } from './formatLeg';
 
 function formatTime(plannedTime: string, expectedTime: string | null): string {
-  const time = formatClockTime(Date.parse(plannedTime));
+  const time = formatClockTime(getDisplayedTime(plannedTime, expectedTime));
   const delay = formatDelay(calculateDelayMinutes(plannedTime, expectedTime));
   return delay ? `${time} ${delay}` : time;
 }

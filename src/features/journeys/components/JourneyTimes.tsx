@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from '../../../components/ui';
-import { calculateDelayMinutes, getEffectiveTime } from '../../../domain/time';
+import { calculateDelayMinutes, getDisplayedTime } from '../../../domain/time';
 import type { Journey } from '../../../domain/types';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay } from '../../../i18n/formatTransit';
@@ -30,10 +30,7 @@ export function JourneyTimes({
     plannedTime: string,
     expectedTime: string | null,
   ): ReactElement {
-    const time = Math.min(
-      Date.parse(plannedTime),
-      getEffectiveTime(plannedTime, expectedTime),
-    );
+    const time = getDisplayedTime(plannedTime, expectedTime);
     const delay = formatDelay(calculateDelayMinutes(plannedTime, expectedTime));
     return (
       <>

@@ -3,12 +3,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable } from '../../../../components/ui';
-import { isLegStopPassed } from '../../../../domain/guidance';
 import {
   calculateLegMinutes,
   getLegArrivalTime,
   getLegDepartureTime,
 } from '../../../../domain/leg';
+import { isStopPassed } from '../../../../domain/trip';
 import type { TransitLeg, TripStop } from '../../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
 import { formatDuration } from '../../../../i18n/formatTime';
@@ -44,10 +44,10 @@ export function IntermediateStops({
   ];
 
   function renderStop(stop: TripStop, index: number): ReactElement {
-    const isPassed = isLegStopPassed(stop, progressTime);
+    const isPassed = isStopPassed(stop, progressTime);
     const nextStop = leg.stops.at(index + 1);
     const isNextPassed = nextStop
-      ? isLegStopPassed(nextStop, progressTime)
+      ? isStopPassed(nextStop, progressTime)
       : hasArrived;
     const strokeAbove = getLegStroke(leg, isPassed, colors);
     return (
