@@ -1,6 +1,7 @@
 import {
   calculateDelayMinutes,
   calculateMinutesBetween,
+  getEffectiveTime,
 } from '../../domain/time';
 import {
   findNextStopIndex,
@@ -32,7 +33,7 @@ export interface TripStopModel extends StopTimes, PlatformFields {
   index: number;
   name: string;
   color: string;
-  /** The other time of a stop at which the vehicle waits. */
+  /** The other expected time of a stop at which the vehicle waits. */
   dwellText: string | null;
   isLast: boolean;
   isPassed: boolean;
@@ -48,8 +49,11 @@ function formatDwell(
   stop: TripStop,
   shownDirection: BoardDirection,
 ): string | null {
-  const arrivalTime = Date.parse(stop.time);
-  const departureTime = Date.parse(stop.departureTime);
+  const arrivalTime = getEffectiveTime(stop.time, stop.expectedTime);
+  const departureTime = getEffectiveTime(
+    stop.departureTime,
+    stop.expectedDepartureTime,
+  );
   if (
     calculateMinutesBetween(arrivalTime, departureTime) <
     MIN_VISIBLE_DWELL_MINUTES
