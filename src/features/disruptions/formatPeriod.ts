@@ -3,11 +3,7 @@ import { getLocalMoment } from '../../domain/timeZone';
 import type { Disruption } from '../../domain/types';
 import { capitalizeFirstLetter } from '../../domain/text';
 import { joinCaptionParts } from '../../i18n/formatText';
-import {
-  formatClockTime,
-  formatDayAndTime,
-  formatRelativeDay,
-} from '../../i18n/formatTime';
+import { formatClockTime, formatRelativeDay } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 
 const MAX_DAY_OFFSET_WITHOUT_YEAR = 180;
@@ -24,6 +20,13 @@ function formatWorksDay(time: number, now: number): string {
 
 function formatWorksTime(time: number, now: number): string {
   return `${formatWorksDay(time, now)} ${formatClockTime(time)}`;
+}
+
+/** Names the coming night too, or "Sinds 03:29 · tot ongeveer 02:00" would run backwards. */
+function formatDisruptionTime(time: number, now: number): string {
+  return calculateDayOffset(time, now) === 0
+    ? formatClockTime(time)
+    : formatWorksTime(time, now);
 }
 
 function formatOpenPeriod(
@@ -90,7 +93,8 @@ export function formatPeriod(
   const startTime = Date.parse(start);
   const endTime = end === null ? null : Date.parse(end);
   if (type === 'disruption' || endTime === null) {
-    const formatTime = type === 'works' ? formatWorksTime : formatDayAndTime;
+    const formatTime =
+      type === 'works' ? formatWorksTime : formatDisruptionTime;
     return capitalizeFirstLetter(
       formatOpenPeriod(startTime, endTime, now, formatTime),
     );

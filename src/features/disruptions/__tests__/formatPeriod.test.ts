@@ -15,6 +15,11 @@ test.each([
   ['Sinds 09:12 · eindtijd onbekend', {}, 'day'],
   ['Sinds 09:12 · tot ongeveer 11:30', { end: createIsoTime('11:30') }, 'day'],
   [
+    'Sinds 09:12 · tot ongeveer morgen 02:00',
+    { end: '2027-01-09T02:00+01:00' },
+    'day',
+  ],
+  [
     'Vandaag 09:12 tot 16:00',
     { type: 'works', end: createIsoTime('16:00') },
     'day',
