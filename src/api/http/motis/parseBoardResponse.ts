@@ -4,6 +4,7 @@ import { getLineDirectionKey } from '../../../domain/board';
 import type { Board, Stop, StopReference } from '../../../domain/types';
 import type { BoardRequest } from '../../TravelProvider';
 import { groupItems, removeDuplicates } from '../collections';
+import { parseTripId } from '../parseTripId';
 import { parseRows, parseValue, rowsSchema } from '../validation';
 import { convertStopTimes, type BoardEntry } from './convertStopTimes';
 import { getNextCursor } from './getNextCursor';
@@ -46,11 +47,25 @@ function getAlertKey(alert: unknown): string {
 }
 
 /**
+ * Returns the entries of the feed with the most rows. A foreign feed can attach
+ * the alerts of its whole network to its one cross-border line.
+ */
+function selectMainFeedEntries(entries: BoardEntry[]): BoardEntry[] {
+  const feeds = groupItems(
+    entries,
+    ({ departure }) => parseTripId(departure.tripId)?.feedTag ?? '',
+  );
+  return (
+    feeds.sort((first, second) => second.length - first.length).at(0) ?? []
+  );
+}
+
+/**
  * Returns the alerts about the stop or a line, which every row of a line and
  * direction carries. An alert about one trip belongs to that trip's screen.
  */
 function getBoardAlerts(entries: BoardEntry[]): unknown[] {
-  const lines = groupItems(entries, entry =>
+  const lines = groupItems(selectMainFeedEntries(entries), entry =>
     getLineDirectionKey(entry.departure),
   );
   const alerts = lines.flatMap(rows => {

@@ -17,11 +17,16 @@ const alertSchema = z.object({
 
 type Alert = z.infer<typeof alertSchema>;
 
+function getPeriods(alert: Alert): z.infer<typeof periodSchema>[] {
+  return [...(alert.communicationPeriod ?? []), ...(alert.impactPeriod ?? [])];
+}
+
+function getStartTime(alert: Alert): number {
+  return Date.parse(getPeriods(alert).at(0)?.start ?? '') || 0;
+}
+
 function isInEffect(alert: Alert, startTime: number, endTime: number): boolean {
-  const periods = [
-    ...(alert.communicationPeriod ?? []),
-    ...(alert.impactPeriod ?? []),
-  ];
+  const periods = getPeriods(alert);
   return (
     periods.length === 0 ||
     periods.some(({ start, end }) => {
@@ -45,7 +50,10 @@ function convertAlert(alert: Alert): Notice {
   return text.startsWith(title) ? { title: text, text: '' } : { title, text };
 }
 
-/** Returns the distinct valid `alerts` that are in effect between both times. */
+/**
+ * Returns the distinct valid `alerts` that are in effect between both times.
+ * The newest is first, because a collapsed list shows only one.
+ */
 export function parseNotices(
   alerts: unknown[],
   startTime: number,
@@ -54,6 +62,7 @@ export function parseNotices(
   const notices = alerts
     .flatMap(alert => alertSchema.safeParse(alert).data ?? [])
     .filter(alert => isInEffect(alert, startTime, endTime))
+    .sort((first, second) => getStartTime(second) - getStartTime(first))
     .map(convertAlert)
     .filter(notice => notice.title !== '');
   return removeDuplicates(notices, ({ title, text }) => `${title}\n${text}`);

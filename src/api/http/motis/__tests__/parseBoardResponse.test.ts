@@ -211,6 +211,20 @@ test('notices include an alert of the stop, but not an alert of one trip', () =>
   ]);
 });
 
+test('notices omit the alerts of a line from a foreign feed', () => {
+  const foreignRow = createStopTime({
+    tripId: '20270108_09:40_be_1',
+    headsign: 'Liège',
+    place: createCall('10:05', { alerts: [{ headerText: 'Travaux' }] }),
+  });
+  const rows = [
+    createStopTime(),
+    foreignRow,
+    createStopTime({ place: createCall('10:15') }),
+  ];
+  expect(parseBoard(createBoardResponse(rows)).notices).toEqual([]);
+});
+
 test.each(['', 'LATER|2'])(
   'an empty board with cursor "%s" has no next page',
   nextPageCursor => {

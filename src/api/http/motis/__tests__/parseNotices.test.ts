@@ -54,3 +54,20 @@ test('parseNotices omits repeated, empty and invalid alerts', () => {
     { title: 'Lift defect', text: '' },
   ]);
 });
+
+test('parseNotices sorts the newest alert first', () => {
+  const notices = parseAlerts(
+    {
+      headerText: 'Lift defect',
+      impactPeriod: [{ start: createIsoTime('06:00') }],
+    },
+    {
+      headerText: 'Route versperd',
+      impactPeriod: [{ start: createIsoTime('09:55') }],
+    },
+  );
+  expect(notices.map(({ title }) => title)).toEqual([
+    'Route versperd',
+    'Lift defect',
+  ]);
+});
