@@ -11,6 +11,7 @@ import { convertStop, groupStopCopies, mergeStopCopies } from './stops';
 
 /** The OpenStreetMap level of a Dutch town; the default area is its municipality. */
 const TOWN_ADMIN_LEVEL = 10;
+const COUNTRY_ADMIN_LEVEL = 2;
 
 const areaSchema = z.object({
   name: z.string(),
@@ -40,7 +41,11 @@ function getTown(match: Match): string {
   const townArea = isAbroad(match)
     ? undefined
     : match.areas.find(area => area.adminLevel === TOWN_ADMIN_LEVEL);
-  return (townArea ?? match.areas.find(area => area.default))?.name ?? '';
+  // Without a municipal boundary, the default area is the country.
+  const defaultArea = match.areas.find(
+    area => area.default && area.adminLevel > COUNTRY_ADMIN_LEVEL,
+  );
+  return (townArea ?? defaultArea)?.name ?? '';
 }
 
 function convertStopMatch(match: Match): SearchResult {

@@ -140,6 +140,13 @@ describe('searchLocations', () => {
     ).toMatchObject([{ town: 'Schipluiden' }]);
   });
 
+  test('does not use the country as the town', async () => {
+    const areas = [{ name: 'Nederland', adminLevel: 2, default: true }];
+    expect(
+      await searchLocations('Markt', [createAddressMatch({ areas })]),
+    ).toMatchObject([{ town: '' }]);
+  });
+
   test('identifies addresses by label, since their ids are empty', async () => {
     const matches = ['Markt 1', 'Markt 2', 'Markt 1'].map(name =>
       createAddressMatch({ name }),
