@@ -35,19 +35,22 @@ test('the star is refused with a message when 20 favourites are stored', async (
   expect(favourites).toEqual(FULL_FAVOURITES);
 });
 
-test('undo restores a removed favourite at its index', async () => {
-  const { runSteps, services } = await renderBoard(COMMUTER);
+test.each(['Ongedaan maken', 'Toevoegen aan favorieten'])(
+  '"%s" restores a removed favourite at its index',
+  async label => {
+    const { runSteps, services } = await renderBoard(COMMUTER);
 
-  await runSteps([
-    { press: 'Verwijderen uit favorieten' },
-    { waitFor: 'Toevoegen aan favorieten' },
-    { press: 'Ongedaan maken' },
-    { waitFor: 'Verwijderen uit favorieten' },
-  ]);
+    await runSteps([
+      { press: 'Verwijderen uit favorieten' },
+      { waitFor: 'Toevoegen aan favorieten' },
+      { press: label },
+      { waitFor: 'Verwijderen uit favorieten' },
+    ]);
 
-  const { favourites } = await loadUserData(services.storage);
-  expect(favourites).toEqual(COMMUTER.userData.favourites);
-});
+    const { favourites } = await loadUserData(services.storage);
+    expect(favourites).toEqual(COMMUTER.userData.favourites);
+  },
+);
 
 test.each([
   ['is unknown', 'previous-feed-id'],

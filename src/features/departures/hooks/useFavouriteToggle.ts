@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
-import { findFavourite } from '../../../domain/favourites';
+import { findFavourite, matchesStoredStop } from '../../../domain/favourites';
 import { MAX_FAVOURITE_COUNT } from '../../../domain/limits';
 import type { Favourite, Stop } from '../../../domain/types';
 import {
@@ -20,6 +21,8 @@ export function useFavouriteToggle(stop: Stop | undefined): FavouriteToggle {
   const favourite = useUserData(
     state => stop && findFavourite(state.favourites, stop),
   );
+  // Starring again, as in a double tap, keeps the order, widget flag and line filter.
+  const removedFavouriteRef = useRef<Favourite | null>(null);
 
   function showAddResult(result: UpdateResult): void {
     if (result === 'stored') {
@@ -34,13 +37,23 @@ export function useFavouriteToggle(stop: Stop | undefined): FavouriteToggle {
     }
   }
 
+  function addFavourite(newStop: Stop): Promise<UpdateResult> {
+    const removedFavourite = removedFavouriteRef.current;
+    return removedFavourite && matchesStoredStop(removedFavourite, newStop)
+      ? actions.restoreFavourite(removedFavourite)
+      : actions.addFavourite(newStop);
+  }
+
   async function toggleFavourite(): Promise<void> {
     if (stop === undefined) {
       return;
     }
     if (favourite === undefined) {
-      showAddResult(await actions.addFavourite(stop));
-    } else if ((await actions.removeFavourite(stop)) === 'stored') {
+      showAddResult(await addFavourite(stop));
+      return;
+    }
+    removedFavouriteRef.current = favourite;
+    if ((await actions.removeFavourite(stop)) === 'stored') {
       showToast({
         message: t('departures.favourite.removed'),
         action: {
