@@ -7,7 +7,10 @@ import {
 import { OPEN_RESULT } from '../../../../dev/scenarios/journeysDetail';
 import { RESULTS_LINK } from '../../../../dev/scenarios/journeysResults';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
+import {
+  LIVE_REFETCH_INTERVAL_MS,
+  MAX_CACHE_AGE_MS,
+} from '../../../api/queryClient';
 import { loadUserData } from '../../../store';
 
 const { imminent, tomorrow, yesterday } = SAMPLE_JOURNEYS;
@@ -90,3 +93,16 @@ test.each([
     );
   },
 );
+
+test('an unsaved journey stays open after the cache has expired in the background', async () => {
+  const { runSteps } = await renderApp({ link: RESULTS_LINK });
+
+  await runSteps([
+    OPEN_RESULT,
+    { run: ({ appStateMonitor }) => appStateMonitor.setActive(false) },
+    { run: () => jest.advanceTimersByTime(2 * MAX_CACHE_AGE_MS) },
+    { run: ({ appStateMonitor }) => appStateMonitor.setActive(true) },
+  ]);
+
+  expect(screen.getByText('Plan de terugreis')).toBeOnTheScreen();
+});

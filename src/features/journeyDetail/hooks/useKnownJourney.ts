@@ -1,4 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { createJourneyQueryKey } from '../../../api/queries/journey';
 import { isJourneyRefreshable } from '../../../domain/guidance';
 import { getRefreshTime } from '../../../domain/realtimeMerge';
@@ -14,15 +15,26 @@ interface KnownJourney {
   loadState: LoadState;
 }
 
+function getCachedJourney(
+  queryClient: QueryClient,
+  journeyId: string,
+): Journey | undefined {
+  return queryClient.getQueryData(createJourneyQueryKey(journeyId));
+}
+
 /** Returns the journey with `journeyId` and keeps it up to date. */
 export function useKnownJourney(journeyId: string): KnownJourney {
   const queryClient = useQueryClient();
   const savedJourney = useUserData(state =>
     state.savedJourneys.find(({ id }) => id === journeyId),
   );
+  // The cache evicts the entry when the app stays in the background for a day.
+  const openedJourney = useMemo(
+    () => getCachedJourney(queryClient, journeyId),
+    [journeyId, queryClient],
+  );
   const knownJourney =
-    savedJourney ??
-    queryClient.getQueryData<Journey>(createJourneyQueryKey(journeyId));
+    savedJourney ?? getCachedJourney(queryClient, journeyId) ?? openedJourney;
   const { journeys, loadState } = useLiveJourneys(
     knownJourney ? [knownJourney] : [],
     isJourneyRefreshable,
