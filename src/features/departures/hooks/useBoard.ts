@@ -45,7 +45,12 @@ export function useBoard(selection: BoardSelection, now: number): BoardState {
     subscribed,
   });
   const { data: stopModes = isCompleteStop(stop) ? stop.modes : [] } = useQuery(
-    { ...createStopModesQueryOptions(services, stop), subscribed },
+    {
+      ...createStopModesQueryOptions(services, stop),
+      // A request that has failed with the board is repeated when the board recovers.
+      enabled: !query.isError,
+      subscribed,
+    },
   );
 
   // Until the provider has filtered by mode, a newer unfiltered page supplies the rows.
