@@ -9,6 +9,7 @@ export function createFakeSharedStore(): FakeSharedStore {
   return {
     readItem: storage.getItem,
     writeItem: storage.setItem,
+    hasWidgets: async () => true,
     getRecords: storage.getRecords,
     setWritesFailing: storage.setWritesFailing,
   };

@@ -3,5 +3,8 @@ export {
   handleWatchRequest,
   type WatchServices,
 } from './watch/handleWatchRequest';
-export { refreshWidgets } from './widgets/refreshWidgets';
+export {
+  refreshInstalledWidgets,
+  refreshWidgets,
+} from './widgets/refreshWidgets';
 export { SNAPSHOT_KEY } from './widgets/widgetStore';

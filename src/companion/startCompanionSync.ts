@@ -2,7 +2,7 @@ import type { Services, Unsubscribe } from '../services';
 import type { UserDataState, UserDataStore } from '../store';
 import { pushWatchState } from './watch/pushWatchState';
 import { buildWidgetConfiguration } from './widgets/buildWidgetConfiguration';
-import { refreshWidgets } from './widgets/refreshWidgets';
+import { refreshInstalledWidgets } from './widgets/refreshWidgets';
 import { storeConfiguration } from './widgets/widgetStore';
 
 type SyncServices = Pick<
@@ -44,7 +44,10 @@ export function startCompanionSync(
       );
       const addedBoards = await storeConfiguration(services, configuration);
       // The watch receives the favourites without waiting for the network.
-      await Promise.all([updateWatch(), refreshWidgets(services, addedBoards)]);
+      await Promise.all([
+        updateWatch(),
+        refreshInstalledWidgets(services, addedBoards),
+      ]);
     } catch (error) {
       console.warn('Updating the widget snapshot failed', error);
     }

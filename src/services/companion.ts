@@ -5,6 +5,8 @@ export interface SharedStore {
   readItem(key: string): Promise<string | null>;
   /** Stores `json` and redraws the widgets. */
   writeItem(key: string, json: string): Promise<void>;
+  /** Reports whether the traveller has added a widget. */
+  hasWidgets(): Promise<boolean>;
 }
 
 /** JSON messages to and from a paired watch. */

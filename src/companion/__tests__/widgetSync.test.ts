@@ -157,3 +157,14 @@ describe('startCompanionSync after a change', () => {
     expect(phone.getBoardNames()).toHaveLength(2);
   });
 });
+
+test('the sync sends no request when no widget is installed', async () => {
+  const { getDepartures, getDisruptions } = await startPhone({
+    userData: { favourites: createSampleFavourites('leidseplein') },
+    configure: ({ sharedStore }) => {
+      sharedStore.hasWidgets = async () => false;
+    },
+  });
+  expect(getDepartures).not.toHaveBeenCalled();
+  expect(getDisruptions).not.toHaveBeenCalled();
+});

@@ -8,6 +8,11 @@ import {
 import type { WidgetResults } from '../snapshot/buildWidgetSnapshot';
 import { claimRefresh, storeResults } from './widgetStore';
 
+type RefreshServices = Pick<
+  Services,
+  'travelProvider' | 'sharedStore' | 'clock'
+>;
+
 async function requestBoards(
   travelProvider: TravelProvider,
   queries: BoardQuery[],
@@ -27,7 +32,7 @@ async function requestBoards(
  * otherwise only `addedBoards`.
  */
 export async function refreshWidgets(
-  services: Pick<Services, 'travelProvider' | 'sharedStore' | 'clock'>,
+  services: RefreshServices,
   addedBoards: BoardQuery[] = [],
 ): Promise<void> {
   const { travelProvider } = services;
@@ -41,5 +46,15 @@ export async function refreshWidgets(
   } else if (addedBoards.length > 0) {
     const boards = await requestBoards(travelProvider, addedBoards);
     await storeResults(services, { boards, disruptions: undefined });
+  }
+}
+
+/** Sends no request without a widget. A watch asks for its own refresh. */
+export async function refreshInstalledWidgets(
+  services: RefreshServices,
+  addedBoards: BoardQuery[] = [],
+): Promise<void> {
+  if (await services.sharedStore.hasWidgets()) {
+    await refreshWidgets(services, addedBoards);
   }
 }

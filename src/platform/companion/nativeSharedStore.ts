@@ -12,4 +12,5 @@ export const nativeSharedStore: SharedStore = {
       await NativeSharedStore.reloadWidgets();
     }
   },
+  hasWidgets: () => NativeSharedStore.hasWidgets(),
 };

@@ -2,11 +2,11 @@ import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {
   handleWatchRequest,
+  refreshInstalledWidgets,
   refreshWidgets,
   type WatchServices,
 } from '../../companion';
 import type { AppStateMonitor, Services } from '../../services';
-import NativeSharedStore from './specs/NativeSharedStore';
 
 const WIDGET_REFRESH_TASK = 'ZometeenWidgetRefresh';
 // The shortest interval that either system accepts.
@@ -24,9 +24,7 @@ async function runFetchTask(
   taskId: string,
 ): Promise<void> {
   try {
-    if (await NativeSharedStore.hasWidgets()) {
-      await refreshWidgets(services);
-    }
+    await refreshInstalledWidgets(services);
   } catch (error) {
     logRefreshFailure(error);
   }

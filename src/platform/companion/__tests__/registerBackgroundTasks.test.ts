@@ -2,7 +2,6 @@ import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import configuration from '../../../../dev/companion/fixtures/configuration.json';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { sharedStoreModule } from './nativeModuleMocks';
 import { registerBackgroundTasks } from '../registerBackgroundTasks';
 
 jest.mock('react-native-background-fetch', () => ({
@@ -38,7 +37,6 @@ function runHeadlessFetch(timeout = false) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  sharedStoreModule.hasWidgets.mockResolvedValue(true);
 });
 
 describe('registerBackgroundTasks', () => {
@@ -78,8 +76,8 @@ describe('registerBackgroundTasks', () => {
   });
 
   test('finishes a fetch without a refresh when no widget is installed', async () => {
-    sharedStoreModule.hasWidgets.mockResolvedValue(false);
     const services = await launchInBackground('android');
+    services.sharedStore.hasWidgets = async () => false;
     await runHeadlessFetch();
     expect(hasSnapshot(services)).toBe(false);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
