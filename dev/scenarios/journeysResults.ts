@@ -1,3 +1,4 @@
+import { ProviderError } from '../../src/api/ProviderError';
 import { getSampleLocation } from '../fakes/travel/sampleData';
 import { COMMUTER } from './commuter';
 import { createResultsLink } from './journeysData';
@@ -23,6 +24,18 @@ export const resultsScenarios: Scenario[] = [
     description: 'Journeys with up to eight legs',
     link: createResultsLink('Kinkerstraat 150', 'Padualaan 101'),
     expectedText: RESULT_LABEL,
+  },
+  {
+    name: 'resultsOutsideTimetable',
+    description: 'A day for which the provider has no timetable',
+    link: RESULTS_LINK,
+    configure: ({ travelProvider }) => {
+      travelProvider.planJourney = ({ dateTime }) =>
+        Promise.reject(
+          new ProviderError('outsideTimetable', `No timetable for ${dateTime}`),
+        );
+    },
+    expectedText: 'Reis aanpassen',
   },
   {
     name: 'resultsEarlier',

@@ -1,3 +1,4 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -69,6 +70,19 @@ export function ResultsScreenView({
           label: t('journeys.openSaved'),
           onPress: onOpenSaved,
         }}
+      />
+    );
+  }
+  if (
+    loadState.failure === 'outsideTimetable' &&
+    loadState.updatedAt === null
+  ) {
+    return (
+      <StateMessage
+        icon={CalendarX}
+        title={t('states.failure.outsideTimetable.title')}
+        text={t('states.failure.outsideTimetable.text')}
+        action={editAction}
       />
     );
   }
