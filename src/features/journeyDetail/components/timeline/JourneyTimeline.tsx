@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RailStroke } from '../../../../components/transit';
 import { getJourneyPhase } from '../../../../domain/guidance';
@@ -30,6 +31,7 @@ export function JourneyTimeline({
   now,
   onLegPress,
 }: JourneyTimelineProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { legs } = journey;
   const walkStroke = getWalkStroke(colors);
@@ -38,6 +40,13 @@ export function JourneyTimeline({
     getJourneyPhase(journey, now) === 'underWay' && isJourneyFeasible(legs)
       ? now
       : 0;
+
+  /** A saved journey can be opened far from where it was planned. */
+  function formatEndName(name: string, neutralName: string): string {
+    const isFormerLocation =
+      journey.savedAt !== null && name === t('common.currentLocation');
+    return isFormerLocation ? neutralName : name;
+  }
 
   function renderConnection(index: number, walk: WalkLeg | null): ReactElement {
     const leg = legs[index];
@@ -58,7 +67,7 @@ export function JourneyTimeline({
       <>
         {index === 0 && (
           <StopRow
-            name={leg.fromName}
+            name={formatEndName(leg.fromName, t('common.unnamedOrigin'))}
             plannedTime={leg.depPlanned}
             expectedTime={leg.depExpected}
             isPassed={progressTime >= getLegDepartureTime(leg)}
@@ -69,7 +78,7 @@ export function JourneyTimeline({
         {renderConnection(index, leg)}
         {index === legs.length - 1 && (
           <StopRow
-            name={leg.toName}
+            name={formatEndName(leg.toName, t('common.unnamedDestination'))}
             plannedTime={leg.arrPlanned}
             expectedTime={leg.arrExpected}
             isPassed={false}
