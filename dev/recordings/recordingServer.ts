@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Clock } from '../../src/services/device';
 import {
   createBodyHandler,
   startLoopbackServer,
@@ -10,7 +9,6 @@ import {
 
 /** The time at which the responses in motis-local/ were recorded. */
 export const RECORDING_TIME = Date.parse('2026-10-09T07:58:00+02:00');
-export const recordingClock: Clock = { getCurrentTime: () => RECORDING_TIME };
 
 /** An entry of motis-local/index.json. */
 export interface IndexedRecording {

@@ -11,7 +11,7 @@ const to = createLocation({ label: 'Domplein 9', lat: 52.0908, lon: 5.1214 });
 const currentLocation = { type: 'currentLocation' } as const;
 const form = { from, to, time: null, arriveBy: false, via: null };
 
-function createLocationNorthOfFrom(distanceMeters: number) {
+function createOffsetLocation(distanceMeters: number) {
   return { ...from, lat: from.lat + distanceMeters / 111_320 };
 }
 
@@ -23,12 +23,8 @@ test.each([
   ['missingEnds', 'both ends are null', { from: null, to: null }],
   ['missingFrom', 'from is null', { from: null }],
   ['missingTo', 'to is null', { to: null }],
-  [
-    'sameEnds',
-    'the ends are 50 m apart',
-    { to: createLocationNorthOfFrom(50) },
-  ],
-  [null, 'the ends are 51 m apart', { to: createLocationNorthOfFrom(51) }],
+  ['sameEnds', 'the ends are 50 m apart', { to: createOffsetLocation(50) }],
+  [null, 'the ends are 51 m apart', { to: createOffsetLocation(51) }],
   [
     'sameEnds',
     'both ends are the current location',

@@ -1,9 +1,9 @@
 import { getDepartureTime } from '../../../../src/domain/board';
 import { createIsoTime, parseTestTime } from '../../../testing/factories';
 import { getSampleStop, SAMPLE_STOPS } from '../sampleData';
-import { createBoardRequest, createProviderAt } from './requests';
+import { createBoardRequest, createTestProvider } from './requests';
 
-const provider = createProviderAt();
+const provider = createTestProvider();
 
 function getBoard(overrides = {}) {
   return provider.getDepartures(createBoardRequest(overrides));
@@ -32,7 +32,7 @@ test('getDepartures returns each row state in the first 8 rows at Leidseplein at
 
 test('getDepartures keeps a delayed row after its planned time', async () => {
   const { departures } =
-    await createProviderAt('10:04:30').getDepartures(createBoardRequest());
+    await createTestProvider('10:04:30').getDepartures(createBoardRequest());
 
   expect(departures[0].plannedTime).toBe(createIsoTime('10:00'));
 });

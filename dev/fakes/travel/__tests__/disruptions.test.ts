@@ -3,10 +3,10 @@ import {
   getDisruptionPhase,
 } from '../../../../src/domain/disruptions';
 import { parseTestTime } from '../../../testing/factories';
-import { createProviderAt } from './requests';
+import { createTestProvider } from './requests';
 
 describe.each(['00:00', '09:58', '10:15', '23:59'])('at %s', clockTime => {
-  const provider = createProviderAt(clockTime);
+  const provider = createTestProvider(clockTime);
   const now = parseTestTime(clockTime);
 
   test('getDisruptions returns 2 counted disruptions', async () => {

@@ -19,9 +19,9 @@ import {
 import { createFakeTravelProvider } from '../createFakeTravelProvider';
 import { getSampleLocation, getSampleStop } from '../sampleData';
 import { SEARCH_RESULTS } from '../searchIndex';
-import { createPlanRequest, createProviderAt } from './requests';
+import { createPlanRequest, createTestProvider } from './requests';
 
-const provider = createProviderAt();
+const provider = createTestProvider();
 const locations = SEARCH_RESULTS.map(({ location }) => location);
 
 async function planJourneys(overrides = {}) {
@@ -197,7 +197,7 @@ test('refreshJourney adds expected times once the journey is less than 3 hours a
   const [journey] = await planJourneys({ dateTime: createIsoTime('18:00') });
 
   const [refreshedLeg] =
-    await createProviderAt('17:30').refreshJourney(journey);
+    await createTestProvider('17:30').refreshJourney(journey);
 
   expect(journey.legs.find(isTransitLeg)?.depExpected).toBeNull();
   expect(refreshedLeg.depExpected).toEqual(expect.any(String));

@@ -6,7 +6,7 @@ import { createIsoTime, parseTestTime } from '../../../testing/factories';
 import { createFakeTravelProvider } from '../createFakeTravelProvider';
 import { getSampleLocation, getSampleStop } from '../sampleData';
 
-export function createProviderAt(clockTime = '09:58') {
+export function createTestProvider(clockTime = '09:58') {
   return createFakeTravelProvider({
     getCurrentTime: () => parseTestTime(clockTime),
   });

@@ -5,11 +5,11 @@ import {
 import {
   createBoardRequest,
   createPlanRequest,
-  createProviderAt,
+  createTestProvider,
 } from './requests';
 
 function createProviderInMode(mode: ResponseMode) {
-  const provider = createProviderAt();
+  const provider = createTestProvider();
   provider.setResponseMode(mode);
   return provider;
 }

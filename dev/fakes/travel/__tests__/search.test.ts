@@ -1,9 +1,9 @@
 import type { SearchRequest } from '../../../../src/api/TravelProvider';
 import { sortByDistance } from '../../../../src/domain/geometry';
 import { getSampleLocation, SAMPLE_STOPS } from '../sampleData';
-import { createProviderAt } from './requests';
+import { createTestProvider } from './requests';
 
-const provider = createProviderAt();
+const provider = createTestProvider();
 
 async function searchNames(
   text: string,

@@ -2,9 +2,9 @@ import { calculateDistanceMeters } from '../../../../src/domain/geometry';
 import { createIsoTime } from '../../../testing/factories';
 import { ROUTES } from '../routes';
 import { getSampleStop } from '../sampleData';
-import { createBoardRequest, createProviderAt } from './requests';
+import { createBoardRequest, createTestProvider } from './requests';
 
-const provider = createProviderAt();
+const provider = createTestProvider();
 
 async function findTripId(stopId: string, line: string) {
   const { departures } = await provider.getDepartures(
@@ -75,7 +75,7 @@ test('getVehiclePositions moves a vehicle to the stop by its expected time', asy
 
   const [earlierPosition] = await provider.getVehiclePositions(tripId);
   const [laterPosition] =
-    await createProviderAt('09:59:05').getVehiclePositions(tripId);
+    await createTestProvider('09:59:05').getVehiclePositions(tripId);
 
   expect(calculateDistanceMeters(earlierPosition, stop)).toBeGreaterThan(100);
   expect(calculateDistanceMeters(laterPosition, stop)).toBe(0);
@@ -84,7 +84,7 @@ test('getVehiclePositions moves a vehicle to the stop by its expected time', asy
 test('getVehiclePositions returns no position after the trip has ended', async () => {
   const tripId = await findTripId('leidseplein', '12');
 
-  expect(await createProviderAt('11:00').getVehiclePositions(tripId)).toEqual(
+  expect(await createTestProvider('11:00').getVehiclePositions(tripId)).toEqual(
     [],
   );
 });

@@ -4,7 +4,7 @@ import { renderPlanner } from './renderPlanner';
 
 const OPEN_SHEET_STEP = { press: /^Datum en tijd/ };
 
-async function resumeAppAt({ updateServices }: RenderedApp, isoTime: string) {
+async function resumeApp({ updateServices }: RenderedApp, isoTime: string) {
   await updateServices(({ appStateMonitor }) =>
     appStateMonitor.setActive(false),
   );
@@ -19,7 +19,7 @@ test('"Nu" requests the time of the press after hours in the background', async 
     clockStartTime: '2027-01-08T08:00:00+01:00',
   });
 
-  await resumeAppAt(app, '2027-01-08T17:00:00+01:00');
+  await resumeApp(app, '2027-01-08T17:00:00+01:00');
 
   expect((await app.submitPlan())?.dateTime).toMatch(/^2027-01-08T16:00/);
 });
@@ -34,7 +34,7 @@ test('a picked time is kept after hours in the background', async () => {
     { press: 'Vertrek vandaag om 09:00' },
   ]);
 
-  await resumeAppAt(app, '2027-01-08T17:00:00+01:00');
+  await resumeApp(app, '2027-01-08T17:00:00+01:00');
 
   expect((await app.submitPlan())?.dateTime).toBe('2027-01-08T08:00:00.000Z');
 });
@@ -49,7 +49,7 @@ test('a picked time that has become older than yesterday is refused', async () =
     { press: /^Vertrek gisteren/ },
   ]);
 
-  await resumeAppAt(app, '2027-01-09T08:00:00+01:00');
+  await resumeApp(app, '2027-01-09T08:00:00+01:00');
 
   expect(await app.submitPlan()).toBeUndefined();
   expect(screen.getByText(/tot 30 dagen vooruit/)).toBeOnTheScreen();
