@@ -2,13 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Divider,
@@ -40,15 +34,16 @@ export function ContactList({
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const listRef = useRef<FlashListRef<ContactEntry>>(null);
-  const deferredText = useDeferredValue(text);
+  // `text` must not be deferred: FlashList mutates its cells during a render, so
+  // a discarded render leaves it with indexes beyond `data`.
   const matches = useMemo(
-    () => filterContactEntries(entries ?? [], deferredText),
-    [deferredText, entries],
+    () => filterContactEntries(entries ?? [], text),
+    [text, entries],
   );
 
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [deferredText]);
+  }, [text]);
 
   if (entries === undefined) {
     return hasFailed ? (
