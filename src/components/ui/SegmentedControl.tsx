@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,6 +12,11 @@ interface SegmentedControlProps<Value> {
   segments: { value: Value; label: string }[];
   selectedValue: Value;
   onChange: (value: Value) => void;
+  /**
+   * Sizes the segments to their labels, for a control that shares a row. Yoga
+   * gives a view with growing children all of the available width.
+   */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,11 +24,16 @@ export function SegmentedControl<Value>({
   segments,
   selectedValue,
   onChange,
+  isCompact,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isFullWidth = useHasLargeText() || !isCompact;
   return (
-    <View accessibilityRole="radiogroup" style={[styles.control, style]}>
+    <View
+      accessibilityRole="radiogroup"
+      style={[styles.control, isFullWidth && styles.fullWidth, style]}
+    >
       <View style={styles.track} />
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
@@ -33,7 +44,7 @@ export function SegmentedControl<Value>({
             accessibilityLabel={label}
             aria-checked={isSelected}
             onPress={() => onChange(value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isFullWidth && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -58,6 +69,7 @@ const useStyles = createStylesHook(colors => ({
     flexWrap: 'wrap',
     paddingHorizontal: TRACK_PADDING,
   },
+  fullWidth: { width: '100%' },
   track: {
     position: 'absolute',
     top: TRACK_INSET,
@@ -68,11 +80,11 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.screenBackground,
   },
   touchTarget: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     paddingVertical: TRACK_INSET + TRACK_PADDING,
   },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -28,6 +28,7 @@ export function BoardToolbar({
   return (
     <View style={styles.toolbar}>
       <SegmentedControl<BoardDirection>
+        isCompact
         segments={[
           { value: 'departures', label: t('transit.departure') },
           { value: 'arrivals', label: t('transit.arrival') },

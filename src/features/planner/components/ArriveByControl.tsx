@@ -4,11 +4,13 @@ import { SegmentedControl } from '../../../components/ui';
 
 interface ArriveByControlProps {
   arriveBy: boolean;
+  isCompact?: boolean;
   onChange: (arriveBy: boolean) => void;
 }
 
 export function ArriveByControl({
   arriveBy,
+  isCompact,
   onChange,
 }: ArriveByControlProps): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function ArriveByControl({
         { value: true, label: t('transit.arrival') },
       ]}
       selectedValue={arriveBy}
+      isCompact={isCompact}
       onChange={onChange}
     />
   );

@@ -59,9 +59,11 @@ export function PlanFormCard({
         )}
       </View>
       <View style={styles.footer}>
-        <View style={styles.arriveBy}>
-          <ArriveByControl arriveBy={arriveBy} onChange={changeArriveBy} />
-        </View>
+        <ArriveByControl
+          isCompact
+          arriveBy={arriveBy}
+          onChange={changeArriveBy}
+        />
         <View style={styles.buttons}>
           <TimeButton time={time} onPress={onEditTime} />
           <TileButton
@@ -93,7 +95,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: spacing.sm,
   },
-  // The ratio lets the control grow only when it wraps onto a row of its own.
-  arriveBy: { flexGrow: 1, maxWidth: '100%' },
-  buttons: { flexGrow: 100, flexDirection: 'row', alignItems: 'center' },
+  buttons: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
 });

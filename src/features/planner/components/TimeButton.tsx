@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
