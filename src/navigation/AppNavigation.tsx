@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
+import { DialogSheetProvider } from '../components/ui';
 import { useServices } from '../services';
 import { useUserData } from '../store';
 import { createLinkState } from './linkState';
@@ -47,9 +47,9 @@ export function AppNavigation(): ReactElement | null {
       }
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <DialogSheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </DialogSheetProvider>
     </NavigationContainer>
   );
 }

@@ -16,6 +16,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { spacing } from '../../theme';
+import { useSheetModality } from './DialogSheetProvider';
 import { IconButton } from './IconButton';
 import { COMMON_SHEET_PROPS, SheetHandle } from './SheetSurface';
 import { Text } from './Text';
@@ -53,6 +54,7 @@ export function DialogSheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   useAndroidBackButton(onClose);
+  useSheetModality();
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -81,7 +83,6 @@ export function DialogSheet({
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
-        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

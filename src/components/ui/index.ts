@@ -3,6 +3,7 @@ export * from './Callout';
 export * from './Card';
 export * from './Chip';
 export * from './DialogSheet';
+export { DialogSheetProvider } from './DialogSheetProvider';
 export * from './Divider';
 export * from './Icon';
 export * from './IconButton';
