@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
@@ -25,6 +25,8 @@ interface ToastOptions {
 }
 
 export function showToast(options: ToastOptions): void {
+  // The library raises a toast above the keyboard only on iOS.
+  Keyboard.dismiss();
   Toast.show({
     type: 'message',
     props: options,

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { showToast } from '../../../components/ui';
 import type { Location, Place, PlaceSlot } from '../../../domain/types';
 import {
@@ -47,8 +46,6 @@ export function usePlaceActions(): PlaceActions {
         return;
       }
       replaceFormEnds(place, location);
-      // On Android the keyboard would cover the toast.
-      Keyboard.dismiss();
       showToast({
         message: t('places.cleared', { name: t(`common.place.${slot}`) }),
         action: {
