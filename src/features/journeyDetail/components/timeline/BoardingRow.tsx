@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  direction: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the flexBasis of a row's only child with flexGrow and flexShrink.
+  direction: { flexGrow: 1, maxWidth: '100%' },
 });
