@@ -72,6 +72,7 @@ export function createPreview(parameters: PreviewParameters): Preview {
       appInfo: { ...fakeServices.appInfo, dataSourcesUrl: DATA_SOURCES_URL },
     }),
     travelProvider: createPreviewProvider(parameters, fakeServices),
+    shareService: { shareText: async text => alert(text) },
     storage: createPersistentStorage(fakeServices.storage, scenario),
   };
   return { services, fakeServices, steps };

@@ -60,6 +60,20 @@ export const detailScenarios: Scenario[] = [
     expectedText: DETOUR_NOTICE.title,
   },
   {
+    ...createDetailOptions(imminent),
+    name: 'journeyShare',
+    description: 'The shared text, in a browser dialog',
+    steps: [{ press: 'Deel deze reis' }],
+    expectedText: 'Deel deze reis',
+  },
+  {
+    ...createDetailOptions(imminent),
+    name: 'journeyReturn',
+    description: 'The return, planned with one tap',
+    steps: [{ press: 'Plan de terugreis' }],
+    expectedText: 'Snelste',
+  },
+  {
     ...createDetailOptions(createStaySeatedJourney()),
     name: 'journeyStaySeated',
     description: 'A vehicle that continues as another line',
