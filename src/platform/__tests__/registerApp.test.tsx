@@ -35,6 +35,7 @@ beforeAll(() => {
     readItem: async () => null,
     writeItem: async () => {},
     reloadWidgets: async () => {},
+    hasWidgets: async () => true,
   };
   const { createNativeServices } = jest.requireActual(
     '../createNativeServices',

@@ -4,7 +4,12 @@ import {
   createStaySeatedJourney,
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
-import { createIsoTime } from '../../../../dev/testing/factories';
+import {
+  createIsoTime,
+  createTestJourney,
+  createTransitLeg,
+  createWalkLeg,
+} from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 const DETAIL = createDetailOptions(SAMPLE_JOURNEYS.imminent);
@@ -75,4 +80,18 @@ test('pressing a train leg opens the trip', async () => {
   await runSteps([{ press: /^Intercity richting/ }]);
 
   expect(await screen.findByText('Arnhem Centraal')).toBeOnTheScreen();
+});
+
+test('a saved journey does not start at "Huidige locatie"', async () => {
+  const legs = [
+    createWalkLeg({ fromName: 'Huidige locatie' }),
+    createTransitLeg(),
+  ];
+  await renderApp(
+    createDetailOptions(
+      createTestJourney(legs, { savedAt: createIsoTime('08:00') }),
+    ),
+  );
+
+  expect(screen.getByText('Vertrekpunt')).toBeOnTheScreen();
 });

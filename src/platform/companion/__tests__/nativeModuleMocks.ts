@@ -5,7 +5,6 @@ export const sharedStoreModule = {
   readItem: jest.fn(),
   writeItem: jest.fn(),
   reloadWidgets: jest.fn(),
-  hasWidgets: jest.fn(),
 };
 
 export const wearChannelModule = { sendState: jest.fn(), sendReply: jest.fn() };

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import {
   checkMultiple,
   PERMISSIONS,
@@ -58,4 +59,12 @@ test('checkPermission returns requestable again after openSettings', async () =>
   await service.openSettings();
 
   expect(await service.checkPermission('contacts')).toBe('requestable');
+});
+
+test('openLocationSettings opens the location switch of the device', async () => {
+  await createAndroidPermissionService().openLocationSettings();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith(
+    'android.settings.LOCATION_SOURCE_SETTINGS',
+  );
 });
