@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });
