@@ -13,10 +13,6 @@ export interface Permission {
   requestPermission: () => Promise<PermissionStatus>;
 }
 
-export function isPermissionGranted(status: PermissionStatus | null): boolean {
-  return status === 'granted' || status === 'limited';
-}
-
 /** Checks a permission without a prompt, and again when the app becomes active. */
 export function usePermission(name: PermissionName): Permission {
   const { permissionService } = useServices();

@@ -2,11 +2,12 @@ import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { mergeRealtimeUpdates } from '../../domain/realtimeMerge';
 import { formatIsoTime } from '../../domain/time';
 import type { Journey, StopReference } from '../../domain/types';
-import type { LocationService } from '../../services/device';
+import type { LocationService, PermissionService } from '../../services/device';
 import type { QueryServices } from '../timestamped';
 
 export interface JourneyQueryServices extends QueryServices {
   locationService: LocationService;
+  permissionService: PermissionService;
   /** Receives each journey of a plan response, and each refreshed journey. */
   onJourneyUpdate: (journey: Journey) => void;
   onStopIdChange: (stop: StopReference, currentStopId: string) => void;

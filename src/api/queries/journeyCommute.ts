@@ -1,7 +1,13 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { selectCommute, type Commute } from '../../domain/commute';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time';
-import type { Journey, Place, TravelOptions } from '../../domain/types';
+import type {
+  Coordinates,
+  Journey,
+  Place,
+  TravelOptions,
+} from '../../domain/types';
+import { isPermissionGranted } from '../../services/isPermissionGranted';
 import type { PlanRequest } from '../TravelProvider';
 import type { JourneyQueryServices } from './journey';
 import { loadJourneyPage } from './journeyPlan';
@@ -10,6 +16,17 @@ const COMMUTE_REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface CommutePlan extends Commute {
   journeys: Journey[];
+}
+
+/** Without permission, a position request on iOS can last until its timeout. */
+async function getPermittedPosition({
+  permissionService,
+  locationService,
+}: JourneyQueryServices): Promise<Coordinates | null> {
+  const status = await permissionService.checkPermission('location');
+  return isPermissionGranted(status)
+    ? (await locationService.getCurrentPosition()).position
+    : null;
 }
 
 function createCommuteRequest(
@@ -39,7 +56,7 @@ export function createCommuteQueryOptions(
   return queryOptions<CommutePlan | null>({
     queryKey: ['commute', places, options],
     queryFn: async ({ client, queryKey }) => {
-      const { position } = await services.locationService.getCurrentPosition();
+      const position = await getPermittedPosition(services);
       const now = services.clock.getCurrentTime();
       const commute = selectCommute(places, position, now);
       if (commute === null) {

@@ -1,9 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import type { SearchResult } from '../../../domain/types';
-import {
-  isPermissionGranted,
-  usePermission,
-} from '../../../hooks/usePermission';
+import { usePermission } from '../../../hooks/usePermission';
+import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import { useServices } from '../../../services';
 import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';

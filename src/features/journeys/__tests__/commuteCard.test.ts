@@ -34,6 +34,17 @@ test('with a position at work, Plan shows the journey home', async () => {
   expect(screen.getByText('Naar huis')).toBeOnTheScreen();
 });
 
+test('without permission, the commute does not wait for a position', async () => {
+  await renderApp({
+    userData,
+    configure: ({ locationService }) => {
+      locationService.getCurrentPosition = () => new Promise(() => {});
+    },
+  });
+
+  expect(screen.getByText('Naar werk')).toBeOnTheScreen();
+});
+
 test('the commute prompts for no permission', async () => {
   const { services } = await renderCommute();
 

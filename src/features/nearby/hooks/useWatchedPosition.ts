@@ -4,10 +4,8 @@ import {
   type LocationProblem,
 } from '../../../components/states';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
-import {
-  isPermissionGranted,
-  usePermission,
-} from '../../../hooks/usePermission';
+import { usePermission } from '../../../hooks/usePermission';
+import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import {
   useServices,
   type DevicePosition,

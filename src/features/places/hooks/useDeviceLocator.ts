@@ -6,10 +6,8 @@ import {
   type LocationProblem,
 } from '../../../components/states';
 import type { Coordinates } from '../../../domain/types';
-import {
-  isPermissionGranted,
-  usePermission,
-} from '../../../hooks/usePermission';
+import { usePermission } from '../../../hooks/usePermission';
+import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import {
   useServices,
   type LocationService,

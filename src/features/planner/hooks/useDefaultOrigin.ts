@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import {
-  isPermissionGranted,
-  usePermission,
-} from '../../../hooks/usePermission';
+import { usePermission } from '../../../hooks/usePermission';
+import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import { usePlanForm, useUpdatePlanForm } from '../../../store';
 
 /** Starts an empty From as the current location when the permission already exists. */
