@@ -32,7 +32,7 @@ export const journeyDetail = {
   alternatives: {
     open: 'Bekijk alternatieven',
     title: 'Alternatieven',
-    subtitle: 'Vanaf {{name}} · {{time}}',
+    subtitle: '{{time}} · vanaf {{name}}',
     instruction:
       'Kies hoe je verder reist. Je keuze vervangt de rest van je reis.',
     empty: 'Vanaf hier vinden we nu geen andere verbinding.',

@@ -14,6 +14,7 @@ export const journeys = {
   },
   results: {
     title: 'Naar {{name}}',
+    from: 'vanaf {{name}}',
     via: 'via {{name}}',
     arriveBy: 'aankomst {{time}}',
     earlier: 'Eerder',

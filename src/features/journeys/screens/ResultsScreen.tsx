@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../../components/ui';
+import { capitalizeFirstLetter } from '../../../domain/text';
 import type { Journey, JourneySearch } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { usePermission } from '../../../hooks/usePermission';
@@ -16,17 +17,19 @@ import { formatEndLabel } from '../formatJourney';
 import { useJourneyPlan } from '../hooks/useJourneyPlan';
 import { ResultsScreenView } from './ResultsScreen.view';
 
+/** The time comes first, because the header truncates a long subtitle. */
 function formatSubtitle(search: JourneySearch, now: number): string {
   const time = search.time ?? now;
-  return joinCaptionParts([
-    formatEndLabel(search.from),
+  const subtitle = joinCaptionParts([
     search.arriveBy
       ? i18n.t('journeys.results.arriveBy', {
           time: formatDayAndTime(time, now),
         })
       : `${formatRelativeDay(time, now)} ${formatClockTime(time)}`,
+    i18n.t('journeys.results.from', { name: formatEndLabel(search.from) }),
     search.via && i18n.t('journeys.results.via', { name: search.via.name }),
   ]);
+  return capitalizeFirstLetter(subtitle);
 }
 
 export function ResultsScreen({
