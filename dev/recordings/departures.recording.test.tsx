@@ -2,16 +2,12 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { createStopLink, createTabLink } from '../../src/domain/links';
-import { formatIsoTime } from '../../src/domain/time';
 import { loadUserData } from '../../src/store';
 import { createFavourite } from '../testing/factories';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
-import { renderApp, type RenderAppOptions } from '../testing/renderApp';
-import {
-  RECORDING_TIME,
-  startRecordingServer,
-  type RecordingServer,
-} from './recordingServer';
+import type { RenderAppOptions } from '../testing/renderApp';
+import { startRecordingServer, type RecordingServer } from './recordingServer';
+import { renderRecordedApp } from './renderRecordedApp';
 
 const DELFT = {
   id: 'nl-OpenOV_stoparea:18316',
@@ -43,21 +39,13 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-function renderRecordedApp(options: RenderAppOptions = {}) {
-  return renderApp({
-    link: createStopLink(DELFT),
-    clockStartTime: formatIsoTime(RECORDING_TIME),
-    hasRealTimers: true,
-    overrideServices: ({ clock }) => ({
-      travelProvider: server.createProvider(clock),
-    }),
-    ...options,
-  });
+function openBoard(options = {}) {
+  return renderRecordedApp(server, { link: createStopLink(DELFT), ...options });
 }
 
 /** Scrolls through the board, and returns the text of each row in display order. */
 async function readBoardRows(options?: RenderAppOptions) {
-  const { user } = await renderRecordedApp(options);
+  const { user } = await openBoard(options);
   await screen.findAllByLabelText(ROW_LABEL);
   const rows: { text: string; isStruckThrough: boolean }[] = [];
   for (let y = 0; y <= 4200; y += 600) {
@@ -112,7 +100,7 @@ describe('delft-stoptimes-departures.json at 07:58', () => {
   });
 
   test('the board has filters for Bus, Tram and Trein', async () => {
-    await renderRecordedApp();
+    await openBoard();
     await screen.findAllByLabelText(ROW_LABEL);
 
     expect(
@@ -150,7 +138,7 @@ test('a favourite with an unknown id receives the id of the recorded response', 
     lon: DELFT.lon,
   });
 
-  const { services } = await renderRecordedApp({
+  const { services } = await renderRecordedApp(server, {
     link: createTabLink('departures'),
     userData: { favourites: [favourite] },
   });
@@ -167,7 +155,10 @@ test('Nearby lists the stops of delft-map-stops-grouped.json by distance', async
     'motis-local/delft-map-stops-grouped.json',
   );
 
-  await renderRecordedApp({ link: createTabLink('nearby'), position: DELFT });
+  await renderRecordedApp(server, {
+    link: createTabLink('nearby'),
+    position: DELFT,
+  });
 
   const rows = await screen.findAllByLabelText(/ lopen\. /);
   expect(rows.map(row => row.props.accessibilityLabel.split('.')[0])).toEqual([

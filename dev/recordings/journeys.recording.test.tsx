@@ -6,12 +6,12 @@ import { createDetailOptions } from '../scenarios/journeysData';
 import { RESULT_LABEL } from '../scenarios/journeysResults';
 import { createTestJourney, createTransitLeg } from '../testing/factories';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
-import { renderApp, type RenderAppOptions } from '../testing/renderApp';
 import {
   RECORDING_TIME,
   startRecordingServer,
   type RecordingServer,
 } from './recordingServer';
+import { renderRecordedApp } from './renderRecordedApp';
 import {
   createRecordedPlanRequest,
   readRecordingJson,
@@ -31,22 +31,11 @@ function getFile(name: string) {
   return `motis-local/delft-${name}.json`;
 }
 
-function renderRecordedApp(options: RenderAppOptions) {
-  return renderApp({
-    clockStartTime: formatIsoTime(RECORDING_TIME),
-    hasRealTimers: true,
-    overrideServices: ({ clock }) => ({
-      travelProvider: server.createProvider(clock),
-    }),
-    ...options,
-  });
-}
-
 /** Opens Results from a recent plan between the ends of the recording. */
 async function renderResults(name: string) {
   const { from, to } = createRecordedPlanRequest(getFile(name));
   server.serveRecording(PROVIDER_PATHS.plan, getFile(name));
-  const app = await renderRecordedApp({
+  const app = await renderRecordedApp(server, {
     userData: {
       recentPlans: [{ from, to, usedAt: formatIsoTime(RECORDING_TIME) }],
     },
@@ -172,7 +161,10 @@ describe('a saved journey', () => {
       getFile('refresh-malformed'),
     );
 
-    const { services } = await renderRecordedApp(createDetailOptions(journey));
+    const { services } = await renderRecordedApp(
+      server,
+      createDetailOptions(journey),
+    );
 
     expect(
       await screen.findByText('Offline · gegevens van 07:58'),
@@ -196,7 +188,7 @@ describe('a saved journey', () => {
     const journey = createTestJourney([...matchedLegs, unmatchedLeg]);
     server.serveRecording(PROVIDER_PATHS.refreshItinerary, file);
 
-    await renderRecordedApp({
+    await renderRecordedApp(server, {
       ...createDetailOptions(journey),
       clockStartTime: '2026-12-20T13:00:00Z',
     });

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { formatIsoTime } from '../../src/domain/time';
 import { createContact } from '../scenarios/places';
 import { createSearchSteps } from '../scenarios/planner';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
-import { renderApp, type RenderAppOptions } from '../testing/renderApp';
-import {
-  RECORDING_TIME,
-  startRecordingServer,
-  type RecordingServer,
-} from './recordingServer';
+import { startRecordingServer, type RecordingServer } from './recordingServer';
+import { renderRecordedApp } from './renderRecordedApp';
 
 let server: RecordingServer;
 
@@ -18,28 +13,17 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-function renderRecordedApp(options: RenderAppOptions = {}) {
-  return renderApp({
-    clockStartTime: formatIsoTime(RECORDING_TIME),
-    hasRealTimers: true,
-    overrideServices: ({ clock }) => ({
-      travelProvider: server.createProvider(clock),
-    }),
-    ...options,
-  });
-}
-
 function serveGeocode(name: string) {
   server.serveRecording(PROVIDER_PATHS.geocode, `motis-local/${name}.json`);
 }
 
 async function searchText(text: string) {
-  const { runSteps } = await renderRecordedApp();
+  const { runSteps } = await renderRecordedApp(server);
   await runSteps(createSearchSteps(text));
 }
 
 async function selectContact(address: string) {
-  const { services, runSteps } = await renderRecordedApp();
+  const { services, runSteps } = await renderRecordedApp(server);
   services.contactService.setContacts([createContact('Kapper', address)]);
   await runSteps([{ press: 'Contacten' }, { press: /^Kapper/ }]);
 }
@@ -140,7 +124,7 @@ test('a place at the Markt in Delft is labelled with the nearest address', async
     PROVIDER_PATHS.reverseGeocode,
     'motis-local/delft-reverse-geocode-address.json',
   );
-  const { runSteps } = await renderRecordedApp({
+  const { runSteps } = await renderRecordedApp(server, {
     position: { lat: 52.0118, lon: 4.3592 },
   });
 
