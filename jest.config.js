@@ -34,4 +34,6 @@ module.exports = {
   },
   // The first test of a file includes the transformation of lazily loaded modules.
   testTimeout: 120000,
+  // Without a restart between files, screen tests grow a worker to almost 3 GB.
+  workerIdleMemoryLimit: '800MB',
 };
