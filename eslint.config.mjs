@@ -9,22 +9,30 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', '**/*.test.*', '**/*.spec.*'];
 
-const BASE_LAYERS = ['domain', 'i18n', 'theme', 'api', 'services'];
+const BASE_LAYERS = ['domain', 'i18n', 'theme', 'services'];
+const SCREEN_LAYERS = [
+  ...BASE_LAYERS,
+  'store',
+  'hooks',
+  'data/hooks',
+  'components',
+];
 
 /** Maps each directory of src/ to the other directories that it may import. */
 const ALLOWED_IMPORTS = {
   domain: [],
   i18n: ['domain'],
   theme: ['domain'],
+  services: ['domain'],
   api: ['domain', 'services'],
-  services: ['domain', 'api'],
   store: ['domain', 'services'],
-  companion: [...BASE_LAYERS, 'store'],
   hooks: [...BASE_LAYERS, 'store'],
-  components: [...BASE_LAYERS, 'hooks'],
-  platform: [...BASE_LAYERS, 'components', 'companion'],
-  features: [...BASE_LAYERS, 'store', 'hooks', 'components'],
-  navigation: [...BASE_LAYERS, 'store', 'hooks', 'components', 'features'],
+  data: ['domain', 'i18n', 'services', 'store', 'hooks'],
+  companion: [...BASE_LAYERS, 'api', 'store', 'data'],
+  components: [...BASE_LAYERS, 'hooks', 'data/hooks'],
+  platform: [...BASE_LAYERS, 'api', 'data', 'components', 'companion'],
+  features: SCREEN_LAYERS,
+  navigation: [...SCREEN_LAYERS, 'features'],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
@@ -47,7 +55,7 @@ const featureZones = featureNames.map(featureName => ({
 
 const OVERSIZED_IMPORTS = [
   { name: 'zod', message: 'Import zod/v3.' },
-  { name: 'moment-timezone', message: 'Use src/domain/timeZone.' },
+  { name: 'moment-timezone', message: 'Use src/domain/time/timeZone.' },
   {
     name: 'lucide-react-native',
     allowTypeImports: true,

@@ -5,8 +5,8 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { createQueryClient } from './api/queryClient';
-import { createPersistOptions } from './api/queryPersistence';
+import { createQueryClient } from './data/queryClient';
+import { createPersistOptions } from './data/queryPersistence';
 import { AppContent } from './AppContent';
 import { startCompanionSync } from './companion';
 import { i18n } from './i18n/i18n';

@@ -10,25 +10,25 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { useUserData } from './store';
 import { createStylesHook, useTheme } from './theme';
 
-function useStorageFailureToast(): void {
+function useStorageErrorToast(): void {
   const { t } = useTranslation();
-  const storageFailure = useUserData(state => state.storageFailure);
+  const storageError = useUserData(state => state.storageError);
 
   useEffect(() => {
-    if (storageFailure !== null) {
+    if (storageError !== null) {
       showToast({
-        message: t(`states.storage.${storageFailure.operation}`),
+        message: t(`states.storage.${storageError.operation}`),
         severity: 'danger',
       });
     }
-  }, [storageFailure, t]);
+  }, [storageError, t]);
 }
 
 export function AppContent(): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
   const queryClient = useQueryClient();
-  useStorageFailureToast();
+  useStorageErrorToast();
 
   return (
     <GestureHandlerRootView style={styles.root}>

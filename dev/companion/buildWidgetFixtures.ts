@@ -1,7 +1,7 @@
 import {
   ProviderError,
   type ProviderErrorKind,
-} from '../../src/api/ProviderError';
+} from '../../src/services/ProviderError';
 import {
   createFavouriteQuery,
   getBoardKey,
@@ -21,7 +21,7 @@ import {
   buildWidgetConfiguration,
   DISRUPTIONS_REQUEST_KEY,
 } from '../../src/companion/widgets/buildWidgetConfiguration';
-import { restoreStop } from '../../src/domain/stop';
+import { restoreStop } from '../../src/domain/places/stop';
 import type { Departure, Disruption } from '../../src/domain/types';
 import { createDeparture } from '../testing/factories';
 import {
@@ -33,7 +33,7 @@ import {
   tramStop,
 } from './fixtureData';
 
-function createFailure(kind: ProviderErrorKind): PromiseRejectedResult {
+function createRejection(kind: ProviderErrorKind): PromiseRejectedResult {
   const reason = new ProviderError(kind, `Simulated failure of kind ${kind}`);
   return { status: 'rejected', reason };
 }
@@ -42,14 +42,14 @@ function createFailure(kind: ProviderErrorKind): PromiseRejectedResult {
 function createResults(
   boards: Record<string, Departure[]>,
   activeDisruptions: Disruption[] | null,
-  failureKind: ProviderErrorKind = 'server',
+  errorKind: ProviderErrorKind = 'server',
 ): WidgetResults {
-  const failure = createFailure(failureKind);
+  const rejection = createRejection(errorKind);
   const results: WidgetResults = {
     boards: new Map(),
     disruptions: activeDisruptions
       ? { status: 'fulfilled', value: activeDisruptions }
-      : failure,
+      : rejection,
   };
   for (const favourite of favourites) {
     const departures = boards[favourite.stopId];
@@ -61,7 +61,7 @@ function createResults(
     };
     results.boards.set(
       getBoardKey(createFavouriteQuery(favourite)),
-      departures ? { status: 'fulfilled', value } : failure,
+      departures ? { status: 'fulfilled', value } : rejection,
     );
   }
   return results;

@@ -1,7 +1,7 @@
 // The provider data behind the fixtures.
-import { formatIsoTime } from '../../src/domain/time';
+import { formatIsoTime } from '../../src/domain/time/time';
 import type { Departure, Stop } from '../../src/domain/types';
-import { createStoredStop } from '../../src/domain/stop';
+import { createStoredStop } from '../../src/domain/places/stop';
 import {
   createDeparture,
   createDisruption,

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../src/domain/types';
 import type {
-  LocationFailure,
+  PositionErrorKind,
   LocationResult,
   LocationService,
 } from '../../src/services';
@@ -18,7 +18,7 @@ const DEFAULT_ACCURACY_METERS = 10;
 export interface FakeLocationService extends LocationService {
   /** Moves the device and ends a failure. */
   setPosition(position: FakePosition): void;
-  setFailure(failure: LocationFailure): void;
+  setErrorKind(errorKind: PositionErrorKind): void;
   getWatcherCount(): number;
 }
 
@@ -27,7 +27,7 @@ function createPositionResult({
   lon,
   accuracyMeters = DEFAULT_ACCURACY_METERS,
 }: FakePosition): LocationResult {
-  return { position: { lat, lon, accuracyMeters }, failure: null };
+  return { position: { lat, lon, accuracyMeters }, errorKind: null };
 }
 
 export function createFakeLocationService(
@@ -41,7 +41,7 @@ export function createFakeLocationService(
     const status = permissionService.getStatus('location');
     return status === 'granted' || status === 'limited'
       ? sensorResult
-      : { position: null, failure: 'permissionDenied' };
+      : { position: null, errorKind: 'permissionDenied' };
   }
 
   function setResult(result: LocationResult): void {
@@ -56,7 +56,7 @@ export function createFakeLocationService(
       return emitter.addListener(listener);
     },
     setPosition: position => setResult(createPositionResult(position)),
-    setFailure: failure => setResult({ position: null, failure }),
+    setErrorKind: errorKind => setResult({ position: null, errorKind }),
     getWatcherCount: emitter.getListenerCount,
   };
 }

@@ -5,7 +5,7 @@ import {
   type ReactElement,
 } from 'react';
 import { App } from '../../src/App';
-import { SECOND_MS } from '../../src/domain/time';
+import { SECOND_MS } from '../../src/domain/time/time';
 import { formatClockTime } from '../../src/i18n/formatTime';
 import { runScenarioSteps } from '../scenarios/runScenarioSteps';
 import { createBrowserDriver } from './createBrowserDriver';

@@ -1,4 +1,4 @@
-import { formatIsoTime } from '../../src/domain/time';
+import { formatIsoTime } from '../../src/domain/time/time';
 import type { Services } from '../../src/services';
 import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
 import {

@@ -1,5 +1,5 @@
-import { createHttpTravelProvider } from '../../src/api/http/createHttpTravelProvider';
-import type { TravelProvider } from '../../src/api/TravelProvider';
+import { createHttpTravelProvider } from '../../src/api/createHttpTravelProvider';
+import type { TravelProvider } from '../../src/services/TravelProvider';
 import {
   parseProviderConfig,
   type ProviderVariables,

@@ -6,6 +6,9 @@ import { DesktopPage } from './DesktopPage';
 import { ErrorMessage } from './ErrorMessage';
 import { parsePreviewParameters } from './parsePreviewParameters';
 
+// In a browser, React Navigation replaces the title with the route name.
+Object.defineProperty(document, 'title', { set: () => {} });
+
 const wideWindowQuery = matchMedia('(min-width: 860px)');
 
 async function createPage(): Promise<ReactElement> {

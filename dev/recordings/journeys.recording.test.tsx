@@ -1,5 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { formatIsoTime } from '../../src/domain/time';
+import { formatIsoTime } from '../../src/domain/time/time';
 import { formatClockTime } from '../../src/i18n/formatTime';
 import { loadUserData } from '../../src/store';
 import { createDetailOptions } from '../scenarios/journeysData';

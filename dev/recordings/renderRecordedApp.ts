@@ -1,4 +1,4 @@
-import { formatIsoTime } from '../../src/domain/time';
+import { formatIsoTime } from '../../src/domain/time/time';
 import {
   renderApp,
   type RenderAppOptions,

@@ -3,14 +3,14 @@ import type {
   JourneyPage,
   PlanRequest,
   TravelProvider,
-} from '../../src/api/TravelProvider';
+} from '../../src/services/TravelProvider';
 import type {
   Board,
   BoardDirection,
   Coordinates,
   Location,
 } from '../../src/domain/types';
-import { formatIsoTime } from '../../src/domain/time';
+import { formatIsoTime } from '../../src/domain/time/time';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
 import {
   getRecordingPath,

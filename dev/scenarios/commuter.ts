@@ -1,5 +1,5 @@
-import { createStoredStop } from '../../src/domain/stop';
-import { formatIsoTime, HOUR_MS } from '../../src/domain/time';
+import { createStoredStop } from '../../src/domain/places/stop';
+import { formatIsoTime, HOUR_MS } from '../../src/domain/time/time';
 import type {
   Favourite,
   RecentLocation,

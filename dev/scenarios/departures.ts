@@ -3,7 +3,7 @@ import {
   MAX_WIDGET_FAVOURITE_COUNT,
 } from '../../src/domain/limits';
 import { createStopLink, createTabLink } from '../../src/domain/links';
-import { createStoredStop } from '../../src/domain/stop';
+import { createStoredStop } from '../../src/domain/places/stop';
 import type { Favourite } from '../../src/domain/types';
 import { getSampleStop, SAMPLE_STOPS } from '../fakes/travel/sampleData';
 import { COMMUTER } from './commuter';

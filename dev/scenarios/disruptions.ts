@@ -1,4 +1,4 @@
-import { ProviderError } from '../../src/api/ProviderError';
+import { ProviderError } from '../../src/services/ProviderError';
 import { createTabLink } from '../../src/domain/links';
 import type { Disruption } from '../../src/domain/types';
 import type { FakeServices } from '../fakes/createFakeServices';
@@ -139,7 +139,7 @@ export const disruptionsScenarios: Scenario[] = [
     expectedText: /^Offline/,
   },
   {
-    name: 'disruptionsPlannedFailure',
+    name: 'disruptionsPlannedError',
     description: 'Only the request for planned works fails',
     link,
     configure: rejectPlannedWorks,

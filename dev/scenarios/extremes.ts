@@ -1,4 +1,4 @@
-import { formatIsoTime, MINUTE_MS } from '../../src/domain/time';
+import { formatIsoTime, MINUTE_MS } from '../../src/domain/time/time';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { COMMUTER } from './commuter';
 import { createDetailOptions, createSavedJourney } from './journeysData';

@@ -1,7 +1,7 @@
-import { createJourney } from '../../src/domain/journey';
-import { isTransitLeg } from '../../src/domain/leg';
+import { createJourney } from '../../src/domain/journeys/journey';
+import { isTransitLeg } from '../../src/domain/journeys/leg';
 import { LINK_PREFIX } from '../../src/domain/links';
-import { DAY_MS, formatIsoTime } from '../../src/domain/time';
+import { DAY_MS, formatIsoTime } from '../../src/domain/time/time';
 import type { Journey, TransitLeg } from '../../src/domain/types';
 import type {
   FakeServices,

@@ -1,4 +1,4 @@
-import { ProviderError } from '../../src/api/ProviderError';
+import { ProviderError } from '../../src/services/ProviderError';
 import { getSampleLocation } from '../fakes/travel/sampleData';
 import { COMMUTER } from './commuter';
 import { createResultsLink } from './journeysData';
@@ -83,7 +83,7 @@ export const resultsScenarios: Scenario[] = [
     expectedText: 'Opnieuw proberen',
   },
   {
-    name: 'resultsPageFailure',
+    name: 'resultsPageError',
     description: 'The connection is lost before a further page',
     link: RESULTS_LINK,
     steps: [
@@ -112,7 +112,7 @@ export const resultsScenarios: Scenario[] = [
     ...COMMUTER,
     name: 'resultsNoPosition',
     description: 'The device finds no position in time',
-    configure: ({ locationService }) => locationService.setFailure('timeout'),
+    configure: ({ locationService }) => locationService.setErrorKind('timeout'),
     steps: PLAN_HOME_FROM_HERE,
     expectedText: 'Locatie niet gevonden',
   },

@@ -31,7 +31,7 @@ export const savedScenarios: Scenario[] = [
   },
   {
     ...createSavedOptions([missedTransfer, cancelled, tightTransfer]),
-    name: 'savedWithProblems',
+    name: 'savedWithWarnings',
     description: 'A missed transfer, a cancellation and a tight transfer',
     expectedText: 'Sprinter rijdt niet',
   },
@@ -78,7 +78,7 @@ export const savedScenarios: Scenario[] = [
   },
   {
     ...COMMUTER,
-    name: 'commuteFailure',
+    name: 'commuteError',
     description: 'The commute request fails',
     configure: ({ travelProvider }) =>
       travelProvider.setResponseMode('failing'),

@@ -89,7 +89,7 @@ export const nearbyScenarios: Scenario[] = [
     ...TAB,
     name: 'nearbyPositionTimeout',
     description: 'The device finds no position',
-    configure: services => services.locationService.setFailure('timeout'),
+    configure: services => services.locationService.setErrorKind('timeout'),
     expectedText: 'Locatie niet gevonden',
   },
 ];

@@ -94,7 +94,7 @@ const contactScenarios: Scenario[] = [
     expectedText: 'Geen contact gevonden',
   },
   {
-    name: 'contactsReadFailure',
+    name: 'contactsReadError',
     description: 'The address book cannot be read',
     configure: ({ contactService }) => contactService.setReadsFailing(true),
     steps: [{ press: 'Contacten' }],

@@ -114,7 +114,7 @@ const currentLocationScenarios: Scenario[] = [
   {
     name: 'planLocationTimeout',
     description: 'The device finds no position in time',
-    configure: ({ locationService }) => locationService.setFailure('timeout'),
+    configure: ({ locationService }) => locationService.setErrorKind('timeout'),
     steps: LOCATE_STEPS,
     expectedText: 'Locatie niet gevonden',
   },

@@ -1,6 +1,6 @@
-import { ProviderError } from '../../src/api/ProviderError';
+import { ProviderError } from '../../src/services/ProviderError';
 import { createStopLink } from '../../src/domain/links';
-import { formatIsoTime } from '../../src/domain/time';
+import { formatIsoTime } from '../../src/domain/time/time';
 import type { Trip } from '../../src/domain/types';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { getSampleStop } from '../fakes/travel/sampleData';

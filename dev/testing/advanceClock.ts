@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { SECOND_MS } from '../../src/domain/time';
+import { SECOND_MS } from '../../src/domain/time/time';
 
 /** Covers the longest chain of effect, promise and zero-delay timer at start-up. */
 const FLUSH_ROUND_COUNT = 5;

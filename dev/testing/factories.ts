@@ -1,5 +1,8 @@
-import { createJourney } from '../../src/domain/journey';
-import { calculateDelayMinutes, formatIsoTime } from '../../src/domain/time';
+import { createJourney } from '../../src/domain/journeys/journey';
+import {
+  calculateDelayMinutes,
+  formatIsoTime,
+} from '../../src/domain/time/time';
 import type {
   Departure,
   Disruption,
@@ -11,9 +14,9 @@ import type {
   TransitLeg,
   Trip,
   TripStop,
-  WalkLeg,
+  StreetLeg,
 } from '../../src/domain/types';
-import { createStoredStop } from '../../src/domain/stop';
+import { createStoredStop } from '../../src/domain/places/stop';
 
 /** Returns the epoch milliseconds of "HH:MM[:SS]" Dutch time on Friday 2027-01-08. */
 export function parseTestTime(clockTime: string): number {
@@ -150,7 +153,7 @@ export function createTransitLeg(
   };
 }
 
-export function createWalkLeg(overrides: Partial<WalkLeg> = {}): WalkLeg {
+export function createWalkLeg(overrides: Partial<StreetLeg> = {}): StreetLeg {
   return {
     mode: 'walk',
     fromName: 'Kerkstraat 1, Amsterdam',

@@ -8,9 +8,9 @@ import type { AddressInfo } from 'node:net';
 import {
   createHttpTravelProvider,
   type HttpProviderConfig,
-} from '../../src/api/http/createHttpTravelProvider';
-import { MOTIS_PATHS } from '../../src/api/http/motis/createMotisClient';
-import type { TravelProvider } from '../../src/api/TravelProvider';
+} from '../../src/api/createHttpTravelProvider';
+import { MOTIS_PATHS } from '../../src/api/motis/createMotisClient';
+import type { TravelProvider } from '../../src/services/TravelProvider';
 import type { Clock } from '../../src/services/device';
 
 /** The paths that a provider from `LoopbackServer.createProvider` requests. */

@@ -6,7 +6,7 @@ import {
 } from '../../dev/scenarios/trips';
 import { createTestJourney } from '../../dev/testing/factories';
 import { renderApp } from '../../dev/testing/renderApp';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/time/time';
 
 const POLLED_METHODS = [
   'getDepartures',

@@ -7,7 +7,7 @@ import {
   DELFT,
   DELFT_STOP,
   ROTTERDAM,
-} from '../api/http/motis/__tests__/motisFactories';
+} from '../api/motis/__tests__/motisFactories';
 import { createStopLink, createTabLink, LINK_PREFIX } from '../domain/links';
 
 // Each flow starts the app with `options` and runs `steps`, which causes a

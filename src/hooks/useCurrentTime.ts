@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/time/time';
 import { useServices } from '../services';
 import { useIsScreenVisible } from './useIsScreenVisible';
 

@@ -1,17 +1,20 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ProviderError, type ProviderErrorKind } from '../api/ProviderError';
-import { MINUTE_MS } from '../domain/time';
+import {
+  ProviderError,
+  type ProviderErrorKind,
+} from '../services/ProviderError';
+import { MINUTE_MS } from '../domain/time/time';
 import { useIsOnline } from './useIsOnline';
 
 const MAX_LIVE_DATA_AGE_MS = 1.5 * MINUTE_MS;
 
-export type LoadFailure = ProviderErrorKind | 'offline';
+export type LoadErrorKind = ProviderErrorKind | 'offline';
 
 /** What ProviderContent needs to choose between loading, failure and content. */
 export interface LoadState {
   /** The time of the data on screen; null while there is none. */
   updatedAt: number | null;
-  failure: LoadFailure | null;
+  errorKind: LoadErrorKind | null;
   /** True during a refresh that the traveller started, not during polling. */
   isRefreshing: boolean;
   refreshData: () => void;
@@ -22,10 +25,10 @@ interface RefetchableQuery {
   refetch: () => Promise<unknown>;
 }
 
-export function getLoadFailure(
+export function getLoadErrorKind(
   error: Error | null,
   isOnline: boolean,
-): LoadFailure | null {
+): LoadErrorKind | null {
   if (error instanceof ProviderError && error.kind === 'notConfigured') {
     return error.kind;
   }
@@ -40,11 +43,11 @@ export function getLoadFailure(
 
 /** Reports whether the data is recent enough to carry the live mark. */
 export function isDataFresh(
-  { updatedAt, failure }: LoadState,
+  { updatedAt, errorKind }: LoadState,
   now: number,
 ): boolean {
   return (
-    failure === null &&
+    errorKind === null &&
     updatedAt !== null &&
     now - updatedAt < MAX_LIVE_DATA_AGE_MS
   );
@@ -66,7 +69,7 @@ export function useLoadState(
   return useMemo(
     () => ({
       updatedAt: updatedAt ?? null,
-      failure: getLoadFailure(error, isOnline),
+      errorKind: getLoadErrorKind(error, isOnline),
       // Offline, a refetch stays paused until the connection returns.
       isRefreshing: isRefetching && isOnline,
       refreshData,

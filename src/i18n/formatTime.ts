@@ -2,8 +2,8 @@ import {
   calculateDayOffset,
   calculateMinutesBetween,
   getClockTime,
-} from '../domain/time';
-import { getLocalMoment } from '../domain/timeZone';
+} from '../domain/time/time';
+import { getLocalMoment } from '../domain/time/timeZone';
 import { i18n } from './i18n';
 
 const MAX_COUNTDOWN_MINUTES = 59;

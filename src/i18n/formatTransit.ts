@@ -1,5 +1,5 @@
-import type { BoardRow } from '../domain/board';
-import { hasPlatformChanged } from '../domain/stop';
+import type { BoardRow } from '../domain/boards/board';
+import { hasPlatformChanged } from '../domain/places/stop';
 import type { BoardDirection, Line, Mode } from '../domain/types';
 import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
 import { i18n } from './i18n';

@@ -45,7 +45,6 @@ export function AppNavigation(): ReactElement | null {
       initialState={
         launchLink.url === null ? undefined : createLinkState(launchLink.url)
       }
-      documentTitle={{ enabled: false }}
     >
       <DialogSheetProvider>
         <RootNavigator />

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import type { TravelProvider } from '../api/TravelProvider';
+import type { TravelProvider } from '../services/TravelProvider';
 import type { Clock, Services } from '../services';
 import { nativeSharedStore, nativeWatchChannel } from './companion';
 import { createNativeDeepLinkService } from './createNativeDeepLinkService';

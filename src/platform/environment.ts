@@ -10,8 +10,8 @@ import {
 } from '@env';
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
-import { createHttpTravelProvider } from '../api/http/createHttpTravelProvider';
-import type { TravelProvider } from '../api/TravelProvider';
+import { createHttpTravelProvider } from '../api/createHttpTravelProvider';
+import type { TravelProvider } from '../services/TravelProvider';
 import type { AppInfo, Clock } from '../services';
 import { parseProviderConfig } from './parseProviderConfig';
 

@@ -4,9 +4,9 @@ import Geolocation, {
   type GeoError,
   type GeoPosition,
 } from 'react-native-geolocation-service';
-import { SECOND_MS } from '../domain/time';
+import { SECOND_MS } from '../domain/time/time';
 import type {
-  LocationFailure,
+  PositionErrorKind,
   LocationResult,
   LocationService,
 } from '../services';
@@ -34,7 +34,7 @@ const WATCH_OPTIONS = {
 /** On iOS, POSITION_UNAVAILABLE with any other message means that there is no fix. */
 const IOS_SERVICES_DISABLED_MESSAGE = 'Location service is turned off';
 
-function getFailure({ code, message }: GeoError): LocationFailure {
+function getErrorKind({ code, message }: GeoError): PositionErrorKind {
   switch (code) {
     case PositionError.PERMISSION_DENIED:
       return 'permissionDenied';
@@ -51,7 +51,7 @@ function getFailure({ code, message }: GeoError): LocationFailure {
 }
 
 function convertError(error: GeoError): LocationResult {
-  return { position: null, failure: getFailure(error) };
+  return { position: null, errorKind: getErrorKind(error) };
 }
 
 function convertPosition({ coords }: GeoPosition): LocationResult {
@@ -61,7 +61,7 @@ function convertPosition({ coords }: GeoPosition): LocationResult {
       lon: coords.longitude,
       accuracyMeters: coords.accuracy,
     },
-    failure: null,
+    errorKind: null,
   };
 }
 
@@ -95,7 +95,7 @@ export const nativeLocationService: LocationService = {
       position => reportResult(convertPosition(position)),
       error => {
         // The watch continues after a lost fix, so the last position stays valid.
-        if (getFailure(error) !== 'timeout') {
+        if (getErrorKind(error) !== 'timeout') {
           reportResult(convertError(error));
         }
       },

@@ -1,5 +1,5 @@
-import type { HttpProviderConfig } from '../api/http/createHttpTravelProvider';
-import { SECOND_MS } from '../domain/time';
+import type { HttpProviderConfig } from '../api/createHttpTravelProvider';
+import { SECOND_MS } from '../domain/time/time';
 
 /** An unset variable is undefined or empty. */
 export interface ProviderVariables {

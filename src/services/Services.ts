@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { TravelProvider } from '../api/TravelProvider';
+import type { TravelProvider } from './TravelProvider';
 import type { SharedStore, WatchChannel } from './companion';
 import type {
   AppStateMonitor,

@@ -49,12 +49,12 @@ export interface DevicePosition extends Coordinates {
   accuracyMeters: number;
 }
 
-export type LocationFailure =
+export type PositionErrorKind =
   'permissionDenied' | 'servicesDisabled' | 'timeout';
 
 export type LocationResult =
-  | { position: DevicePosition; failure: null }
-  | { position: null; failure: LocationFailure };
+  | { position: DevicePosition; errorKind: null }
+  | { position: null; errorKind: PositionErrorKind };
 
 /** Never prompts for permission; PermissionService does. */
 export interface LocationService {

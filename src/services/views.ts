@@ -1,4 +1,4 @@
-import type { ClockTime } from '../domain/time';
+import type { ClockTime } from '../domain/time/time';
 import type { Coordinates, Mode } from '../domain/types';
 
 export interface MapPolyline {

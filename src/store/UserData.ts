@@ -43,13 +43,13 @@ export function selectTravelOptions(userData: UserData): TravelOptions {
   return userData.travelOptions[0] ?? DEFAULT_TRAVEL_OPTIONS;
 }
 
-export type UpdateRefusal = 'duplicate' | 'limitReached';
-export type UpdateResult = 'stored' | 'writeFailed' | UpdateRefusal;
+export type UpdateErrorKind = 'duplicate' | 'limitReached';
+export type UpdateResult = 'stored' | 'writeFailed' | UpdateErrorKind;
 
 /** Runs `getNextItems` after all earlier updates, and stores its result. */
 export type UpdateCollection = <Name extends CollectionName>(
   name: Name,
   getNextItems: (
     items: ItemByCollection[Name][],
-  ) => ItemByCollection[Name][] | UpdateRefusal,
+  ) => ItemByCollection[Name][] | UpdateErrorKind,
 ) => Promise<UpdateResult>;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { formatIsoTime } from '../domain/time';
+import { formatIsoTime } from '../domain/time/time';
 import type { Services } from '../services/Services';
 import {
   createFavouriteActions,
@@ -43,7 +43,7 @@ export type UserDataActions = FavouriteActions &
 export interface UserDataState extends UserData {
   hydrationStatus: 'pending' | 'hydrated' | 'failed';
   /** A new object for each failure, so that each one is reported. */
-  storageFailure: { operation: 'read' | 'write' } | null;
+  storageError: { operation: 'read' | 'write' } | null;
   actions: UserDataActions;
 }
 
@@ -64,7 +64,7 @@ export function createUserDataStore({
     } catch {
       store.setState({
         hydrationStatus: 'failed',
-        storageFailure: { operation: 'read' },
+        storageError: { operation: 'read' },
       });
     }
   }
@@ -89,7 +89,7 @@ export function createUserDataStore({
     } catch {
       // An update of several records can fail after its first record.
       await hydrateState();
-      store.setState({ storageFailure: { operation: 'write' } });
+      store.setState({ storageError: { operation: 'write' } });
       return 'writeFailed';
     }
     if (!shallow(items, nextItems)) {
@@ -107,7 +107,7 @@ export function createUserDataStore({
   const store = createStore<UserDataState>(() => ({
     ...EMPTY_USER_DATA,
     hydrationStatus: 'pending',
-    storageFailure: null,
+    storageError: null,
     actions: {
       ...createFavouriteActions(updateCollection),
       ...createPreferenceActions(updateCollection, getIsoTime),

@@ -32,7 +32,7 @@ test('requestPermission prompts only while the status is requestable', async () 
 test('getCurrentPosition fails with permissionDenied without the permission', async () => {
   const { locationService } = createFakeServices();
 
-  expect((await locationService.getCurrentPosition()).failure).toBe(
+  expect((await locationService.getCurrentPosition()).errorKind).toBe(
     'permissionDenied',
   );
 });

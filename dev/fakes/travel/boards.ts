@@ -1,4 +1,4 @@
-import type { BoardRequest } from '../../../src/api/TravelProvider';
+import type { BoardRequest } from '../../../src/services/TravelProvider';
 import type {
   Board,
   BoardDirection,

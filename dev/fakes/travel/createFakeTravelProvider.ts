@@ -1,5 +1,5 @@
-import { ProviderError } from '../../../src/api/ProviderError';
-import type { TravelProvider } from '../../../src/api/TravelProvider';
+import { ProviderError } from '../../../src/services/ProviderError';
+import type { TravelProvider } from '../../../src/services/TravelProvider';
 import type { Clock } from '../../../src/services/device';
 import { getBoard } from './boards';
 import { getDisruptions } from './disruptions';

@@ -1,10 +1,10 @@
-import type { DisruptionScope } from '../../../src/api/TravelProvider';
+import type { DisruptionScope } from '../../../src/services/TravelProvider';
 import {
   createLocalTime,
   formatIsoTime,
   HOUR_MS,
   MINUTE_MS,
-} from '../../../src/domain/time';
+} from '../../../src/domain/time/time';
 import type { Disruption } from '../../../src/domain/types';
 
 type Period = Pick<Disruption, 'start' | 'end'>;

@@ -1,9 +1,9 @@
 import {
   calculateDistanceMeters,
   sortByDistance,
-} from '../../../src/domain/geometry';
-import { ProviderError } from '../../../src/api/ProviderError';
-import { normalizeText } from '../../../src/domain/text';
+} from '../../../src/domain/places/geometry';
+import { ProviderError } from '../../../src/services/ProviderError';
+import { normalizeText } from '../../../src/domain/search/text';
 import { MODES } from '../../../src/domain/types';
 import type {
   Coordinates,

@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '../../../src/domain/geometry';
+import { calculateDistanceMeters } from '../../../src/domain/places/geometry';
 import type { Line, Mode, Stop } from '../../../src/domain/types';
 import type { LineDefinition } from './data/types';
 import { getStop, LINES, STOPS } from './network';

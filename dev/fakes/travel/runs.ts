@@ -1,5 +1,5 @@
 // A `minute` is a number of minutes since the epoch; `now` is in epoch milliseconds.
-import { formatIsoTime, MINUTE_MS } from '../../../src/domain/time';
+import { formatIsoTime, MINUTE_MS } from '../../../src/domain/time/time';
 import { DEFAULT_DELAY_MINUTES, DEVIATIONS_BY_ROUTE_ID } from './data/realtime';
 import type { Deviation } from './data/types';
 import { ROUTES, type Route } from './routes';

@@ -1,10 +1,10 @@
-import { buildGeocoderText } from '../../../src/api/http/motis/searchText';
-import type { SearchRequest } from '../../../src/api/TravelProvider';
+import { buildGeocoderText } from '../../../src/api/motis/searchText';
+import type { SearchRequest } from '../../../src/services/TravelProvider';
 import {
   calculateDistanceMeters,
   sortByDistance,
-} from '../../../src/domain/geometry';
-import { matchesQuery, normalizeText } from '../../../src/domain/text';
+} from '../../../src/domain/places/geometry';
+import { matchesQuery, normalizeText } from '../../../src/domain/search/text';
 import type {
   Coordinates,
   Location,

@@ -1,5 +1,5 @@
-import { createStopResult } from '../../../src/domain/searchSuggestions';
-import { createLocationLabel } from '../../../src/domain/stop';
+import { createStopResult } from '../../../src/domain/search/searchSuggestions';
+import { createLocationLabel } from '../../../src/domain/places/stop';
 import type { SearchResult, StreetAddress } from '../../../src/domain/types';
 import {
   ADDRESSES_BY_TOWN,

@@ -1,4 +1,4 @@
-import { ProviderError } from '../../../src/api/ProviderError';
+import { ProviderError } from '../../../src/services/ProviderError';
 import type { Trip, TripStop } from '../../../src/domain/types';
 import { getDestination, getLine } from './routes';
 import {

@@ -1,5 +1,9 @@
 import { getRhumbLineBearing } from 'geolib';
-import { formatIsoTime, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import {
+  formatIsoTime,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../src/domain/time/time';
 import type { Mode, VehiclePosition } from '../../../src/domain/types';
 import {
   findRunByTripId,

@@ -1,4 +1,4 @@
-import { buildBoardRows } from '../../../src/domain/board';
+import { buildBoardRows } from '../../../src/domain/boards/board';
 import {
   listRecordings,
   readRecordingJson,

@@ -1,4 +1,4 @@
-import { getCountedDisruptions } from '../../../src/domain/disruptions';
+import { getCountedDisruptions } from '../../../src/domain/disruptions/disruptions';
 import { replayRecording } from '../replayRecording';
 
 function getAfternoonTime(date) {

@@ -1,5 +1,8 @@
-import { getTransitLegKey } from '../../../src/domain/journey';
-import { calculateLegMinutes, isTransitLeg } from '../../../src/domain/leg';
+import { getTransitLegKey } from '../../../src/domain/journeys/journey';
+import {
+  calculateLegMinutes,
+  isTransitLeg,
+} from '../../../src/domain/journeys/leg';
 import { createTestJourney } from '../../testing/factories';
 import {
   createRecordedPlanRequest,

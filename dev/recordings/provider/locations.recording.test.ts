@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '../../../src/domain/geometry';
+import { calculateDistanceMeters } from '../../../src/domain/places/geometry';
 import {
   listRecordings,
   readRecordingJson,

@@ -2,7 +2,7 @@ import { transit_realtime } from 'gtfs-realtime-bindings';
 import {
   calculateDistanceMeters,
   getRouteCoordinates,
-} from '../../../src/domain/geometry';
+} from '../../../src/domain/places/geometry';
 import { readRecording } from '../recordingServer';
 import {
   listRecordings,

@@ -1,6 +1,9 @@
-import { MINUTE_MS, SECOND_MS } from '../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../domain/time/time';
 import type { Clock } from '../../services/device';
-import { ProviderError, type ProviderErrorKind } from '../ProviderError';
+import {
+  ProviderError,
+  type ProviderErrorKind,
+} from '../../services/ProviderError';
 import {
   sendRequest,
   type HttpRequest,
@@ -25,7 +28,7 @@ export interface HttpClient {
 interface Backoff {
   endTime: number;
   /** The number of consecutive responses with status 429. */
-  refusalCount: number;
+  responseCount: number;
 }
 
 function classifyStatus(status: number): ProviderErrorKind {
@@ -41,7 +44,7 @@ function classifyStatus(status: number): ProviderErrorKind {
 /** `retryAfter` holds seconds or an HTTP date. Without it, the delay doubles. */
 function calculateBackoff(
   retryAfter: string,
-  refusalCount: number,
+  responseCount: number,
   now: number,
 ): Backoff {
   const requestedDelayMs = /^\d+$/.test(retryAfter)
@@ -50,8 +53,8 @@ function calculateBackoff(
   const delayMs =
     requestedDelayMs >= 0
       ? requestedDelayMs
-      : INITIAL_BACKOFF_MS * 2 ** (refusalCount - 1);
-  return { endTime: now + Math.min(delayMs, MAX_BACKOFF_MS), refusalCount };
+      : INITIAL_BACKOFF_MS * 2 ** (responseCount - 1);
+  return { endTime: now + Math.min(delayMs, MAX_BACKOFF_MS), responseCount };
 }
 
 export function createHttpClient(
@@ -90,7 +93,7 @@ export function createHttpClient(
         endpointName,
         calculateBackoff(
           String(headers['retry-after'] ?? ''),
-          (backoff?.refusalCount ?? 0) + 1,
+          (backoff?.responseCount ?? 0) + 1,
           clock.getCurrentTime(),
         ),
       );

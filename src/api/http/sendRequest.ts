@@ -1,6 +1,6 @@
 import axios, { type AxiosResponse } from 'axios';
-import { SECOND_MS } from '../../domain/time';
-import { ProviderError } from '../ProviderError';
+import { SECOND_MS } from '../../domain/time/time';
+import { ProviderError } from '../../services/ProviderError';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 export const MAX_RESPONSE_BYTES = 8_000_000;
@@ -44,12 +44,12 @@ export async function sendRequest<Type extends keyof ResponseBodies>(
   }
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let failure = new ProviderError(
+  let error = new ProviderError(
     'network',
     `GET ${endpointName} received no complete response`,
   );
   const timeoutId = setTimeout(() => {
-    failure = new ProviderError(
+    error = new ProviderError(
       'timeout',
       `GET ${endpointName} did not complete within ${REQUEST_TIMEOUT_MS} ms`,
     );
@@ -65,14 +65,14 @@ export async function sendRequest<Type extends keyof ResponseBodies>(
       validateStatus: () => true,
       onDownloadProgress: ({ loaded, total = 0 }) => {
         if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) {
-          failure = createSizeError(endpointName);
+          error = createSizeError(endpointName);
           abortRequest();
         }
       },
     })
     .catch(() => {
       // The axios error is discarded, because it holds the request's headers.
-      throw signal?.aborted ? new axios.CanceledError() : failure;
+      throw signal?.aborted ? new axios.CanceledError() : error;
     })
     .finally(() => {
       clearTimeout(timeoutId);

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
-import { formatIsoTime } from '../../domain/time';
-import { ProviderError } from '../ProviderError';
+import { formatIsoTime } from '../../domain/time/time';
+import { ProviderError } from '../../services/ProviderError';
 
 type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 

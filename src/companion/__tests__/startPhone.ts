@@ -4,7 +4,7 @@ import {
 } from '../../../dev/fakes/createFakeServices';
 import { getSampleStop } from '../../../dev/fakes/travel/sampleData';
 import { createFavourite } from '../../../dev/testing/factories';
-import { createStoredStop } from '../../domain/stop';
+import { createStoredStop } from '../../domain/places/stop';
 import { createUserDataStore } from '../../store';
 import { startCompanionSync } from '../startCompanionSync';
 

@@ -4,7 +4,7 @@ import {
   createTestJourney,
   createTransitLeg,
 } from '../../../dev/testing/factories';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/time/time';
 import {
   createSampleFavourites,
   flushPromises,

@@ -1,5 +1,5 @@
 import { getSampleStop } from '../../../dev/fakes/travel/sampleData';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/time/time';
 import {
   createSampleFavourites,
   flushPromises,

@@ -1,6 +1,6 @@
-import type { BoardRequest } from '../../api/TravelProvider';
-import { getLineDirectionKey } from '../../domain/board';
-import { restoreStop } from '../../domain/stop';
+import type { BoardRequest } from '../../services/TravelProvider';
+import { getLineDirectionKey } from '../../domain/boards/board';
+import { restoreStop } from '../../domain/places/stop';
 import type {
   BoardDirection,
   Favourite,

@@ -3,9 +3,9 @@ import {
   buildBoardRows,
   getDepartureTime,
   type BoardRow,
-} from '../../domain/board';
+} from '../../domain/boards/board';
 import { createStopLink } from '../../domain/links';
-import { getExpiryTime } from '../../domain/time';
+import { getExpiryTime } from '../../domain/time/time';
 import type { Departure } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';

@@ -1,6 +1,6 @@
-import { getCountedDisruptions } from '../../domain/disruptions';
+import { getCountedDisruptions } from '../../domain/disruptions/disruptions';
 import { createTabLink } from '../../domain/links';
-import { HOUR_MS } from '../../domain/time';
+import { HOUR_MS } from '../../domain/time/time';
 import type { Disruption } from '../../domain/types';
 import { i18n } from '../../i18n/i18n';
 import type { DisruptionHeadline, DisruptionSummary } from '../types';

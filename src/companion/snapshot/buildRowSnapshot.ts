@@ -1,6 +1,6 @@
-import type { BoardRow } from '../../domain/board';
-import { hasPlatformChanged } from '../../domain/stop';
-import { getDisplayedTime } from '../../domain/time';
+import type { BoardRow } from '../../domain/boards/board';
+import { hasPlatformChanged } from '../../domain/places/stop';
+import { getDisplayedTime } from '../../domain/time/time';
 import type { BoardDirection } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import {

@@ -5,7 +5,7 @@ import {
   createLocalTime,
   MINUTE_MS,
   SECOND_MS,
-} from '../../domain/time';
+} from '../../domain/time/time';
 import {
   formatClockTime,
   formatDate,

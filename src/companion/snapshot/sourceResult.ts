@@ -1,4 +1,4 @@
-import { ProviderError } from '../../api/ProviderError';
+import { ProviderError } from '../../services/ProviderError';
 import { i18n } from '../../i18n/i18n';
 import type { WatchErrorCode } from '../types';
 

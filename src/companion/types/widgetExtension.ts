@@ -1,4 +1,4 @@
-import type { PreparedRequest } from '../../api/TravelProvider';
+import type { PreparedRequest } from '../../services/TravelProvider';
 import type { Favourite } from '../../domain/types';
 
 export interface WidgetRequest extends PreparedRequest {

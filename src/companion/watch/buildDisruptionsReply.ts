@@ -1,4 +1,4 @@
-import { getDisruptionPhase } from '../../domain/disruptions';
+import { getDisruptionPhase } from '../../domain/disruptions/disruptions';
 import type { Disruption } from '../../domain/types';
 import { i18n } from '../../i18n/i18n';
 import { buildHeadline } from '../snapshot/buildDisruptionSummary';

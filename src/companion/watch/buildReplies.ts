@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '../../domain/geometry';
+import { calculateDistanceMeters } from '../../domain/places/geometry';
 import { NEARBY_RADIUS_METERS } from '../../domain/limits';
 import type { Coordinates, Stop } from '../../domain/types';
 import { formatDistance } from '../../i18n/formatTransit';

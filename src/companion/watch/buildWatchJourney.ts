@@ -1,9 +1,9 @@
 import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
-} from '../../domain/journey';
-import { listJourneyStatuses } from '../../domain/journeyStatus';
-import { buildJourneySteps } from '../../domain/journeySteps';
+} from '../../domain/journeys/journey';
+import { listJourneyStatuses } from '../../domain/journeys/journeyStatus';
+import { buildJourneySteps } from '../../domain/journeys/journeySteps';
 import type { Journey } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';

@@ -1,4 +1,4 @@
-import { getDistinctTown, restoreStop } from '../../domain/stop';
+import { getDistinctTown, restoreStop } from '../../domain/places/stop';
 import type { Journey } from '../../domain/types';
 import type { UserData } from '../../store';
 import {

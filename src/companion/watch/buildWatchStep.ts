@@ -1,9 +1,12 @@
-import type { JourneyStatus } from '../../domain/journeyStatus';
-import type { JourneyStep } from '../../domain/journeySteps';
-import { calculateLegMinutes } from '../../domain/leg';
-import { hasPlatformChanged } from '../../domain/stop';
-import { calculateDelayMinutes, getDisplayedTime } from '../../domain/time';
-import type { WalkLeg } from '../../domain/types';
+import type { JourneyStatus } from '../../domain/journeys/journeyStatus';
+import type { JourneyStep } from '../../domain/journeys/journeySteps';
+import { calculateLegMinutes } from '../../domain/journeys/leg';
+import { hasPlatformChanged } from '../../domain/places/stop';
+import {
+  calculateDelayMinutes,
+  getDisplayedTime,
+} from '../../domain/time/time';
+import type { StreetLeg } from '../../domain/types';
 import { formatClockTime, formatDuration } from '../../i18n/formatTime';
 import {
   formatDelay,
@@ -22,7 +25,7 @@ interface StepDescription {
   platform?: PlatformFields;
 }
 
-function formatWalk(leg: WalkLeg): string {
+function formatWalk(leg: StreetLeg): string {
   return i18n.t('companion.journey.walk', {
     duration: formatDuration(Math.max(1, calculateLegMinutes(leg))),
   });

@@ -1,4 +1,4 @@
-import { getPrimaryMode } from '../../domain/stop';
+import { getPrimaryMode } from '../../domain/places/stop';
 import type { Stop } from '../../domain/types';
 import { createStopReference } from '../snapshot/boardQuery';
 import type { WatchStop } from '../types';

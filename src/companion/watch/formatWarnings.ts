@@ -2,8 +2,8 @@ import {
   isBlockingStatus,
   isCancellationStatus,
   type JourneyStatus,
-} from '../../domain/journeyStatus';
-import type { JourneyStep } from '../../domain/journeySteps';
+} from '../../domain/journeys/journeyStatus';
+import type { JourneyStep } from '../../domain/journeys/journeySteps';
 import { formatDuration } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 

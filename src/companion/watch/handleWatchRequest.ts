@@ -1,4 +1,4 @@
-import { findFavourite } from '../../domain/favourites';
+import { findFavourite } from '../../domain/boards/favourites';
 import { NEARBY_RADIUS_METERS } from '../../domain/limits';
 import type {
   BoardDirection,

@@ -1,4 +1,4 @@
-import type { TravelProvider } from '../../api/TravelProvider';
+import type { TravelProvider } from '../../services/TravelProvider';
 import { MAX_WIDGET_FAVOURITE_COUNT } from '../../domain/limits';
 import type { Favourite } from '../../domain/types';
 import {

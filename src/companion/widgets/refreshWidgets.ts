@@ -1,4 +1,4 @@
-import type { TravelProvider } from '../../api/TravelProvider';
+import type { TravelProvider } from '../../services/TravelProvider';
 import type { Services } from '../../services';
 import {
   createBoardRequest,

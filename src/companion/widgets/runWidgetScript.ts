@@ -1,7 +1,7 @@
-import { parseDisruptionsResponse } from '../../api/http/disruptions/parseDisruptionsResponse';
-import { parseBoardResponse } from '../../api/http/motis/parseBoardResponse';
-import { ProviderError } from '../../api/ProviderError';
-import { SECOND_MS } from '../../domain/time';
+import { parseDisruptionsResponse } from '../../api/disruptions/parseDisruptionsResponse';
+import { parseBoardResponse } from '../../api/motis/parseBoardResponse';
+import { ProviderError } from '../../services/ProviderError';
+import { SECOND_MS } from '../../domain/time/time';
 import {
   createBoardRequest,
   createFavouriteQuery,

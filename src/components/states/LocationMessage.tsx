@@ -4,17 +4,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useServices,
-  type LocationFailure,
+  type PositionErrorKind,
   type PermissionStatus,
 } from '../../services';
 import { StateMessage, type Action, type StateMessageProps } from '../ui';
 
 /** Why the device position is unknown. */
-export type LocationProblem = LocationFailure | 'requestable';
+export type LocationErrorKind = PositionErrorKind | 'requestable';
 
-export const LOCATION_PROBLEM_BY_PERMISSION: Record<
+export const LOCATION_ERROR_BY_PERMISSION: Record<
   PermissionStatus,
-  LocationProblem | null
+  LocationErrorKind | null
 > = {
   granted: null,
   limited: null,
@@ -27,13 +27,13 @@ interface LocationMessageProps extends Pick<
   StateMessageProps,
   'secondaryAction' | 'isInline'
 > {
-  problem: LocationProblem;
+  errorKind: LocationErrorKind;
   /** Requests the permission or the position again. */
   onRetry: () => void;
 }
 
 export function LocationMessage({
-  problem,
+  errorKind,
   onRetry,
   ...messageProps
 }: LocationMessageProps): ReactElement {
@@ -43,7 +43,7 @@ export function LocationMessage({
     label: t('common.openSettings'),
     onPress: () => permissionService.openSettings(),
   };
-  const actions: Record<LocationProblem, Action> = {
+  const actions: Record<LocationErrorKind, Action> = {
     requestable: { label: t('states.location.allow'), onPress: onRetry },
     timeout: { label: t('common.retry'), onPress: onRetry },
     permissionDenied: settingsAction,
@@ -56,10 +56,10 @@ export function LocationMessage({
   return (
     <StateMessage
       {...messageProps}
-      icon={problem === 'requestable' ? LocateFixed : MapPinOff}
-      title={t(`states.location.${problem}.title`)}
-      text={t(`states.location.${problem}.text`)}
-      action={actions[problem]}
+      icon={errorKind === 'requestable' ? LocateFixed : MapPinOff}
+      title={t(`states.location.${errorKind}.title`)}
+      text={t(`states.location.${errorKind}.text`)}
+      action={actions[errorKind]}
     />
   );
 }

@@ -19,8 +19,8 @@ export function OfflineBanner({
   const { clock } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { failure, updatedAt, isRefreshing } = loadState;
-  if (failure === null) {
+  const { errorKind, updatedAt, isRefreshing } = loadState;
+  if (errorKind === null) {
     return null;
   }
 

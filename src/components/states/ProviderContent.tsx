@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LoadState } from '../../hooks/useLoadState';
 import { StateMessage, type StateMessageProps } from '../ui';
-import { FailureMessage } from './FailureMessage';
+import { LoadErrorMessage } from './LoadErrorMessage';
 import { OfflineBanner } from './OfflineBanner';
 import { retryLoad } from './retryLoad';
 
@@ -23,7 +23,7 @@ export function ProviderContent({
   isInline,
   children,
 }: ProviderContentProps): ReactElement {
-  const { updatedAt, failure } = loadState;
+  const { updatedAt, errorKind } = loadState;
 
   if (updatedAt !== null) {
     return (
@@ -37,10 +37,10 @@ export function ProviderContent({
       </>
     );
   }
-  if (failure !== null) {
+  if (errorKind !== null) {
     return (
-      <FailureMessage
-        failure={failure}
+      <LoadErrorMessage
+        errorKind={errorKind}
         onRetry={() => retryLoad(loadState)}
         isInline={isInline}
       />

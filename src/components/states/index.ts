@@ -1,5 +1,5 @@
 export * from './CrashScreen';
-export * from './FailureMessage';
+export * from './LoadErrorMessage';
 export * from './LocationMessage';
 export * from './OfflineBanner';
 export * from './ProviderContent';

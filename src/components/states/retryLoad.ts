@@ -3,8 +3,8 @@ import { i18n } from '../../i18n/i18n';
 import { showToast } from '../ui';
 
 /** Offline, no request is sent, so a toast acknowledges the tap. */
-export function retryLoad({ failure, refreshData }: LoadState): void {
-  if (failure === 'offline') {
+export function retryLoad({ errorKind, refreshData }: LoadState): void {
+  if (errorKind === 'offline') {
     showToast({ message: i18n.t('states.stillOffline'), severity: 'warning' });
   } else {
     refreshData();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { hasPlatformChanged } from '../../domain/stop';
+import { hasPlatformChanged } from '../../domain/places/stop';
 import { formatPlatform, type PlatformFields } from '../../i18n/formatTransit';
 import { Tag } from '../ui';
 

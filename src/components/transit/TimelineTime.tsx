@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateDelayMinutes, getEffectiveTime } from '../../domain/time';
+import {
+  calculateDelayMinutes,
+  getEffectiveTime,
+} from '../../domain/time/time';
 import { formatClockTime } from '../../i18n/formatTime';
 import { formatDelay } from '../../i18n/formatTransit';
 import { Text } from '../ui';

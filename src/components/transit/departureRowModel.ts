@@ -1,4 +1,4 @@
-import { getDepartureTime, type BoardRow } from '../../domain/board';
+import { getDepartureTime, type BoardRow } from '../../domain/boards/board';
 import type { BoardDirection, Departure } from '../../domain/types';
 import {
   formatClockTime,

@@ -101,8 +101,5 @@ const useStyles = createStylesHook(colors => ({
     color: colors.text,
     fontFamily: fontFamilies.medium,
     fontSize: typography.rowTitle.fontSize,
-    // The field's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -25,7 +25,7 @@ interface BaseLeg {
   geometry: EncodedPolyline | null;
 }
 
-export interface WalkLeg extends BaseLeg {
+export interface StreetLeg extends BaseLeg {
   mode: 'walk';
   walkMeters: number | null;
 }
@@ -48,7 +48,7 @@ export interface TransitLeg extends BaseLeg, Line {
   notices: Notice[];
 }
 
-export type Leg = WalkLeg | TransitLeg;
+export type Leg = StreetLeg | TransitLeg;
 
 export interface Journey {
   /** A name-based UUID: equal ends, lines, stops and planned times give equal ids. */

@@ -2,8 +2,8 @@ import {
   formatAddress,
   parseAddress,
   type ParsedAddress,
-} from '../../domain/addressParsing';
-import { matchesQuery, normalizeText } from '../../domain/text';
+} from '../../domain/search/addressParsing';
+import { matchesQuery, normalizeText } from '../../domain/search/text';
 import { i18n } from '../../i18n/i18n';
 import type { Contact } from '../../services';
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Construction from 'lucide-react-native/icons/construction';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { DisruptionCategory } from '../../domain/disruptionList';
+import type { DisruptionCategory } from '../../domain/disruptions/disruptionList';
 import type { Severity } from '../../theme';
 
 export const CATEGORY_APPEARANCE: Record<

@@ -1,11 +1,11 @@
 import type {
   DisruptionCategory,
   DisruptionEntry,
-} from '../../domain/disruptionList';
-import type { DisruptionRelevance } from '../../domain/disruptionRelevance';
+} from '../../domain/disruptions/disruptionList';
+import type { DisruptionRelevance } from '../../domain/disruptions/disruptionRelevance';
 import type { Disruption } from '../../domain/types';
 import { i18n } from '../../i18n/i18n';
-import { formatPeriod } from './formatPeriod';
+import { formatPeriod } from '../../i18n/formatPeriod';
 
 export interface DisruptionCardModel {
   disruption: Disruption;

@@ -1,10 +1,13 @@
-import { calculateJourneyMinutes } from '../../domain/journey';
+import { calculateJourneyMinutes } from '../../domain/journeys/journey';
 import {
   isBlockingStatus,
   listJourneyStatuses,
-} from '../../domain/journeyStatus';
-import { isTransitLeg } from '../../domain/leg';
-import { calculateDelayMinutes, getDisplayedTime } from '../../domain/time';
+} from '../../domain/journeys/journeyStatus';
+import { isTransitLeg } from '../../domain/journeys/leg';
+import {
+  calculateDelayMinutes,
+  getDisplayedTime,
+} from '../../domain/time/time';
 import type { Journey, Leg } from '../../domain/types';
 import { joinCaptionParts } from '../../i18n/formatText';
 import {
@@ -19,7 +22,7 @@ import {
   formatEndName,
   formatJourneyTransfers,
   getArrivalPlatformFields,
-} from '../journeys';
+} from '../../i18n/formatJourney';
 import { formatLineDirection, formatWalkDuration } from './formatLeg';
 
 function formatTime(plannedTime: string, expectedTime: string | null): string {

@@ -7,8 +7,6 @@ export {
 export { JourneyResults } from './components/JourneyResults';
 export { JourneyTimes } from './components/JourneyTimes';
 export { UpdateTime } from './components/UpdateTime';
-export { describeBlockingStatus, describeStep } from './describeGuidance';
-export * from './formatJourney';
 export { useJourneyPlan } from './hooks/useJourneyPlan';
 export { useLiveJourneys } from './hooks/useLiveJourneys';
 export { useRemoveJourneys } from './hooks/useRemoveJourneys';

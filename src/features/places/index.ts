@@ -1,4 +1,4 @@
-export { LocationProblemSheet } from './components/LocationProblemSheet';
+export { LocationErrorSheet } from './components/LocationErrorSheet';
 export { useDeviceLocator } from './hooks/useDeviceLocator';
 export {
   applyPlaceAddress,

@@ -1,5 +1,5 @@
-import { calculateDayOffset } from '../../domain/time';
-import { capitalizeFirstLetter } from '../../domain/text';
+import { calculateDayOffset } from '../../domain/time/time';
+import { capitalizeFirstLetter } from '../../domain/search/text';
 import { formatClockTime, formatRelativeDay } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 

@@ -2,14 +2,14 @@ import {
   calculateDelayMinutes,
   calculateMinutesBetween,
   getEffectiveTime,
-} from '../../domain/time';
+} from '../../domain/time/time';
 import {
   findNextStopIndex,
   findSelectedStop,
   findTerminusIndex,
   getStopTimes,
   type StopTimes,
-} from '../../domain/trip';
+} from '../../domain/trips/trip';
 import type {
   BoardDirection,
   SelectedTripStop,

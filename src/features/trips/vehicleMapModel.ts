@@ -1,9 +1,9 @@
-import { getRouteCoordinates } from '../../domain/geometry';
+import { getRouteCoordinates } from '../../domain/places/geometry';
 import type { Coordinates, Trip, TripStop } from '../../domain/types';
 import {
   calculateRouteProgress,
   calculateStopProgress,
-} from '../../domain/vehicle';
+} from '../../domain/trips/vehicle';
 import { formatLineName } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
 import type { MapMarker, MapPolyline } from '../../services';

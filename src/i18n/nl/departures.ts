@@ -30,7 +30,7 @@ export const departures = {
     showAllModes: 'Toon alle vervoerswijzen',
     planJourney: 'Plan een reis',
     loadLater: 'Latere ritten',
-    pagingFailure: {
+    pagingError: {
       failed: 'Latere ritten zijn niet geladen.',
       offline: 'Voor latere ritten heb je verbinding nodig.',
     },

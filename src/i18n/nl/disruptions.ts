@@ -15,7 +15,7 @@ export const disruptions = {
   none: 'Geen treinstoringen',
   noneText: 'Er zijn nu geen storingen of werkzaamheden op het spoor bekend.',
   refresh: 'Vernieuwen',
-  plannedFailure: 'De geplande werkzaamheden zijn niet opgehaald.',
+  plannedError: 'De geplande werkzaamheden zijn niet opgehaald.',
   searchLabel: 'Zoek op station',
   noMatch: 'Niets gevonden',
   noMatchText: 'Geen melding noemt dit station. Controleer ook de spelling.',

@@ -22,7 +22,7 @@ export const journeys = {
     fastest: 'Snelste',
     departsIn: 'vertrek {{countdown}}',
     departed: 'vertrokken',
-    pageFailure: {
+    pageError: {
       earlier: 'Eerdere reizen laden is niet gelukt',
       later: 'Latere reizen laden is niet gelukt',
     },

@@ -6,7 +6,7 @@ export const places = {
   cleared: '{{name}} is gewist',
   stored: '{{name}} is nu {{address}}',
   storageNote: 'Je plekken worden op dit toestel bewaard.',
-  problem: {
+  error: {
     approximate:
       'Je locatie is niet precies genoeg voor een adres. Zet exacte locatie aan of typ het adres.',
     noAddress: 'We vinden hier geen adres. Typ een adres of halte in de buurt.',

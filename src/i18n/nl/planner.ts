@@ -6,7 +6,7 @@ export const planner = {
   removeVia: 'Via {{stopName}} verwijderen',
   submit: 'Plan je reis',
   offline: 'Je bent offline. Plannen kan weer zodra je verbinding hebt.',
-  problem: {
+  error: {
     missingEnds: 'Kies waar je vertrekt en waar je heen gaat.',
     missingFrom: 'Kies waar je vertrekt.',
     missingTo: 'Kies waar je heen gaat.',

@@ -5,8 +5,7 @@ export const saved = {
   remove: 'Verwijder',
   removed_one: 'Reis verwijderd',
   removed_other: '{{count}} reizen verwijderd',
-  restoreFailure:
-    'Terugzetten kan niet: je hebt al {{maxCount}} reizen bewaard',
+  restoreError: 'Terugzetten kan niet: je hebt al {{maxCount}} reizen bewaard',
   removeOld_one: 'Verwijder {{count}} reis ouder dan {{dayCount}} dagen',
   removeOld_other: 'Verwijder {{count}} reizen ouder dan {{dayCount}} dagen',
   affected: {

@@ -3,7 +3,7 @@ export const states = {
   offline: 'Offline',
   offlineSince: 'Offline · gegevens van {{time}}',
   stillOffline: 'Je hebt nog geen verbinding',
-  failure: {
+  error: {
     offline: {
       title: 'Je bent offline',
       text: 'Zodra je weer verbinding hebt, gaat het vanzelf verder.',

@@ -21,7 +21,7 @@ const LIBRARY_POSITION = {
 };
 const POSITION_RESULT = {
   position: { lat: 52.36, lon: 4.88, accuracyMeters: 12 },
-  failure: null,
+  errorKind: null,
 };
 const TIMEOUT_ERROR = { code: 3, message: 'Location request timed out' };
 
@@ -60,13 +60,13 @@ test.each([
   ['servicesDisabled', 5, 'android', 'Location settings are not satisfied.'],
 ])(
   'getCurrentPosition returns failure %s for code %i on %s',
-  async (failure, code, platform, message) => {
+  async (errorKind, code, platform, message) => {
     jest.replaceProperty(Platform, 'OS', platform);
     const result = nativeLocationService.getCurrentPosition();
 
     getLastRequest(Geolocation.getCurrentPosition).emitError({ code, message });
 
-    expect(await result).toEqual({ position: null, failure });
+    expect(await result).toEqual({ position: null, errorKind });
   },
 );
 
@@ -82,7 +82,7 @@ test('watchPosition reports a timeout when there is no first fix', async () => {
 
   await singleRequest.emitError(TIMEOUT_ERROR);
 
-  expect(results).toEqual([{ position: null, failure: 'timeout' }]);
+  expect(results).toEqual([{ position: null, errorKind: 'timeout' }]);
 });
 
 test('watchPosition reports no timeout after a position', async () => {

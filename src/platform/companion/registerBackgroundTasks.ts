@@ -15,7 +15,7 @@ const FETCH_INTERVAL_MINUTES = 15;
 type BackgroundServices = WatchServices & Pick<Services, 'appStateMonitor'>;
 
 /** React Native never finishes a headless task that rejects, so tasks log failures. */
-function logRefreshFailure(error: unknown): void {
+function logRefreshError(error: unknown): void {
   console.warn('The background refresh of the widgets failed', error);
 }
 
@@ -26,7 +26,7 @@ async function runFetchTask(
   try {
     await refreshInstalledWidgets(services);
   } catch (error) {
-    logRefreshFailure(error);
+    logRefreshError(error);
   }
   BackgroundFetch.finish(taskId);
 }
@@ -76,7 +76,7 @@ export function registerBackgroundTasks(services: BackgroundServices): void {
 
   AppRegistry.registerHeadlessTask(
     WIDGET_REFRESH_TASK,
-    () => () => refreshWidgets(services).catch(logRefreshFailure),
+    () => () => refreshWidgets(services).catch(logRefreshError),
   );
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? BackgroundFetch.finish(taskId) : runFetchTask(services, taskId),

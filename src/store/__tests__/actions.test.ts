@@ -4,7 +4,7 @@ import {
   createTestJourney,
   createTransitLeg,
 } from '../../../dev/testing/factories';
-import { createStopLocation } from '../../domain/stop';
+import { createStopLocation } from '../../domain/places/stop';
 import { encodeUserData, loadUserData } from '..';
 import { createTestStore } from './createTestStore';
 

@@ -2,12 +2,12 @@ import {
   countWidgetFavourites,
   findFavourite,
   matchesStoredStop,
-} from '../../domain/favourites';
+} from '../../domain/boards/favourites';
 import {
   MAX_FAVOURITE_COUNT,
   MAX_WIDGET_FAVOURITE_COUNT,
 } from '../../domain/limits';
-import { createStoredStop, restoreStop } from '../../domain/stop';
+import { createStoredStop, restoreStop } from '../../domain/places/stop';
 import type {
   Favourite,
   LineDirection,
@@ -16,7 +16,7 @@ import type {
 } from '../../domain/types';
 import type {
   UpdateCollection,
-  UpdateRefusal,
+  UpdateErrorKind,
   UpdateResult,
 } from '../UserData';
 
@@ -43,7 +43,7 @@ function hasWidgetCapacity(favourites: Favourite[]): boolean {
 function insertFavourite(
   favourites: Favourite[],
   favourite: Favourite,
-): Favourite[] | UpdateRefusal {
+): Favourite[] | UpdateErrorKind {
   if (findFavourite(favourites, restoreStop(favourite))) {
     return 'duplicate';
   }

@@ -1,10 +1,10 @@
-import { matchesStoredStop } from '../../domain/favourites';
+import { matchesStoredStop } from '../../domain/boards/favourites';
 import {
   MAX_RECENT_LOCATION_COUNT,
   MAX_RECENT_PLAN_COUNT,
   MAX_RECENT_STOP_COUNT,
 } from '../../domain/limits';
-import { createStoredStop } from '../../domain/stop';
+import { createStoredStop } from '../../domain/places/stop';
 import type { JourneyEnd, SearchResult, Stop } from '../../domain/types';
 import { getRecordKey } from '../persistence/records';
 import type {

@@ -1,4 +1,4 @@
-import { isSameStop } from '../../domain/stop';
+import { isSameStop } from '../../domain/places/stop';
 import type {
   Coordinates,
   JourneyEnd,

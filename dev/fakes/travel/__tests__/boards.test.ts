@@ -1,4 +1,4 @@
-import { getDepartureTime } from '../../../../src/domain/board';
+import { getDepartureTime } from '../../../../src/domain/boards/board';
 import { createIsoTime, parseTestTime } from '../../../testing/factories';
 import { getSampleStop, SAMPLE_STOPS } from '../sampleData';
 import { createBoardRequest, createTestProvider } from './requests';

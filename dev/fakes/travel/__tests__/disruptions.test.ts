@@ -1,7 +1,7 @@
 import {
   getCountedDisruptions,
   getDisruptionPhase,
-} from '../../../../src/domain/disruptions';
+} from '../../../../src/domain/disruptions/disruptions';
 import { parseTestTime } from '../../../testing/factories';
 import { createTestProvider } from './requests';
 

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
-} from '../../../../src/domain/journey';
+} from '../../../../src/domain/journeys/journey';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
   isTransitLeg,
-} from '../../../../src/domain/leg';
-import { formatIsoTime, MINUTE_MS } from '../../../../src/domain/time';
+} from '../../../../src/domain/journeys/leg';
+import { formatIsoTime, MINUTE_MS } from '../../../../src/domain/time/time';
 import type { Journey } from '../../../../src/domain/types';
 import {
   createIsoTime,

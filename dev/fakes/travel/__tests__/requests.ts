@@ -1,7 +1,7 @@
 import type {
   BoardRequest,
   PlanRequest,
-} from '../../../../src/api/TravelProvider';
+} from '../../../../src/services/TravelProvider';
 import { createIsoTime, parseTestTime } from '../../../testing/factories';
 import { createFakeTravelProvider } from '../createFakeTravelProvider';
 import { getSampleLocation, getSampleStop } from '../sampleData';

@@ -1,5 +1,5 @@
-import type { SearchRequest } from '../../../../src/api/TravelProvider';
-import { sortByDistance } from '../../../../src/domain/geometry';
+import type { SearchRequest } from '../../../../src/services/TravelProvider';
+import { sortByDistance } from '../../../../src/domain/places/geometry';
 import { getSampleLocation, SAMPLE_STOPS } from '../sampleData';
 import { createTestProvider } from './requests';
 

@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '../../../../src/domain/geometry';
+import { calculateDistanceMeters } from '../../../../src/domain/places/geometry';
 import { createIsoTime } from '../../../testing/factories';
 import { ROUTES } from '../routes';
 import { getSampleStop } from '../sampleData';

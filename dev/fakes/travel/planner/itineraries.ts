@@ -1,4 +1,4 @@
-import type { PlanRequest } from '../../../../src/api/TravelProvider';
+import type { PlanRequest } from '../../../../src/services/TravelProvider';
 import type { Coordinates } from '../../../../src/domain/types';
 import {
   findFirstRun,

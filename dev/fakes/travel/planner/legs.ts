@@ -1,11 +1,11 @@
-import { isTransitLeg } from '../../../../src/domain/leg';
+import { isTransitLeg } from '../../../../src/domain/journeys/leg';
 import type {
   Journey,
   Leg,
   LegEnd,
   Location,
   TransitLeg,
-  WalkLeg,
+  StreetLeg,
 } from '../../../../src/domain/types';
 import { findRunByTripId, formatMinute, type Run } from '../runs';
 import { createTrip } from '../trips';
@@ -61,7 +61,7 @@ function createWalkLeg(
   from: WalkEnd,
   to: WalkEnd,
   startMinute: number,
-): WalkLeg {
+): StreetLeg {
   return {
     mode: 'walk',
     fromName: from.label,

@@ -2,10 +2,10 @@ import type {
   JourneyPage,
   JourneyPageCursor,
   PlanRequest,
-} from '../../../../src/api/TravelProvider';
-import { createJourney } from '../../../../src/domain/journey';
+} from '../../../../src/services/TravelProvider';
+import { createJourney } from '../../../../src/domain/journeys/journey';
 import { JOURNEY_PAGE_SIZE } from '../../../../src/domain/limits';
-import { formatIsoTime } from '../../../../src/domain/time';
+import { formatIsoTime } from '../../../../src/domain/time/time';
 import type {
   Coordinates,
   Journey,

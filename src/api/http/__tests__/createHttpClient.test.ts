@@ -2,7 +2,7 @@ import {
   createItinerary,
   DELFT,
   TRIP_ID,
-} from '../motis/__tests__/motisFactories';
+} from '../../motis/__tests__/motisFactories';
 import { setUpProvider, START_TIME } from './setUpProvider';
 
 const context = setUpProvider();

@@ -13,13 +13,13 @@ import {
   createPlanResponse,
   DELFT,
   DELFT_STOP,
-} from '../motis/__tests__/motisFactories';
+} from '../../motis/__tests__/motisFactories';
 import { MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from '../sendRequest';
 import {
   createVehicle,
   encodeFeed,
   TRIP_ID,
-} from '../vehiclePositions/__tests__/feedFactories';
+} from '../../vehiclePositions/__tests__/feedFactories';
 import { setUpProvider, START_TIME } from './setUpProvider';
 
 const context = setUpProvider();

@@ -5,7 +5,7 @@ import {
   startLoopbackServer,
   type LoopbackServer,
 } from '../../../../dev/testing/loopbackServer';
-import type { TravelProvider } from '../../TravelProvider';
+import type { TravelProvider } from '../../../services/TravelProvider';
 
 type Endpoint = keyof typeof PROVIDER_PATHS;
 

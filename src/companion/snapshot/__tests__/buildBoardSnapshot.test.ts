@@ -5,7 +5,7 @@ import {
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { parseLink } from '../../../domain/links';
-import { formatIsoTime, MINUTE_MS } from '../../../domain/time';
+import { formatIsoTime, MINUTE_MS } from '../../../domain/time/time';
 import { createFavouriteQuery } from '../boardQuery';
 import { buildBoardSnapshot } from '../buildBoardSnapshot';
 

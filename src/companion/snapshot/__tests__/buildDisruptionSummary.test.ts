@@ -3,7 +3,7 @@ import {
   createIsoTime,
   parseTestTime,
 } from '../../../../dev/testing/factories';
-import { ProviderError } from '../../../api/ProviderError';
+import { ProviderError } from '../../../services/ProviderError';
 import { buildDisruptionSummary } from '../buildDisruptionSummary';
 
 const now = parseTestTime('10:00');

@@ -4,7 +4,7 @@ import {
   createTransitLeg,
   createWalkLeg,
 } from '../../../../dev/testing/factories';
-import { buildJourneySteps } from '../../../domain/journeySteps';
+import { buildJourneySteps } from '../../../domain/journeys/journeySteps';
 import { buildWatchJourney } from '../buildWatchJourney';
 
 const nextLegTimes = {

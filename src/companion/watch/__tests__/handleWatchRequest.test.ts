@@ -5,7 +5,7 @@ import nearbyRequest from '../../../../dev/companion/fixtures/request-nearby.jso
 import stateRequest from '../../../../dev/companion/fixtures/request-state.json';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createFavourite } from '../../../../dev/testing/factories';
-import { ProviderError } from '../../../api/ProviderError';
+import { ProviderError } from '../../../services/ProviderError';
 import { buildWidgetConfiguration } from '../../widgets/buildWidgetConfiguration';
 import { storeConfiguration } from '../../widgets/widgetStore';
 import { handleWatchRequest } from '../handleWatchRequest';

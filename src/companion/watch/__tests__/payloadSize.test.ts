@@ -15,7 +15,7 @@ import {
   formatIsoTime,
   HOUR_MS,
   MINUTE_MS,
-} from '../../../domain/time';
+} from '../../../domain/time/time';
 import { startPhone } from '../../__tests__/startPhone';
 import { handleWatchRequest } from '../handleWatchRequest';
 import { serializePayload } from '../payloadSize';

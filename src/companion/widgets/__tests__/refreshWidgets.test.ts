@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { getSampleStop } from '../../../../dev/fakes/travel/sampleData';
-import { ProviderError } from '../../../api/ProviderError';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { ProviderError } from '../../../services/ProviderError';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import {
   createSampleFavourites,
   flushPromises,

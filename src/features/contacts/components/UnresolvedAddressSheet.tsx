@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, DialogSheet, Text, TextField } from '../../../components/ui';
-import { createSuggestions } from '../../../domain/searchSuggestions';
-import { isSearchActive } from '../../../domain/searchText';
+import { createSuggestions } from '../../../domain/search/searchSuggestions';
+import { isSearchActive } from '../../../domain/search/searchText';
 import type { SearchResult } from '../../../domain/types';
 import { spacing } from '../../../theme';
 import { SuggestionList } from '../../search';
@@ -22,7 +22,7 @@ interface UnresolvedAddressSheetProps extends UnresolvedAddress {
 export function UnresolvedAddressSheet({
   entry,
   candidates,
-  failure,
+  errorKind,
   isLoading,
   onSearch,
   onSelect,
@@ -31,8 +31,8 @@ export function UnresolvedAddressSheet({
   const { t } = useTranslation();
   const [text, setText] = useState(entry.addressLabel);
   const statusKey = isLoading ? 'contacts.resolving' : 'contacts.unresolved';
-  const messageKey = failure
-    ? (`states.failure.${failure}` as const)
+  const messageKey = errorKind
+    ? (`states.error.${errorKind}` as const)
     : statusKey;
 
   function submitText(): void {
@@ -57,7 +57,7 @@ export function UnresolvedAddressSheet({
           onSubmitEditing={submitText}
         />
         <Button
-          label={t(failure ? 'common.retry' : 'contacts.unresolved.search')}
+          label={t(errorKind ? 'common.retry' : 'contacts.unresolved.search')}
           isDisabled={!isSearchActive(text)}
           isLoading={isLoading}
           onPress={submitText}

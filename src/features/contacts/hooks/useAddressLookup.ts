@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { createSearchQueryOptions } from '../../../api/queries/search';
+import { createSearchQueryOptions } from '../../../data/search/searchQuery';
 import { retryLoad } from '../../../components/states';
-import { findAddressMatch } from '../../../domain/addressMatching';
+import { findAddressMatch } from '../../../domain/search/addressMatching';
 import {
   buildAddressQuery,
   parseAddress,
   type ParsedAddress,
-} from '../../../domain/addressParsing';
+} from '../../../domain/search/addressParsing';
 import type { SearchResult } from '../../../domain/types';
-import { useLoadState, type LoadFailure } from '../../../hooks/useLoadState';
+import { useLoadState, type LoadErrorKind } from '../../../hooks/useLoadState';
 import { useServices } from '../../../services';
 import type { ContactEntry } from '../contactEntries';
 
@@ -17,7 +17,7 @@ export interface UnresolvedAddress {
   entry: ContactEntry;
   /** Doubtful matches, which only the traveller can accept. */
   candidates: SearchResult[];
-  failure: LoadFailure | null;
+  errorKind: LoadErrorKind | null;
   isLoading: boolean;
 }
 
@@ -47,10 +47,10 @@ export function useAddressLookup(
   });
   const loadState = useLoadState(query, undefined);
   const results = query.data?.results;
-  const failure = results ? null : loadState.failure;
+  const errorKind = results ? null : loadState.errorKind;
   const match = address && findAddressMatch(address, results ?? []);
   const needsCorrection =
-    match === null && Boolean(results || failure || editedAddress);
+    match === null && Boolean(results || errorKind || editedAddress);
 
   const handleMatch = useEffectEvent(onResolved);
   useEffect(() => {
@@ -79,7 +79,7 @@ export function useAddressLookup(
         ? {
             entry,
             candidates: results ?? [],
-            failure,
+            errorKind,
             isLoading: query.isFetching,
           }
         : null,

@@ -7,7 +7,7 @@ import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { useAddressLookup } from '../hooks/useAddressLookup';
 import { useContactEntries } from '../hooks/useContactEntries';
-import { ContactsView } from './ContactsScreen.view';
+import { ContactsScreenView } from './ContactsScreen.view';
 
 export function ContactsScreen({
   navigation,
@@ -30,7 +30,7 @@ export function ContactsScreen({
   }
 
   return (
-    <ContactsView
+    <ContactsScreenView
       status={status}
       contactEntries={contactEntries}
       lookup={lookup}

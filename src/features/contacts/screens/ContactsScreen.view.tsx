@@ -17,7 +17,7 @@ import type { AddressLookup } from '../hooks/useAddressLookup';
 import type { ContactEntries } from '../hooks/useContactEntries';
 import { useStyles } from './ContactsScreen.styles';
 
-interface ContactsViewProps {
+interface ContactsScreenViewProps {
   status: PermissionStatus | null;
   contactEntries: ContactEntries;
   lookup: AddressLookup;
@@ -28,7 +28,7 @@ interface ContactsViewProps {
   onOpenSettings: () => void;
 }
 
-export function ContactsView({
+export function ContactsScreenView({
   status,
   contactEntries,
   lookup,
@@ -37,7 +37,7 @@ export function ContactsView({
   onSelectResult,
   onRequestAccess,
   onOpenSettings,
-}: ContactsViewProps): ReactElement {
+}: ContactsScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isAccessMissing =

@@ -4,11 +4,11 @@ import {
   createFavourite,
   createIsoTime,
 } from '../../../../dev/testing/factories';
-import { ProviderError } from '../../../api/ProviderError';
-import { MAX_LATER_PAGE_COUNT } from '../../../api/queries/board';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
-import type { BoardRequest } from '../../../api/TravelProvider';
-import { SECOND_MS } from '../../../domain/time';
+import { ProviderError } from '../../../services/ProviderError';
+import { MAX_LATER_PAGE_COUNT } from '../../../data/boards/boardQueries';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import type { BoardRequest } from '../../../services/TravelProvider';
+import { SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
 
 const firstDeparture = createDeparture();

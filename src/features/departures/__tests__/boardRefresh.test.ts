@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ScenarioStep } from '../../../../dev/scenarios/Scenario';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
 
 test('a visible board sends 1 request every 30 s', async () => {

@@ -3,8 +3,8 @@ import {
   createDeparture,
   createIsoTime,
 } from '../../../../dev/testing/factories';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
-import { MINUTE_MS } from '../../../domain/time';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { MINUTE_MS } from '../../../domain/time/time';
 import type { Departure } from '../../../domain/types';
 import { getRowLabels, getRows, renderBoard } from './renderBoard';
 

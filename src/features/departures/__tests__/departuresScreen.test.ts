@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { FULL_FAVOURITES } from '../../../../dev/scenarios/departures';
 import type { ScenarioStep } from '../../../../dev/scenarios/Scenario';
 import { createFavourite } from '../../../../dev/testing/factories';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
 import { createTabLink } from '../../../domain/links';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
 
 const link = createTabLink('departures');

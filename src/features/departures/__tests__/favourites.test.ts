@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { COMMUTER } from '../../../../dev/scenarios/commuter';
 import { FULL_FAVOURITES } from '../../../../dev/scenarios/departures';
 import { createFavourite, createStop } from '../../../../dev/testing/factories';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
 import { createStopLink, createTabLink } from '../../../domain/links';
 import { loadUserData } from '../../../store';
 import { getRows, renderBoard } from './renderBoard';

@@ -5,7 +5,7 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '../../../../dev/testing/renderApp';
-import type { BoardRequest } from '../../../api/TravelProvider';
+import type { BoardRequest } from '../../../services/TravelProvider';
 import type { Board } from '../../../domain/types';
 
 interface RenderBoardOptions extends RenderAppOptions {

@@ -3,7 +3,7 @@ import {
   createDeparture,
   createFavourite,
 } from '../../../../dev/testing/factories';
-import { LINE_SEARCH_ROW_COUNT } from '../../../api/queries/board';
+import { LINE_SEARCH_ROW_COUNT } from '../../../data/boards/boardQueries';
 import { createTabLink } from '../../../domain/links';
 import type { LineDirection } from '../../../domain/types';
 import { getRows, renderBoard } from './renderBoard';

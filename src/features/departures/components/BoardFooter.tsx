@@ -32,7 +32,7 @@ export function BoardFooter({
         />
       ) : (
         <Text variant="caption" color="captionText" style={styles.message}>
-          {t(`departures.board.pagingFailure.${status}`)}
+          {t(`departures.board.pagingError.${status}`)}
         </Text>
       )}
       {status === 'failed' && (

@@ -19,7 +19,7 @@ interface BoardToolbarProps {
 
 export function BoardToolbar({
   direction,
-  loadState: { updatedAt, failure },
+  loadState: { updatedAt, errorKind },
   now,
   onChangeDirection,
   onOpenOptions,
@@ -38,7 +38,7 @@ export function BoardToolbar({
       />
       <View style={styles.trailing}>
         {/* After a failure, the Offline banner shows the time. */}
-        {updatedAt !== null && failure === null && (
+        {updatedAt !== null && errorKind === null && (
           <Text variant="caption" color="captionText" style={styles.updateTime}>
             {t('time.updatedAt', { time: formatDayAndTime(updatedAt, now) })}
           </Text>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tag, Text, TouchableCard } from '../../../components/ui';
-import { getDistinctTown, restoreStop } from '../../../domain/stop';
+import { getDistinctTown, restoreStop } from '../../../domain/places/stop';
 import type { Favourite, Stop } from '../../../domain/types';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';

@@ -5,16 +5,16 @@ import {
   createBoardQueryOptions,
   createDeparturesQueryOptions,
   LINE_SEARCH_ROW_COUNT,
-} from '../../../api/queries/board';
+} from '../../../data/boards/boardQueries';
 import { OfflineBanner } from '../../../components/states';
 import { DepartureRowSkeleton } from '../../../components/transit';
 import { ListCard, Skeleton, Text } from '../../../components/ui';
-import { getLineDirectionKey } from '../../../domain/board';
+import { getLineDirectionKey } from '../../../domain/boards/board';
 import {
   includesLineDirection,
   listLineOptions,
   toggleLineDirection,
-} from '../../../domain/lineFilter';
+} from '../../../domain/boards/lineFilter';
 import type { LineDirection, StopReference } from '../../../domain/types';
 import { useLoadState } from '../../../hooks/useLoadState';
 import { useServices } from '../../../services';
@@ -62,7 +62,7 @@ export function LineFilterEditor({
         {t('departures.lineFilter.explanation')}
       </Text>
       <ListCard>
-        {loadState.failure && <OfflineBanner loadState={loadState} />}
+        {loadState.errorKind && <OfflineBanner loadState={loadState} />}
         <LineOptionRow
           option={null}
           isChecked={lineFilter.length === 0}

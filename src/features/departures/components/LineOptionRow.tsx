@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
 import { Icon, ListRow } from '../../../components/ui';
-import type { LineOption } from '../../../domain/lineFilter';
+import type { LineOption } from '../../../domain/boards/lineFilter';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatLineDestination } from '../../../i18n/formatTransit';
 import { createStylesHook, radii, spacing } from '../../../theme';

@@ -8,8 +8,8 @@ import {
   ListRow,
   SectionTitle,
 } from '../../../components/ui';
-import { getDistinctTown, getPrimaryMode } from '../../../domain/stop';
-import { getStopKey } from '../../../domain/stopBoard';
+import { getDistinctTown, getPrimaryMode } from '../../../domain/places/stop';
+import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Stop } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';

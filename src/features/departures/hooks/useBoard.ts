@@ -5,13 +5,13 @@ import {
   createStopModesQueryOptions,
   type BoardPage,
   type BoardSelection,
-} from '../../../api/queries/board';
-import { buildBoardRows, type BoardRow } from '../../../domain/board';
+} from '../../../data/boards/boardQueries';
+import { buildBoardRows, type BoardRow } from '../../../domain/boards/board';
 import {
   applyModeFilter,
   isCompleteStop,
   listBoardModes,
-} from '../../../domain/stopBoard';
+} from '../../../domain/boards/stopBoard';
 import type { Mode } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import {

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
-import type { BoardPage } from '../../../api/queries/board';
-import { findFavourite } from '../../../domain/favourites';
-import { restoreStop } from '../../../domain/stop';
-import { isCompleteStop } from '../../../domain/stopBoard';
+import type { BoardPage } from '../../../data/boards/boardQueries';
+import { findFavourite } from '../../../domain/boards/favourites';
+import { restoreStop } from '../../../domain/places/stop';
+import { isCompleteStop } from '../../../domain/boards/stopBoard';
 import type { Stop } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';

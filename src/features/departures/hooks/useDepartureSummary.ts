@@ -4,7 +4,7 @@ import {
   createDeparturesQueryOptions,
   LINE_SEARCH_ROW_COUNT,
   type BoardPage,
-} from '../../../api/queries/board';
+} from '../../../data/boards/boardQueries';
 import {
   createDepartureRowModel,
   type DepartureRowModel,
@@ -13,8 +13,8 @@ import {
   applyLineFilter,
   buildBoardRows,
   type BoardRow,
-} from '../../../domain/board';
-import { getCommonMode } from '../../../domain/lineFilter';
+} from '../../../domain/boards/board';
+import { getCommonMode } from '../../../domain/boards/lineFilter';
 import type { LineDirection, StopReference } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
@@ -47,10 +47,10 @@ function getEmptyMessage(
   now: number,
   hasLineFilter: boolean,
 ): string | null {
-  if (loadState.failure === 'notFound') {
-    return i18n.t('states.failure.notFound.title');
+  if (loadState.errorKind === 'notFound') {
+    return i18n.t('states.error.notFound.title');
   }
-  if (loadState.failure !== null) {
+  if (loadState.errorKind !== null) {
     return i18n.t('departures.summary.failed');
   }
   // An old response has no rows left, which does not mean that nothing departs.

@@ -1,7 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
-import { findFavourite, matchesStoredStop } from '../../../domain/favourites';
+import {
+  findFavourite,
+  matchesStoredStop,
+} from '../../../domain/boards/favourites';
 import { MAX_FAVOURITE_COUNT } from '../../../domain/limits';
 import type { Favourite, Stop } from '../../../domain/types';
 import {

@@ -4,7 +4,7 @@ import {
   createLaterPagesQueryOptions,
   type BoardPage,
   type BoardSelection,
-} from '../../../api/queries/board';
+} from '../../../data/boards/boardQueries';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useServices } from '../../../services';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { BoardPage } from '../../../api/queries/board';
+import type { BoardPage } from '../../../data/boards/boardQueries';
 import type { StopReference } from '../../../domain/types';
 import { useUserDataActions } from '../../../store';
 

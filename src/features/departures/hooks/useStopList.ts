@@ -1,11 +1,11 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { ProviderError } from '../../../api/ProviderError';
+import { ProviderError } from '../../../services/ProviderError';
 import {
   createDeparturesQueryOptions,
   type BoardPage,
-} from '../../../api/queries/board';
+} from '../../../data/boards/boardQueries';
 import type { StopReference } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useLoadState, type LoadState } from '../../../hooks/useLoadState';

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { restoreStop } from '../../../domain/stop';
+import { restoreStop } from '../../../domain/places/stop';
 import type { Stop } from '../../../domain/types';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { useUserData } from '../../../store';

@@ -8,7 +8,7 @@ import {
   StateMessage,
   TextField,
 } from '../../../components/ui';
-import { isSearchActive } from '../../../domain/searchText';
+import { isSearchActive } from '../../../domain/search/searchText';
 import { SearchResults } from '../../search';
 import {
   StoredStopList,

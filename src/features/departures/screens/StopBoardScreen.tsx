@@ -2,7 +2,10 @@ import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ScreenHeader } from '../../../components/ui';
-import { createStopLocation, getDistinctTown } from '../../../domain/stop';
+import {
+  createStopLocation,
+  getDistinctTown,
+} from '../../../domain/places/stop';
 import type { BoardDirection, Mode } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUpdatePlanForm } from '../../../store';

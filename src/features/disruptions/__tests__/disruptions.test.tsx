@@ -9,8 +9,8 @@ import {
   createTestJourney,
 } from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { ProviderError } from '../../../api/ProviderError';
-import { MINUTE_MS } from '../../../domain/time';
+import { ProviderError } from '../../../services/ProviderError';
+import { MINUTE_MS } from '../../../domain/time/time';
 
 const link = 'zometeen://disruptions';
 

@@ -9,7 +9,7 @@ import {
   DISRUPTION_CATEGORIES,
   type DisruptionCategory,
   type DisruptionEntry,
-} from '../../../domain/disruptionList';
+} from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { formatDayAndTime } from '../../../i18n/formatTime';

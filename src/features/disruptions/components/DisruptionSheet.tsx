@@ -13,10 +13,10 @@ import {
   Tag,
   Text,
 } from '../../../components/ui';
-import { getDisruptionCategory } from '../../../domain/disruptionList';
+import { getDisruptionCategory } from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
 import { CATEGORY_APPEARANCE } from '../categoryAppearance';
-import { formatPeriod } from '../formatPeriod';
+import { formatPeriod } from '../../../i18n/formatPeriod';
 
 interface DisruptionSheetProps {
   disruption: Disruption;

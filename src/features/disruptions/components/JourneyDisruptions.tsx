@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { IconTile, ListCard, ListRow } from '../../../components/ui';
-import { getDisruptionCategory } from '../../../domain/disruptionList';
+import { getDisruptionCategory } from '../../../domain/disruptions/disruptionList';
 import type { Disruption, Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { CATEGORY_APPEARANCE } from '../categoryAppearance';

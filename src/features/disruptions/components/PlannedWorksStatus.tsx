@@ -21,7 +21,7 @@ export function PlannedWorksStatus({
   if (loadState.updatedAt !== null) {
     return null;
   }
-  if (loadState.failure === null) {
+  if (loadState.errorKind === null) {
     return (
       <Skeleton>
         <Card>
@@ -33,7 +33,7 @@ export function PlannedWorksStatus({
   return (
     <>
       <Text color="secondaryText" style={styles.text}>
-        {t('disruptions.plannedFailure')}
+        {t('disruptions.plannedError')}
       </Text>
       <Button
         variant="text"

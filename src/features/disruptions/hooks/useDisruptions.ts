@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createDisruptionsQueryOptions } from '../../../api/queries/disruptions';
-import type { DisruptionScope } from '../../../api/TravelProvider';
-import { mergeDisruptionLists } from '../../../domain/disruptionList';
+import { createDisruptionsQueryOptions } from '../../../data/disruptions/disruptionsQuery';
+import type { DisruptionScope } from '../../../services/TravelProvider';
+import { mergeDisruptionLists } from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useLoadState, type LoadState } from '../../../hooks/useLoadState';

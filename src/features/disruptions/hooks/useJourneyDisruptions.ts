@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { filterJourneyDisruptions } from '../../../domain/disruptionRelevance';
-import { getLegArrivalTime } from '../../../domain/leg';
+import { filterJourneyDisruptions } from '../../../domain/disruptions/disruptionRelevance';
+import { getLegArrivalTime } from '../../../domain/journeys/leg';
 import type { Disruption, Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDisruptions } from './useDisruptions';

@@ -2,13 +2,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import {
   buildDisruptionEntries,
   filterEntriesByStation,
-} from '../../../domain/disruptionList';
+} from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';
 import { DisruptionSheet } from '../components/DisruptionSheet';
 import { useDisruptions } from '../hooks/useDisruptions';
-import { DisruptionsView } from './DisruptionsScreen.view';
+import { DisruptionsScreenView } from './DisruptionsScreen.view';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 10;
 
@@ -29,7 +29,7 @@ export function DisruptionsScreen(): ReactElement {
 
   return (
     <>
-      <DisruptionsView
+      <DisruptionsScreenView
         entries={filterEntriesByStation(entries, searchText)}
         isSearchable={
           entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || searchText !== ''

@@ -12,7 +12,7 @@ import {
   TextField,
   type StateMessageProps,
 } from '../../../components/ui';
-import type { DisruptionEntry } from '../../../domain/disruptionList';
+import type { DisruptionEntry } from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { spacing } from '../../../theme';
@@ -20,7 +20,7 @@ import { DisruptionList } from '../components/DisruptionList';
 import { PlannedWorksStatus } from '../components/PlannedWorksStatus';
 import { styles } from './DisruptionsScreen.styles';
 
-interface DisruptionsViewProps {
+interface DisruptionsScreenViewProps {
   entries: DisruptionEntry[];
   isSearchable: boolean;
   searchText: string;
@@ -41,7 +41,7 @@ const SKELETON = (
   </View>
 );
 
-export function DisruptionsView({
+export function DisruptionsScreenView({
   entries,
   isSearchable,
   searchText,
@@ -50,7 +50,7 @@ export function DisruptionsView({
   now,
   onSearchTextChange,
   onDisruptionPress,
-}: DisruptionsViewProps): ReactElement {
+}: DisruptionsScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const isFiltered = searchText.trim() !== '';
   const isEmpty = entries.length === 0 && plannedLoadState.updatedAt !== null;

@@ -10,7 +10,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   LIVE_REFETCH_INTERVAL_MS,
   MAX_CACHE_AGE_MS,
-} from '../../../api/queryClient';
+} from '../../../data/queryClient';
 import { loadUserData } from '../../../store';
 
 const { imminent, tomorrow, yesterday } = SAMPLE_JOURNEYS;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScreenHeader, Text, type Action } from '../../../components/ui';
-import type { RecoveryPoint } from '../../../domain/recovery';
+import type { RecoveryPoint } from '../../../domain/journeys/recovery';
 import type { Journey, Location } from '../../../domain/types';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';

@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isJourneyActive, isJourneyExpired } from '../../../domain/guidance';
+import {
+  isJourneyActive,
+  isJourneyExpired,
+} from '../../../domain/journeys/guidance';
 import {
   isBlockingStatus,
   type JourneyStatus,
-} from '../../../domain/journeyStatus';
-import { findNextStep } from '../../../domain/journeySteps';
+} from '../../../domain/journeys/journeyStatus';
+import { findNextStep } from '../../../domain/journeys/journeySteps';
 import type { Journey } from '../../../domain/types';
-import { describeBlockingStatus, describeStep } from '../../journeys';
+import {
+  describeBlockingStatus,
+  describeStep,
+} from '../../../i18n/describeGuidance';
 import { JourneyBanner } from './JourneyBanner';
 
 interface JourneyGuidanceProps {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { TransitMap } from '../../../components/transit';
-import { getRouteCoordinates } from '../../../domain/geometry';
-import { isTransitLeg } from '../../../domain/leg';
+import { getRouteCoordinates } from '../../../domain/places/geometry';
+import { isTransitLeg } from '../../../domain/journeys/leg';
 import type { Leg } from '../../../domain/types';
 import type { MapMarker, MapPolyline } from '../../../services';
 import {

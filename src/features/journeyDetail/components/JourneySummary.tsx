@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
-import { calculateJourneyMinutes } from '../../../domain/journey';
+import { calculateJourneyMinutes } from '../../../domain/journeys/journey';
 import type { Journey } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
@@ -14,8 +14,8 @@ import {
   formatJourneyDay,
   formatJourneyTransfers,
   formatSpokenPeriod,
-  JourneyTimes,
-} from '../../journeys';
+} from '../../../i18n/formatJourney';
+import { JourneyTimes } from '../../journeys';
 
 /** In a narrower window, the button's icon would wrap the times. */
 const MIN_WIDTH_FOR_ICON = 360;

@@ -1,8 +1,8 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createJourneyQueryKey } from '../../../api/queries/journey';
-import { isJourneyRefreshable } from '../../../domain/guidance';
-import { getRefreshTime } from '../../../domain/realtimeMerge';
+import { createJourneyQueryKey } from '../../../data/journeys/journeyQuery';
+import { isJourneyRefreshable } from '../../../domain/journeys/guidance';
+import { getRefreshTime } from '../../../domain/journeys/realtimeMerge';
 import type { Journey } from '../../../domain/types';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { useUserData } from '../../../store';

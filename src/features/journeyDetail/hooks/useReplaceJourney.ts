@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { createJourneyQueryKey } from '../../../api/queries/journey';
+import { createJourneyQueryKey } from '../../../data/journeys/journeyQuery';
 import { showToast } from '../../../components/ui';
 import type { Journey } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';

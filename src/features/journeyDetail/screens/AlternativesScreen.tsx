@@ -6,7 +6,10 @@ import {
   StateMessage,
   type Action,
 } from '../../../components/ui';
-import { applyAlternative, findRecoveryPoint } from '../../../domain/recovery';
+import {
+  applyAlternative,
+  findRecoveryPoint,
+} from '../../../domain/journeys/recovery';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../../types/navigation';
 import { AlternativeList } from '../components/AlternativeList';

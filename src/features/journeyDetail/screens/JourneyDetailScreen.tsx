@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
-import { createReturnSearch } from '../../../domain/returnJourney';
+import { createReturnSearch } from '../../../domain/journeys/returnJourney';
 import type { Journey, TransitLeg } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services';

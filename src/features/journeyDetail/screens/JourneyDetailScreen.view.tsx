@@ -9,7 +9,7 @@ import { Button } from '../../../components/ui';
 import {
   getJourneyStatus,
   isCancellationStatus,
-} from '../../../domain/journeyStatus';
+} from '../../../domain/journeys/journeyStatus';
 import type { Journey, TransitLeg } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { LoadState } from '../../../hooks/useLoadState';

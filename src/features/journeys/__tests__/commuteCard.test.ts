@@ -4,7 +4,7 @@ import { getSampleLocation } from '../../../../dev/fakes/travel/sampleData';
 import { COMMUTER } from '../../../../dev/scenarios/commuter';
 import { createSavedJourney } from '../../../../dev/scenarios/journeysData';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 
 const { places } = COMMUTER.userData;
 const userData = { places };

@@ -4,7 +4,7 @@ import {
   RESULTS_LINK,
 } from '../../../../dev/scenarios/journeysResults';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { MINUTE_MS } from '../../../domain/time';
+import { MINUTE_MS } from '../../../domain/time/time';
 
 const link = RESULTS_LINK;
 

@@ -8,7 +8,7 @@ import {
 } from '../../../../dev/scenarios/journeysResults';
 import { createIsoTime } from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { HOUR_MS } from '../../../domain/time';
+import { HOUR_MS } from '../../../domain/time/time';
 import type { JourneyEnd } from '../../../domain/types';
 import { loadUserData } from '../../../store';
 

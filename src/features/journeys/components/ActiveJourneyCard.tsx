@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TagProps } from '../../../components/ui';
-import { findActiveJourney, isJourneyPolled } from '../../../domain/guidance';
+import {
+  findActiveJourney,
+  isJourneyPolled,
+} from '../../../domain/journeys/guidance';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { useUserData } from '../../../store';
@@ -27,9 +30,9 @@ export function ActiveJourneyCard(): ReactElement | null {
     return null;
   }
 
-  const { failure, updatedAt } = loadState;
+  const { errorKind, updatedAt } = loadState;
   const offlineTag: TagProps | null =
-    failure !== null && updatedAt !== null
+    errorKind !== null && updatedAt !== null
       ? {
           label: t('states.offlineSince', {
             time: formatDayAndTime(updatedAt, now),

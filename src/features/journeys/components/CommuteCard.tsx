@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { createCommuteQueryOptions } from '../../../api/queries/journeyCommute';
-import { getOutwardCommute, type Commute } from '../../../domain/commute';
-import { findActiveJourney } from '../../../domain/guidance';
-import { getAvailableJourneys } from '../../../domain/journeyList';
-import { isSamePosition } from '../../../domain/planValidation';
+import { createCommuteQueryOptions } from '../../../data/plans/commuteQuery';
+import {
+  getOutwardCommute,
+  type Commute,
+} from '../../../domain/journeys/commute';
+import { findActiveJourney } from '../../../domain/journeys/guidance';
+import { getAvailableJourneys } from '../../../domain/journeys/journeyList';
+import { isSamePosition } from '../../../domain/journeys/planValidation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { selectTravelOptions, useUserData } from '../../../store';

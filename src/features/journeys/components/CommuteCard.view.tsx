@@ -13,9 +13,9 @@ import {
   Text,
   TouchableCard,
 } from '../../../components/ui';
-import type { Commute } from '../../../domain/commute';
-import { getJourneyDepartureTime } from '../../../domain/journey';
-import { getJourneyStatus } from '../../../domain/journeyStatus';
+import type { Commute } from '../../../domain/journeys/commute';
+import { getJourneyDepartureTime } from '../../../domain/journeys/journey';
+import { getJourneyStatus } from '../../../domain/journeys/journeyStatus';
 import type { Journey } from '../../../domain/types';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
@@ -25,7 +25,7 @@ import {
   formatSpokenLines,
   formatSpokenPeriod,
   formatTimeUntil,
-} from '../formatJourney';
+} from '../../../i18n/formatJourney';
 import { CardRow } from './CardRow';
 import { JourneyTimes } from './JourneyTimes';
 import { LegBar } from './LegBar';

@@ -7,18 +7,21 @@ import {
   TouchableCard,
   type TagProps,
 } from '../../../components/ui';
-import { getJourneyPhase } from '../../../domain/guidance';
-import { getJourneyArrivalTime } from '../../../domain/journey';
+import { getJourneyPhase } from '../../../domain/journeys/guidance';
+import { getJourneyArrivalTime } from '../../../domain/journeys/journey';
 import {
   getJourneyStatus,
   isBlockingStatus,
-} from '../../../domain/journeyStatus';
-import { findNextStep } from '../../../domain/journeySteps';
+} from '../../../domain/journeys/journeyStatus';
+import { findNextStep } from '../../../domain/journeys/journeySteps';
 import type { Journey, Place } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
-import { describeBlockingStatus, describeStep } from '../describeGuidance';
-import { createStatusTag, formatEndName } from '../formatJourney';
+import {
+  describeBlockingStatus,
+  describeStep,
+} from '../../../i18n/describeGuidance';
+import { createStatusTag, formatEndName } from '../../../i18n/formatJourney';
 import { CardRow } from './CardRow';
 import { LegBar } from './LegBar';
 

@@ -11,13 +11,13 @@ import {
 import {
   calculateJourneyMinutes,
   getJourneyDepartureTime,
-} from '../../../domain/journey';
-import { hasFirstVehicleDeparted } from '../../../domain/journeyList';
+} from '../../../domain/journeys/journey';
+import { hasFirstVehicleDeparted } from '../../../domain/journeys/journeyList';
 import {
   getJourneyStatus,
   isBlockingStatus,
   isCancellationStatus,
-} from '../../../domain/journeyStatus';
+} from '../../../domain/journeys/journeyStatus';
 import type { Journey, Leg } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import {
@@ -33,7 +33,7 @@ import {
   formatSpokenLines,
   formatSpokenPeriod,
   formatTimeUntil,
-} from '../formatJourney';
+} from '../../../i18n/formatJourney';
 import { CardRow } from './CardRow';
 import { JourneyTimes } from './JourneyTimes';
 import { LegBar } from './LegBar';

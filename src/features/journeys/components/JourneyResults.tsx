@@ -16,7 +16,7 @@ import {
   findFastestJourney,
   getAvailableJourneys,
   type PageDirection,
-} from '../../../domain/journeyList';
+} from '../../../domain/journeys/journeyList';
 import type { Journey, Leg } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { i18n } from '../../../i18n/i18n';

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from '../../../components/ui';
-import { calculateDelayMinutes, getDisplayedTime } from '../../../domain/time';
+import {
+  calculateDelayMinutes,
+  getDisplayedTime,
+} from '../../../domain/time/time';
 import type { Journey } from '../../../domain/types';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay } from '../../../i18n/formatTransit';

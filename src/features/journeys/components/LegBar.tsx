@@ -3,8 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MODE_ICONS } from '../../../components/transit';
 import { Text } from '../../../components/ui';
-import { calculateLegMinutes, isTransitLeg } from '../../../domain/leg';
-import { selectSummaryLegs } from '../../../domain/legSummary';
+import {
+  calculateLegMinutes,
+  isTransitLeg,
+} from '../../../domain/journeys/leg';
+import { selectSummaryLegs } from '../../../domain/journeys/legSummary';
 import type { Leg } from '../../../domain/types';
 import {
   getContrastingTextColor,

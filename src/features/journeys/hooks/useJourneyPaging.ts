@@ -7,18 +7,18 @@ import { useTranslation } from 'react-i18next';
 import {
   loadJourneyPage,
   type JourneyPlan,
-} from '../../../api/queries/journeyPlan';
-import type { Timestamped } from '../../../api/timestamped';
+} from '../../../data/plans/planQuery';
+import type { Timestamped } from '../../../data/timestamped';
 import type {
   JourneyPage,
   JourneyPageCursor,
   PlanRequest,
-} from '../../../api/TravelProvider';
+} from '../../../services/TravelProvider';
 import { showToast } from '../../../components/ui';
 import {
   addJourneyPage,
   type PageDirection,
-} from '../../../domain/journeyList';
+} from '../../../domain/journeys/journeyList';
 import { useJourneyQueryServices } from './useJourneyQueryServices';
 
 export interface JourneyPaging {
@@ -67,7 +67,7 @@ export function useJourneyPaging(
     onSuccess: addPage,
   });
 
-  function showWarning(messageKey: 'emptyPage' | 'pageFailure'): void {
+  function showWarning(messageKey: 'emptyPage' | 'pageError'): void {
     showToast({
       message: t(`journeys.results.${messageKey}.${direction}`),
       severity: 'warning',
@@ -90,7 +90,7 @@ export function useJourneyPaging(
               showWarning('emptyPage');
             }
           },
-          onError: () => showWarning('pageFailure'),
+          onError: () => showWarning('pageError'),
         },
       ),
   };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import {
   createJourneyPlanQueryOptions,
   JourneySearchError,
-} from '../../../api/queries/journeyPlan';
-import type { PageDirection } from '../../../domain/journeyList';
+} from '../../../data/plans/planQuery';
+import type { PageDirection } from '../../../domain/journeys/journeyList';
 import type { Journey, JourneySearch } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useLoadState, type LoadState } from '../../../hooks/useLoadState';
@@ -24,7 +24,7 @@ export interface JourneyPlanState {
   journeys: Journey[];
   loadState: LoadState;
   /** Why no request was sent; null while an earlier result is on screen. */
-  searchFailure: JourneySearchError['reason'] | null;
+  searchErrorKind: JourneySearchError['reason'] | null;
   paging: Record<PageDirection, JourneyPaging | null>;
   /** Plans again without travel options and via stop; null when none applies. */
   ignoreOptions: (() => void) | null;
@@ -66,7 +66,7 @@ export function useJourneyPlan(
       : search,
     journeys,
     loadState,
-    searchFailure:
+    searchErrorKind:
       !plan && query.error instanceof JourneySearchError
         ? query.error.reason
         : null,

@@ -1,5 +1,5 @@
-import type { JourneyQueryServices } from '../../../api/queries/journey';
-import { mergeNewerCopy } from '../../../domain/realtimeMerge';
+import type { JourneyQueryServices } from '../../../data/journeys/journeyQuery';
+import { mergeNewerCopy } from '../../../domain/journeys/realtimeMerge';
 import { useServices } from '../../../services';
 import { useUserDataActions } from '../../../store';
 

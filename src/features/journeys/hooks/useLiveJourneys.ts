@@ -1,8 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
-import { createJourneyQueryOptions } from '../../../api/queries/journey';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
-import { isJourneyPolled } from '../../../domain/guidance';
-import { getRefreshTime, mergeNewerCopy } from '../../../domain/realtimeMerge';
+import { createJourneyQueryOptions } from '../../../data/journeys/journeyQuery';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { isJourneyPolled } from '../../../domain/journeys/guidance';
+import {
+  getRefreshTime,
+  mergeNewerCopy,
+} from '../../../domain/journeys/realtimeMerge';
 import type { Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';

@@ -16,7 +16,7 @@ export function useRemoveJourneys(): (journeys: Journey[]) => Promise<void> {
         const results = await Promise.all(journeys.map(saveJourney));
         if (results.includes('limitReached')) {
           showToast({
-            message: t('saved.restoreFailure', {
+            message: t('saved.restoreError', {
               maxCount: MAX_SAVED_JOURNEY_COUNT,
             }),
             severity: 'warning',

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../../components/ui';
-import { capitalizeFirstLetter } from '../../../domain/text';
+import { capitalizeFirstLetter } from '../../../domain/search/text';
 import type { Journey, JourneySearch } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { usePermission } from '../../../hooks/usePermission';
@@ -13,7 +13,7 @@ import {
 } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
 import type { ScreenProps, StackParamList } from '../../../types/navigation';
-import { formatEndLabel } from '../formatJourney';
+import { formatEndLabel } from '../../../i18n/formatJourney';
 import { useJourneyPlan } from '../hooks/useJourneyPlan';
 import { ResultsScreenView } from './ResultsScreen.view';
 

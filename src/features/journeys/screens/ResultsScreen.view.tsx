@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  LOCATION_PROBLEM_BY_PERMISSION,
+  LOCATION_ERROR_BY_PERMISSION,
   LocationMessage,
 } from '../../../components/states';
 import { StateMessage, type Action } from '../../../components/ui';
@@ -33,34 +33,34 @@ export function ResultsScreenView({
   onRetryLocation,
 }: ResultsScreenViewProps): ReactElement {
   const { t } = useTranslation();
-  const { searchFailure, loadState } = plan;
+  const { searchErrorKind, loadState } = plan;
   const editAction: Action = {
     label: t('journeys.results.editSearch'),
     onPress: onEditSearch,
   };
 
-  if (searchFailure === 'sameEnds') {
+  if (searchErrorKind === 'sameEnds') {
     return (
       <StateMessage
         icon={MapPinCheck}
         title={t('journeys.results.sameEnds')}
-        text={t('planner.problem.sameEnds')}
+        text={t('planner.error.sameEnds')}
         action={editAction}
       />
     );
   }
-  if (searchFailure !== null) {
-    const permissionProblem =
-      locationStatus && LOCATION_PROBLEM_BY_PERMISSION[locationStatus];
+  if (searchErrorKind !== null) {
+    const permissionErrorKind =
+      locationStatus && LOCATION_ERROR_BY_PERMISSION[locationStatus];
     return (
       <LocationMessage
-        problem={permissionProblem ?? searchFailure}
+        errorKind={permissionErrorKind ?? searchErrorKind}
         onRetry={onRetryLocation}
         secondaryAction={editAction}
       />
     );
   }
-  if (loadState.failure === 'offline' && loadState.updatedAt === null) {
+  if (loadState.errorKind === 'offline' && loadState.updatedAt === null) {
     return (
       <StateMessage
         icon={WifiOff}
@@ -74,14 +74,14 @@ export function ResultsScreenView({
     );
   }
   if (
-    loadState.failure === 'outsideTimetable' &&
+    loadState.errorKind === 'outsideTimetable' &&
     loadState.updatedAt === null
   ) {
     return (
       <StateMessage
         icon={CalendarX}
-        title={t('states.failure.outsideTimetable.title')}
-        text={t('states.failure.outsideTimetable.text')}
+        title={t('states.error.outsideTimetable.title')}
+        text={t('states.error.outsideTimetable.text')}
         action={editAction}
       />
     );

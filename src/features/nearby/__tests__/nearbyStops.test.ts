@@ -5,9 +5,9 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '../../../../dev/testing/renderApp';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
 import { createTabLink } from '../../../domain/links';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 
 const POSITION = { lat: 52.3657, lon: 4.8815 };
 const KONINGSPLEIN_POSITION = { lat: 52.3678, lon: 4.8892 };

@@ -71,7 +71,7 @@ test('the retry button restarts positioning after a timeout', async () => {
       jest
         .spyOn(locationService, 'watchPosition')
         .mockImplementationOnce(listener => {
-          listener({ position: null, failure: 'timeout' });
+          listener({ position: null, errorKind: 'timeout' });
           return () => {};
         }),
   });

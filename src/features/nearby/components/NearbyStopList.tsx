@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, ProviderContent } from '../../../components/states';
 import { Divider, type Action } from '../../../components/ui';
-import type { NearbyStop } from '../../../domain/nearby';
-import { getStopKey } from '../../../domain/stopBoard';
+import type { NearbyStop } from '../../../domain/boards/nearby';
+import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Stop } from '../../../domain/types';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { useStopList } from '../../departures';
@@ -27,11 +27,11 @@ interface NearbyStopListProps {
 function mergeLoadStates(stops: LoadState, departures: LoadState): LoadState {
   return {
     updatedAt: departures.updatedAt,
-    failure: stops.failure ?? departures.failure,
+    errorKind: stops.errorKind ?? departures.errorKind,
     isRefreshing: stops.isRefreshing || departures.isRefreshing,
     refreshData: () =>
       [stops, departures]
-        .filter(({ failure }) => failure !== null)
+        .filter(({ errorKind }) => errorKind !== null)
         .forEach(({ refreshData }) => refreshData()),
   };
 }

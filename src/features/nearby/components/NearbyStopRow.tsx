@@ -3,7 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
-import { estimateWalkMinutes, type NearbyStop } from '../../../domain/nearby';
+import {
+  estimateWalkMinutes,
+  type NearbyStop,
+} from '../../../domain/boards/nearby';
 import type { Stop } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatDuration } from '../../../i18n/formatTime';

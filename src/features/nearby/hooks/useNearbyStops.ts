@@ -3,9 +3,12 @@ import { useMemo } from 'react';
 import {
   createNearbyStopsQueryOptions,
   getCachedNearbyStops,
-} from '../../../api/queries/nearby';
-import { selectNearbyStops, type NearbyStop } from '../../../domain/nearby';
-import { restoreStop } from '../../../domain/stop';
+} from '../../../data/nearby/nearbyQuery';
+import {
+  selectNearbyStops,
+  type NearbyStop,
+} from '../../../domain/boards/nearby';
+import { restoreStop } from '../../../domain/places/stop';
 import type { Coordinates } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useLoadState, type LoadState } from '../../../hooks/useLoadState';
@@ -31,7 +34,7 @@ export function useNearbyStops(position: Coordinates | null): NearbyStops {
   });
   const response = query.data;
   const loadState = useLoadState(query, response?.receivedAt);
-  const hasFailed = loadState.failure !== null;
+  const hasFailed = loadState.errorKind !== null;
 
   const nearbyStops = useMemo(() => {
     if (position === null) {

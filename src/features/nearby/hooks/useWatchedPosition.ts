@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import {
-  LOCATION_PROBLEM_BY_PERMISSION,
-  type LocationProblem,
+  LOCATION_ERROR_BY_PERMISSION,
+  type LocationErrorKind,
 } from '../../../components/states';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { usePermission } from '../../../hooks/usePermission';
@@ -15,7 +15,7 @@ import {
 interface WatchedPosition {
   /** Null until the first fix. */
   position: DevicePosition | null;
-  problem: LocationProblem | null;
+  errorKind: LocationErrorKind | null;
   isPermissionLimited: boolean;
   /** Prompts for the permission, or restarts the watch once it is granted. */
   retryPositioning: () => void;
@@ -50,10 +50,10 @@ export function useWatchedPosition(): WatchedPosition {
     setRetryCount(count => count + 1);
   }
 
-  const permissionProblem = status && LOCATION_PROBLEM_BY_PERMISSION[status];
+  const permissionErrorKind = status && LOCATION_ERROR_BY_PERMISSION[status];
   return {
     position: result?.position ?? null,
-    problem: permissionProblem ?? result?.failure ?? null,
+    errorKind: permissionErrorKind ?? result?.errorKind ?? null,
     isPermissionLimited: status === 'limited',
     retryPositioning: isGranted ? restartWatch : requestPermission,
   };

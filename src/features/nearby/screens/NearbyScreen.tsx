@@ -11,9 +11,11 @@ import { NearbyScreenView } from './NearbyScreen.view';
 export function NearbyScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { position, problem, isPermissionLimited, retryPositioning } =
+  const { position, errorKind, isPermissionLimited, retryPositioning } =
     useWatchedPosition();
-  const { nearbyStops, loadState } = useNearbyStops(problem ? null : position);
+  const { nearbyStops, loadState } = useNearbyStops(
+    errorKind ? null : position,
+  );
 
   const openStop = useCallback(
     (stop: Stop) => navigation.navigate('StopBoard', { stop }),
@@ -29,10 +31,10 @@ export function NearbyScreen(): ReactElement {
       }),
   };
 
-  if (problem !== null) {
+  if (errorKind !== null) {
     return (
       <LocationMessage
-        problem={problem}
+        errorKind={errorKind}
         onRetry={retryPositioning}
         secondaryAction={searchAction}
       />

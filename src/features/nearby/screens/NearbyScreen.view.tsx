@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MapSheet, SectionTitle, type Action } from '../../../components/ui';
 import { NEARBY_RADIUS_METERS } from '../../../domain/limits';
-import type { NearbyStop } from '../../../domain/nearby';
+import type { NearbyStop } from '../../../domain/boards/nearby';
 import type { Stop } from '../../../domain/types';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { formatDistance } from '../../../i18n/formatTransit';
@@ -34,7 +34,8 @@ export function NearbyScreenView({
 }: NearbyScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const count = nearbyStops.length;
-  const isLoading = loadState.updatedAt === null && loadState.failure === null;
+  const isLoading =
+    loadState.updatedAt === null && loadState.errorKind === null;
   const sheet = useSheetLayout(count === 0 && !isLoading);
   const radius = formatDistance(NEARBY_RADIUS_METERS);
 

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Callout, TextField } from '../../../components/ui';
-import { isSearchActive } from '../../../domain/searchText';
+import { isSearchActive } from '../../../domain/search/searchText';
 import type { Location } from '../../../domain/types';
 import { spacing } from '../../../theme';
 import { SearchResults } from '../../search';
 import { useCurrentAddress } from '../hooks/useCurrentAddress';
-import { LocationProblemSheet } from './LocationProblemSheet';
+import { LocationErrorSheet } from './LocationErrorSheet';
 
 interface PlaceEditorProps {
   text: string;
@@ -21,7 +21,7 @@ function CurrentAddressButton({
   onSelect,
 }: Pick<PlaceEditorProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation();
-  const { findAddress, isLoading, problem, locator } =
+  const { findAddress, isLoading, errorKind, locator } =
     useCurrentAddress(onSelect);
   return (
     <>
@@ -32,14 +32,14 @@ function CurrentAddressButton({
         isLoading={isLoading}
         onPress={findAddress}
       />
-      {problem && (
+      {errorKind && (
         <Callout
           icon={CircleAlert}
           severity="warning"
-          text={t(`places.problem.${problem}`)}
+          text={t(`places.error.${errorKind}`)}
         />
       )}
-      <LocationProblemSheet locator={locator} />
+      <LocationErrorSheet locator={locator} />
     </>
   );
 }

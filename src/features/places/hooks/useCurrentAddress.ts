@@ -9,12 +9,12 @@ import {
   type LocationFix,
 } from './useDeviceLocator';
 
-type AddressProblem = 'approximate' | 'noAddress' | 'lookupFailed';
+type AddressErrorKind = 'approximate' | 'noAddress' | 'lookupFailed';
 
 interface CurrentAddress {
   findAddress: () => void;
   isLoading: boolean;
-  problem: AddressProblem | null;
+  errorKind: AddressErrorKind | null;
   locator: DeviceLocator;
 }
 
@@ -23,7 +23,7 @@ export function useCurrentAddress(
   onFound: (location: Location) => void,
 ): CurrentAddress {
   const { travelProvider } = useServices();
-  const [problem, setProblem] = useState<AddressProblem | null>(null);
+  const [errorKind, setErrorKind] = useState<AddressErrorKind | null>(null);
   const lookup = useMutation({
     mutationFn: (position: Coordinates) =>
       travelProvider.findNearestAddress(position),
@@ -32,15 +32,15 @@ export function useCurrentAddress(
 
   function lookUpAddress({ isApproximate, ...position }: LocationFix): void {
     if (isApproximate) {
-      setProblem('approximate');
+      setErrorKind('approximate');
       return;
     }
     lookup.mutate(position, {
       onSuccess: address =>
         address === null
-          ? setProblem('noAddress')
+          ? setErrorKind('noAddress')
           : onFound({ ...address, ...position, type: 'gps' }),
-      onError: () => setProblem('lookupFailed'),
+      onError: () => setErrorKind('lookupFailed'),
     });
   }
 
@@ -49,11 +49,11 @@ export function useCurrentAddress(
   return {
     findAddress() {
       Keyboard.dismiss();
-      setProblem(null);
+      setErrorKind(null);
       locator.locateDevice();
     },
     isLoading: locator.isLocating || lookup.isPending,
-    problem,
+    errorKind,
     locator,
   };
 }

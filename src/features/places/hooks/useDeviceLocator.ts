@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import {
-  LOCATION_PROBLEM_BY_PERMISSION,
-  type LocationProblem,
+  LOCATION_ERROR_BY_PERMISSION,
+  type LocationErrorKind,
 } from '../../../components/states';
 import type { Coordinates } from '../../../domain/types';
 import { usePermission } from '../../../hooks/usePermission';
@@ -25,21 +25,21 @@ export interface DeviceLocator {
   /** Requests the permission where needed, then one position. */
   locateDevice: () => void;
   isLocating: boolean;
-  problem: LocationProblem | null;
-  dismissProblem: () => void;
+  errorKind: LocationErrorKind | null;
+  dismissError: () => void;
 }
 
 async function getLocationFix(
   locationService: LocationService,
   status: PermissionStatus,
-): Promise<LocationFix | LocationProblem> {
-  const permissionProblem = LOCATION_PROBLEM_BY_PERMISSION[status];
-  if (permissionProblem !== null) {
-    return permissionProblem;
+): Promise<LocationFix | LocationErrorKind> {
+  const permissionErrorKind = LOCATION_ERROR_BY_PERMISSION[status];
+  if (permissionErrorKind !== null) {
+    return permissionErrorKind;
   }
-  const { position, failure } = await locationService.getCurrentPosition();
+  const { position, errorKind } = await locationService.getCurrentPosition();
   if (position === null) {
-    return failure;
+    return errorKind;
   }
   const { lat, lon, accuracyMeters } = position;
   const isApproximate =
@@ -53,7 +53,7 @@ export function useDeviceLocator(
 ): DeviceLocator {
   const { locationService, permissionService, appStateMonitor } = useServices();
   const { status, requestPermission } = usePermission('location');
-  const [problem, setProblem] = useState<LocationProblem | null>(null);
+  const [errorKind, setErrorKind] = useState<LocationErrorKind | null>(null);
 
   const { mutate, reset, isPending } = useMutation({
     mutationFn: async (pendingStatus: Promise<PermissionStatus>) =>
@@ -62,11 +62,11 @@ export function useDeviceLocator(
   });
   useFocusEffect(useCallback(() => reset, [reset]));
 
-  function handleResult(result: LocationFix | LocationProblem): void {
+  function handleResult(result: LocationFix | LocationErrorKind): void {
     if (typeof result === 'string') {
-      setProblem(result);
+      setErrorKind(result);
     } else {
-      setProblem(null);
+      setErrorKind(null);
       onLocated(result);
     }
   }
@@ -86,7 +86,7 @@ export function useDeviceLocator(
 
   // The traveller may have solved the problem in the system settings.
   const handleAppStateChange = useEffectEvent((isActive: boolean) => {
-    if (isActive && problem !== null) {
+    if (isActive && errorKind !== null) {
       startAttempt({ canPrompt: false });
     }
   });
@@ -100,10 +100,10 @@ export function useDeviceLocator(
     locateDevice: () =>
       startAttempt({ canPrompt: !isPermissionGranted(status) }),
     isLocating: isPending,
-    problem,
-    dismissProblem() {
+    errorKind,
+    dismissError() {
       reset();
-      setProblem(null);
+      setErrorKind(null);
     },
   };
 }

@@ -6,7 +6,7 @@ import { useUpdatePlanForm, useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { usePlaceActions } from '../hooks/usePlaceActions';
 import { createPlaceEnd } from '../placeEnds';
-import { PlacesView } from './PlacesScreen.view';
+import { PlacesScreenView } from './PlacesScreen.view';
 
 export function PlacesScreen({
   navigation,
@@ -47,7 +47,7 @@ export function PlacesScreen({
   }
 
   return (
-    <PlacesView
+    <PlacesScreenView
       places={places}
       openSlot={openSlot}
       text={text}

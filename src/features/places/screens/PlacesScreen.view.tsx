@@ -6,7 +6,7 @@ import {
   ScreenScrollView,
   Text,
 } from '../../../components/ui';
-import { isSearchActive } from '../../../domain/searchText';
+import { isSearchActive } from '../../../domain/search/searchText';
 import {
   PLACE_SLOTS,
   type Location,
@@ -17,7 +17,7 @@ import { PlaceCard } from '../components/PlaceCard';
 import { PlaceEditor } from '../components/PlaceEditor';
 import { styles } from './PlacesScreen.styles';
 
-interface PlacesViewProps {
+interface PlacesScreenViewProps {
   places: Place[];
   openSlot: PlaceSlot | null;
   text: string;
@@ -27,7 +27,7 @@ interface PlacesViewProps {
   onClear: (place: Place) => void;
 }
 
-export function PlacesView({
+export function PlacesScreenView({
   places,
   openSlot,
   text,
@@ -35,7 +35,7 @@ export function PlacesView({
   onToggle,
   onSelect,
   onClear,
-}: PlacesViewProps): ReactElement {
+}: PlacesScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const isSearching = isSearchActive(text);
   // During a search the other cards would push the results behind the keyboard.

@@ -77,7 +77,7 @@ test('a permission granted in the system settings fills From on return', async (
 
 test('a granted permission with location services off gives their message', async () => {
   const { services, runSteps } = await renderApp();
-  services.locationService.setFailure('servicesDisabled');
+  services.locationService.setErrorKind('servicesDisabled');
 
   await runSteps([{ press: 'Huidige locatie' }]);
 
@@ -88,7 +88,7 @@ test('a granted permission with location services off gives their message', asyn
 
 test('a retry after a position timeout fills From', async () => {
   const { services, runSteps } = await renderApp();
-  services.locationService.setFailure('timeout');
+  services.locationService.setErrorKind('timeout');
   await runSteps([
     { press: 'Huidige locatie' },
     { waitFor: 'Locatie niet gevonden' },
@@ -104,7 +104,7 @@ test('a late position does not replace an origin that was chosen meanwhile', asy
   const { services, runSteps, advanceClock } = await renderApp();
   const result = {
     position: { lat: 52.09, lon: 5.11, accuracyMeters: 10 },
-    failure: null,
+    errorKind: null,
   };
   jest
     .spyOn(services.locationService, 'getCurrentPosition')

@@ -8,7 +8,7 @@ import {
   getClockTime,
   HOUR_MS,
   MINUTE_MS,
-} from '../../../domain/time';
+} from '../../../domain/time/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services';
 import type { PlanForm } from '../../../store';

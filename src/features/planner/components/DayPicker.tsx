@@ -4,8 +4,8 @@ import { Chip } from '../../../components/ui';
 import {
   MAX_PLAN_DAY_OFFSET,
   MIN_PLAN_DAY_OFFSET,
-} from '../../../domain/planValidation';
-import { createLocalTime } from '../../../domain/time';
+} from '../../../domain/journeys/planValidation';
+import { createLocalTime } from '../../../domain/time/time';
 import { spacing } from '../../../theme';
 import { formatDayLabel } from '../formatPlan';
 

@@ -8,7 +8,7 @@ import type { JourneyEnd } from '../../../domain/types';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { createStylesHook, iconSizes, radii, spacing } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
-import { formatEndLabel } from '../../journeys';
+import { formatEndLabel } from '../../../i18n/formatJourney';
 import { TileButton } from './TileButton';
 
 const RAIL_WIDTH = iconSizes.md;

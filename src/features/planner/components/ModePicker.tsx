@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MODE_ICONS } from '../../../components/transit';
 import { Callout, Chip } from '../../../components/ui';
-import { toggleMode } from '../../../domain/travelOptions';
+import { toggleMode } from '../../../domain/journeys/travelOptions';
 import type { Mode, TravelOptions } from '../../../domain/types';
 import { spacing } from '../../../theme';
 

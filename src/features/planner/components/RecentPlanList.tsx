@@ -12,7 +12,7 @@ import {
 } from '../../../components/ui';
 import type { RecentPlan } from '../../../domain/types';
 import { spacing } from '../../../theme';
-import { formatEndLabel } from '../../journeys';
+import { formatEndLabel } from '../../../i18n/formatJourney';
 
 export type PlanEnds = Pick<RecentPlan, 'from' | 'to'>;
 

@@ -19,7 +19,7 @@ import type { JourneyEndField } from '../../../types/navigation';
 import {
   createPlaceEnd,
   isPlaceEnd,
-  LocationProblemSheet,
+  LocationErrorSheet,
   useDeviceLocator,
 } from '../../places';
 
@@ -50,7 +50,7 @@ function CurrentLocationChip({ field, onFill }: ShortcutProps): ReactElement {
         aria-busy={locator.isLocating}
         onPress={locator.locateDevice}
       />
-      <LocationProblemSheet locator={locator} />
+      <LocationErrorSheet locator={locator} />
     </>
   );
 }

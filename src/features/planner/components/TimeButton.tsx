@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
-import { HOUR_MS } from '../../../domain/time';
+import { HOUR_MS } from '../../../domain/time/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatClockTime, formatRelativeDay } from '../../../i18n/formatTime';
 import { sizes, spacing } from '../../../theme';

@@ -8,7 +8,7 @@ import {
   SegmentedControl,
   Text,
 } from '../../../components/ui';
-import { EXTRA_TRANSFER_MINUTE_CHOICES } from '../../../domain/travelOptions';
+import { EXTRA_TRANSFER_MINUTE_CHOICES } from '../../../domain/journeys/travelOptions';
 import type { StopReference, TravelOptions } from '../../../domain/types';
 import { formatDuration } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';

@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../../../components/ui';
-import { validatePlan, type PlanProblem } from '../../../domain/planValidation';
+import {
+  validatePlan,
+  type PlanErrorKind,
+} from '../../../domain/journeys/planValidation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../services';
 import {
@@ -17,7 +20,7 @@ import { applyPlaceAddress } from '../../places';
 
 interface PlanSubmission {
   /** The form's current problem; null until a submission has been refused. */
-  problem: PlanProblem | null;
+  errorKind: PlanErrorKind | null;
   /** Applies `changes` to the form, then opens Results when the form is valid. */
   submitPlan: (changes?: Partial<PlanForm>) => void;
 }
@@ -43,14 +46,14 @@ export function usePlanSubmission(): PlanSubmission {
       return;
     }
     updatePlanForm(changes);
-    const { search, problem } = validatePlan(
+    const { search, errorKind } = validatePlan(
       { ...form, ...changes },
       clock.getCurrentTime(),
     );
     setWasRefused(search === null);
     if (search === null) {
       AccessibilityInfo.announceForAccessibility(
-        t(`planner.problem.${problem}`),
+        t(`planner.error.${errorKind}`),
       );
       return;
     }
@@ -63,8 +66,8 @@ export function usePlanSubmission(): PlanSubmission {
   }
 
   return {
-    problem: wasRefused
-      ? validatePlan(form, clock.getCurrentTime()).problem
+    errorKind: wasRefused
+      ? validatePlan(form, clock.getCurrentTime()).errorKind
       : null,
     submitPlan,
   };

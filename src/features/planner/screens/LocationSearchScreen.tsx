@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { isPlaceSlot } from '../../../domain/searchSuggestions';
+import { isPlaceSlot } from '../../../domain/search/searchSuggestions';
 import {
   useUpdatePlanForm,
   useUserDataActions,
@@ -8,7 +8,7 @@ import {
 import type { ScreenProps } from '../../../types/navigation';
 import { createPlaceEnd } from '../../places';
 import { useStoredSuggestions, type SelectResult } from '../../search';
-import { LocationSearchView } from './LocationSearchScreen.view';
+import { LocationSearchScreenView } from './LocationSearchScreen.view';
 
 export function LocationSearchScreen({
   navigation,
@@ -44,7 +44,7 @@ export function LocationSearchScreen({
   );
 
   return (
-    <LocationSearchView
+    <LocationSearchScreenView
       field={field}
       scope={scope}
       text={text}

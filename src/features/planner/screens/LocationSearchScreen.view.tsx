@@ -9,8 +9,8 @@ import {
   Text,
   TextField,
 } from '../../../components/ui';
-import type { SearchSuggestion } from '../../../domain/searchSuggestions';
-import { isSearchActive } from '../../../domain/searchText';
+import type { SearchSuggestion } from '../../../domain/search/searchSuggestions';
+import { isSearchActive } from '../../../domain/search/searchText';
 import type { JourneyEnd } from '../../../domain/types';
 import type { JourneyEndField } from '../../../types/navigation';
 import {
@@ -24,7 +24,7 @@ import { useStyles } from './LocationSearchScreen.styles';
 
 const SECTION_SOURCES = ['recent', 'favourite'] as const;
 
-interface LocationSearchViewProps {
+interface LocationSearchScreenViewProps {
   field: JourneyEndField | 'via';
   scope: SearchScope;
   text: string;
@@ -34,7 +34,7 @@ interface LocationSearchViewProps {
   onFill: (field: JourneyEndField, end: JourneyEnd) => void;
 }
 
-export function LocationSearchView({
+export function LocationSearchScreenView({
   field,
   scope,
   text,
@@ -42,7 +42,7 @@ export function LocationSearchView({
   onChangeText,
   onSelect,
   onFill,
-}: LocationSearchViewProps): ReactElement {
+}: LocationSearchScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const sections = SECTION_SOURCES.map(source => ({

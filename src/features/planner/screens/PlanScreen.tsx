@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { countActiveOptions } from '../../../domain/travelOptions';
+import { countActiveOptions } from '../../../domain/journeys/travelOptions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
   selectTravelOptions,
@@ -15,7 +15,7 @@ import { DateTimeSheet } from '../components/DateTimeSheet';
 import { TravelOptionsSheet } from '../components/TravelOptionsSheet';
 import { useDefaultOrigin } from '../hooks/useDefaultOrigin';
 import { usePlanSubmission } from '../hooks/usePlanSubmission';
-import { PlanView } from './PlanScreen.view';
+import { PlanScreenView } from './PlanScreen.view';
 
 export function PlanScreen(): ReactElement {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function PlanScreen(): ReactElement {
   const recentPlans = useUserData(state => state.recentPlans);
   const travelOptions = useUserData(selectTravelOptions);
   const { setTravelOptions } = useUserDataActions();
-  const { problem, submitPlan } = usePlanSubmission();
+  const { errorKind, submitPlan } = usePlanSubmission();
   const [openSheet, setOpenSheet] = useState<'time' | 'options' | null>(null);
   useDefaultOrigin();
 
@@ -40,10 +40,10 @@ export function PlanScreen(): ReactElement {
 
   return (
     <>
-      <PlanView
+      <PlanScreenView
         form={form}
         activeOptionCount={countActiveOptions(travelOptions, form.via)}
-        problem={problem}
+        errorKind={errorKind}
         isOnline={isOnline}
         recentPlans={recentPlans.map(({ from, to }) => ({
           from: applyPlaceName(from, places),

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, ScreenScrollView } from '../../../components/ui';
-import type { PlanProblem } from '../../../domain/planValidation';
+import type { PlanErrorKind } from '../../../domain/journeys/planValidation';
 import { ActiveJourneyCard, CommuteCard } from '../../journeys';
 import {
   PlanFormCard,
@@ -13,30 +13,30 @@ import {
 import { RecentPlanList, type PlanEnds } from '../components/RecentPlanList';
 import { ShortcutChips } from '../components/ShortcutChips';
 
-interface PlanViewProps extends PlanFormCardProps {
-  problem: PlanProblem | null;
+interface PlanScreenViewProps extends PlanFormCardProps {
+  errorKind: PlanErrorKind | null;
   isOnline: boolean;
   recentPlans: PlanEnds[];
   onSubmit: (ends?: PlanEnds) => void;
 }
 
-export function PlanView({
-  problem,
+export function PlanScreenView({
+  errorKind,
   isOnline,
   recentPlans,
   onSubmit,
   ...formProps
-}: PlanViewProps): ReactElement {
+}: PlanScreenViewProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenScrollView>
       <ActiveJourneyCard />
       <PlanFormCard {...formProps} />
-      {problem && (
+      {errorKind && (
         <Callout
           icon={CircleAlert}
           severity="danger"
-          text={t(`planner.problem.${problem}`)}
+          text={t(`planner.error.${errorKind}`)}
         />
       )}
       <ShortcutChips

@@ -4,7 +4,7 @@ import {
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../api/queryClient';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
 import { lightColors } from '../../../theme';
 
 const { underWay, tightTransfer, tomorrow, yesterday, old } = SAMPLE_JOURNEYS;

@@ -6,7 +6,7 @@ import { Icon, Tag, Text, TouchableCard } from '../../../components/ui';
 import {
   getJourneyStatus,
   isCancellationStatus,
-} from '../../../domain/journeyStatus';
+} from '../../../domain/journeys/journeyStatus';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { createStylesHook, spacing } from '../../../theme';
 import {
@@ -15,9 +15,8 @@ import {
   formatJourneyDay,
   formatJourneyTransfers,
   formatSpokenPeriod,
-  JourneyTimes,
-  type GuidanceCardProps,
-} from '../../journeys';
+} from '../../../i18n/formatJourney';
+import { JourneyTimes, type GuidanceCardProps } from '../../journeys';
 
 interface SavedJourneyCardProps extends GuidanceCardProps {
   isPast: boolean;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { isJourneyPolled } from '../../../domain/guidance';
-import { groupSavedJourneys } from '../../../domain/savedJourneys';
+import { isJourneyPolled } from '../../../domain/journeys/guidance';
+import { groupSavedJourneys } from '../../../domain/journeys/savedJourneys';
 import type { Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';

@@ -8,7 +8,7 @@ import { Button, SectionTitle, StateMessage } from '../../../components/ui';
 import {
   OLD_JOURNEY_AGE_DAYS,
   type SavedJourneyGroups,
-} from '../../../domain/savedJourneys';
+} from '../../../domain/journeys/savedJourneys';
 import type { Journey, Place } from '../../../domain/types';
 import type { LoadState } from '../../../hooks/useLoadState';
 import {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/ui';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../../domain/limits';
-import { getEmptySearchReason } from '../../../domain/searchText';
+import { getEmptySearchReason } from '../../../domain/search/searchText';
 
 const REASON_ICONS = {
   tooShort: Keyboard,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import {
-  FailureMessage,
+  LoadErrorMessage,
   OfflineBanner,
   retryLoad,
 } from '../../../components/states';
 import { ListRowSkeleton, Skeleton } from '../../../components/ui';
-import { isSearchTextTooLong } from '../../../domain/searchText';
+import { isSearchTextTooLong } from '../../../domain/search/searchText';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLocationSearch } from '../hooks/useLocationSearch';
 import type { SearchScope } from '../hooks/useStoredSuggestions';
@@ -31,13 +31,13 @@ function SearchContent({
     text,
     scope,
   );
-  const { failure } = loadState;
+  const { errorKind } = loadState;
 
-  if (suggestions.length === 0 && failure !== null) {
+  if (suggestions.length === 0 && errorKind !== null) {
     return (
-      <FailureMessage
+      <LoadErrorMessage
         isInline
-        failure={failure}
+        errorKind={errorKind}
         onRetry={() => retryLoad(loadState)}
       />
     );
@@ -49,7 +49,7 @@ function SearchContent({
     <>
       <OfflineBanner loadState={loadState} />
       <SuggestionList suggestions={suggestions} onSelect={onSelect} />
-      {answeredText === null && failure === null && (
+      {answeredText === null && errorKind === null && (
         <Skeleton
           repeatCount={suggestions.length === 0 ? SKELETON_ROW_COUNT : 1}
         >

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { Divider } from '../../../components/ui';
-import type { SearchSuggestion } from '../../../domain/searchSuggestions';
+import type { SearchSuggestion } from '../../../domain/search/searchSuggestions';
 import { SuggestionRow, type SelectResult } from './SuggestionRow';
 
 interface SuggestionListProps {

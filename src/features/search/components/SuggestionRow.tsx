@@ -9,8 +9,8 @@ import { Icon, IconTile, ListRow } from '../../../components/ui';
 import {
   isPlaceSlot,
   type SearchSuggestion,
-} from '../../../domain/searchSuggestions';
-import { getPrimaryMode } from '../../../domain/stop';
+} from '../../../domain/search/searchSuggestions';
+import { getPrimaryMode } from '../../../domain/places/stop';
 import type { SearchResult } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { i18n } from '../../../i18n/i18n';

@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { createSearchQueryOptions } from '../../../api/queries/search';
+import { createSearchQueryOptions } from '../../../data/search/searchQuery';
 import {
   mergeSuggestions,
   type SearchSuggestion,
-} from '../../../domain/searchSuggestions';
+} from '../../../domain/search/searchSuggestions';
 import { useLoadState, type LoadState } from '../../../hooks/useLoadState';
 import { useServices } from '../../../services';
 import { useIsTypingPaused } from './useIsTypingPaused';
@@ -31,8 +31,8 @@ export function useLocationSearch(
   });
   const loadState = useLoadState(query, undefined);
   const isAnswered = query.data !== undefined && !query.isPlaceholderData;
-  const failure = isAnswered ? null : loadState.failure;
-  const response = failure === null ? query.data : undefined;
+  const errorKind = isAnswered ? null : loadState.errorKind;
+  const response = errorKind === null ? query.data : undefined;
 
   return {
     suggestions: mergeSuggestions(
@@ -41,6 +41,6 @@ export function useLocationSearch(
       response?.results ?? [],
     ),
     answeredText: response?.text ?? null,
-    loadState: { ...loadState, failure },
+    loadState: { ...loadState, errorKind },
   };
 }

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import {
   listStoredSuggestions,
   type SearchSuggestion,
-} from '../../../domain/searchSuggestions';
+} from '../../../domain/search/searchSuggestions';
 import { useUserData } from '../../../store';
 
 export type SearchScope = 'all' | 'stops';

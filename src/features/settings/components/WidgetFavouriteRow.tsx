@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Switch, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon, Text, Touchable } from '../../../components/ui';
-import { createLocationLabel, getDistinctTown } from '../../../domain/stop';
+import {
+  createLocationLabel,
+  getDistinctTown,
+} from '../../../domain/places/stop';
 import type { Favourite } from '../../../domain/types';
 import {
   createStylesHook,

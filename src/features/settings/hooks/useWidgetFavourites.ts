@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 import { showToast } from '../../../components/ui';
 import { MAX_WIDGET_FAVOURITE_COUNT } from '../../../domain/limits';
-import { restoreStop } from '../../../domain/stop';
+import { restoreStop } from '../../../domain/places/stop';
 import type { Favourite } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';
 

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { SectionTitle, Text } from '../../../components/ui';
-import { countWidgetFavourites } from '../../../domain/favourites';
+import { countWidgetFavourites } from '../../../domain/boards/favourites';
 import {
   MAX_FAVOURITE_COUNT,
   MAX_WIDGET_FAVOURITE_COUNT,
 } from '../../../domain/limits';
-import { restoreStop } from '../../../domain/stop';
-import { getStopKey } from '../../../domain/stopBoard';
+import { restoreStop } from '../../../domain/places/stop';
+import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Place, PlaceSlot } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { sizes, spacing } from '../../../theme';

@@ -8,7 +8,7 @@ import {
 } from '../../../../dev/scenarios/trips';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createStopLink } from '../../../domain/links';
-import { MINUTE_MS } from '../../../domain/time';
+import { MINUTE_MS } from '../../../domain/time/time';
 import { lightColors } from '../../../theme';
 
 async function openTram2(configure) {

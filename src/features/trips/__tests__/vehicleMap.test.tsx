@@ -5,8 +5,8 @@ import {
   overrideTrips,
 } from '../../../../dev/scenarios/trips';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { ProviderError } from '../../../api/ProviderError';
-import { formatIsoTime } from '../../../domain/time';
+import { ProviderError } from '../../../services/ProviderError';
+import { formatIsoTime } from '../../../domain/time/time';
 import { lightColors } from '../../../theme';
 
 const AGE_LABEL = /^Laatst bijgewerkt/;

@@ -5,11 +5,11 @@ import Rss from 'lucide-react-native/icons/rss';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/ui';
-import { SECOND_MS } from '../../../domain/time';
+import { SECOND_MS } from '../../../domain/time/time';
 import {
   calculatePositionAgeSeconds,
   MAX_FRESH_POSITION_AGE_SECONDS,
-} from '../../../domain/vehicle';
+} from '../../../domain/trips/vehicle';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatDuration } from '../../../i18n/formatTime';
 import type { VehiclePositionState } from '../hooks/useVehiclePosition';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { NoticeList } from '../../../components/transit';
 import { Callout } from '../../../components/ui';
-import { getTripChanges } from '../../../domain/trip';
+import { getTripChanges } from '../../../domain/trips/trip';
 import type { Trip } from '../../../domain/types';
 import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createTripQueryOptions } from '../../../api/queries/trips';
+import { createTripQueryOptions } from '../../../data/trips/tripQueries';
 import type { Trip } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useLoadState, type LoadState } from '../../../hooks/useLoadState';

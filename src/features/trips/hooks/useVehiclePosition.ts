@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createVehiclePositionQueryOptions } from '../../../api/queries/trips';
+import { createVehiclePositionQueryOptions } from '../../../data/trips/tripQueries';
 import type { VehiclePosition } from '../../../domain/types';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useServices } from '../../../services';

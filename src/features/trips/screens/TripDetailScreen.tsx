@@ -3,7 +3,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../../types/navigation';
 import { useTrip } from '../hooks/useTrip';
 import { createTripStopModels } from '../tripStopModel';
-import { TripDetailView } from './TripDetailScreen.view';
+import { TripDetailScreenView } from './TripDetailScreen.view';
 
 export function TripDetailScreen({
   navigation,
@@ -26,7 +26,7 @@ export function TripDetailScreen({
   );
 
   return (
-    <TripDetailView
+    <TripDetailScreenView
       trip={trip}
       stops={trip ? createTripStopModels(trip, selectedStop, now) : []}
       loadState={loadState}

@@ -13,7 +13,7 @@ import {
 import type { Trip } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { LoadState } from '../../../hooks/useLoadState';
-import { capitalizeFirstLetter } from '../../../domain/text';
+import { capitalizeFirstLetter } from '../../../domain/search/text';
 import {
   joinCaptionParts,
   lowercaseFirstLetter,
@@ -27,7 +27,7 @@ import { TripStopList } from '../components/TripStopList';
 import type { TripStopModel } from '../tripStopModel';
 import { useStyles } from './TripDetailScreen.styles';
 
-interface TripDetailViewProps {
+interface TripDetailScreenViewProps {
   trip: Trip | undefined;
   stops: TripStopModel[];
   loadState: LoadState;
@@ -62,13 +62,13 @@ function TripSkeleton(): ReactElement {
   );
 }
 
-export function TripDetailView({
+export function TripDetailScreenView({
   trip,
   stops,
   loadState,
   onStopPress,
   onMapPress,
-}: TripDetailViewProps): ReactElement {
+}: TripDetailScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();

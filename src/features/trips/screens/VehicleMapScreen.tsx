@@ -1,12 +1,15 @@
 import { useCallback, type ReactElement } from 'react';
 import { createDepartureRowModel } from '../../../components/transit';
-import { createTripDeparture, findSelectedStop } from '../../../domain/trip';
+import {
+  createTripDeparture,
+  findSelectedStop,
+} from '../../../domain/trips/trip';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { isDataFresh } from '../../../hooks/useLoadState';
 import type { ScreenProps } from '../../../types/navigation';
 import { useTrip } from '../hooks/useTrip';
 import { useVehiclePosition } from '../hooks/useVehiclePosition';
-import { VehicleMapView } from './VehicleMapScreen.view';
+import { VehicleMapScreenView } from './VehicleMapScreen.view';
 
 export function VehicleMapScreen({
   navigation,
@@ -38,7 +41,7 @@ export function VehicleMapScreen({
   );
 
   return (
-    <VehicleMapView
+    <VehicleMapScreenView
       trip={trip}
       selectedStop={selectedStop}
       departureRow={departureRow}

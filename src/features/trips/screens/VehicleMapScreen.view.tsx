@@ -16,7 +16,7 @@ import { TripMap } from '../components/TripMap';
 import type { VehiclePositionState } from '../hooks/useVehiclePosition';
 import { useStyles } from './VehicleMapScreen.styles';
 
-interface VehicleMapViewProps {
+interface VehicleMapScreenViewProps {
   trip: Trip | undefined;
   selectedStop: TripStop | undefined;
   departureRow: DepartureRowModel | undefined;
@@ -26,7 +26,7 @@ interface VehicleMapViewProps {
   onBackPress: () => void;
 }
 
-export function VehicleMapView({
+export function VehicleMapScreenView({
   trip,
   selectedStop,
   departureRow,
@@ -34,7 +34,7 @@ export function VehicleMapView({
   loadState,
   onDeparturePress,
   onBackPress,
-}: VehicleMapViewProps): ReactElement {
+}: VehicleMapScreenViewProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + spacing.lg;
 

@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tag, Text } from '../../../../components/ui';
-import type { Transfer } from '../../../../domain/transfers';
-import type { WalkLeg } from '../../../../domain/types';
+import type { Transfer } from '../../../../domain/journeys/transfers';
+import type { StreetLeg } from '../../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
 import { formatDistance } from '../../../../i18n/formatTransit';
 import { spacing, useTheme } from '../../../../theme';
-import { createTransferTag } from '../../../journeys';
+import { createTransferTag } from '../../../../i18n/formatJourney';
 import { formatWalkDuration } from '../../formatLeg';
 import { getWalkStroke } from './getLegStroke';
 import { SegmentRow } from './SegmentRow';
 
 interface ConnectionRowProps {
   /** Null for a transfer at one stop. */
-  walk: WalkLeg | null;
+  walk: StreetLeg | null;
   transfer: Transfer | null;
   isCurrent: boolean;
 }

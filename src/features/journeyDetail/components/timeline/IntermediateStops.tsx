@@ -7,8 +7,8 @@ import {
   calculateLegMinutes,
   getLegArrivalTime,
   getLegDepartureTime,
-} from '../../../../domain/leg';
-import { isStopPassed } from '../../../../domain/trip';
+} from '../../../../domain/journeys/leg';
+import { isStopPassed } from '../../../../domain/trips/trip';
 import type { TransitLeg, TripStop } from '../../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
 import { formatDuration } from '../../../../i18n/formatTime';

@@ -2,18 +2,18 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RailStroke } from '../../../../components/transit';
-import { getJourneyPhase } from '../../../../domain/guidance';
+import { getJourneyPhase } from '../../../../domain/journeys/guidance';
 import {
   isJourneyFeasible,
   isLegContinued,
-} from '../../../../domain/journeyStatus';
+} from '../../../../domain/journeys/journeyStatus';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
   isTransitLeg,
-} from '../../../../domain/leg';
-import { getTransfer } from '../../../../domain/transfers';
-import type { Journey, TransitLeg, WalkLeg } from '../../../../domain/types';
+} from '../../../../domain/journeys/leg';
+import { getTransfer } from '../../../../domain/journeys/transfers';
+import type { Journey, TransitLeg, StreetLeg } from '../../../../domain/types';
 import { useTheme } from '../../../../theme';
 import { ConnectionRow } from './ConnectionRow';
 import { getLegStroke, getWalkStroke } from './getLegStroke';
@@ -48,7 +48,10 @@ export function JourneyTimeline({
     return isFormerLocation ? neutralName : name;
   }
 
-  function renderConnection(index: number, walk: WalkLeg | null): ReactElement {
+  function renderConnection(
+    index: number,
+    walk: StreetLeg | null,
+  ): ReactElement {
     const leg = legs[index];
     const nextLeg = legs.at(index + 1);
     const startTime = walk ? getLegDepartureTime(walk) : getLegArrivalTime(leg);
@@ -62,7 +65,7 @@ export function JourneyTimeline({
     );
   }
 
-  function renderWalkLeg(leg: WalkLeg, index: number): ReactElement {
+  function renderWalkLeg(leg: StreetLeg, index: number): ReactElement {
     return (
       <>
         {index === 0 && (

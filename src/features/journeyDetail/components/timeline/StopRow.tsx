@@ -13,7 +13,7 @@ import {
   type PlatformFields,
 } from '../../../../i18n/formatTransit';
 import { spacing } from '../../../../theme';
-import { formatSpokenTime } from '../../../journeys';
+import { formatSpokenTime } from '../../../../i18n/formatJourney';
 
 export interface StopRowProps extends PropsWithChildren {
   name: string;

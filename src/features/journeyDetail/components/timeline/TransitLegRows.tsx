@@ -5,10 +5,13 @@ import {
   TimelineRow,
   type RailStroke,
 } from '../../../../components/transit';
-import { getLegArrivalTime, getLegDepartureTime } from '../../../../domain/leg';
+import {
+  getLegArrivalTime,
+  getLegDepartureTime,
+} from '../../../../domain/journeys/leg';
 import type { TransitLeg } from '../../../../domain/types';
 import { spacing, useTheme } from '../../../../theme';
-import { getArrivalPlatformFields } from '../../../journeys';
+import { getArrivalPlatformFields } from '../../../../i18n/formatJourney';
 import { BoardingRow } from './BoardingRow';
 import { getLegStroke } from './getLegStroke';
 import { IntermediateStops } from './IntermediateStops';

@@ -1,5 +1,5 @@
 import type { RailStroke } from '../../../../components/transit';
-import { isTransitLeg } from '../../../../domain/leg';
+import { isTransitLeg } from '../../../../domain/journeys/leg';
 import type { Leg } from '../../../../domain/types';
 import {
   getLineColor,

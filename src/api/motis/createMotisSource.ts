@@ -1,0 +1,48 @@
+import type { Clock } from '../../services/device';
+import type { TravelProvider } from '../../services/TravelProvider';
+import type { HttpClient } from '../http/createHttpClient';
+import { getDepartures, getStopModes, prepareBoardRequest } from './boards';
+import { createMotisClient, type MotisClient } from './createMotisClient';
+import { getNearbyStops } from './getNearbyStops';
+import { getTrip } from './getTrip';
+import { planJourney } from './planJourney';
+import { refreshJourney } from './refreshJourney';
+import { findNearestAddress, searchLocations } from './search';
+
+type MotisSource = Omit<
+  TravelProvider,
+  'getVehiclePositions' | 'getDisruptions' | 'prepareDisruptionsRequest'
+>;
+
+export function createMotisSource(
+  httpClient: HttpClient,
+  clock: Clock,
+  baseUrl: string,
+): MotisSource {
+  const createClient = (signal?: AbortSignal): MotisClient =>
+    createMotisClient(httpClient, baseUrl, signal);
+
+  return {
+    searchLocations: (request, signal) =>
+      searchLocations(createClient(signal), request),
+    findNearestAddress: (position, signal) =>
+      findNearestAddress(createClient(signal), position),
+    getDepartures: (request, signal) =>
+      getDepartures(createClient(signal), request, clock.getCurrentTime()),
+    getStopModes: (stop, signal) => getStopModes(createClient(signal), stop),
+    getNearbyStops: (position, radiusMeters, signal) =>
+      getNearbyStops(createClient(signal), position, radiusMeters),
+    planJourney: (request, cursor, signal) =>
+      planJourney(
+        createClient(signal),
+        request,
+        cursor,
+        clock.getCurrentTime(),
+      ),
+    refreshJourney: (journey, signal) =>
+      refreshJourney(createClient(signal), journey),
+    getTrip: (tripId, signal) => getTrip(createClient(signal), tripId),
+    prepareBoardRequest: request =>
+      prepareBoardRequest(createClient(), request),
+  };
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod/v3';
+import type { Notice } from '../../domain/types';
+import { removeDuplicates } from '../http/collections';
+import { convertHtmlToText } from '../http/convertHtmlToText';
+
+const periodSchema = z.object({
+  start: z.string().nullish(),
+  end: z.string().nullish(),
+});
+
+const alertSchema = z.object({
+  headerText: z.string(),
+  descriptionText: z.string().nullish(),
+  communicationPeriod: z.array(periodSchema).nullish(),
+  impactPeriod: z.array(periodSchema).nullish(),
+});
+
+type Alert = z.infer<typeof alertSchema>;
+
+function getPeriods(alert: Alert): z.infer<typeof periodSchema>[] {
+  return [...(alert.communicationPeriod ?? []), ...(alert.impactPeriod ?? [])];
+}
+
+function getStartTime(alert: Alert): number {
+  return Date.parse(getPeriods(alert).at(0)?.start ?? '') || 0;
+}
+
+function isInEffect(alert: Alert, startTime: number, endTime: number): boolean {
+  const periods = getPeriods(alert);
+  return (
+    periods.length === 0 ||
+    periods.some(({ start, end }) => {
+      // An open bound is either absent or 1970-01-01T00:00:00Z.
+      const periodStart = Date.parse(start ?? '') || -Infinity;
+      const periodEnd = Date.parse(end ?? '') || Infinity;
+      return periodStart <= endTime && startTime < periodEnd;
+    })
+  );
+}
+
+/** Some operators append an English translation after " -- ". */
+function extractDutchText(text: string): string {
+  return convertHtmlToText(text.split(' -- ')[0]);
+}
+
+function convertAlert(alert: Alert): Notice {
+  const title = extractDutchText(alert.headerText);
+  const text = extractDutchText(alert.descriptionText ?? '');
+  // The header is often a copy of the description, truncated when that is long.
+  return text.startsWith(title) ? { title: text, text: '' } : { title, text };
+}
+
+/**
+ * Returns the distinct valid `alerts` that are in effect between both times.
+ * The newest is first, because a collapsed list shows only one.
+ */
+export function parseNotices(
+  alerts: unknown[],
+  startTime: number,
+  endTime: number,
+): Notice[] {
+  const notices = alerts
+    .flatMap(alert => alertSchema.safeParse(alert).data ?? [])
+    .filter(alert => isInEffect(alert, startTime, endTime))
+    .sort((first, second) => getStartTime(second) - getStartTime(first))
+    .map(convertAlert)
+    .filter(notice => notice.title !== '');
+  return removeDuplicates(notices, ({ title, text }) => `${title}\n${text}`);
+}

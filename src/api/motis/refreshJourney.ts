@@ -1,0 +1,51 @@
+import { z } from 'zod/v3';
+import type { Journey, TransitLeg } from '../../domain/types';
+import { parseRows, parseValue } from '../http/validation';
+import { convertTransitLeg } from './convertTransitLeg';
+import type { MotisClient } from './createMotisClient';
+import { ITINERARY_PARAMETERS } from './planJourney';
+import { legListSchema, transitLegSchema } from './schemas';
+
+const ignoredLegSchema = z.union([
+  z.object({ mode: z.literal('WALK') }),
+  // The placeholder for a leg that MOTIS cannot match: unknown, not cancelled.
+  z.object({ cancelled: z.literal(true), tripId: z.literal('').nullish() }),
+]);
+
+const legSchema = z.union([
+  ignoredLegSchema.transform(() => null),
+  transitLegSchema,
+]);
+
+async function refreshItinerary(
+  client: MotisClient,
+  itineraryId: string,
+): Promise<TransitLeg[]> {
+  const body = await client.getJson('refreshItinerary', {
+    itineraryId,
+    // The stored journey already holds the geometry.
+    detailedLegs: false,
+    ...ITINERARY_PARAMETERS,
+  });
+  const { legs } = parseValue(legListSchema, body, 'itinerary');
+  return parseRows(legSchema, legs, 'legs')
+    .filter(leg => leg !== null)
+    .map(convertTransitLeg);
+}
+
+/** Rejects only when the request fails for every itinerary id. */
+export async function refreshJourney(
+  client: MotisClient,
+  { itineraryIds }: Journey,
+): Promise<TransitLeg[]> {
+  const results = await Promise.allSettled(
+    itineraryIds.map(itineraryId => refreshItinerary(client, itineraryId)),
+  );
+  const failures = results.filter(result => result.status === 'rejected');
+  if (failures.length > 0 && failures.length === results.length) {
+    throw failures[0].reason;
+  }
+  return results.flatMap(result =>
+    result.status === 'fulfilled' ? result.value : [],
+  );
+}

@@ -1,0 +1,54 @@
+import { calculateDistanceMeters } from '../places/geometry';
+import { NEARBY_RADIUS_METERS } from '../limits';
+import { isSameStop } from '../places/stop';
+import type { Coordinates, Stop } from '../types';
+
+// In the Netherlands a grid cell measures about 550 m by 550 m.
+const CELLS_PER_LATITUDE_DEGREE = 200;
+const CELLS_PER_LONGITUDE_DEGREE = 125;
+const MAX_CELL_CENTER_DISTANCE_METERS = 400;
+
+/** Around the centre of a cell, this covers the nearby stops of all its positions. */
+export const NEARBY_REQUEST_RADIUS_METERS =
+  NEARBY_RADIUS_METERS + MAX_CELL_CENTER_DISTANCE_METERS;
+
+/** 5 km/h along streets that are 20% longer than the straight line. */
+const STRAIGHT_LINE_METERS_PER_MINUTE = 70;
+
+export interface NearbyStop {
+  stop: Stop;
+  distanceMeters: number;
+}
+
+/** Returns the centre of the grid cell that contains a position. */
+export function roundPosition({ lat, lon }: Coordinates): Coordinates {
+  return {
+    lat:
+      Math.round(lat * CELLS_PER_LATITUDE_DEGREE) / CELLS_PER_LATITUDE_DEGREE,
+    lon:
+      Math.round(lon * CELLS_PER_LONGITUDE_DEGREE) / CELLS_PER_LONGITUDE_DEGREE,
+  };
+}
+
+/** Returns the stops within NEARBY_RADIUS_METERS, each once, nearest first. */
+export function selectNearbyStops(
+  stops: Stop[],
+  position: Coordinates,
+): NearbyStop[] {
+  return stops
+    .map(stop => ({
+      stop,
+      distanceMeters: calculateDistanceMeters(position, stop),
+    }))
+    .filter(({ distanceMeters }) => distanceMeters <= NEARBY_RADIUS_METERS)
+    .filter(
+      ({ stop }, index, items) =>
+        items.findIndex(item => isSameStop(item.stop, stop)) === index,
+    )
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+}
+
+export function estimateWalkMinutes(distanceMeters: number): number {
+  const minutes = distanceMeters / STRAIGHT_LINE_METERS_PER_MINUTE;
+  return Math.max(1, Math.round(minutes));
+}

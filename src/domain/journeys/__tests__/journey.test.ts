@@ -1,0 +1,82 @@
+import fc from 'fast-check';
+import {
+  createIsoTime,
+  createLocation,
+  createTestJourney,
+  createTransitLeg,
+  createWalkLeg,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
+import { calculateJourneyMinutes } from '../journey';
+import { formatIsoTime, MINUTE_MS } from '../../time/time';
+
+const { id: defaultId } = createTestJourney();
+
+test('a journey id ignores delays, platforms, cancellation and trip ids', () => {
+  const liveFieldsArbitrary = fc.record({
+    depExpected: fc
+      .nat(120)
+      .map(delay => formatIsoTime(parseTestTime('10:00') + delay * MINUTE_MS)),
+    platform: fc.string(),
+    cancelled: fc.boolean(),
+    tripId: fc.string(),
+  });
+  fc.assert(
+    fc.property(liveFieldsArbitrary, liveFields => {
+      expect(createTestJourney([createTransitLeg(liveFields)]).id).toBe(
+        defaultId,
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  { line: 'SPR' },
+  { toName: 'Gouda' },
+  { depPlanned: createIsoTime('10:01') },
+])('a journey id changes with %j', fields => {
+  expect(createTestJourney([createTransitLeg(fields)]).id).not.toBe(defaultId);
+});
+
+test('a journey id ignores the drift of a GPS origin', () => {
+  const [first, second] = [52.3664, 52.3668].map(lat =>
+    createTestJourney(undefined, {
+      from: createLocation({ type: 'gps', lat }),
+    }),
+  );
+  expect(first.id).toBe(second.id);
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'a second leg with isStaySeated %s gives %d transfers',
+  (isStaySeated, expectedCount) => {
+    const journey = createTestJourney([
+      createTransitLeg(),
+      createTransitLeg({ isStaySeated }),
+    ]);
+    expect(journey.transfers).toBe(expectedCount);
+  },
+);
+
+test('the first walk takes the delay of the first vehicle', () => {
+  const { legs } = createTestJourney([
+    createWalkLeg(),
+    createTransitLeg({ depExpected: createIsoTime('10:04') }),
+  ]);
+  expect(legs[0]).toMatchObject({
+    depPlanned: createIsoTime('09:57'),
+    depExpected: createIsoTime('10:01'),
+  });
+});
+
+test('calculateJourneyMinutes includes the arrival delay and the last walk', () => {
+  const journey = createTestJourney([
+    createTransitLeg({ arrExpected: createIsoTime('10:30') }),
+    createWalkLeg(),
+  ]);
+  expect(calculateJourneyMinutes(journey)).toBe(33);
+});

@@ -1,0 +1,43 @@
+import {
+  createLocation,
+  createTestJourney,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
+import { createReturnSearch } from '../returnJourney';
+
+const journey = createTestJourney();
+
+function createSearch(clockTime: string, outwardJourney = journey) {
+  return createReturnSearch(
+    outwardJourney,
+    parseTestTime(clockTime),
+    'Vertrekpunt',
+  );
+}
+
+describe('createReturnSearch', () => {
+  test('swaps the ends', () => {
+    expect(createSearch('09:00')).toMatchObject({
+      from: journey.to,
+      to: journey.from,
+    });
+  });
+
+  test('departs at 11:30 for a future arrival at 10:27', () => {
+    expect(createSearch('09:00').time).toBe(parseTestTime('11:30'));
+  });
+
+  test('departs now after the arrival', () => {
+    expect(createSearch('10:30').time).toBeNull();
+  });
+
+  test('turns a device position into a named address', () => {
+    const from = createLocation({ type: 'gps', label: 'Huidige locatie' });
+
+    expect(createSearch('09:00', { ...journey, from }).to).toEqual({
+      ...from,
+      type: 'address',
+      label: 'Vertrekpunt',
+    });
+  });
+});

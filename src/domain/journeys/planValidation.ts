@@ -1,0 +1,84 @@
+import { calculateDistanceMeters } from '../places/geometry';
+import { calculateDayOffset } from '../time/time';
+import type { Coordinates, JourneyEnd, JourneySearch } from '../types';
+
+export const MIN_PLAN_DAY_OFFSET = -1;
+export const MAX_PLAN_DAY_OFFSET = 30;
+const MAX_SAME_END_DISTANCE_METERS = 50;
+
+export type PlanErrorKind =
+  | 'missingEnds'
+  | 'missingFrom'
+  | 'missingTo'
+  | 'sameEnds'
+  | 'viaAtEnd'
+  | 'dateOutOfRange';
+
+interface PlanInput extends Omit<JourneySearch, 'from' | 'to'> {
+  from: JourneyEnd | null;
+  to: JourneyEnd | null;
+}
+
+type PlanValidation =
+  | { search: JourneySearch; errorKind: null }
+  | { search: null; errorKind: PlanErrorKind };
+
+/** Reports whether two points are too close together to be a journey's two ends. */
+export function isSamePosition(
+  first: Coordinates,
+  second: Coordinates,
+): boolean {
+  return calculateDistanceMeters(first, second) <= MAX_SAME_END_DISTANCE_METERS;
+}
+
+/** The current location has no coordinates yet, so it equals only itself. */
+export function isSameEnd(first: JourneyEnd, second: JourneyEnd): boolean {
+  return first.type === 'currentLocation' || second.type === 'currentLocation'
+    ? first.type === second.type
+    : isSamePosition(first, second);
+}
+
+export function isPlannableTime(time: number, now: number): boolean {
+  const dayOffset = calculateDayOffset(time, now);
+  return dayOffset >= MIN_PLAN_DAY_OFFSET && dayOffset <= MAX_PLAN_DAY_OFFSET;
+}
+
+function isViaAtEnd({ from, to, via }: JourneySearch): boolean {
+  return (
+    via !== null &&
+    [from, to].some(
+      end => end.type !== 'currentLocation' && isSamePosition(end, via),
+    )
+  );
+}
+
+function findSearchErrorKind(
+  search: JourneySearch,
+  now: number,
+): PlanErrorKind | null {
+  if (isSameEnd(search.from, search.to)) {
+    return 'sameEnds';
+  }
+  if (isViaAtEnd(search)) {
+    return 'viaAtEnd';
+  }
+  return isPlannableTime(search.time ?? now, now) ? null : 'dateOutOfRange';
+}
+
+export function validatePlan(input: PlanInput, now: number): PlanValidation {
+  const { from, to } = input;
+  if (from === null) {
+    return {
+      search: null,
+      errorKind: to === null ? 'missingEnds' : 'missingFrom',
+    };
+  }
+  if (to === null) {
+    return { search: null, errorKind: 'missingTo' };
+  }
+  const search = { ...input, from, to };
+  const errorKind = findSearchErrorKind(search, now);
+  return errorKind === null
+    ? { search, errorKind }
+    : { search: null, errorKind };
+}

@@ -1,0 +1,36 @@
+import { findActiveJourney, getJourneyEndTime } from './guidance';
+import { DAY_MS } from '../time/time';
+import type { Journey } from '../types';
+
+export const OLD_JOURNEY_AGE_DAYS = 7;
+
+export interface SavedJourneyGroups {
+  active: Journey | null;
+  /** The next departure first; excludes `active`. */
+  upcoming: Journey[];
+  /** The most recent first. */
+  past: Journey[];
+  /** The part of `past` that can be removed in bulk. */
+  old: Journey[];
+}
+
+/** `journeys` must be in order of departure. */
+export function groupSavedJourneys(
+  journeys: Journey[],
+  now: number,
+): SavedJourneyGroups {
+  const getAgeMs = (journey: Journey): number =>
+    now - getJourneyEndTime(journey);
+  const active = findActiveJourney(journeys, now);
+  const past = journeys.filter(journey => getAgeMs(journey) >= 0).reverse();
+  return {
+    active,
+    upcoming: journeys.filter(
+      journey => journey !== active && !past.includes(journey),
+    ),
+    past,
+    old: past.filter(
+      journey => getAgeMs(journey) > OLD_JOURNEY_AGE_DAYS * DAY_MS,
+    ),
+  };
+}

@@ -1,0 +1,97 @@
+import { SECOND_MS } from '../time/time';
+import type { Coordinates, VehiclePosition } from '../types';
+
+export const MAX_FRESH_POSITION_AGE_SECONDS = 60;
+
+/** The length of a degree of longitude, in degrees of latitude, at 52° north. */
+const LONGITUDE_SCALE = 0.616;
+/** About 50 m. */
+const STOP_RADIUS_DEGREES = 0.00045;
+
+/** Coupled vehicles each report a position for the same trip. */
+export function findLatestPosition(
+  positions: VehiclePosition[],
+): VehiclePosition | null {
+  const sortedPositions = [...positions].sort(
+    (first, second) =>
+      Date.parse(second.timestamp) - Date.parse(first.timestamp),
+  );
+  return sortedPositions.at(0) ?? null;
+}
+
+export function calculatePositionAgeSeconds(
+  timestamp: string,
+  now: number,
+): number {
+  return Math.max(0, Math.ceil((now - Date.parse(timestamp)) / SECOND_MS));
+}
+
+function calculatePlanarDistance(
+  first: Coordinates,
+  second: Coordinates,
+): number {
+  return Math.hypot(
+    first.lat - second.lat,
+    (first.lon - second.lon) * LONGITUDE_SCALE,
+  );
+}
+
+/**
+ * Returns the position of `point` along `route`: 2.5 is halfway between the
+ * points at index 2 and 3. It selects the segment that needs the smallest detour.
+ */
+export function calculateRouteProgress(
+  route: Coordinates[],
+  point: Coordinates,
+): number {
+  let smallestDetour = Infinity;
+  let progress = 0;
+  for (let index = 0; index < route.length - 1; index++) {
+    const distanceBefore = calculatePlanarDistance(route[index], point);
+    const distanceViaPoint =
+      distanceBefore + calculatePlanarDistance(point, route[index + 1]);
+    const detour =
+      distanceViaPoint -
+      calculatePlanarDistance(route[index], route[index + 1]);
+    if (detour < smallestDetour && distanceViaPoint > 0) {
+      smallestDetour = detour;
+      progress = index + distanceBefore / distanceViaPoint;
+    }
+  }
+  return progress;
+}
+
+/** Returns the index at which `route` leaves `stop`, or its length when it never does. */
+function findExitIndex(
+  route: Coordinates[],
+  stop: Coordinates,
+  startIndex: number,
+): number {
+  let hasReachedStop = false;
+  for (let index = startIndex; index < route.length; index++) {
+    const isAtStop =
+      calculatePlanarDistance(route[index], stop) <= STOP_RADIUS_DEGREES;
+    if (hasReachedStop && !isAtStop) {
+      return index;
+    }
+    hasReachedStop = isAtStop;
+  }
+  return route.length;
+}
+
+/** Returns the progress of each stop, searching `route` onwards from the previous stop. */
+export function calculateStopProgress(
+  route: Coordinates[],
+  stops: Coordinates[],
+): number[] {
+  let progress = 0;
+  return stops.map(stop => {
+    const startIndex = Math.floor(progress);
+    const section = route.slice(
+      startIndex,
+      findExitIndex(route, stop, startIndex) + 1,
+    );
+    progress = startIndex + calculateRouteProgress(section, stop);
+    return progress;
+  });
+}

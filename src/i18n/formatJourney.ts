@@ -1,0 +1,156 @@
+import type { JourneyStatus } from '../domain/journeys/journeyStatus';
+import { isTransitLeg } from '../domain/journeys/leg';
+import { isSamePosition } from '../domain/journeys/planValidation';
+import { calculateDelayMinutes } from '../domain/time/time';
+import type { Transfer } from '../domain/journeys/transfers';
+import type { Journey, JourneyEnd, Place, TransitLeg } from '../domain/types';
+import { capitalizeFirstLetter } from '../domain/search/text';
+import { joinSpokenParts } from './formatText';
+import {
+  formatClockTime,
+  formatDuration,
+  formatRelativeDay,
+  formatSpokenCountdown,
+  getCountdownMinutes,
+} from './formatTime';
+import {
+  formatLineName,
+  formatPlatform,
+  formatSpokenDelay,
+  formatTransferCount,
+  type PlatformFields,
+} from './formatTransit';
+import { i18n } from './i18n';
+
+export function formatEndLabel(end: JourneyEnd): string {
+  return end.type === 'currentLocation'
+    ? i18n.t('common.currentLocation')
+    : end.label;
+}
+
+/**
+ * Returns "Thuis" for an end at one of `places`. "Huidige locatie" means nothing
+ * at a later time, so such an end takes the name of the journey's nearest stop.
+ */
+export function formatEndName(
+  journey: Journey,
+  field: 'from' | 'to',
+  places: Place[],
+): string {
+  const end = journey[field];
+  const place = places.find(({ location }) => isSamePosition(location, end));
+  if (place) {
+    return i18n.t(`common.place.${place.slot}`);
+  }
+  const transitLegs = journey.legs.filter(isTransitLeg);
+  const stopName =
+    field === 'from' ? transitLegs.at(0)?.fromName : transitLegs.at(-1)?.toName;
+  return end.type === 'gps' && stopName ? stopName : end.label;
+}
+
+export function getArrivalPlatformFields(leg: TransitLeg): PlatformFields {
+  return {
+    mode: leg.mode,
+    platform: leg.arrivalPlatform,
+    plannedPlatform: leg.plannedArrivalPlatform,
+  };
+}
+
+/** "nu", "over 6 min" or "om 11:20" */
+export function formatTimeUntil(time: number, now: number): string {
+  const minutes = getCountdownMinutes(time, now);
+  return minutes
+    ? i18n.t('journeys.countdown', { duration: formatDuration(minutes) })
+    : formatSpokenCountdown(time, now);
+}
+
+/** "Vandaag" or "Vr 5 mrt" */
+export function formatJourneyDay({ departure }: Journey, now: number): string {
+  return capitalizeFirstLetter(formatRelativeDay(Date.parse(departure), now));
+}
+
+/** "2 overstappen", "rechtstreeks" or "lopen" */
+export function formatJourneyTransfers({ legs, transfers }: Journey): string {
+  return legs.some(isTransitLeg)
+    ? formatTransferCount(transfers)
+    : i18n.t('journeys.walkOnly');
+}
+
+/** "10:00, 4 minuten vertraging" */
+export function formatSpokenTime(
+  plannedTime: string,
+  expectedTime: string | null,
+): string {
+  return joinSpokenParts([
+    formatClockTime(Date.parse(plannedTime)),
+    formatSpokenDelay(calculateDelayMinutes(plannedTime, expectedTime)),
+  ]);
+}
+
+/** "Vertrek 10:02, aankomst 11:04, 2 minuten vertraging" */
+export function formatSpokenPeriod(journey: Journey): string {
+  const { departure, arrival, legs } = journey;
+  return i18n.t('journeys.spokenPeriod', {
+    departure: formatSpokenTime(departure, legs[0].depExpected),
+    arrival: formatSpokenTime(arrival, legs[legs.length - 1].arrExpected),
+  });
+}
+
+/** "Tram 2, dan Intercity" */
+export function formatSpokenLines({ legs }: Journey): string {
+  return legs
+    .filter(isTransitLeg)
+    .map(formatLineName)
+    .join(i18n.t('journeys.spokenLineSeparator'));
+}
+
+export interface StatusTag {
+  label: string;
+  severity: 'success' | 'warning' | 'danger';
+}
+
+export function createTransferTag({ risk, spareMinutes }: Transfer): StatusTag {
+  const duration = formatDuration(spareMinutes);
+  switch (risk) {
+    case 'safe':
+      return {
+        label: i18n.t('journeys.status.spareTime', { duration }),
+        severity: 'success',
+      };
+    case 'tight':
+      return {
+        label: i18n.t('journeys.status.tightTransfer', { duration }),
+        severity: 'warning',
+      };
+    case 'missed':
+      return {
+        label: i18n.t('journeys.status.missedTransfer'),
+        severity: 'danger',
+      };
+  }
+}
+
+export function createStatusTag(status: JourneyStatus): StatusTag {
+  const { leg } = status;
+  const createTag = (label: string): StatusTag => ({
+    label,
+    severity: 'danger',
+  });
+  switch (status.kind) {
+    case 'cancelled':
+      return createTag(
+        i18n.t('journeys.status.cancelled', { line: formatLineName(leg) }),
+      );
+    case 'boardingSkipped':
+      return createTag(
+        i18n.t('transit.skippedStop', { stopName: leg.fromName }),
+      );
+    case 'alightingSkipped':
+      return createTag(i18n.t('transit.skippedStop', { stopName: leg.toName }));
+    case 'missedTransfer':
+    case 'tightTransfer':
+      return createTransferTag(status.transfer);
+    case 'platformChange':
+      return createTag(formatPlatform(leg) ?? '');
+  }
+}
