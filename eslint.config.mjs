@@ -53,7 +53,12 @@ const featureZones = featureNames.map(featureName => ({
   message: 'Import another feature through its index.ts.',
 }));
 
-const OVERSIZED_IMPORTS = [
+const WRAPPED_IMPORTS = [
+  {
+    name: '@shopify/flash-list',
+    allowTypeImports: true,
+    message: 'Use List from src/components/ui.',
+  },
   { name: 'zod', message: 'Import zod/v3.' },
   { name: 'moment-timezone', message: 'Use src/domain/time/timeZone.' },
   {
@@ -132,12 +137,12 @@ export default defineConfig(
       ],
       'no-restricted-imports': [
         'error',
-        { paths: [...OVERSIZED_IMPORTS, ...NATIVE_IMPORTS] },
+        { paths: [...WRAPPED_IMPORTS, ...NATIVE_IMPORTS] },
       ],
     },
   },
   {
     files: ['src/platform/**'],
-    rules: { 'no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }] },
+    rules: { 'no-restricted-imports': ['error', { paths: WRAPPED_IMPORTS }] },
   },
 );

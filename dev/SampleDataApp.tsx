@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { App } from '../src/App';
+import { App, type AppProps } from '../src/App';
 import { Text } from '../src/components/ui';
-import type { Services } from '../src/services';
 import { createStylesHook } from '../src/theme';
 
 /** The app above a footer which says that the provider's data is not real. */
-export function SampleDataApp({
-  services,
-}: {
-  services: Services;
-}): ReactElement {
+export function SampleDataApp(props: AppProps): ReactElement {
   const styles = useStyles();
   return (
     <SafeAreaProvider>
-      <App services={services} />
+      <App {...props} />
       <SafeAreaView edges={['bottom']} style={styles.footer}>
         <Text variant="tabLabel" color="captionText">
           Voorbeeldgegevens

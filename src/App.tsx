@@ -1,28 +1,26 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { createQueryClient } from './data/queryClient';
-import { createPersistOptions } from './data/queryPersistence';
 import { AppContent } from './AppContent';
 import { startCompanionSync } from './companion';
+import type { DataLayer } from './data/DataLayer';
+import { DataLayerContext } from './data/hooks/DataLayerContext';
 import { i18n } from './i18n/i18n';
 import { ServicesContext, type Services } from './services';
-import {
-  createPlanFormStore,
-  createUserDataStore,
-  StoresContext,
-  type Stores,
-} from './store';
+import { createPlanFormStore, StoresContext, type Stores } from './store';
 
-export function App({ services }: { services: Services }): ReactElement {
-  const [queryClient] = useState(() => createQueryClient(services));
-  const [persistOptions] = useState(() => createPersistOptions(services));
+export interface AppProps {
+  services: Services;
+  dataLayer: DataLayer;
+}
+
+export function App({ services, dataLayer }: AppProps): ReactElement {
   const [stores] = useState<Stores>(() => ({
-    userDataStore: createUserDataStore(services),
+    userDataStore: dataLayer.userDataStore,
     planFormStore: createPlanFormStore(),
   }));
 
@@ -34,16 +32,15 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <PersistQueryClientProvider
-          client={queryClient}
-          persistOptions={persistOptions}
-        >
-          <I18nextProvider i18n={i18n}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <AppContent />
-            </SafeAreaProvider>
-          </I18nextProvider>
-        </PersistQueryClientProvider>
+        <DataLayerContext value={dataLayer}>
+          <QueryClientProvider client={dataLayer.queryClient}>
+            <I18nextProvider i18n={i18n}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <AppContent />
+              </SafeAreaProvider>
+            </I18nextProvider>
+          </QueryClientProvider>
+        </DataLayerContext>
       </StoresContext>
     </ServicesContext>
   );

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashScreen } from './components/states';
 import { showToast, ToastHost } from './components/ui';
+import { useDataLayer } from './data/hooks/DataLayerContext';
 import { AppNavigation } from './navigation/AppNavigation';
 import { useUserData } from './store';
 import { createStylesHook, useTheme } from './theme';
@@ -27,17 +27,19 @@ function useStorageErrorToast(): void {
 export function AppContent(): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const queryClient = useQueryClient();
+  const { queryClient, responseCache } = useDataLayer();
   useStorageErrorToast();
+
+  function clearCache(): void {
+    responseCache.removeAll();
+    queryClient.clear();
+  }
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {/* Cached data that caused a crash would cause it again after the reset. */}
-      <ErrorBoundary
-        FallbackComponent={CrashScreen}
-        onReset={() => queryClient.clear()}
-      >
+      <ErrorBoundary FallbackComponent={CrashScreen} onReset={clearCache}>
         <AppNavigation />
       </ErrorBoundary>
       <ToastHost />

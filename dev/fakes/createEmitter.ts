@@ -4,6 +4,7 @@ export interface Emitter<Value> {
   addListener(listener: (value: Value) => void): Unsubscribe;
   emitValue(value: Value): void;
   getListenerCount(): number;
+  removeAllListeners(): void;
 }
 
 export function createEmitter<Value>(): Emitter<Value> {
@@ -17,5 +18,6 @@ export function createEmitter<Value>(): Emitter<Value> {
     },
     emitValue: value => [...listeners].forEach(listener => listener(value)),
     getListenerCount: () => listeners.size,
+    removeAllListeners: () => listeners.clear(),
   };
 }

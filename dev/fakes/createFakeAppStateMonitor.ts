@@ -3,6 +3,8 @@ import { createEmitter } from './createEmitter';
 
 export interface FakeAppStateMonitor extends AppStateMonitor {
   setActive(isActive: boolean): void;
+  /** Simulates the end of the process. */
+  removeAllListeners(): void;
 }
 
 export function createFakeAppStateMonitor(): FakeAppStateMonitor {
@@ -11,6 +13,7 @@ export function createFakeAppStateMonitor(): FakeAppStateMonitor {
   return {
     isActive: () => isActive,
     addListener: emitter.addListener,
+    removeAllListeners: emitter.removeAllListeners,
     setActive(value) {
       isActive = value;
       emitter.emitValue(value);

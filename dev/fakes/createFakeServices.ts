@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
 import type { Services } from '../../src/services';
-import { encodeUserData, type UserData } from '../../src/store';
+import { type UserData } from '../../src/store';
 import {
   createFakeAppStateMonitor,
   type FakeAppStateMonitor,
@@ -41,6 +41,7 @@ import {
   createFakeWatchChannel,
   type FakeWatchChannel,
 } from './createFakeWatchChannel';
+import { encodeUserData } from './encodeUserData';
 import { FakeTimePicker } from './FakeTimePicker';
 import { FakeMapView } from './map/FakeMapView';
 import {

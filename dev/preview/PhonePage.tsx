@@ -20,6 +20,7 @@ function subscribeToSeconds(onTick: () => void): () => void {
 /** The app under a status bar. `data-status` tells Playwright when the steps have run. */
 export function PhonePage({
   services,
+  dataLayer,
   fakeServices,
   steps,
 }: Preview): ReactElement {
@@ -39,7 +40,7 @@ export function PhonePage({
   return (
     <>
       <div className="app" data-status={isRunning ? 'running' : 'finished'}>
-        <App services={services} />
+        <App services={services} dataLayer={dataLayer} />
       </div>
       <div className="status-bar">
         <time>{clockText}</time>

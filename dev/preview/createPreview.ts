@@ -1,3 +1,5 @@
+import { createDataLayer } from '../../src/data/createDataLayer';
+import type { DataLayer } from '../../src/data/DataLayer';
 import { formatIsoTime } from '../../src/domain/time/time';
 import type { Services } from '../../src/services';
 import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
@@ -15,6 +17,7 @@ import type { PreviewParameters } from './parsePreviewParameters';
 export interface Preview {
   /** The services that the app receives. */
   services: Services;
+  dataLayer: DataLayer;
   fakeServices: FakeServices;
   steps: ScenarioStep[];
 }
@@ -40,7 +43,7 @@ function applyParameters({
   };
 }
 
-function followBrowserState({
+function addBrowserListeners({
   networkMonitor,
   appStateMonitor,
 }: FakeServices): void {
@@ -63,7 +66,7 @@ export function createPreview(parameters: PreviewParameters): Preview {
     ...applyParameters(parameters),
     ...(savedRecords && { userData: {}, storageRecords: savedRecords }),
   });
-  followBrowserState(fakeServices);
+  addBrowserListeners(fakeServices);
 
   const { DATA_SOURCES_URL } = import.meta.env;
   const services: Services = {
@@ -75,5 +78,10 @@ export function createPreview(parameters: PreviewParameters): Preview {
     shareService: { shareText: async text => alert(text) },
     storage: createPersistentStorage(fakeServices.storage, scenario),
   };
-  return { services, fakeServices, steps };
+  return {
+    services,
+    dataLayer: createDataLayer(services),
+    fakeServices,
+    steps,
+  };
 }

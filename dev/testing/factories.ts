@@ -149,6 +149,8 @@ export function createTransitLeg(
     isToSkipped: false,
     isStaySeated: false,
     notices: [],
+    itineraryId: 'itinerary-1',
+    refreshedAt: null,
     ...overrides,
   };
 }
@@ -165,6 +167,8 @@ export function createWalkLeg(overrides: Partial<StreetLeg> = {}): StreetLeg {
     arrPlanned: createIsoTime('10:00'),
     arrExpected: null,
     walkMeters: 220,
+    parkingMinutes: 0,
+    streetNames: [],
     geometry: null,
     ...overrides,
   };
@@ -182,7 +186,6 @@ export function createTestJourney(
       lon: 5.1214,
     }),
     legs,
-    itineraryIds: ['itinerary-1'],
     lastRefreshedAt: null,
     ...overrides,
   });

@@ -91,6 +91,7 @@ export async function startLoopbackServer(): Promise<LoopbackServer> {
           disruptionsUrl: url + PROVIDER_PATHS.disruptions,
           disruptionsApiKey: null,
           userAgent: null,
+          retryDelaysMs: [0, 0],
           ...config,
         },
         clock,

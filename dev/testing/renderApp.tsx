@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
+import { createDataLayer } from '../../src/data/createDataLayer';
 import type { Services } from '../../src/services';
 import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
 import {
@@ -66,11 +67,13 @@ export async function renderApp(
   }
 
   async function startApp(): Promise<void> {
+    const appServices = {
+      ...services,
+      ...options.overrideServices?.(services),
+    };
     await renderAsync(
       <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-        <App
-          services={{ ...services, ...options.overrideServices?.(services) }}
-        />
+        <App services={appServices} dataLayer={createDataLayer(appServices)} />
       </SafeAreaProvider>,
     );
     await renderPendingUpdates();
@@ -91,6 +94,7 @@ export async function renderApp(
       runScenarioSteps(steps, createTestDriver(user, updateServices)),
     async restartApp(link) {
       await screen.unmountAsync();
+      services.appStateMonitor.removeAllListeners();
       services.deepLinkService.setInitialUrl(link ?? null);
       await startApp();
     },

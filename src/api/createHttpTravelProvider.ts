@@ -21,13 +21,19 @@ export interface HttpProviderConfig {
   disruptionsApiKey: string | null;
   /** Null omits the header, which browsers refuse to set. */
   userAgent: string | null;
+  /** The delay before each retry after a reset or a 5xx status. Default: 0.3 and 1 s. */
+  retryDelaysMs?: number[];
 }
 
 export function createHttpTravelProvider(
   config: HttpProviderConfig,
   clock: Clock,
 ): TravelProvider {
-  const httpClient = createHttpClient(config.userAgent, clock);
+  const httpClient = createHttpClient(
+    config.userAgent,
+    clock,
+    config.retryDelaysMs,
+  );
   return {
     ...createMotisSource(httpClient, clock, config.motisUrl),
     ...createVehiclePositionSource(httpClient, clock, {

@@ -21,7 +21,6 @@ export function usePermission(name: PermissionName): Permission {
   const { data: status = null } = useQuery({
     queryKey: ['permission', name],
     queryFn: () => permissionService.checkPermission(name),
-    networkMode: 'always',
     staleTime: 0,
   });
 

@@ -2,11 +2,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { DialogSheetProvider } from '../components/ui';
+import { useIsHydrated } from '../data/hooks/DataLayerContext';
 import { useServices } from '../services';
-import { useUserData } from '../store';
 import { createLinkState } from './linkState';
 import { RootNavigator } from './RootNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -16,8 +15,7 @@ export function AppNavigation(): ReactElement | null {
   const { deepLinkService } = useServices();
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef();
-  const isRestoringCache = useIsRestoring();
-  const isHydrating = useUserData(state => state.hydrationStatus === 'pending');
+  const isHydrated = useIsHydrated();
   const [launchLink, setLaunchLink] = useState<{ url: string | null }>();
 
   useEffect(() => {
@@ -34,7 +32,7 @@ export function AppNavigation(): ReactElement | null {
     });
   }, [deepLinkService, navigationRef]);
 
-  if (isRestoringCache || isHydrating || launchLink === undefined) {
+  if (!isHydrated || launchLink === undefined) {
     return null;
   }
 

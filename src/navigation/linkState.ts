@@ -60,7 +60,10 @@ export function createLinkState(url: string): LinkState {
       return {
         routes: [
           ...createTabState('Saved').routes,
-          { name: 'JourneyDetail', params: { journeyId: target.journeyId } },
+          {
+            name: 'JourneyDetail',
+            params: { journey: { id: target.journeyId } },
+          },
         ],
       };
     case 'results':

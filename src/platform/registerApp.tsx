@@ -1,6 +1,8 @@
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
+import { createDataLayer } from '../data/createDataLayer';
+import type { DataLayer } from '../data/DataLayer';
 import type { Services } from '../services';
 import { registerBackgroundTasks } from './companion';
 import { createNativeDeepLinkService } from './createNativeDeepLinkService';
@@ -11,9 +13,11 @@ interface RootProps {
 }
 
 export function registerApp(
-  App: ComponentType<{ services: Services }>,
+  App: ComponentType<{ services: Services; dataLayer: DataLayer }>,
   services: Services,
 ): void {
+  const dataLayer = createDataLayer(services);
+
   function Root({ initialUrl }: RootProps): ReactElement {
     const rootServices = useMemo(
       () => ({
@@ -22,7 +26,7 @@ export function registerApp(
       }),
       [initialUrl],
     );
-    return <App services={rootServices} />;
+    return <App services={rootServices} dataLayer={dataLayer} />;
   }
 
   AppRegistry.registerComponent(appName, () => Root);

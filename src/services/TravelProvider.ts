@@ -92,7 +92,7 @@ export interface TravelProvider {
     cursor: JourneyPageCursor | null,
     signal?: AbortSignal,
   ): Promise<JourneyPage>;
-  /** Returns the current state of the legs that the provider can still match. */
+  /** Returns the current legs of each itinerary that a leg of `journey` names. */
   refreshJourney(journey: Journey, signal?: AbortSignal): Promise<TransitLeg[]>;
   getTrip(tripId: string, signal?: AbortSignal): Promise<Trip>;
   getVehiclePositions(

@@ -1,8 +1,4 @@
-export {
-  encodeUserData,
-  loadCollection,
-  loadUserData,
-} from './persistence/userDataStorage';
+export { loadCollection, loadUserData } from './persistence/userDataStorage';
 export * from './planFormStore';
 export * from './StoresContext';
 export {

@@ -38,11 +38,14 @@ export type UserDataActions = FavouriteActions &
   PreferenceActions &
   RecentActions &
   SavedJourneyActions &
-  StopRepairActions;
+  StopRepairActions & {
+    /** Resolves once the hydration and all earlier updates have ended. */
+    waitForUpdates(): Promise<void>;
+  };
 
 export interface UserDataState extends UserData {
   hydrationStatus: 'pending' | 'hydrated' | 'failed';
-  /** A new object for each failure, so that each one is reported. */
+  /** A new object for each error, so that each one is reported. */
   storageError: { operation: 'read' | 'write' } | null;
   actions: UserDataActions;
 }
@@ -62,10 +65,7 @@ export function createUserDataStore({
       const userData = await loadUserData(storage);
       store.setState({ ...userData, hydrationStatus: 'hydrated' });
     } catch {
-      store.setState({
-        hydrationStatus: 'failed',
-        storageError: { operation: 'read' },
-      });
+      store.setState({ hydrationStatus: 'failed' });
     }
   }
 
@@ -89,7 +89,6 @@ export function createUserDataStore({
     } catch {
       // An update of several records can fail after its first record.
       await hydrateState();
-      store.setState({ storageError: { operation: 'write' } });
       return 'writeFailed';
     }
     if (!shallow(items, nextItems)) {
@@ -99,8 +98,24 @@ export function createUserDataStore({
   };
 
   const enqueueTask = createTaskQueue();
-  const updateCollection: UpdateCollection = (name, getNextItems) =>
+  // For writes that the traveller did not ask for.
+  const updateSilently: UpdateCollection = (name, getNextItems) =>
     enqueueTask(() => applyUpdate(name, getNextItems));
+
+  function reportStorageError(): void {
+    const isReadable = store.getState().hydrationStatus === 'hydrated';
+    store.setState({
+      storageError: { operation: isReadable ? 'write' : 'read' },
+    });
+  }
+
+  const updateCollection: UpdateCollection = async (name, getNextItems) => {
+    const result = await updateSilently(name, getNextItems);
+    if (result === 'writeFailed') {
+      reportStorageError();
+    }
+    return result;
+  };
 
   const getIsoTime = (): string => formatIsoTime(clock.getCurrentTime());
 
@@ -111,12 +126,22 @@ export function createUserDataStore({
     actions: {
       ...createFavouriteActions(updateCollection),
       ...createPreferenceActions(updateCollection, getIsoTime),
-      ...createRecentActions(updateCollection, getIsoTime),
-      ...createSavedJourneyActions(updateCollection, getIsoTime),
-      ...createStopRepairActions(updateCollection),
+      ...createRecentActions(updateCollection, updateSilently, getIsoTime),
+      ...createSavedJourneyActions(
+        updateCollection,
+        updateSilently,
+        getIsoTime,
+      ),
+      ...createStopRepairActions(updateSilently),
+      waitForUpdates: () => enqueueTask(async () => {}),
     },
   }));
-  void enqueueTask(hydrateState);
+  void enqueueTask(async () => {
+    await hydrateState();
+    if (store.getState().hydrationStatus === 'failed') {
+      reportStorageError();
+    }
+  });
 
   return store;
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
+  JourneyReference,
   JourneySearch,
   PlaceSlot,
   SelectedTripStop,
@@ -28,8 +29,8 @@ export type StackParamList = {
   /** With `field`, the place set for `slot` also fills that field of the plan form. */
   Places: { slot: PlaceSlot; field?: JourneyEndField };
   Results: JourneySearch;
-  JourneyDetail: { journeyId: string };
-  Alternatives: { journeyId: string };
+  JourneyDetail: { journey: JourneyReference };
+  Alternatives: { journey: JourneyReference };
   /** A link supplies only a StopReference. */
   StopBoard: { stop: Stop | StopReference };
   TripDetail: TripParams;

@@ -23,7 +23,9 @@ function getRecordedIds(file) {
 }
 
 function getItineraryIds(journeys) {
-  return journeys.flatMap(journey => journey.itineraryIds);
+  return journeys.flatMap(
+    journey => journey.legs.find(leg => leg.itineraryId)?.itineraryId ?? [],
+  );
 }
 
 function getJourneysWithSurplus({ journeys, earlierCursor, laterCursor }) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../../domain/time/time';
+import { isRecent, MINUTE_MS, SECOND_MS } from '../../domain/time/time';
 import type { Clock } from '../../services/device';
 import {
   ProviderError,
@@ -14,8 +14,8 @@ const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 
 interface ClientRequest extends HttpRequest {
-  /** Classifies a response with status 400, which is otherwise "rejected". */
-  classifyBadRequest?: (body: string) => ProviderErrorKind;
+  /** Classifies a 4xx status other than 429, which is otherwise "rejected". */
+  classifyClientError?: (status: number, body: string) => ProviderErrorKind;
 }
 
 export interface HttpClient {
@@ -26,19 +26,23 @@ export interface HttpClient {
 }
 
 interface Backoff {
-  endTime: number;
+  startTime: number;
+  durationMs: number;
   /** The number of consecutive responses with status 429. */
   responseCount: number;
 }
 
-function classifyStatus(status: number): ProviderErrorKind {
-  if (status === 404) {
-    return 'notFound';
-  }
+function classifyError(
+  { classifyClientError }: ClientRequest,
+  status: number,
+  body: string,
+): ProviderErrorKind {
   if (status === 429) {
     return 'rateLimited';
   }
-  return status >= 500 ? 'server' : 'rejected';
+  return status >= 500
+    ? 'server'
+    : (classifyClientError?.(status, body) ?? 'rejected');
 }
 
 /** `retryAfter` holds seconds or an HTTP date. Without it, the delay doubles. */
@@ -54,26 +58,34 @@ function calculateBackoff(
     requestedDelayMs >= 0
       ? requestedDelayMs
       : INITIAL_BACKOFF_MS * 2 ** (responseCount - 1);
-  return { endTime: now + Math.min(delayMs, MAX_BACKOFF_MS), responseCount };
+  return {
+    startTime: now,
+    durationMs: Math.min(delayMs, MAX_BACKOFF_MS),
+    responseCount,
+  };
 }
 
 export function createHttpClient(
   userAgent: string | null,
   clock: Clock,
+  retryDelaysMs: number[] | undefined,
 ): HttpClient {
   const commonHeaders: Record<string, string> = userAgent
     ? { 'User-Agent': userAgent }
     : {};
-  // Servers limit each endpoint separately: a refused plan must not block boards.
+  // Servers limit each endpoint separately: a rate-limited plan must not block boards.
   const backoffsByEndpoint = new Map<string, Backoff>();
 
   async function getBody<Type extends keyof ResponseBodies>(
     request: ClientRequest,
     responseType: Type,
   ): Promise<ResponseBodies[Type]> {
-    const { endpointName, classifyBadRequest } = request;
+    const { endpointName } = request;
     const backoff = backoffsByEndpoint.get(endpointName);
-    if (backoff && clock.getCurrentTime() < backoff.endTime) {
+    if (
+      backoff &&
+      isRecent(backoff.startTime, backoff.durationMs, clock.getCurrentTime())
+    ) {
       throw new ProviderError(
         'rateLimited',
         `GET ${endpointName} was not sent during the backoff after status 429`,
@@ -83,6 +95,7 @@ export function createHttpClient(
     const { status, headers, data } = await sendRequest(
       { ...request, headers: { ...commonHeaders, ...request.headers } },
       responseType,
+      retryDelaysMs,
     );
     if (status >= 200 && status < 300) {
       backoffsByEndpoint.delete(endpointName);
@@ -99,9 +112,7 @@ export function createHttpClient(
       );
     }
     throw new ProviderError(
-      status === 400 && classifyBadRequest
-        ? classifyBadRequest(String(data))
-        : classifyStatus(status),
+      classifyError(request, status, String(data)),
       `GET ${endpointName} returned status ${status}`,
     );
   }

@@ -4,6 +4,7 @@ import { ProviderError } from '../../services/ProviderError';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 export const MAX_RESPONSE_BYTES = 8_000_000;
+const DEFAULT_RETRY_DELAYS_MS = [300, SECOND_MS];
 
 export interface HttpRequest {
   /** Identifies the endpoint in error messages, since `url` can hold a secret. */
@@ -29,8 +30,19 @@ function createSizeError(endpointName: string): ProviderError {
   );
 }
 
+function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise(resolve => {
+    const timerId = setTimeout(resolve, delayMs);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timerId);
+      resolve();
+    });
+  });
+}
+
 /**
- * Sends a GET request and resolves with a response of any status.
+ * Sends a GET request and resolves with a response of any status. A reset or a
+ * 5xx status is retried after each of `retryDelaysMs`, within REQUEST_TIMEOUT_MS.
  *
  * Both limits use an AbortController, because axios's XHR adapter ignores
  * `maxContentLength`, and on iOS its `timeout` restarts with each received chunk.
@@ -38,6 +50,7 @@ function createSizeError(endpointName: string): ProviderError {
 export async function sendRequest<Type extends keyof ResponseBodies>(
   { endpointName, url, headers, signal }: HttpRequest,
   responseType: Type,
+  retryDelaysMs: number[] = DEFAULT_RETRY_DELAYS_MS,
 ): Promise<AxiosResponse<ResponseBodies[Type]>> {
   if (signal?.aborted) {
     throw new axios.CanceledError();
@@ -57,28 +70,40 @@ export async function sendRequest<Type extends keyof ResponseBodies>(
   }, REQUEST_TIMEOUT_MS);
   signal?.addEventListener('abort', abortRequest);
 
-  const response = await axios
-    .get<ResponseBodies[Type]>(url, {
-      headers,
-      responseType,
-      signal: controller.signal,
-      validateStatus: () => true,
-      onDownloadProgress: ({ loaded, total = 0 }) => {
-        if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) {
-          error = createSizeError(endpointName);
-          abortRequest();
-        }
-      },
-    })
-    .catch(() => {
-      // The axios error is discarded, because it holds the request's headers.
-      throw signal?.aborted ? new axios.CanceledError() : error;
-    })
-    .finally(() => {
-      clearTimeout(timeoutId);
-      signal?.removeEventListener('abort', abortRequest);
-    });
+  function sendAttempt(): Promise<AxiosResponse<ResponseBodies[Type]> | null> {
+    return (
+      axios
+        .get<ResponseBodies[Type]>(url, {
+          headers,
+          responseType,
+          signal: controller.signal,
+          validateStatus: () => true,
+          onDownloadProgress: ({ loaded, total = 0 }) => {
+            if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) {
+              error = createSizeError(endpointName);
+              abortRequest();
+            }
+          },
+        })
+        // The axios error is discarded, because it holds the request's headers.
+        .catch(() => null)
+    );
+  }
 
+  let response = await sendAttempt();
+  for (const delayMs of retryDelaysMs) {
+    if (controller.signal.aborted || (response && response.status < 500)) {
+      break;
+    }
+    await waitForDelay(delayMs, controller.signal);
+    response = await sendAttempt();
+  }
+  clearTimeout(timeoutId);
+  signal?.removeEventListener('abort', abortRequest);
+
+  if (response === null) {
+    throw signal?.aborted ? new axios.CanceledError() : error;
+  }
   // Progress events are throttled, and on Android they count no bytes of text.
   if (getBodySize(response.data) > MAX_RESPONSE_BYTES) {
     throw createSizeError(endpointName);

@@ -24,6 +24,8 @@ function convertWalkLeg(leg: MotisWalkLeg): StreetLeg {
     arrExpected: null,
     geometry: getGeometry(leg),
     walkMeters: leg.distance ? Math.round(leg.distance) : null,
+    parkingMinutes: 0,
+    streetNames: [],
   };
 }
 
@@ -66,14 +68,17 @@ export function convertItinerary(
   request: PlanRequest,
   now: number,
 ): Journey {
+  const itineraryId = itinerary.id || null;
+  const refreshedAt = formatIsoTime(now);
   const legs = itinerary.legs.map(leg =>
-    leg.mode === 'WALK' ? convertWalkLeg(leg) : convertTransitLeg(leg),
+    leg.mode === 'WALK'
+      ? convertWalkLeg(leg)
+      : { ...convertTransitLeg(leg), itineraryId, refreshedAt },
   );
   return createJourney({
     from: request.from,
     to: request.to,
     legs: connectWalks(legs, request),
-    itineraryIds: itinerary.id ? [itinerary.id] : [],
-    lastRefreshedAt: formatIsoTime(now),
+    lastRefreshedAt: refreshedAt,
   });
 }

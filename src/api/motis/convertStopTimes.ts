@@ -1,7 +1,7 @@
 import { calculateDelayMinutes } from '../../domain/time/time';
 import type { BoardDirection, Departure } from '../../domain/types';
 import { ProviderError } from '../../services/ProviderError';
-import { groupItems } from '../http/collections';
+import { groupItems } from '../../domain/collections';
 import { parseTripId } from '../http/parseTripId';
 import { getPlatforms } from './calls';
 import { convertLine } from './convertLine';

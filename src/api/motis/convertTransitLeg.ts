@@ -56,6 +56,8 @@ export function convertTransitLeg(leg: MotisTransitLeg): TransitLeg {
     // MOTIS also marks both ends of a cancelled trip as cancelled.
     isFromSkipped: !cancelled && from.cancelled === true,
     isToSkipped: !cancelled && to.cancelled === true,
+    itineraryId: null,
+    refreshedAt: null,
     isStaySeated: leg.interlineWithPreviousLeg ?? false,
     notices: parseNotices(
       [leg, from, to].flatMap(({ alerts }) => alerts ?? []),

@@ -33,15 +33,27 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)},${lon.toFixed(5)}`;
 }
 
-function classifyBadRequest(
+/** The statuses with which an endpoint reports an unknown stop or trip id. */
+const UNKNOWN_ID_STATUSES: Partial<Record<MotisEndpoint, number[]>> = {
+  stopTimes: [404],
+  stop: [400, 404],
+  plan: [404],
+  refreshItinerary: [404],
+  trip: [404],
+};
+
+function classifyClientError(
   endpoint: MotisEndpoint,
+  status: number,
   body: string,
 ): ProviderErrorKind {
   if (body.includes('outside of loaded timetable')) {
     return 'outsideTimetable';
   }
-  // This endpoint returns status 400 for an unknown id; the others return 404.
-  return endpoint === 'stop' ? 'notFound' : 'rejected';
+  // A proxy's status 404 has no JSON body and says nothing about the id.
+  const isUnknownId =
+    UNKNOWN_ID_STATUSES[endpoint]?.includes(status) && body.includes('"error"');
+  return isUnknownId ? 'notFound' : 'rejected';
 }
 
 export function createMotisClient(
@@ -67,7 +79,8 @@ export function createMotisClient(
         ...prepareRequest(endpoint, parameters),
         endpointName: MOTIS_PATHS[endpoint],
         signal,
-        classifyBadRequest: body => classifyBadRequest(endpoint, body),
+        classifyClientError: (status, body) =>
+          classifyClientError(endpoint, status, body),
       }),
   };
 }

@@ -10,7 +10,7 @@ import type {
   JourneyPage,
   JourneyPageCursor,
 } from '../../services/TravelProvider';
-import { removeDuplicates } from '../http/collections';
+import { removeDuplicates } from '../../domain/collections';
 
 type Direction = JourneyPageCursor['direction'];
 

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { getLineDirectionKey } from '../../domain/boards/board';
 import type { Board, Stop, StopReference } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
-import { groupItems, removeDuplicates } from '../http/collections';
+import { groupItems, removeDuplicates } from '../../domain/collections';
 import { parseTripId } from '../http/parseTripId';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';
 import { convertStopTimes, type BoardEntry } from './convertStopTimes';

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import type { Notice } from '../../domain/types';
-import { removeDuplicates } from '../http/collections';
+import { removeDuplicates } from '../../domain/collections';
 import { convertHtmlToText } from '../http/convertHtmlToText';
 
 const periodSchema = z.object({

@@ -3,13 +3,9 @@ import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
 } from '../../domain/journeys/journey';
+import { getStopReference } from '../../domain/places/stop';
 import { MINUTE_MS } from '../../domain/time/time';
-import type {
-  Coordinates,
-  Journey,
-  Location,
-  StopReference,
-} from '../../domain/types';
+import type { Coordinates, Journey, Location } from '../../domain/types';
 import type { PlanRequest } from '../../services/TravelProvider';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';
 import { convertItinerary } from './convertItinerary';
@@ -33,12 +29,6 @@ const responseSchema = z.object({
   previousPageCursor: z.string().nullish(),
   nextPageCursor: z.string().nullish(),
 });
-
-/** Returns null for a journey end that is planned by its coordinates. */
-export function getStopReference(end: Location): StopReference | null {
-  const { stopId, label, lat, lon } = end;
-  return stopId ? { id: stopId, name: label, lat, lon } : null;
-}
 
 function assertEndLocation(end: Location, responsePlace: Coordinates): void {
   const reference = getStopReference(end);

@@ -3,7 +3,7 @@ import { findPostcode } from '../../domain/search/postcode';
 import { createStopResult } from '../../domain/search/searchSuggestions';
 import { createLocationLabel } from '../../domain/places/stop';
 import type { SearchResult, Stop } from '../../domain/types';
-import { removeDuplicates } from '../http/collections';
+import { removeDuplicates } from '../../domain/collections';
 import { parseRows } from '../http/validation';
 import { parseStopModes } from './modes';
 import { coordinatesSchema } from './schemas';

@@ -1,4 +1,5 @@
 import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
+import { getStopReference } from '../../domain/places/stop';
 import { formatIsoTime } from '../../domain/time/time';
 import { MODES, type Location } from '../../domain/types';
 import type {
@@ -10,7 +11,7 @@ import type { QueryParameters } from '../http/buildUrl';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
 import { getJourneyPage, type JourneyBatch } from './journeyPaging';
 import { getMotisModes } from './modes';
-import { getStopReference, parsePlanResponse } from './parsePlanResponse';
+import { parsePlanResponse } from './parsePlanResponse';
 import {
   findCurrentStop,
   getCurrentStop,

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { isTransitLeg } from '../../domain/journeys/leg';
 import type { Journey, TransitLeg } from '../../domain/types';
 import { parseRows, parseValue } from '../http/validation';
 import { convertTransitLeg } from './convertTransitLeg';
@@ -36,14 +37,17 @@ async function refreshItinerary(
 /** Rejects only when the request fails for every itinerary id. */
 export async function refreshJourney(
   client: MotisClient,
-  { itineraryIds }: Journey,
+  { legs }: Journey,
 ): Promise<TransitLeg[]> {
-  const results = await Promise.allSettled(
-    itineraryIds.map(itineraryId => refreshItinerary(client, itineraryId)),
+  const itineraryIds = new Set(
+    legs.filter(isTransitLeg).flatMap(leg => leg.itineraryId ?? []),
   );
-  const failures = results.filter(result => result.status === 'rejected');
-  if (failures.length > 0 && failures.length === results.length) {
-    throw failures[0].reason;
+  const results = await Promise.allSettled(
+    [...itineraryIds].map(itineraryId => refreshItinerary(client, itineraryId)),
+  );
+  const rejections = results.filter(result => result.status === 'rejected');
+  if (rejections.length > 0 && rejections.length === results.length) {
+    throw rejections[0].reason;
   }
   return results.flatMap(result =>
     result.status === 'fulfilled' ? result.value : [],

@@ -11,7 +11,7 @@ import {
   type StopReference,
 } from '../../domain/types';
 import { ProviderError } from '../../services/ProviderError';
-import { groupItems } from '../http/collections';
+import { groupItems } from '../../domain/collections';
 import type { MotisStop } from './schemas';
 import { getStopNameKey, splitStopName } from './stopNames';
 

@@ -1,3 +1,4 @@
+import { isRecent } from '../../domain/time/time';
 import type { Clock } from '../../services/device';
 import { ProviderError } from '../../services/ProviderError';
 import type { TravelProvider } from '../../services/TravelProvider';
@@ -35,7 +36,11 @@ export function createVehiclePositionSource(
   clock: Clock,
   { url, intervalMs }: { url: string | null; intervalMs: number },
 ): Pick<TravelProvider, 'getVehiclePositions'> {
-  let cache: { feed: VehicleFeed; expiryTime: number } | null = null;
+  let cache: {
+    feed: VehicleFeed;
+    requestTime: number;
+    maxAgeMs: number;
+  } | null = null;
   let pendingDownload: Promise<VehicleFeed> | null = null;
 
   // All callers share one download, so no caller's signal aborts it.
@@ -48,12 +53,15 @@ export function createVehiclePositionSource(
     const bytes = await httpClient.getBytes({ endpointName, url });
     const feed = parseVehicleFeed(bytes);
     const expiryTime = calculateExpiryTime(feed, requestTime, intervalMs);
-    cache = { feed, expiryTime };
+    cache = { feed, requestTime, maxAgeMs: expiryTime - requestTime };
     return feed;
   }
 
   async function getFeed(): Promise<VehicleFeed> {
-    if (cache && clock.getCurrentTime() < cache.expiryTime) {
+    if (
+      cache &&
+      isRecent(cache.requestTime, cache.maxAgeMs, clock.getCurrentTime())
+    ) {
       return cache.feed;
     }
     pendingDownload ??= downloadFeed().finally(() => {

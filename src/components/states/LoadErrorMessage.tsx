@@ -7,7 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LoadErrorKind } from '../../hooks/useLoadState';
+import type { LoadErrorKind } from '../../data/hooks/useLoadState';
 import { StateMessage } from '../ui';
 
 const ERROR_ICONS: Record<LoadErrorKind, LucideIcon> = {

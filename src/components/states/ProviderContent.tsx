@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LoadState } from '../../hooks/useLoadState';
+import { hasData, type LoadState } from '../../data/hooks/useLoadState';
 import { StateMessage, type StateMessageProps } from '../ui';
 import { LoadErrorMessage } from './LoadErrorMessage';
-import { OfflineBanner } from './OfflineBanner';
+import { DataAgeBanner } from './DataAgeBanner';
 import { retryLoad } from './retryLoad';
 
 interface ProviderContentProps extends PropsWithChildren {
@@ -13,6 +13,8 @@ interface ProviderContentProps extends PropsWithChildren {
   emptyMessage?: StateMessageProps | null;
   /** Omits the scroll view around messages, for use inside a list or a sheet. */
   isInline?: boolean;
+  /** For a panel that grows upwards: the banner goes above, so the content does not move. */
+  isBottomAligned?: boolean;
 }
 
 /** Shows provider data, or its loading, empty, offline or error state. */
@@ -21,26 +23,28 @@ export function ProviderContent({
   skeleton,
   emptyMessage,
   isInline,
+  isBottomAligned,
   children,
 }: ProviderContentProps): ReactElement {
-  const { updatedAt, errorKind } = loadState;
-
-  if (updatedAt !== null) {
+  if (hasData(loadState)) {
     return (
       <>
-        <OfflineBanner loadState={loadState} />
+        {isBottomAligned && (
+          <DataAgeBanner loadState={loadState} position="inline" />
+        )}
         {emptyMessage ? (
           <StateMessage {...emptyMessage} isInline={isInline} />
         ) : (
           children
         )}
+        {!isBottomAligned && <DataAgeBanner loadState={loadState} />}
       </>
     );
   }
-  if (errorKind !== null) {
+  if (loadState.status === 'error') {
     return (
       <LoadErrorMessage
-        errorKind={errorKind}
+        errorKind={loadState.errorKind}
         onRetry={() => retryLoad(loadState)}
         isInline={isInline}
       />

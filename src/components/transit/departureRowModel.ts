@@ -50,7 +50,7 @@ export interface DepartureRowModel
 export interface DepartureRowContext {
   now: number;
   direction: BoardDirection;
-  /** The result of `isDataFresh` for the response that holds the row. */
+  /** True when the response that holds the row has status "fresh". */
   isFresh: boolean;
 }
 

@@ -9,6 +9,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './KeyboardAvoidingScreen';
+export * from './List';
 export * from './ListCard';
 export * from './ListRow';
 export * from './ListRowSkeleton';

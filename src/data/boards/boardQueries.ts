@@ -1,114 +1,72 @@
-import {
-  infiniteQueryOptions,
-  queryOptions,
-  type InfiniteData,
-  type QueryKey,
-  type UseInfiniteQueryOptions,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { z } from 'zod/v3';
 import { getStopKey } from '../../domain/boards/stopBoard';
+import { restoreStop } from '../../domain/places/stop';
 import { HOUR_MS } from '../../domain/time/time';
 import type { Board, Mode, StopReference } from '../../domain/types';
-import { LIVE_REFETCH_INTERVAL_MS } from '../queryClient';
-import {
-  addTimestamp,
-  type QueryServices,
-  type Timestamped,
-} from '../timestamped';
 import type { BoardRequest } from '../../services/TravelProvider';
+import { modeSchema } from '../../store/persistence/commonSchemas';
+import type { DataLayer } from '../DataLayer';
+import { LIVE_REFRESH_INTERVAL_MS, type ProviderQuery } from '../providerQuery';
+import { boardSchema } from './boardSchema';
+
+export const BOARD_GROUPS = ['board', 'stopModes'];
 
 const FIRST_PAGE_ROW_COUNT = 30;
-const LATER_PAGE_ROW_COUNT = 60;
+const MAX_CACHED_BOARD_COUNT = 30;
 /** The provider cannot filter by line, and at a hub a first page spans minutes. */
 export const LINE_SEARCH_ROW_COUNT = 120;
-/** Every refresh of a board requests each of its pages again. */
-export const MAX_LATER_PAGE_COUNT = 5;
 
 export type BoardSelection = Pick<BoardRequest, 'stop' | 'direction' | 'mode'>;
 
-export interface BoardPage extends Timestamped<Board> {
-  requestedStopId: string;
-}
-
-async function fetchBoardPage(
-  { travelProvider, clock }: QueryServices,
+export async function requestBoard(
+  { services, stopIdRepair }: DataLayer,
   request: BoardRequest,
-  signal: AbortSignal,
-): Promise<BoardPage> {
-  const response = travelProvider.getDepartures(request, signal);
-  const page = await addTimestamp(response, clock);
-  return { ...page, requestedStopId: request.stop.id };
+): Promise<Board> {
+  const board = await services.travelProvider.getDepartures({
+    ...request,
+    stop: stopIdRepair.applyCurrentId(request.stop),
+  });
+  stopIdRepair.recordCurrentId(request.stop, board.stop.id);
+  return board;
 }
 
-function getSelectionKey({ stop, direction, mode }: BoardSelection): QueryKey {
-  return [getStopKey(stop), direction, mode];
-}
-
-export function createBoardQueryOptions(
-  services: QueryServices,
+export function createBoardQuery(
+  dataLayer: DataLayer,
   selection: BoardSelection,
   rowCount: number = FIRST_PAGE_ROW_COUNT,
-): UseQueryOptions<BoardPage> {
-  const request = { ...selection, rowCount, cursor: null };
-  return queryOptions<BoardPage>({
-    queryKey: ['board', ...getSelectionKey(selection), rowCount],
-    queryFn: ({ signal }) => fetchBoardPage(services, request, signal),
-    refetchInterval: LIVE_REFETCH_INTERVAL_MS,
-    staleTime: LIVE_REFETCH_INTERVAL_MS,
-    meta: { isPersisted: true },
-  });
-}
-
-/** The page that a board opens with. Cards and Nearby rows share it. */
-export function createDeparturesQueryOptions(
-  services: QueryServices,
-  stop: StopReference,
-): UseQueryOptions<BoardPage> {
-  return createBoardQueryOptions(services, {
-    stop,
-    direction: 'departures',
-    mode: null,
-  });
-}
-
-/**
- * The pages after the first, cached only while a board shows them. Page
- * parameter null denotes `firstPageCursor`, which advances with the clock.
- */
-export function createLaterPagesQueryOptions(
-  services: QueryServices,
-  selection: BoardSelection,
-  firstPageCursor: string | null,
-): UseInfiniteQueryOptions<
-  BoardPage,
-  Error,
-  InfiniteData<BoardPage>,
-  QueryKey,
-  string | null
-> {
-  const queryKey: QueryKey = ['laterBoardPages', ...getSelectionKey(selection)];
-  return infiniteQueryOptions({
-    queryKey,
-    queryFn: ({ pageParam, signal }) => {
-      const cursor = pageParam ?? firstPageCursor;
-      const request = { ...selection, rowCount: LATER_PAGE_ROW_COUNT, cursor };
-      return fetchBoardPage(services, request, signal);
+): ProviderQuery<Board> {
+  const { stop, direction, mode } = selection;
+  return {
+    key: ['board', getStopKey(stop), direction, mode, rowCount],
+    loadValue: () =>
+      requestBoard(dataLayer, { ...selection, rowCount, cursor: null }),
+    refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
+    isPolled: true,
+    cachePolicy: {
+      schema: boardSchema,
+      maxCount: MAX_CACHED_BOARD_COUNT,
+      isPinned: ([, stopKey]) =>
+        dataLayer.userDataStore
+          .getState()
+          .favourites.some(
+            favourite => getStopKey(restoreStop(favourite)) === stopKey,
+          ),
     },
-    initialPageParam: null as string | null,
-    getNextPageParam: (lastPage, pages) =>
-      pages.length < MAX_LATER_PAGE_COUNT ? lastPage.value.nextCursor : null,
-    gcTime: 0,
-  });
+  };
 }
 
-export function createStopModesQueryOptions(
-  { travelProvider }: QueryServices,
+export function createStopModesQuery(
+  { services, stopIdRepair }: DataLayer,
   stop: StopReference,
-): UseQueryOptions<Mode[]> {
-  return queryOptions<Mode[]>({
-    queryKey: ['stopModes', getStopKey(stop)],
-    queryFn: ({ signal }) => travelProvider.getStopModes(stop, signal),
-    staleTime: 12 * HOUR_MS,
-    meta: { isPersisted: true },
-  });
+): ProviderQuery<Mode[]> {
+  return {
+    key: ['stopModes', getStopKey(stop)],
+    loadValue: () =>
+      services.travelProvider.getStopModes(stopIdRepair.applyCurrentId(stop)),
+    refreshIntervalMs: 12 * HOUR_MS,
+    cachePolicy: {
+      schema: z.array(modeSchema),
+      maxCount: MAX_CACHED_BOARD_COUNT,
+    },
+  };
 }

@@ -1,29 +1,43 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
+import { z } from 'zod/v3';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/time';
 import type { Disruption } from '../../domain/types';
-import {
-  addTimestamp,
-  type QueryServices,
-  type Timestamped,
-} from '../timestamped';
 import type { DisruptionScope } from '../../services/TravelProvider';
+import { isoTimeSchema } from '../../store/persistence/commonSchemas';
+import type { DataLayer } from '../DataLayer';
+import type { ProviderQuery } from '../providerQuery';
 
 // The planned list is about 25 times the size of the active list and rarely changes.
-const REFETCH_INTERVALS_MS: Record<DisruptionScope, number> = {
+const REFRESH_INTERVALS_MS: Record<DisruptionScope, number> = {
   active: 2 * MINUTE_MS,
   planned: 6 * HOUR_MS,
 };
 
-export function createDisruptionsQueryOptions(
-  { travelProvider, clock }: QueryServices,
+const disruptionsSchema = z.array(
+  z.object({
+    id: z.string(),
+    type: z.enum(['disruption', 'works']),
+    title: z.string(),
+    section: z.string(),
+    start: isoTimeSchema.nullable(),
+    end: isoTimeSchema.nullable(),
+    text: z.string(),
+    isAnnouncement: z.boolean(),
+    stationNames: z.array(z.string()),
+    alternativeTransport: z.string().nullable(),
+    additionalTravelTime: z.string().nullable(),
+    advices: z.array(z.string()),
+  }),
+);
+
+export function createDisruptionsQuery(
+  { services }: DataLayer,
   scope: DisruptionScope,
-): UseQueryOptions<Timestamped<Disruption[]>> {
+): ProviderQuery<Disruption[]> {
   return {
-    queryKey: ['disruptions', scope],
-    queryFn: ({ signal }) =>
-      addTimestamp(travelProvider.getDisruptions(scope, signal), clock),
-    staleTime: REFETCH_INTERVALS_MS[scope],
-    refetchInterval: REFETCH_INTERVALS_MS[scope],
-    meta: { isPersisted: true },
+    key: ['disruptions', scope],
+    loadValue: () => services.travelProvider.getDisruptions(scope),
+    refreshIntervalMs: REFRESH_INTERVALS_MS[scope],
+    isPolled: true,
+    cachePolicy: { schema: disruptionsSchema, maxCount: 2 },
   };
 }

@@ -1,53 +1,39 @@
-import {
-  queryOptions,
-  skipToken,
-  type QueryClient,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { z } from 'zod/v3';
 import {
   NEARBY_REQUEST_RADIUS_METERS,
   roundPosition,
 } from '../../domain/boards/nearby';
 import { HOUR_MS } from '../../domain/time/time';
 import type { Coordinates, Stop } from '../../domain/types';
-import { LIVE_REFETCH_INTERVAL_MS } from '../queryClient';
-import {
-  addTimestamp,
-  type QueryServices,
-  type Timestamped,
-} from '../timestamped';
+import { stopSchema } from '../../store/persistence/commonSchemas';
+import type { DataLayer } from '../DataLayer';
+import type { ProviderQuery } from '../providerQuery';
 
-const QUERY_NAME = 'nearbyStops';
+const STOPS_GROUP = 'nearbyStops';
+export const NEARBY_GROUPS = [STOPS_GROUP];
 
-/** Not persisted, because the key reveals where the device has been. */
-export function createNearbyStopsQueryOptions(
-  { travelProvider, clock }: QueryServices,
-  position: Coordinates | null,
-): UseQueryOptions<Timestamped<Stop[]>> {
-  const center = position && roundPosition(position);
-  return queryOptions<Timestamped<Stop[]>>({
-    queryKey: [QUERY_NAME, center],
-    queryFn:
-      center === null
-        ? skipToken
-        : ({ signal }) =>
-            addTimestamp(
-              travelProvider.getNearbyStops(
-                center,
-                NEARBY_REQUEST_RADIUS_METERS,
-                signal,
-              ),
-              clock,
-            ),
-    staleTime: HOUR_MS,
-    refetchInterval: ({ state }) =>
-      state.error === null ? false : LIVE_REFETCH_INTERVAL_MS,
-  });
+const stopsSchema = z.array(stopSchema);
+
+export function createNearbyStopsQuery(
+  { services }: DataLayer,
+  position: Coordinates,
+): ProviderQuery<Stop[]> {
+  const center = roundPosition(position);
+  return {
+    key: [STOPS_GROUP, center],
+    loadValue: () =>
+      services.travelProvider.getNearbyStops(
+        center,
+        NEARBY_REQUEST_RADIUS_METERS,
+      ),
+    refreshIntervalMs: HOUR_MS,
+    cachePolicy: { schema: stopsSchema, maxCount: 1 },
+  };
 }
 
-/** Returns the stops of all responses since the app started, with duplicates. */
-export function getCachedNearbyStops(queryClient: QueryClient): Stop[] {
-  return queryClient
-    .getQueriesData<Timestamped<Stop[]>>({ queryKey: [QUERY_NAME] })
-    .flatMap(([, response]) => response?.value ?? []);
+/** Returns the stops of the latest response, whatever its position. */
+export function getLatestNearbyStops({ responseCache }: DataLayer): Stop[] {
+  return responseCache
+    .listKeys(STOPS_GROUP)
+    .flatMap(key => responseCache.readResponse(key, stopsSchema)?.value ?? []);
 }

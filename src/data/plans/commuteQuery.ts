@@ -1,4 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import { z } from 'zod/v3';
 import { selectCommute, type Commute } from '../../domain/journeys/commute';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
 import type {
@@ -9,8 +9,11 @@ import type {
 } from '../../domain/types';
 import { isPermissionGranted } from '../../services/isPermissionGranted';
 import type { PlanRequest } from '../../services/TravelProvider';
-import type { JourneyQueryServices } from '../journeys/journeyQuery';
-import { loadJourneyPage } from './planQuery';
+import { placeSchema } from '../../store/persistence/itemSchemas';
+import { journeySchema } from '../../store/persistence/journeySchema';
+import type { DataLayer } from '../DataLayer';
+import type { ProviderQuery } from '../providerQuery';
+import { requestJourneyPage } from './requestJourneyPage';
 
 const COMMUTE_REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -20,9 +23,8 @@ export interface CommutePlan extends Commute {
 
 /** Without permission, a position request on iOS can last until its timeout. */
 async function getPermittedPosition({
-  permissionService,
-  locationService,
-}: JourneyQueryServices): Promise<Coordinates | null> {
+  services: { permissionService, locationService },
+}: DataLayer): Promise<Coordinates | null> {
   const status = await permissionService.checkPermission('location');
   return isPermissionGranted(status)
     ? (await locationService.getCurrentPosition()).position
@@ -44,37 +46,34 @@ function createCommuteRequest(
   };
 }
 
-/**
- * The fetch neither aborts nor rejects, because Query would repeat such a fetch
- * on each visit to the screen, within COMMUTE_REQUEST_INTERVAL_MS.
- */
-export function createCommuteQueryOptions(
-  services: JourneyQueryServices,
+const commutePlanSchema = z
+  .object({
+    origin: placeSchema,
+    destination: placeSchema,
+    journeys: z.array(journeySchema),
+  })
+  .nullable();
+
+export function createCommuteQuery(
+  dataLayer: DataLayer,
   places: Place[],
   options: TravelOptions,
-): UseQueryOptions<CommutePlan | null> {
-  return queryOptions<CommutePlan | null>({
-    queryKey: ['commute', places, options],
-    queryFn: async ({ client, queryKey }) => {
-      const position = await getPermittedPosition(services);
-      const now = services.clock.getCurrentTime();
+): ProviderQuery<CommutePlan | null> {
+  return {
+    key: ['commute', places, options],
+    async loadValue() {
+      const position = await getPermittedPosition(dataLayer);
+      const now = dataLayer.services.clock.getCurrentTime();
       const commute = selectCommute(places, position, now);
       if (commute === null) {
         return null;
       }
-      try {
-        const request = createCommuteRequest(commute, options, now);
-        const page = await loadJourneyPage(services, client, request, null);
-        return { ...commute, journeys: page.journeys };
-      } catch {
-        const previousPlan = client.getQueryData<CommutePlan>(queryKey);
-        return previousPlan?.origin.slot === commute.origin.slot
-          ? previousPlan
-          : { ...commute, journeys: [] };
-      }
+      const request = createCommuteRequest(commute, options, now);
+      const page = await requestJourneyPage(dataLayer, request, null);
+      return { ...commute, journeys: page.journeys };
     },
-    staleTime: COMMUTE_REQUEST_INTERVAL_MS,
-    refetchInterval: COMMUTE_REQUEST_INTERVAL_MS,
-    meta: { isPersisted: true },
-  });
+    refreshIntervalMs: COMMUTE_REQUEST_INTERVAL_MS,
+    isPolled: true,
+    cachePolicy: { schema: commutePlanSchema, maxCount: 1 },
+  };
 }

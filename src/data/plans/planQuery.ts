@@ -1,8 +1,3 @@
-import {
-  queryOptions,
-  type QueryClient,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
 import { isSamePosition } from '../../domain/journeys/planValidation';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
 import type {
@@ -12,16 +7,10 @@ import type {
   TravelOptions,
 } from '../../domain/types';
 import type { PositionErrorKind } from '../../services/device';
-import { addTimestamp, type Timestamped } from '../timestamped';
-import type {
-  JourneyPage,
-  JourneyPageCursor,
-  PlanRequest,
-} from '../../services/TravelProvider';
-import {
-  createJourneyQueryKey,
-  type JourneyQueryServices,
-} from '../journeys/journeyQuery';
+import type { JourneyPage, PlanRequest } from '../../services/TravelProvider';
+import type { DataLayer } from '../DataLayer';
+import type { ProviderQuery } from '../providerQuery';
+import { requestJourneyPage } from './requestJourneyPage';
 
 /** A list planned for "Nu" is planned again when it becomes visible after this long. */
 const CURRENT_PLAN_STALE_TIME_MS = 15 * MINUTE_MS;
@@ -51,7 +40,7 @@ export class JourneySearchError extends Error {
 }
 
 async function resolveSearch(
-  { locationService, clock }: JourneyQueryServices,
+  { services: { locationService, clock } }: DataLayer,
   { search, options, currentLocationLabel }: JourneyPlanInput,
 ): Promise<PlanRequest> {
   async function resolveEnd(end: JourneyEnd): Promise<Location> {
@@ -76,54 +65,20 @@ async function resolveSearch(
   return { from, to, dateTime, arriveBy, options, via };
 }
 
-function reportStopIdChange(
-  { onStopIdChange }: JourneyQueryServices,
-  { stopId, label, lat, lon }: Location,
-  currentStopId: string | null | undefined,
-): void {
-  if (stopId && currentStopId && stopId !== currentStopId) {
-    onStopIdChange({ id: stopId, name: label, lat, lon }, currentStopId);
-  }
-}
-
-/** Requests one page and writes each of its journeys to that journey's cache entry. */
-export async function loadJourneyPage(
-  services: JourneyQueryServices,
-  client: QueryClient,
-  request: PlanRequest,
-  cursor: JourneyPageCursor | null,
-  signal?: AbortSignal,
-): Promise<JourneyPage> {
-  const { travelProvider, onJourneyUpdate } = services;
-  const page = await travelProvider.planJourney(request, cursor, signal);
-  for (const journey of page.journeys) {
-    client.setQueryData(createJourneyQueryKey(journey.id), journey);
-    onJourneyUpdate(journey);
-  }
-  reportStopIdChange(services, request.from, page.journeys.at(0)?.from.stopId);
-  reportStopIdChange(services, request.to, page.journeys.at(0)?.to.stopId);
-  return page;
-}
-
 /** A fetch resolves "Nu" and the current location, and loads the first page. */
-export function createJourneyPlanQueryOptions(
-  services: JourneyQueryServices,
+export function createPlanQuery(
+  dataLayer: DataLayer,
   input: JourneyPlanInput,
-): UseQueryOptions<Timestamped<JourneyPlan>> {
-  return queryOptions<Timestamped<JourneyPlan>>({
-    queryKey: ['journeyPlan', input],
-    queryFn: async ({ client, signal }) => {
-      const request = await resolveSearch(services, input);
-      const plan = loadJourneyPage(
-        services,
-        client,
-        request,
-        null,
-        signal,
-      ).then(page => ({ ...page, request }));
-      return addTimestamp(plan, services.clock);
+): ProviderQuery<JourneyPlan> {
+  return {
+    key: ['journeyPlan', input],
+    async loadValue({ signal }) {
+      const request = await resolveSearch(dataLayer, input);
+      const page = await requestJourneyPage(dataLayer, request, null, signal);
+      return { ...page, request };
     },
-    staleTime:
+    refreshIntervalMs:
       input.search.time === null ? CURRENT_PLAN_STALE_TIME_MS : Infinity,
-  });
+    isAbortable: true,
+  };
 }

@@ -1,41 +1,53 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
-import { MINUTE_MS, SECOND_MS } from '../../domain/time/time';
-import type { Trip, VehiclePosition } from '../../domain/types';
+import { z } from 'zod/v3';
+import { SECOND_MS } from '../../domain/time/time';
 import { findLatestPosition } from '../../domain/trips/vehicle';
-import { LIVE_REFETCH_INTERVAL_MS } from '../queryClient';
+import type { Trip, VehiclePosition } from '../../domain/types';
 import {
-  addTimestamp,
-  type QueryServices,
-  type Timestamped,
-} from '../timestamped';
+  geometrySchema,
+  lineSchema,
+  noticeSchema,
+} from '../../store/persistence/commonSchemas';
+import { tripStopsSchema } from '../../store/persistence/tripStopsSchema';
+import type { DataLayer } from '../DataLayer';
+import { LIVE_REFRESH_INTERVAL_MS, type ProviderQuery } from '../providerQuery';
 
-const VEHICLE_REFETCH_INTERVAL_MS = 15 * SECOND_MS;
+const VEHICLE_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 
-export function createTripQueryOptions(
-  { travelProvider, clock }: QueryServices,
+const tripSchema = lineSchema.extend({
+  id: z.string(),
+  destination: z.string(),
+  operator: z.string().nullable(),
+  stops: tripStopsSchema,
+  geometry: geometrySchema.nullable(),
+  cancelled: z.boolean(),
+  realtime: z.boolean(),
+  notices: z.array(noticeSchema),
+});
+
+export function createTripQuery(
+  { services }: DataLayer,
   tripId: string,
-): UseQueryOptions<Timestamped<Trip>> {
+): ProviderQuery<Trip> {
   return {
-    queryKey: ['trip', tripId],
-    queryFn: ({ signal }) =>
-      addTimestamp(travelProvider.getTrip(tripId, signal), clock),
-    refetchInterval: LIVE_REFETCH_INTERVAL_MS,
-    meta: { isPersisted: true },
+    key: ['trip', tripId],
+    loadValue: () => services.travelProvider.getTrip(tripId),
+    refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
+    isPolled: true,
+    cachePolicy: { schema: tripSchema, maxCount: 10 },
   };
 }
 
-export function createVehiclePositionQueryOptions(
-  { travelProvider }: QueryServices,
+export function createVehiclePositionQuery(
+  { services }: DataLayer,
   tripId: string,
-): UseQueryOptions<VehiclePosition | null> {
+): ProviderQuery<VehiclePosition | null> {
   return {
-    queryKey: ['vehiclePosition', tripId],
-    queryFn: async ({ signal }) =>
+    key: ['vehiclePosition', tripId],
+    loadValue: async () =>
       findLatestPosition(
-        await travelProvider.getVehiclePositions(tripId, signal),
+        await services.travelProvider.getVehiclePositions(tripId),
       ),
-    refetchInterval: VEHICLE_REFETCH_INTERVAL_MS,
-    staleTime: VEHICLE_REFETCH_INTERVAL_MS,
-    gcTime: MINUTE_MS,
+    refreshIntervalMs: VEHICLE_REFRESH_INTERVAL_MS,
+    isPolled: true,
   };
 }

@@ -4,6 +4,7 @@ import { isJourneyFeasible } from './journeyStatus';
 import { HOUR_MS } from '../time/time';
 import { isStopPassed } from '../trips/trip';
 import type { Journey, TransitLeg } from '../types';
+import { isTransitLeg } from './leg';
 
 const GUIDANCE_LEAD_TIME_MS = HOUR_MS;
 const POLLING_LEAD_TIME_MS = 3 * HOUR_MS;
@@ -54,7 +55,7 @@ export function isJourneyExpired(journey: Journey, now: number): boolean {
 }
 
 export function isJourneyRefreshable(journey: Journey, now: number): boolean {
-  return journey.itineraryIds.length > 0 && !isJourneyExpired(journey, now);
+  return journey.legs.some(isTransitLeg) && !isJourneyExpired(journey, now);
 }
 
 export function isJourneyPolled(journey: Journey, now: number): boolean {

@@ -6,14 +6,12 @@ import {
   isTransitLeg,
 } from './leg';
 import { calculateMinutesBetween } from '../time/time';
-import type { Journey, Leg, Location, TransitLeg } from '../types';
+import type { Coordinates, Journey, Leg, TransitLeg } from '../types';
+import { isSamePosition } from './planValidation';
 
 const JOURNEY_ID_NAMESPACE = '7d1f6c0e-3b0a-4f56-9c53-5a0e8f2b64d1';
 
-type JourneyFields = Pick<
-  Journey,
-  'from' | 'to' | 'legs' | 'itineraryIds' | 'lastRefreshedAt'
->;
+type JourneyFields = Pick<Journey, 'from' | 'to' | 'legs' | 'lastRefreshedAt'>;
 
 /** Identifies a leg without provider ids, which change between timetable feeds. */
 export function getTransitLegKey(leg: TransitLeg): string {
@@ -27,19 +25,46 @@ export function getTransitLegKey(leg: TransitLeg): string {
   ].join('|');
 }
 
-function getEndKey({ type, lat, lon }: Location): string {
-  // Consecutive GPS fixes differ by metres and denote the same journey end.
-  return type === 'gps' ? type : `${lat.toFixed(3)},${lon.toFixed(3)}`;
+/** Equal for journeys with the same vehicles between the same stops. */
+export function getTransitKey({ legs }: Journey): string {
+  return legs.filter(isTransitLeg).map(getTransitLegKey).join();
 }
 
-function createJourneyId(from: Location, to: Location, legs: Leg[]): string {
-  const transitLegs = legs.filter(isTransitLeg);
-  const legKeys =
-    transitLegs.length > 0
-      ? transitLegs.map(getTransitLegKey)
-      : legs.map(leg => Date.parse(leg.depPlanned));
-  const name = [getEndKey(from), getEndKey(to), ...legKeys].join('\n');
-  return createNameBasedUuid(name, JOURNEY_ID_NAMESPACE);
+function getBikeKey({ legs }: Journey): string {
+  return [legs.at(0), legs.at(-1)].map(leg => leg?.mode === 'bike').join();
+}
+
+/** Reports whether a traveller would see the two journeys as duplicates. */
+export function isSameJourney(first: Journey, second: Journey): boolean {
+  return (
+    isSamePosition(first.from, second.from) &&
+    isSamePosition(first.to, second.to) &&
+    getBikeKey(first) === getBikeKey(second) &&
+    getTransitKey(first) === getTransitKey(second) &&
+    (first.legs.some(isTransitLeg) || first.departure === second.departure)
+  );
+}
+
+function createUuid(name: unknown[]): string {
+  return createNameBasedUuid(JSON.stringify(name), JOURNEY_ID_NAMESPACE);
+}
+
+function createJourneyId(
+  from: Coordinates,
+  to: Coordinates,
+  legs: Leg[],
+): string {
+  const legKeys = legs.map(leg =>
+    isTransitLeg(leg)
+      ? getTransitLegKey(leg)
+      : [leg.mode, leg.depPlanned, leg.arrPlanned],
+  );
+  return createUuid([from.lat, from.lon, to.lat, to.lon, legKeys]);
+}
+
+/** The copy has an id of its own, which it keeps when its legs are replaced. */
+export function createSavedCopy(journey: Journey, savedAt: string): Journey {
+  return { ...journey, id: createUuid([journey.id, savedAt]), savedAt };
 }
 
 function countTransfers(legs: Leg[]): number {
@@ -51,7 +76,7 @@ function countTransfers(legs: Leg[]): number {
 
 /** Creates an unsaved journey with its derived fields. `legs` must not be empty. */
 export function createJourney(fields: JourneyFields): Journey {
-  const { from, to, itineraryIds, lastRefreshedAt } = fields;
+  const { from, to, lastRefreshedAt } = fields;
   const legs = alignStreetLegs(fields.legs);
   return {
     id: createJourneyId(from, to, legs),
@@ -61,7 +86,6 @@ export function createJourney(fields: JourneyFields): Journey {
     arrival: legs[legs.length - 1].arrPlanned,
     transfers: countTransfers(legs),
     legs,
-    itineraryIds,
     savedAt: null,
     lastRefreshedAt,
   };

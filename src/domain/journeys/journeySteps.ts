@@ -1,4 +1,9 @@
-import { getLegArrivalTime, getLegDepartureTime, isTransitLeg } from './leg';
+import {
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isStreetLeg,
+  isTransitLeg,
+} from './leg';
 import { getExpiryTime } from '../time/time';
 import type { Journey, Leg, TransitLeg, StreetLeg } from '../types';
 
@@ -31,11 +36,11 @@ function getJourneyEvents({ legs }: Journey): JourneyEvent[] {
   const events = getTransitEvents(legs);
   const firstLeg = legs[0];
   const lastLeg = legs[legs.length - 1];
-  if (firstLeg.mode === 'walk') {
+  if (isStreetLeg(firstLeg)) {
     const time = getLegDepartureTime(firstLeg);
     events.unshift({ kind: 'depart', leg: firstLeg, time });
   }
-  if (lastLeg.mode === 'walk') {
+  if (isStreetLeg(lastLeg)) {
     const time = getLegArrivalTime(lastLeg);
     events.push({ kind: 'arrive', leg: lastLeg, time });
   }

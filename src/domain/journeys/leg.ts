@@ -5,8 +5,12 @@ import {
 } from '../time/time';
 import type { Leg, TransitLeg, StreetLeg } from '../types';
 
+export function isStreetLeg(leg: Leg): leg is StreetLeg {
+  return leg.mode === 'walk' || leg.mode === 'bike';
+}
+
 export function isTransitLeg(leg: Leg): leg is TransitLeg {
-  return leg.mode !== 'walk';
+  return !isStreetLeg(leg);
 }
 
 export function getLegDepartureTime(leg: Leg): number {
@@ -32,11 +36,11 @@ function shiftTime(isoTime: string, offsetMs: number): string {
   return formatIsoTime(Date.parse(isoTime) + offsetMs);
 }
 
-function alignWalkStart(walk: StreetLeg, previousLeg: Leg): StreetLeg {
+function alignLegStart(leg: StreetLeg, previousLeg: Leg): StreetLeg {
   const { arrPlanned, arrExpected } = previousLeg;
-  const durationMs = getPlannedDurationMs(walk);
+  const durationMs = getPlannedDurationMs(leg);
   return {
-    ...walk,
+    ...leg,
     depPlanned: arrPlanned,
     depExpected: arrExpected,
     arrPlanned: shiftTime(arrPlanned, durationMs),
@@ -44,11 +48,11 @@ function alignWalkStart(walk: StreetLeg, previousLeg: Leg): StreetLeg {
   };
 }
 
-function alignWalkEnd(walk: StreetLeg, nextLeg: Leg): StreetLeg {
+function alignLegEnd(leg: StreetLeg, nextLeg: Leg): StreetLeg {
   const { depPlanned, depExpected } = nextLeg;
-  const durationMs = getPlannedDurationMs(walk);
+  const durationMs = getPlannedDurationMs(leg);
   return {
-    ...walk,
+    ...leg,
     depPlanned: shiftTime(depPlanned, -durationMs),
     depExpected: depExpected && shiftTime(depExpected, -durationMs),
     arrPlanned: depPlanned,
@@ -57,9 +61,9 @@ function alignWalkEnd(walk: StreetLeg, nextLeg: Leg): StreetLeg {
 }
 
 /**
- * Derives the planned and expected times of each walk from the vehicles: walks
- * before the first vehicle end at its departure, and later walks start when
- * the previous leg ends. Walk durations do not change.
+ * Derives the planned and expected times of each street leg from the vehicles:
+ * those before the first vehicle end at its departure, and later ones start when
+ * the previous leg ends. Their durations do not change.
  */
 export function alignStreetLegs(legs: Leg[]): Leg[] {
   const firstTransitIndex = legs.findIndex(isTransitLeg);
@@ -69,14 +73,12 @@ export function alignStreetLegs(legs: Leg[]): Leg[] {
   const alignedLegs = [legs[firstTransitIndex]];
   for (const leg of legs.slice(0, firstTransitIndex).reverse()) {
     alignedLegs.unshift(
-      isTransitLeg(leg) ? leg : alignWalkEnd(leg, alignedLegs[0]),
+      isTransitLeg(leg) ? leg : alignLegEnd(leg, alignedLegs[0]),
     );
   }
   for (const leg of legs.slice(firstTransitIndex + 1)) {
     const previousLeg = alignedLegs[alignedLegs.length - 1];
-    alignedLegs.push(
-      isTransitLeg(leg) ? leg : alignWalkStart(leg, previousLeg),
-    );
+    alignedLegs.push(isTransitLeg(leg) ? leg : alignLegStart(leg, previousLeg));
   }
   return alignedLegs;
 }

@@ -36,6 +36,7 @@ function truncateLeg(leg: TransitLeg): TransitLeg | null {
     stops: leg.stops.slice(0, leg.stops.indexOf(stop)),
     geometry: null,
     isToSkipped: false,
+    itineraryId: null,
   };
 }
 
@@ -97,7 +98,6 @@ export function applyAlternative(
     from: journey.from,
     to: alternative.to,
     legs: [...retainedLegs, ...alternative.legs],
-    itineraryIds: [...journey.itineraryIds, ...alternative.itineraryIds],
     lastRefreshedAt: alternative.lastRefreshedAt,
   });
 }

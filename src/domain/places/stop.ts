@@ -61,3 +61,9 @@ export function hasPlatformChanged(
 ): plannedPlatform is string {
   return Boolean(platform && plannedPlatform && platform !== plannedPlatform);
 }
+
+/** Returns null for a journey end that is planned by its coordinates. */
+export function getStopReference(end: Location): StopReference | null {
+  const { stopId, label, lat, lon } = end;
+  return stopId ? { id: stopId, name: label, lat, lon } : null;
+}

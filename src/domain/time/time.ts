@@ -6,6 +6,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Real-time data older than this is no longer shown as live. */
+export const MAX_LIVE_AGE_MS = 90 * SECOND_MS;
+
 export interface ClockTime {
   hour: number;
   minute: number;
@@ -99,4 +102,9 @@ export function getDisplayedTime(
 /** An event reads "Nu" during its clock minute and expires when that minute ends. */
 export function getExpiryTime(time: number): number {
   return truncateToMinute(time) + MINUTE_MS;
+}
+
+/** A `time` after `now` was read before the clock was set back, so its age is unknown. */
+export function isRecent(time: number, maxAgeMs: number, now: number): boolean {
+  return time <= now && now - time < maxAgeMs;
 }

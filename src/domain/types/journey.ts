@@ -7,6 +7,9 @@ import type {
 } from './location';
 import type { EncodedPolyline, TripStop } from './trip';
 
+export const STREET_MODES = ['walk', 'bike'] as const;
+export type StreetMode = (typeof STREET_MODES)[number];
+
 export interface LegEnd extends Coordinates {
   stopId: string | null;
 }
@@ -25,9 +28,15 @@ interface BaseLeg {
   geometry: EncodedPolyline | null;
 }
 
+/** A walk or a bike ride. */
 export interface StreetLeg extends BaseLeg {
-  mode: 'walk';
+  mode: StreetMode;
+  /** The distance, also of a bike ride. */
   walkMeters: number | null;
+  /** The part of the leg's duration that is spent parking or collecting a bike. */
+  parkingMinutes: number;
+  /** In the order of the route; empty when the provider gives none. */
+  streetNames: string[];
 }
 
 export interface TransitLeg extends BaseLeg, Line {
@@ -46,12 +55,16 @@ export interface TransitLeg extends BaseLeg, Line {
   /** True when the vehicle of the previous leg continues as this line. */
   isStaySeated: boolean;
   notices: Notice[];
+  /** The provider's id for a refresh. Without one, the leg refreshes by its trip. */
+  itineraryId: string | null;
+  /** The time of the response that supplied this leg's real-time fields. */
+  refreshedAt: string | null;
 }
 
 export type Leg = StreetLeg | TransitLeg;
 
 export interface Journey {
-  /** A name-based UUID: equal ends, lines, stops and planned times give equal ids. */
+  /** An opaque UUID. `isSameJourney` finds duplicates. */
   id: string;
   from: Location;
   to: Location;
@@ -60,12 +73,13 @@ export interface Journey {
   arrival: string;
   transfers: number;
   legs: Leg[];
-  /** Provider ids for a refresh: none for a walk, several after a recovery. */
-  itineraryIds: string[];
   savedAt: string | null;
-  /** The time of the response that supplied the real-time fields. */
+  /** The oldest `refreshedAt` of the legs; without a vehicle, the time of planning. */
   lastRefreshedAt: string | null;
 }
+
+/** A link supplies only the id of a saved journey. */
+export type JourneyReference = Journey | Pick<Journey, 'id'>;
 
 export interface TravelOptions {
   excludedModes: Mode[];

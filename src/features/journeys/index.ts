@@ -7,7 +7,5 @@ export {
 export { JourneyResults } from './components/JourneyResults';
 export { JourneyTimes } from './components/JourneyTimes';
 export { UpdateTime } from './components/UpdateTime';
-export { useJourneyPlan } from './hooks/useJourneyPlan';
-export { useLiveJourneys } from './hooks/useLiveJourneys';
 export { useRemoveJourneys } from './hooks/useRemoveJourneys';
 export { ResultsScreen } from './screens/ResultsScreen';

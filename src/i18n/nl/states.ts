@@ -1,7 +1,10 @@
 export const states = {
   loading: 'Bezig met laden',
-  offline: 'Offline',
   offlineSince: 'Offline · gegevens van {{time}}',
+  staleSince: 'Niet live · gegevens van {{time}}',
+  refresh: 'Vernieuwen',
+  stillRateLimited:
+    'Het is nog te druk. Probeer het over een minuutje opnieuw.',
   stillOffline: 'Je hebt nog geen verbinding',
   error: {
     offline: {

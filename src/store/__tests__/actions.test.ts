@@ -1,3 +1,4 @@
+import { encodeUserData } from '../../../dev/fakes/encodeUserData';
 import {
   createFavourite,
   createStop,
@@ -5,7 +6,7 @@ import {
   createTransitLeg,
 } from '../../../dev/testing/factories';
 import { createStopLocation } from '../../domain/places/stop';
-import { encodeUserData, loadUserData } from '..';
+import { loadUserData } from '..';
 import { createTestStore } from './createTestStore';
 
 function createStops(count) {

@@ -36,11 +36,12 @@ function prependItem<Name extends RecentCollectionName>(
 
 export function createRecentActions(
   updateCollection: UpdateCollection,
+  updateSilently: UpdateCollection,
   getIsoTime: () => string,
 ): RecentActions {
   return {
     addRecentStop: stop =>
-      updateCollection('recentStops', recentStops =>
+      updateSilently('recentStops', recentStops =>
         [
           { ...createStoredStop(stop), usedAt: getIsoTime() },
           ...recentStops.filter(
@@ -50,7 +51,7 @@ export function createRecentActions(
       ),
 
     addRecentLocation: result =>
-      updateCollection('recentLocations', items =>
+      updateSilently('recentLocations', items =>
         prependItem('recentLocations', items, {
           ...result,
           usedAt: getIsoTime(),
@@ -58,7 +59,7 @@ export function createRecentActions(
       ),
 
     addRecentPlan: (from, to) =>
-      updateCollection('recentPlans', items =>
+      updateSilently('recentPlans', items =>
         prependItem('recentPlans', items, {
           from,
           to,

@@ -1,28 +1,42 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createSavedCopy, isSameJourney } from '../../domain/journeys/journey';
+import {
+  applyLegUpdates,
+  type LegUpdates,
+} from '../../domain/journeys/legUpdates';
 import { MAX_SAVED_JOURNEY_COUNT } from '../../domain/limits';
 import type { Journey } from '../../domain/types';
 import type { UpdateCollection, UpdateResult } from '../UserData';
 
 export interface SavedJourneyActions {
+  /** Stores a copy with a new id, or restores a removed journey with its own. */
   saveJourney(journey: Journey): Promise<UpdateResult>;
   removeSavedJourneys(journeyIds: string[]): Promise<UpdateResult>;
   /**
-   * Replaces a saved journey by the result of `getNextJourney`, which may have
-   * another id. Does nothing when `journeyId` is no longer saved.
+   * Replaces a saved journey, under the same id, by the result of `getNextJourney`,
+   * and removes a duplicate of that result. Does nothing when `journeyId` is not saved.
    */
   updateSavedJourney(
     journeyId: string,
     getNextJourney: (journey: Journey) => Journey,
   ): Promise<UpdateResult>;
+  /** Keeps the latest real-time data in the saved journeys, for offline use. */
+  storeLegUpdates(updates: LegUpdates): Promise<UpdateResult>;
 }
 
 export function createSavedJourneyActions(
   updateCollection: UpdateCollection,
+  updateSilently: UpdateCollection,
   getIsoTime: () => string,
 ): SavedJourneyActions {
   return {
     saveJourney: journey =>
       updateCollection('savedJourneys', journeys => {
-        if (journeys.some(({ id }) => id === journey.id)) {
+        if (
+          journeys.some(
+            entry => entry.id === journey.id || isSameJourney(entry, journey),
+          )
+        ) {
           return 'duplicate';
         }
         if (journeys.length >= MAX_SAVED_JOURNEY_COUNT) {
@@ -30,7 +44,7 @@ export function createSavedJourneyActions(
         }
         return [
           ...journeys,
-          { ...journey, savedAt: journey.savedAt ?? getIsoTime() },
+          journey.savedAt ? journey : createSavedCopy(journey, getIsoTime()),
         ];
       }),
 
@@ -51,10 +65,17 @@ export function createSavedJourneyActions(
         }
         return [
           ...journeys.filter(
-            ({ id }) => id !== journeyId && id !== nextJourney.id,
+            entry => entry !== journey && !isSameJourney(entry, nextJourney),
           ),
-          { ...nextJourney, savedAt: journey.savedAt },
+          { ...nextJourney, id: journeyId, savedAt: journey.savedAt },
         ];
       }),
+
+    storeLegUpdates: updates =>
+      updateSilently('savedJourneys', journeys =>
+        journeys.map(journey =>
+          replaceEqualDeep(journey, applyLegUpdates(journey, updates)),
+        ),
+      ),
   };
 }

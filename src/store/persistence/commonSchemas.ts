@@ -16,3 +16,28 @@ export const locationSchema = coordinatesSchema.extend({
   type: z.enum(['stop', 'address', 'gps', 'contact']),
   stopId: z.string().nullable(),
 });
+
+export const stopDetailsSchema = coordinatesSchema.extend({
+  town: z.string(),
+  kind: z.enum(['stop', 'station']),
+  modes: z.array(modeSchema),
+});
+
+export const stopSchema = stopDetailsSchema.extend({
+  id: z.string(),
+  name: z.string(),
+});
+
+export const lineSchema = z.object({
+  mode: modeSchema,
+  line: z.string(),
+  lineColor: z.string().nullable(),
+  trainCategory: z.string().nullable(),
+});
+
+export const noticeSchema = z.object({ title: z.string(), text: z.string() });
+
+export const geometrySchema = z.object({
+  points: z.string(),
+  precision: z.number(),
+});

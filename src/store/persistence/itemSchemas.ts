@@ -5,13 +5,9 @@ import {
   isoTimeSchema,
   locationSchema,
   modeSchema,
+  stopDetailsSchema,
+  stopSchema,
 } from './commonSchemas';
-
-const stopDetailsSchema = coordinatesSchema.extend({
-  town: z.string(),
-  kind: z.enum(['stop', 'station']),
-  modes: z.array(modeSchema),
-});
 
 const storedStopSchema = stopDetailsSchema.extend({
   stopId: z.string(),
@@ -41,9 +37,7 @@ export const recentLocationSchema = z.object({
   name: z.string(),
   town: z.string(),
   location: locationSchema,
-  stop: stopDetailsSchema
-    .extend({ id: z.string(), name: z.string() })
-    .nullable(),
+  stop: stopSchema.nullable(),
   address: z
     .object({
       street: z.string(),

@@ -1,9 +1,12 @@
 import { z } from 'zod/v3';
+import { STREET_MODES } from '../../domain/types';
 import {
   coordinatesSchema,
+  geometrySchema,
   isoTimeSchema,
+  lineSchema,
   locationSchema,
-  modeSchema,
+  noticeSchema,
 } from './commonSchemas';
 import { tripStopsSchema } from './tripStopsSchema';
 
@@ -21,19 +24,18 @@ const baseLegSchema = z.object({
   depExpected: optionalTimeSchema,
   arrPlanned: isoTimeSchema,
   arrExpected: optionalTimeSchema,
-  geometry: z.object({ points: z.string(), precision: z.number() }).nullable(),
+  geometry: geometrySchema.nullable(),
 });
 
-const walkLegSchema = baseLegSchema.extend({
-  mode: z.literal('walk'),
+const streetLegSchema = baseLegSchema.extend({
+  mode: z.enum(STREET_MODES),
   walkMeters: z.number().nullable(),
+  parkingMinutes: z.number(),
+  streetNames: z.array(z.string()),
 });
 
 const transitLegSchema = baseLegSchema.extend({
-  mode: modeSchema,
-  line: z.string(),
-  lineColor: optionalTextSchema,
-  trainCategory: optionalTextSchema,
+  ...lineSchema.shape,
   tripId: z.string(),
   direction: z.string(),
   operator: optionalTextSchema,
@@ -46,7 +48,9 @@ const transitLegSchema = baseLegSchema.extend({
   isFromSkipped: z.boolean(),
   isToSkipped: z.boolean(),
   isStaySeated: z.boolean(),
-  notices: z.array(z.object({ title: z.string(), text: z.string() })),
+  notices: z.array(noticeSchema),
+  itineraryId: optionalTextSchema,
+  refreshedAt: optionalTimeSchema,
 });
 
 export const journeySchema = z.object({
@@ -57,9 +61,8 @@ export const journeySchema = z.object({
   arrival: isoTimeSchema,
   transfers: z.number(),
   legs: z
-    .array(z.discriminatedUnion('mode', [walkLegSchema, transitLegSchema]))
+    .array(z.discriminatedUnion('mode', [streetLegSchema, transitLegSchema]))
     .min(1),
-  itineraryIds: z.array(z.string()),
   savedAt: optionalTimeSchema,
   lastRefreshedAt: optionalTimeSchema,
 });

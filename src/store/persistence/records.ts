@@ -1,7 +1,16 @@
+import { z } from 'zod/v3';
 import type { CollectionName, ItemByCollection } from '../UserData';
 import { COLLECTIONS } from './collections';
+import { migrateToFormat2 } from './migrateToFormat2';
 
-const FORMAT_VERSION = 1;
+/** The migration at index N converts format N + 1 to the next format. */
+const MIGRATIONS = [migrateToFormat2];
+const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+const recordSchema = z.object({
+  version: z.number().int().min(1).max(FORMAT_VERSION),
+  data: z.record(z.unknown()),
+});
 
 export const RECORD_KEY_PREFIX = 'userData/';
 
@@ -20,16 +29,18 @@ export function encodeRecord(item: ItemByCollection[CollectionName]): string {
   return JSON.stringify({ version: FORMAT_VERSION, data: item });
 }
 
-/** Returns null for a record that is malformed or has another format version. */
+/** Returns null for a record that is malformed or has a newer format version. */
 export function decodeRecord<Name extends CollectionName>(
   name: Name,
   json: string,
 ): ItemByCollection[Name] | null {
   try {
-    const { version, data } = JSON.parse(json);
-    return version === FORMAT_VERSION
-      ? COLLECTIONS[name].schema.parse(data)
-      : null;
+    const { version, data } = recordSchema.parse(JSON.parse(json));
+    const item = MIGRATIONS.slice(version - 1).reduce(
+      (fields, migrateItem) => migrateItem(name, fields),
+      data,
+    );
+    return COLLECTIONS[name].schema.parse(item);
   } catch {
     return null;
   }

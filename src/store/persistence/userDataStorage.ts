@@ -76,18 +76,3 @@ export async function writeCollectionChanges<Name extends CollectionName>(
     await storage.removeItem(key);
   }
 }
-
-/** Returns the storage records that `loadUserData` reads back as `userData`. */
-export function encodeUserData(
-  userData: Partial<UserData>,
-): Record<string, string> {
-  const names = Object.keys(userData) as CollectionName[];
-  return Object.fromEntries(
-    names.flatMap(name =>
-      (userData[name] ?? []).map(item => [
-        getRecordKey(name, item),
-        encodeRecord(item),
-      ]),
-    ),
-  );
-}

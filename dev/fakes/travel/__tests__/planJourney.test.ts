@@ -99,7 +99,7 @@ test('planJourney returns one walk without cursors for close locations', async (
   const request = createPlanRequest({ to: getSampleLocation('Kerkstraat 40') });
 
   expect(await provider.planJourney(request, null)).toMatchObject({
-    journeys: [{ legs: [{ mode: 'walk' }], itineraryIds: [] }],
+    journeys: [{ legs: [{ mode: 'walk' }] }],
     earlierCursor: null,
     laterCursor: null,
   });

@@ -54,6 +54,8 @@ function createTransitLeg(
     isToSkipped: false,
     isStaySeated: false,
     notices: trip.notices,
+    itineraryId: trip.id,
+    refreshedAt: null,
   };
 }
 
@@ -73,6 +75,8 @@ function createWalkLeg(
     arrPlanned: formatMinute(startMinute + estimateWalkMinutes(from, to)),
     arrExpected: null,
     walkMeters: estimateWalkMeters(from, to),
+    parkingMinutes: 0,
+    streetNames: [],
     geometry: null,
   };
 }

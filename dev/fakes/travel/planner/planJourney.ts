@@ -1,3 +1,4 @@
+import { isTransitLeg } from '../../../../src/domain/journeys/leg';
 import type {
   JourneyPage,
   JourneyPageCursor,
@@ -126,13 +127,14 @@ function buildJourney(
   { from, to }: PlanRequest,
   now: number,
 ): Journey {
-  const tripIds = itinerary.runs.map(formatTripId);
+  const refreshedAt = formatIsoTime(now);
   return createJourney({
     from,
     to,
-    legs: createLegs(itinerary, from, to),
-    itineraryIds: tripIds.length > 0 ? [tripIds.join('+')] : [],
-    lastRefreshedAt: formatIsoTime(now),
+    legs: createLegs(itinerary, from, to).map(leg =>
+      isTransitLeg(leg) ? { ...leg, refreshedAt } : leg,
+    ),
+    lastRefreshedAt: refreshedAt,
   });
 }
 

@@ -75,3 +75,34 @@ test('the backoff of one endpoint does not block another', async () => {
   await getRequestSeconds(0);
   expect(await context.provider.getNearbyStops(DELFT, 1000)).toEqual([]);
 });
+
+test('a backoff ends when the clock is set back', async () => {
+  context.serveSequence('trip', [['', 429], [createItinerary()]]);
+  await getRequestSeconds(0);
+  context.now = START_TIME - 3_600_000;
+  expect(await context.provider.getTrip(TRIP_ID)).toMatchObject({
+    id: TRIP_ID,
+  });
+});
+
+test('a call resolves when its third request succeeds', async () => {
+  context.serveSequence('trip', [['', 503], ['', 503], [createItinerary()]]);
+  expect(await context.provider.getTrip(TRIP_ID)).toMatchObject({
+    id: TRIP_ID,
+  });
+});
+
+test.each([
+  [503, 3],
+  [400, 1],
+  [429, 1],
+])(
+  'a permanent status %d causes %d requests',
+  async (status, expectedCount) => {
+    context.serveBody('trip', '', status);
+    await expect(context.provider.getTrip(TRIP_ID)).rejects.toThrow(
+      `${status}`,
+    );
+    expect(context.server.requests).toHaveLength(expectedCount);
+  },
+);

@@ -86,7 +86,7 @@ const FAULTS = [
   ['a connection reset', 'network', resetConnection],
   ['a reset during the body', 'network', resetDuringBody],
   ['status 403', 'rejected', createBodyHandler('', 403)],
-  ['status 404', 'notFound', createBodyHandler({ error: 'unknown' }, 404)],
+  ['status 404 from a proxy', 'rejected', createBodyHandler('Not Found', 404)],
   ['status 429', 'rateLimited', createBodyHandler('', 429)],
   ['status 500', 'server', createBodyHandler('', 500)],
   ['status 503', 'server', createBodyHandler('<h1>Unavailable</h1>', 503)],
@@ -177,5 +177,18 @@ test.each(excludeCalls('getVehiclePositions'))(
     controller.abort();
 
     await expect(result).rejects.toMatchObject({ name: 'CanceledError' });
+  },
+);
+
+test.each([
+  ['getTrip', TRIP_ID, 'notFound'],
+  ['getDisruptions', 'active', 'rejected'],
+])(
+  '%s(%s) rejects a JSON body with status 404 with kind "%s"',
+  async (method, parameter, kind) => {
+    setAllHandlers(createBodyHandler({ error: 'unknown' }, 404));
+    await expect(context.provider[method](parameter)).rejects.toMatchObject({
+      kind,
+    });
   },
 );

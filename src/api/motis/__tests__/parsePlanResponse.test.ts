@@ -48,7 +48,6 @@ describe('a journey', () => {
       departure: createIsoTime('09:45'),
       arrival: createIsoTime('10:55'),
       transfers: 1,
-      itineraryIds: ['itinerary+1'],
       lastRefreshedAt: createIsoTime('09:58'),
     });
   });
@@ -103,7 +102,7 @@ describe('a journey', () => {
     );
     expect(
       parseJourneys(createPlanResponse([invalidItinerary, createItinerary()])),
-    ).toMatchObject([{ itineraryIds: ['itinerary+1'] }]);
+    ).toMatchObject([{ legs: [{ itineraryId: 'itinerary+1' }] }]);
   });
 });
 
@@ -170,7 +169,6 @@ describe('a direct walk', () => {
   test('is a journey without an itinerary id', () => {
     expect(parseJourneys(createPlanResponse([], { direct }))).toMatchObject([
       {
-        itineraryIds: [],
         legs: [
           {
             mode: 'walk',

@@ -1,6 +1,7 @@
 import {
   createIsoTime,
   createTestJourney,
+  createTransitLeg,
 } from '../../../../dev/testing/factories';
 import { getTransitLegKey } from '../../../domain/journeys/journey';
 import { setUpProvider } from '../../http/__tests__/setUpProvider';
@@ -21,7 +22,9 @@ const UNMATCHED_LEG = createMotisLeg('10:20', '10:30', {
 
 function refreshItineraries(...itineraryIds) {
   return context.provider.refreshJourney(
-    createTestJourney(undefined, { itineraryIds }),
+    createTestJourney(
+      itineraryIds.map(itineraryId => createTransitLeg({ itineraryId })),
+    ),
   );
 }
 
@@ -84,6 +87,6 @@ test('refreshJourney rejects when every itinerary fails', async () => {
 });
 
 test('refreshJourney sends no request for a journey without itinerary ids', async () => {
-  expect(await refreshItineraries()).toEqual([]);
+  expect(await refreshItineraries(null)).toEqual([]);
   expect(context.server.requests).toEqual([]);
 });

@@ -64,9 +64,12 @@ test.each([
   },
 );
 
-test('isJourneyPolled returns false without itineraryIds', () => {
+test('isJourneyPolled returns false without a transit leg', () => {
   expect(
-    isJourneyPolled({ ...journey, itineraryIds: [] }, parseTestTime('10:00')),
+    isJourneyPolled(
+      { ...journey, legs: journey.legs.filter(leg => leg.mode === 'walk') },
+      parseTestTime('10:00'),
+    ),
   ).toBe(false);
 });
 

@@ -7,7 +7,7 @@ import {
   createWalkLeg,
   parseTestTime,
 } from '../../../../dev/testing/factories';
-import { calculateJourneyMinutes } from '../journey';
+import { calculateJourneyMinutes, isSameJourney } from '../journey';
 import { formatIsoTime, MINUTE_MS } from '../../time/time';
 
 const { id: defaultId } = createTestJourney();
@@ -39,13 +39,30 @@ test.each([
   expect(createTestJourney([createTransitLeg(fields)]).id).not.toBe(defaultId);
 });
 
-test('a journey id ignores the drift of a GPS origin', () => {
-  const [first, second] = [52.3664, 52.3668].map(lat =>
+describe('isSameJourney', () => {
+  const createGpsJourney = lat =>
     createTestJourney(undefined, {
       from: createLocation({ type: 'gps', lat }),
-    }),
-  );
-  expect(first.id).toBe(second.id);
+    });
+
+  test('returns true for a GPS origin 45 m from an address', () => {
+    expect(isSameJourney(createTestJourney(), createGpsJourney(52.3668))).toBe(
+      true,
+    );
+  });
+
+  test('returns false for GPS origins 900 m apart', () => {
+    expect(
+      isSameJourney(createGpsJourney(52.09), createGpsJourney(52.082)),
+    ).toBe(false);
+  });
+
+  test('returns false for a walk and a bike ride to the same train', () => {
+    const [first, second] = ['walk', 'bike'].map(mode =>
+      createTestJourney([createWalkLeg({ mode }), createTransitLeg()]),
+    );
+    expect(isSameJourney(first, second)).toBe(false);
+  });
 });
 
 test.each([

@@ -95,7 +95,6 @@ describe('findRecoveryPoint', () => {
 describe('applyAlternative', () => {
   const alternative = {
     ...createDirectJourney('10:20', '10:47'),
-    itineraryIds: ['itinerary-2'],
   };
 
   function recoverJourney(journey: Journey, clockTime: string) {
@@ -111,7 +110,6 @@ describe('applyAlternative', () => {
       departure: createIsoTime('09:42'),
       arrival: createIsoTime('10:47'),
       transfers: 1,
-      itineraryIds: ['itinerary-1', 'itinerary-2'],
     });
   });
 

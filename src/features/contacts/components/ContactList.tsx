@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,6 +6,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Divider,
+  List,
   ListRowSkeleton,
   Skeleton,
   StateMessage,
@@ -70,7 +71,7 @@ export function ContactList({
     );
   }
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={matches}
       keyExtractor={entry => entry.key}

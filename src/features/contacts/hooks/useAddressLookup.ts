@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { createSearchQueryOptions } from '../../../data/search/searchQuery';
 import { retryLoad } from '../../../components/states';
+import { useSearch } from '../../../data/hooks/useSearch';
 import { findAddressMatch } from '../../../domain/search/addressMatching';
 import {
   buildAddressQuery,
@@ -9,8 +8,7 @@ import {
   type ParsedAddress,
 } from '../../../domain/search/addressParsing';
 import type { SearchResult } from '../../../domain/types';
-import { useLoadState, type LoadErrorKind } from '../../../hooks/useLoadState';
-import { useServices } from '../../../services';
+import type { LoadErrorKind } from '../../../data/hooks/useLoadState';
 import type { ContactEntry } from '../contactEntries';
 
 export interface UnresolvedAddress {
@@ -33,7 +31,6 @@ export interface AddressLookup {
 export function useAddressLookup(
   onResolved: (result: SearchResult) => void,
 ): AddressLookup {
-  const { travelProvider } = useServices();
   const [entry, setEntry] = useState<ContactEntry | null>(null);
   const [editedAddress, setEditedAddress] = useState<ParsedAddress | null>(
     null,
@@ -41,12 +38,11 @@ export function useAddressLookup(
   const address = entry && (editedAddress ?? entry.address);
   const text = address ? buildAddressQuery(address) : '';
 
-  const query = useQuery({
-    ...createSearchQueryOptions(travelProvider, { text, scope: 'addresses' }),
-    enabled: address !== null,
-  });
-  const loadState = useLoadState(query, undefined);
-  const results = query.data?.results;
+  const { results, loadState } = useSearch(
+    { text, scope: 'addresses' },
+    address !== null,
+  );
+  const isLoading = loadState.status === 'loading' || loadState.isRefreshing;
   const errorKind = results ? null : loadState.errorKind;
   const match = address && findAddressMatch(address, results ?? []);
   const needsCorrection =
@@ -73,14 +69,14 @@ export function useAddressLookup(
   }
 
   return {
-    loadingEntry: query.isFetching ? entry : null,
+    loadingEntry: isLoading ? entry : null,
     unresolvedAddress:
       entry && needsCorrection
         ? {
             entry,
             candidates: results ?? [],
             errorKind,
-            isLoading: query.isFetching,
+            isLoading,
           }
         : null,
     lookUpEntry,

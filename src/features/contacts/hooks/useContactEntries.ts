@@ -17,7 +17,6 @@ export function useContactEntries(hasAccess: boolean): ContactEntries {
     queryFn: async () =>
       buildContactEntries(await contactService.getContacts()),
     enabled: hasAccess,
-    networkMode: 'always',
     staleTime: 0,
     gcTime: 0,
   });

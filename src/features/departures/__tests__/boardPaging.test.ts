@@ -6,7 +6,7 @@ import {
 } from '../../../../dev/testing/factories';
 import { ProviderError } from '../../../services/ProviderError';
 import { MAX_LATER_PAGE_COUNT } from '../../../data/boards/boardQueries';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import type { BoardRequest } from '../../../services/TravelProvider';
 import { SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
@@ -95,7 +95,7 @@ test('a refresh requests later pages from the new cursor of the first page', asy
   });
   takeRequests();
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(takeRequests().map(({ cursor }) => cursor)).toEqual([
     null,
@@ -115,7 +115,7 @@ test('a card polls only the first page after its board loaded later pages', asyn
   ]);
   takeRequests();
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS + SECOND_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS + SECOND_MS);
 
   expect(takeRequests().map(({ cursor }) => cursor)).toEqual([null]);
 });

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ScenarioStep } from '../../../../dev/scenarios/Scenario';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
 
@@ -19,7 +19,7 @@ test('a filtered board polls only its mode', async () => {
   await runSteps([{ press: 'Bus' }]);
   takeRequests();
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(takeRequests().map(({ mode }) => mode)).toEqual(['bus']);
 });
@@ -54,7 +54,7 @@ test('a failed refresh keeps the rows, without live marks, under the Offline ban
   const { advanceClock, services } = await renderBoard();
   services.travelProvider.setResponseMode('timeout');
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(screen.getByText('Offline · gegevens van 09:58')).toBeOnTheScreen();
   expect(getRows()).not.toHaveLength(0);

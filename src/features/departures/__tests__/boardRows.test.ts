@@ -3,7 +3,7 @@ import {
   createDeparture,
   createIsoTime,
 } from '../../../../dev/testing/factories';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { MINUTE_MS } from '../../../domain/time/time';
 import type { Departure } from '../../../domain/types';
 import { getRowLabels, getRows, renderBoard } from './renderBoard';
@@ -147,7 +147,7 @@ test('1 row renders again when 1 of 60 departures changes', async () => {
   departures[3].platform = 'B';
 
   expect(
-    await countRowRenders(() => advanceClock(LIVE_REFETCH_INTERVAL_MS)),
+    await countRowRenders(() => advanceClock(LIVE_REFRESH_INTERVAL_MS)),
   ).toBe(1);
 });
 

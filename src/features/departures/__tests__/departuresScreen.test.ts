@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FULL_FAVOURITES } from '../../../../dev/scenarios/departures';
 import type { ScenarioStep } from '../../../../dev/scenarios/Scenario';
 import { createFavourite } from '../../../../dev/testing/factories';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { createTabLink } from '../../../domain/links';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
@@ -58,7 +58,7 @@ test('only the cards in the viewport poll', async () => {
   await advanceClock(2 * SECOND_MS);
   takeRequests();
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   const expectedIds = FULL_FAVOURITES.slice(10, 19).map(({ stopId }) => stopId);
   const requestedIds = takeRequests().map(({ stop }) => stop.id);
@@ -84,7 +84,7 @@ test.each<[string, ScenarioStep]>([
 test('a successful retry removes the Offline banner', async () => {
   const { advanceClock, runSteps, services } = await renderDepartures();
   services.travelProvider.setResponseMode('failing');
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
   services.travelProvider.setResponseMode('normal');
 
   await runSteps([{ press: 'Opnieuw proberen' }]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { COMMUTER } from '../../../../dev/scenarios/commuter';
 import { FULL_FAVOURITES } from '../../../../dev/scenarios/departures';
 import { createFavourite, createStop } from '../../../../dev/testing/factories';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { createStopLink, createTabLink } from '../../../domain/links';
 import { loadUserData } from '../../../store';
 import { getRows, renderBoard } from './renderBoard';
@@ -82,7 +82,7 @@ test('a board polls with the id of its response', async () => {
     link: createStopLink(createStop({ id: 'previous-feed-id' })),
   });
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(takeRequests().map(({ stop }) => stop.id)).toEqual([
     'previous-feed-id',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import type { PagingStatus } from '../hooks/useLaterPages';
+import type { PagingStatus } from '../../../data/hooks/useLaterPages';
 
 interface BoardFooterProps {
   status: PagingStatus;

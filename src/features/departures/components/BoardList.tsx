@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,14 +7,14 @@ import {
 } from '../../../components/transit';
 import {
   Divider,
+  List,
   StateMessage,
   type StateMessageProps,
 } from '../../../components/ui';
 import type { BoardDirection } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { isDataFresh } from '../../../hooks/useLoadState';
 import { spacing } from '../../../theme';
-import type { BoardState } from '../hooks/useBoard';
+import type { BoardState } from '../../../data/hooks/useBoard';
 import { BoardFooter } from './BoardFooter';
 
 interface BoardListProps {
@@ -35,12 +34,12 @@ export function BoardList({
   onOpenTrip,
 }: BoardListProps): ReactElement {
   const paddingBottom = useBottomInset();
-  const isFresh = isDataFresh(loadState, now);
+  const isFresh = loadState.status === 'fresh';
   // The cursor of an old page points to the past, and a failure must not repeat itself.
   const canLoadOnScroll = isFresh && laterPages.status === 'idle';
 
   return (
-    <FlashList
+    <List
       testID="board-list"
       data={rows}
       keyExtractor={row => row.key}
@@ -52,10 +51,7 @@ export function BoardList({
       )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        <NoticeList
-          notices={firstPage?.value.notices ?? []}
-          style={styles.notices}
-        />
+        <NoticeList notices={firstPage?.notices ?? []} style={styles.notices} />
       }
       ListEmptyComponent={
         <View style={styles.emptyMessage}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, SegmentedControl, Text } from '../../../components/ui';
 import type { BoardDirection } from '../../../domain/types';
-import type { LoadState } from '../../../hooks/useLoadState';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';
 
@@ -19,7 +19,7 @@ interface BoardToolbarProps {
 
 export function BoardToolbar({
   direction,
-  loadState: { updatedAt, errorKind },
+  loadState,
   now,
   onChangeDirection,
   onOpenOptions,
@@ -37,10 +37,12 @@ export function BoardToolbar({
         onChange={onChangeDirection}
       />
       <View style={styles.trailing}>
-        {/* After a failure, the Offline banner shows the time. */}
-        {updatedAt !== null && errorKind === null && (
+        {/* Otherwise DataAgeBanner shows the time. */}
+        {loadState.status === 'fresh' && (
           <Text variant="caption" color="captionText" style={styles.updateTime}>
-            {t('time.updatedAt', { time: formatDayAndTime(updatedAt, now) })}
+            {t('time.updatedAt', {
+              time: formatDayAndTime(loadState.updatedAt, now),
+            })}
           </Text>
         )}
         {onOpenOptions && (

@@ -1,14 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  createBoardQueryOptions,
-  createDeparturesQueryOptions,
-  LINE_SEARCH_ROW_COUNT,
-} from '../../../data/boards/boardQueries';
-import { OfflineBanner } from '../../../components/states';
+import { DataAgeBanner } from '../../../components/states';
 import { DepartureRowSkeleton } from '../../../components/transit';
 import { ListCard, Skeleton, Text } from '../../../components/ui';
+import {
+  useDepartures,
+  useLineSearch,
+} from '../../../data/hooks/useDepartures';
 import { getLineDirectionKey } from '../../../domain/boards/board';
 import {
   includesLineDirection,
@@ -16,8 +14,6 @@ import {
   toggleLineDirection,
 } from '../../../domain/boards/lineFilter';
 import type { LineDirection, StopReference } from '../../../domain/types';
-import { useLoadState } from '../../../hooks/useLoadState';
-import { useServices } from '../../../services';
 import { useUserDataActions } from '../../../store';
 import { LineOptionRow } from './LineOptionRow';
 
@@ -32,26 +28,17 @@ export function LineFilterEditor({
   lineFilter,
 }: LineFilterEditorProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const { setLineFilter } = useUserDataActions();
   // A line that is not running stays listed after it is unchecked.
   const [initialLineFilter] = useState(lineFilter);
 
-  const { data: firstPage } = useQuery({
-    ...createDeparturesQueryOptions(services, stop),
-    enabled: false,
-  });
-  const query = useQuery({
-    ...createBoardQueryOptions(
-      services,
-      { stop, direction: 'departures', mode: null },
-      LINE_SEARCH_ROW_COUNT,
-    ),
-    refetchInterval: false,
-  });
-  const page = query.data ?? firstPage;
-  const loadState = useLoadState(query, page?.receivedAt);
-  const options = listLineOptions(page?.value.departures ?? [], [
+  const { value: firstPage } = useDepartures(stop, true);
+  const { value: page = firstPage, loadState } = useLineSearch(
+    stop,
+    null,
+    true,
+  );
+  const options = listLineOptions(page?.departures ?? [], [
     ...initialLineFilter,
     ...lineFilter,
   ]);
@@ -62,7 +49,7 @@ export function LineFilterEditor({
         {t('departures.lineFilter.explanation')}
       </Text>
       <ListCard>
-        {loadState.errorKind && <OfflineBanner loadState={loadState} />}
+        <DataAgeBanner loadState={loadState} position="inline" />
         <LineOptionRow
           option={null}
           isChecked={lineFilter.length === 0}
@@ -78,7 +65,7 @@ export function LineFilterEditor({
             }
           />
         ))}
-        {query.isLoading && (
+        {loadState.status === 'loading' && (
           <Skeleton>
             <DepartureRowSkeleton />
           </Skeleton>

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SectionTitle } from '../../../components/ui';
+import { List, SectionTitle } from '../../../components/ui';
 import { restoreStop } from '../../../domain/places/stop';
 import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Favourite, RecentStop, Stop } from '../../../domain/types';
@@ -28,7 +27,7 @@ export function StoredStopList({
 }: StoredStopListProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FlashList<Favourite>
+    <List<Favourite>
       {...listProps}
       testID="stored-stop-list"
       data={favourites}

@@ -1,20 +1,19 @@
 import { useEffect, useMemo, useState } from 'react';
-import type { BoardPage } from '../../../data/boards/boardQueries';
+import { useCurrentStopId } from '../../../data/hooks/useCurrentStopId';
 import { findFavourite } from '../../../domain/boards/favourites';
 import { restoreStop } from '../../../domain/places/stop';
 import { isCompleteStop } from '../../../domain/boards/stopBoard';
-import type { Stop } from '../../../domain/types';
+import type { Board, Stop } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
-import { useStopIdRepair } from './useStopIdRepair';
 
 /**
  * Returns the board's stop with its current id, and adds it to the recent stops.
  * After a link it is undefined until a favourite or `page` supplies the details.
  */
 export function useBoardStop(
-  { navigation, route }: ScreenProps<'StopBoard'>,
-  page: BoardPage | undefined,
+  { route }: ScreenProps<'StopBoard'>,
+  page: Board | undefined,
 ): Stop | undefined {
   const reference = route.params.stop;
   const { addRecentStop } = useUserDataActions();
@@ -26,16 +25,10 @@ export function useBoardStop(
   );
   const details = isCompleteStop(reference) ? reference : linkedStop;
   if (details === undefined && page !== undefined) {
-    setLinkedStop(page.value.stop);
+    setLinkedStop(page.stop);
   }
-  const id = useStopIdRepair(reference, page);
+  const id = useCurrentStopId(reference);
   const stop = useMemo(() => details && { ...details, id }, [details, id]);
-
-  useEffect(() => {
-    if (id !== reference.id) {
-      navigation.setParams({ stop: { ...reference, id } });
-    }
-  }, [id, navigation, reference]);
 
   useEffect(() => {
     if (stop !== undefined) {

@@ -1,31 +1,25 @@
-import { useQuery } from '@tanstack/react-query';
-import {
-  createBoardQueryOptions,
-  createDeparturesQueryOptions,
-  LINE_SEARCH_ROW_COUNT,
-  type BoardPage,
-} from '../../../data/boards/boardQueries';
 import {
   createDepartureRowModel,
   type DepartureRowModel,
 } from '../../../components/transit';
+import {
+  useDepartures,
+  useLineSearch,
+} from '../../../data/hooks/useDepartures';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
   applyLineFilter,
   buildBoardRows,
   type BoardRow,
 } from '../../../domain/boards/board';
 import { getCommonMode } from '../../../domain/boards/lineFilter';
-import type { LineDirection, StopReference } from '../../../domain/types';
+import type {
+  Board,
+  LineDirection,
+  StopReference,
+} from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
-import {
-  isDataFresh,
-  useLoadState,
-  type LoadState,
-} from '../../../hooks/useLoadState';
 import { i18n } from '../../../i18n/i18n';
-import { useServices } from '../../../services';
-import { useStopIdRepair } from './useStopIdRepair';
 
 interface DepartureSummaryOptions {
   stop: StopReference;
@@ -44,7 +38,6 @@ export interface DepartureSummary {
 
 function getEmptyMessage(
   loadState: LoadState,
-  now: number,
   hasLineFilter: boolean,
 ): string | null {
   if (loadState.errorKind === 'notFound') {
@@ -54,7 +47,7 @@ function getEmptyMessage(
     return i18n.t('departures.summary.failed');
   }
   // An old response has no rows left, which does not mean that nothing departs.
-  if (!isDataFresh(loadState, now)) {
+  if (loadState.status !== 'fresh') {
     return null;
   }
   return hasLineFilter
@@ -69,43 +62,33 @@ export function useDepartureSummary({
   lineFilter = [],
   isViewable,
 }: DepartureSummaryOptions): DepartureSummary {
-  const services = useServices();
   const now = useCurrentTime();
-  const subscribed = useIsScreenVisible() && isViewable;
   const hasLineFilter = lineFilter.length > 0;
 
-  function selectRows(page: BoardPage | undefined): BoardRow[] {
-    const departures = page?.value.departures ?? [];
+  function selectRows(page: Board | undefined): BoardRow[] {
+    const departures = page?.departures ?? [];
     const rows = buildBoardRows(applyLineFilter(departures, lineFilter), now);
     return rows.slice(0, rowCount);
   }
 
-  const firstPageQuery = useQuery({
-    ...createDeparturesQueryOptions(services, stop),
-    subscribed,
-  });
-  const firstPageRows = selectRows(firstPageQuery.data);
-  useStopIdRepair(stop, firstPageQuery.data);
+  const firstPageQuery = useDepartures(stop, isViewable);
+  const firstPageRows = selectRows(firstPageQuery.value);
 
   const needsLineSearch =
     hasLineFilter &&
     firstPageRows.length < rowCount &&
-    Boolean(firstPageQuery.data?.value.nextCursor);
-  const lineSearchQuery = useQuery({
-    ...createBoardQueryOptions(
-      services,
-      { stop, direction: 'departures', mode: getCommonMode(lineFilter) },
-      LINE_SEARCH_ROW_COUNT,
-    ),
-    subscribed: subscribed && needsLineSearch,
-  });
-  const lineSearchRows = selectRows(lineSearchQuery.data);
+    Boolean(firstPageQuery.value?.nextCursor);
+  const lineSearchQuery = useLineSearch(
+    stop,
+    getCommonMode(lineFilter),
+    isViewable && needsLineSearch,
+  );
+  const lineSearchRows = selectRows(lineSearchQuery.value);
   const usesLineSearch =
     needsLineSearch && lineSearchRows.length >= firstPageRows.length;
 
-  const query = usesLineSearch ? lineSearchQuery : firstPageQuery;
-  const loadState = useLoadState(query, query.data?.receivedAt);
-  const isFresh = isDataFresh(loadState, now);
+  const { loadState } = usesLineSearch ? lineSearchQuery : firstPageQuery;
+  const isFresh = loadState.status === 'fresh';
   const rows = (usesLineSearch ? lineSearchRows : firstPageRows).map(row =>
     createDepartureRowModel(row, { now, direction: 'departures', isFresh }),
   );
@@ -114,7 +97,7 @@ export function useDepartureSummary({
     const spokenText = rows.map(row => row.accessibilityLabel).join('. ');
     return { rows, message: null, spokenText };
   }
-  const message = getEmptyMessage(loadState, now, hasLineFilter);
+  const message = getEmptyMessage(loadState, hasLineFilter);
   const spokenText = message ?? i18n.t('departures.summary.loading');
   return { rows, message, spokenText };
 }

@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OfflineBanner } from '../../../components/states';
+import { DataAgeBanner } from '../../../components/states';
 import {
   KeyboardAvoidingScreen,
   StateMessage,
@@ -61,7 +61,6 @@ export function DeparturesScreenView({
 
   return (
     <KeyboardAvoidingScreen style={isSearching && styles.searching}>
-      {!isSearching && <OfflineBanner loadState={favouriteList.loadState} />}
       <View style={styles.searchField}>
         <TextField
           label={t('departures.searchLabel')}
@@ -71,6 +70,7 @@ export function DeparturesScreenView({
         />
       </View>
       {renderContent()}
+      {!isSearching && <DataAgeBanner loadState={favouriteList.loadState} />}
     </KeyboardAvoidingScreen>
   );
 }

@@ -11,7 +11,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUpdatePlanForm } from '../../../store';
 import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
 import { StopOptionsSheet } from '../components/StopOptionsSheet';
-import { useBoard } from '../hooks/useBoard';
+import { useBoard } from '../../../data/hooks/useBoard';
 import { useBoardStop } from '../hooks/useBoardStop';
 import { useFavouriteToggle } from '../hooks/useFavouriteToggle';
 import { StopBoardScreenView } from './StopBoardScreen.view';

@@ -9,7 +9,7 @@ import type { BoardDirection, Mode } from '../../../domain/types';
 import { BoardList } from '../components/BoardList';
 import { BoardToolbar } from '../components/BoardToolbar';
 import { ModeTabs } from '../components/ModeTabs';
-import type { BoardState } from '../hooks/useBoard';
+import type { BoardState } from '../../../data/hooks/useBoard';
 import { useStyles } from './StopBoardScreen.styles';
 
 const SKELETON_ROW_COUNT = 10;

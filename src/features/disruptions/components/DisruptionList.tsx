@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { retryLoad } from '../../../components/states';
-import { Callout, SectionTitle } from '../../../components/ui';
+import { Callout, List, SectionTitle } from '../../../components/ui';
 import {
   DISRUPTION_CATEGORIES,
   type DisruptionCategory,
   type DisruptionEntry,
 } from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
-import type { LoadState } from '../../../hooks/useLoadState';
+import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';
 import { CATEGORY_APPEARANCE } from '../categoryAppearance';
@@ -88,11 +87,11 @@ export function DisruptionList({
 }: DisruptionListProps): ReactElement {
   const { t } = useTranslation();
   const caption = t('disruptions.caption', {
-    time: formatDayAndTime(loadState.updatedAt ?? now, now),
+    time: formatDayAndTime(hasData(loadState) ? loadState.updatedAt : now, now),
   });
 
   return (
-    <FlashList
+    <List
       data={buildListItems(entries, isFiltered)}
       keyExtractor={item =>
         'disruption' in item ? item.disruption.id : `heading-${item.category}`

@@ -9,7 +9,7 @@ import {
   Skeleton,
   Text,
 } from '../../../components/ui';
-import type { LoadState } from '../../../hooks/useLoadState';
+import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
 
 /** The end of the list while the planned works, a separate request, are missing. */
 export function PlannedWorksStatus({
@@ -18,7 +18,7 @@ export function PlannedWorksStatus({
   loadState: LoadState;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (loadState.updatedAt !== null) {
+  if (hasData(loadState)) {
     return null;
   }
   if (loadState.errorKind === null) {

@@ -3,7 +3,7 @@ import { filterJourneyDisruptions } from '../../../domain/disruptions/disruption
 import { getLegArrivalTime } from '../../../domain/journeys/leg';
 import type { Disruption, Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useDisruptions } from './useDisruptions';
+import { useDisruptions } from '../../../data/hooks/useDisruptions';
 
 /** Returns the disruptions and works at the stations of a journey's remaining trains. */
 export function useJourneyDisruptions(journey: Journey): Disruption[] {

@@ -7,7 +7,7 @@ import type { Disruption } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';
 import { DisruptionSheet } from '../components/DisruptionSheet';
-import { useDisruptions } from '../hooks/useDisruptions';
+import { useDisruptions } from '../../../data/hooks/useDisruptions';
 import { DisruptionsScreenView } from './DisruptionsScreen.view';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 10;

@@ -14,7 +14,7 @@ import {
 } from '../../../components/ui';
 import type { DisruptionEntry } from '../../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../../domain/types';
-import type { LoadState } from '../../../hooks/useLoadState';
+import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
 import { spacing } from '../../../theme';
 import { DisruptionList } from '../components/DisruptionList';
 import { PlannedWorksStatus } from '../components/PlannedWorksStatus';
@@ -53,7 +53,7 @@ export function DisruptionsScreenView({
 }: DisruptionsScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const isFiltered = searchText.trim() !== '';
-  const isEmpty = entries.length === 0 && plannedLoadState.updatedAt !== null;
+  const isEmpty = entries.length === 0 && hasData(plannedLoadState);
   const emptyMessage: StateMessageProps = isFiltered
     ? {
         icon: SearchX,

@@ -7,10 +7,8 @@ import {
 import { OPEN_RESULT } from '../../../../dev/scenarios/journeysDetail';
 import { RESULTS_LINK } from '../../../../dev/scenarios/journeysResults';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import {
-  LIVE_REFETCH_INTERVAL_MS,
-  MAX_CACHE_AGE_MS,
-} from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
+import { DAY_MS } from '../../../domain/time/time';
 import { loadUserData } from '../../../store';
 
 const { imminent, tomorrow, yesterday } = SAMPLE_JOURNEYS;
@@ -28,7 +26,7 @@ test('a refreshed platform is still shown after an offline restart', async () =>
 test('a refreshed platform reaches the watch', async () => {
   const { services, advanceClock } = await renderApp(DETAIL);
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(services.watchChannel.getSentStates().at(-1)).toContain(
     'Spoor 5b (was 4)',
@@ -57,7 +55,7 @@ test('a cancellation that the detail receives also shows on Results', async () =
     configure: overrideRefreshedLeg(1, { cancelled: true }),
   });
   await runSteps([OPEN_RESULT]);
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   await runSteps([{ press: 'Terug' }]);
 
@@ -86,7 +84,7 @@ test.each([
         jest.spyOn(travelProvider, 'refreshJourney'),
     });
 
-    await advanceClock(2 * LIVE_REFETCH_INTERVAL_MS);
+    await advanceClock(2 * LIVE_REFRESH_INTERVAL_MS);
 
     expect(services.travelProvider.refreshJourney).toHaveBeenCalledTimes(
       expectedCount,
@@ -100,7 +98,7 @@ test('an unsaved journey stays open after the cache has expired in the backgroun
   await runSteps([
     OPEN_RESULT,
     { run: ({ appStateMonitor }) => appStateMonitor.setActive(false) },
-    { run: () => jest.advanceTimersByTime(2 * MAX_CACHE_AGE_MS) },
+    { run: () => jest.advanceTimersByTime(2 * DAY_MS) },
     { run: ({ appStateMonitor }) => appStateMonitor.setActive(true) },
   ]);
 

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScreenHeader, Text, type Action } from '../../../components/ui';
+import { useJourneyPlan } from '../../../data/hooks/useJourneyPlan';
 import type { RecoveryPoint } from '../../../domain/journeys/recovery';
 import type { Journey, Location } from '../../../domain/types';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';
-import { JourneyResults, useJourneyPlan } from '../../journeys';
+import { JourneyResults } from '../../journeys';
 
 interface AlternativeListProps {
   recoveryPoint: RecoveryPoint;

@@ -1,8 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { createJourneyQueryKey } from '../../../data/journeys/journeyQuery';
 import { showToast } from '../../../components/ui';
+import { isSameJourney } from '../../../domain/journeys/journey';
 import type { Journey } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
@@ -13,9 +12,9 @@ import type { ScreenProps } from '../../../types/navigation';
  */
 export function useReplaceJourney(
   navigation: ScreenProps<'Alternatives'>['navigation'],
+  savedJourney: Journey | null,
 ): (journey: Journey, replacement: Journey) => Promise<void> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const savedJourneys = useUserData(state => state.savedJourneys);
   const { saveJourney, updateSavedJourney } = useUserDataActions();
 
@@ -25,17 +24,17 @@ export function useReplaceJourney(
       return;
     }
     const detailRouteKey = navigation.getState().routes.at(-2)?.key;
-    const savedIds = savedJourneys.map(({ id }) => id);
-    const wereBothSaved =
-      savedIds.includes(journey.id) && savedIds.includes(replacement.id);
+    const duplicate = savedJourneys.find(entry =>
+      isSameJourney(entry, replacement),
+    );
 
-    function showJourney({ id }: Journey): void {
+    function showJourney(shownJourney: Journey): void {
       // The toast outlives Journey detail, and a closed route takes no params.
       if (
         navigation.getState().routes.some(({ key }) => key === detailRouteKey)
       ) {
         navigation.dispatch({
-          ...CommonActions.setParams({ journeyId: id }),
+          ...CommonActions.setParams({ journey: shownJourney }),
           source: detailRouteKey,
         });
       }
@@ -43,21 +42,20 @@ export function useReplaceJourney(
 
     async function undoReplacement(): Promise<void> {
       showJourney(journey);
-      if (wereBothSaved) {
-        await saveJourney(journey);
-      } else if (savedIds.includes(journey.id)) {
-        await updateSavedJourney(replacement.id, () => journey);
+      if (savedJourney) {
+        await updateSavedJourney(savedJourney.id, () => savedJourney);
+      }
+      if (duplicate) {
+        await saveJourney(duplicate);
       }
     }
 
-    queryClient.setQueryData(
-      createJourneyQueryKey(replacement.id),
-      replacement,
-    );
     showJourney(replacement);
     navigation.goBack();
 
-    const result = await updateSavedJourney(journey.id, () => replacement);
+    const result = savedJourney
+      ? await updateSavedJourney(savedJourney.id, () => replacement)
+      : 'stored';
     if (result === 'stored') {
       showToast({
         message: t('journeyDetail.alternatives.applied'),

@@ -13,7 +13,7 @@ import {
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../../types/navigation';
 import { AlternativeList } from '../components/AlternativeList';
-import { useKnownJourney } from '../hooks/useKnownJourney';
+import { useJourney } from '../../../data/hooks/useJourney';
 import { useReplaceJourney } from '../hooks/useReplaceJourney';
 
 export function AlternativesScreen({
@@ -22,8 +22,8 @@ export function AlternativesScreen({
 }: ScreenProps<'Alternatives'>): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const { journey } = useKnownJourney(route.params.journeyId);
-  const replaceJourney = useReplaceJourney(navigation);
+  const { journey, savedJourney } = useJourney(route.params.journey);
+  const replaceJourney = useReplaceJourney(navigation, savedJourney);
   const recoveryPoint = journey && findRecoveryPoint(journey, now);
   const backAction: Action = {
     label: t('journeyDetail.alternatives.back'),

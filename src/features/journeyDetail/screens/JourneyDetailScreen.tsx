@@ -11,7 +11,7 @@ import { useRemoveJourneys } from '../../journeys';
 import { JourneyNotFound } from '../components/JourneyNotFound';
 import { SaveLimitSheet } from '../components/SaveLimitSheet';
 import { formatShareText } from '../formatShareText';
-import { useKnownJourney } from '../hooks/useKnownJourney';
+import { useJourney } from '../../../data/hooks/useJourney';
 import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
 
 export function JourneyDetailScreen({
@@ -24,10 +24,14 @@ export function JourneyDetailScreen({
   const removeJourneys = useRemoveJourneys();
   const updatePlanForm = useUpdatePlanForm();
   const now = useCurrentTime();
-  const { journey, isSaved, loadState } = useKnownJourney(
-    route.params.journeyId,
-  );
+  const { journey, savedJourney, loadState } = useJourney(route.params.journey);
   const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false);
+
+  function removeSavedJourney(): void {
+    if (savedJourney) {
+      void removeJourneys([savedJourney]);
+    }
+  }
 
   async function storeJourney(openJourney: Journey): Promise<void> {
     const result = await saveJourney(openJourney);
@@ -38,7 +42,7 @@ export function JourneyDetailScreen({
         message: t('journeyDetail.duplicateMessage'),
         action: {
           label: t('saved.remove'),
-          onPress: () => removeJourneys([openJourney]),
+          onPress: removeSavedJourney,
         },
       });
     } else if (result === 'limitReached') {
@@ -79,12 +83,12 @@ export function JourneyDetailScreen({
     <>
       <JourneyDetailScreenView
         journey={journey}
-        isSaved={isSaved}
+        isSaved={savedJourney !== null}
         loadState={loadState}
         now={now}
         onBack={navigation.goBack}
         onSave={() => storeJourney(journey)}
-        onRemove={() => removeJourneys([journey])}
+        onRemove={removeSavedJourney}
         onShare={() => shareService.shareText(formatShareText(journey))}
         onPlanReturn={() => planReturn(journey)}
         onLegPress={openLeg}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '../../../components/states';
+import { DataAgeBanner } from '../../../components/states';
 import { Button } from '../../../components/ui';
 import {
   getJourneyStatus,
@@ -12,8 +12,8 @@ import {
 } from '../../../domain/journeys/journeyStatus';
 import type { Journey, TransitLeg } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import type { LoadState } from '../../../hooks/useLoadState';
-import { spacing } from '../../../theme';
+import type { LoadState } from '../../../data/hooks/useLoadState';
+import { sizes } from '../../../theme';
 import { JourneyDisruptions } from '../../disruptions';
 import { UpdateTime } from '../../journeys';
 import { JourneyGuidance } from '../components/JourneyGuidance';
@@ -65,47 +65,51 @@ export function JourneyDetailScreenView({
   );
 
   return (
-    <JourneyMapLayout journey={journey} onBack={onBack} onShare={onShare}>
-      {/* With large text, a fixed summary would fill most of the sheet. */}
-      {!hasLargeText && summary}
-      <BottomSheetScrollView
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-      >
-        {hasLargeText && summary}
-        <OfflineBanner loadState={loadState} />
-        <View style={styles.alerts}>
-          <JourneyGuidance
-            journey={journey}
-            status={status}
-            isSaved={isSaved}
-            now={now}
-            onOpenAlternatives={onOpenAlternatives}
-          />
-          <JourneyDisruptions journey={journey} />
-        </View>
-        <JourneyTimeline
-          key={journey.id}
-          journey={journey}
-          now={now}
-          onLegPress={onLegPress}
-        />
-        <View style={styles.footer}>
-          <Button
-            variant="secondary"
-            icon={Undo2}
-            label={t('journeyDetail.planReturn')}
-            onPress={onPlanReturn}
-          />
-          {isSaved && (
-            <Button
-              variant="text"
-              label={t('journeyDetail.remove')}
-              onPress={onRemove}
+    <>
+      <JourneyMapLayout journey={journey} onBack={onBack} onShare={onShare}>
+        {/* With large text, a fixed summary would fill most of the sheet. */}
+        {!hasLargeText && summary}
+        <BottomSheetScrollView
+          contentContainerStyle={{
+            paddingBottom: insets.bottom + sizes.touchTarget,
+          }}
+        >
+          {hasLargeText && summary}
+          <View style={styles.alerts}>
+            <JourneyGuidance
+              journey={journey}
+              status={status}
+              isSaved={isSaved}
+              now={now}
+              onOpenAlternatives={onOpenAlternatives}
             />
-          )}
-          <UpdateTime time={loadState.updatedAt} now={now} />
-        </View>
-      </BottomSheetScrollView>
-    </JourneyMapLayout>
+            <JourneyDisruptions journey={journey} />
+          </View>
+          <JourneyTimeline
+            key={journey.id}
+            journey={journey}
+            now={now}
+            onLegPress={onLegPress}
+          />
+          <View style={styles.footer}>
+            <Button
+              variant="secondary"
+              icon={Undo2}
+              label={t('journeyDetail.planReturn')}
+              onPress={onPlanReturn}
+            />
+            {isSaved && (
+              <Button
+                variant="text"
+                label={t('journeyDetail.remove')}
+                onPress={onRemove}
+              />
+            )}
+            <UpdateTime dataState={loadState} now={now} />
+          </View>
+        </BottomSheetScrollView>
+      </JourneyMapLayout>
+      <DataAgeBanner loadState={loadState} position="overlay" />
+    </>
   );
 }

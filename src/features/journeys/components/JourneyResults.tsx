@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RouteOff from 'lucide-react-native/icons/route-off';
@@ -8,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { ProviderContent, retryLoad } from '../../../components/states';
 import {
   Button,
+  List,
+  showToast,
   Skeleton,
   type Action,
   type StateMessageProps,
@@ -21,7 +22,7 @@ import type { Journey, Leg } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { i18n } from '../../../i18n/i18n';
 import { sizes, spacing } from '../../../theme';
-import type { JourneyPlanState } from '../hooks/useJourneyPlan';
+import type { JourneyPlanState } from '../../../data/hooks/useJourneyPlan';
 import { JourneyCard, JourneyCardSkeleton } from './JourneyCard';
 import { UpdateTime } from './UpdateTime';
 
@@ -86,7 +87,17 @@ export function JourneyResults({
         icon={direction === 'earlier' ? ChevronUp : ChevronDown}
         label={t(`journeys.results.${direction}`)}
         isLoading={paging.isLoading}
-        onPress={paging.loadPage}
+        onPress={() =>
+          paging.loadPage(page => {
+            if (!page?.journeys.length) {
+              const messageKey = page ? 'emptyPage' : 'pageError';
+              showToast({
+                message: t(`journeys.results.${messageKey}.${direction}`),
+                severity: 'warning',
+              });
+            }
+          })
+        }
       />
     ) : (
       <View style={styles.spacer} />
@@ -109,7 +120,7 @@ export function JourneyResults({
           : null
       }
     >
-      <FlashList
+      <List
         testID="journey-list"
         data={journeys}
         keyExtractor={journey => journey.id}
@@ -127,7 +138,7 @@ export function JourneyResults({
         ListFooterComponent={
           <View style={{ paddingBottom }}>
             {renderPageButton('later')}
-            <UpdateTime time={loadState.updatedAt} now={now} />
+            <UpdateTime dataState={loadState} now={now} />
           </View>
         }
         refreshing={loadState.isRefreshing}

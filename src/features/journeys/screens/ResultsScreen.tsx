@@ -14,7 +14,7 @@ import {
 import { i18n } from '../../../i18n/i18n';
 import type { ScreenProps, StackParamList } from '../../../types/navigation';
 import { formatEndLabel } from '../../../i18n/formatJourney';
-import { useJourneyPlan } from '../hooks/useJourneyPlan';
+import { useJourneyPlan } from '../../../data/hooks/useJourneyPlan';
 import { ResultsScreenView } from './ResultsScreen.view';
 
 /** The time comes first, because the header truncates a long subtitle. */
@@ -42,8 +42,7 @@ export function ResultsScreen({
   const locationPermission = usePermission('location');
 
   const openJourney = useCallback(
-    ({ id }: Journey) =>
-      navigation.navigate('JourneyDetail', { journeyId: id }),
+    (journey: Journey) => navigation.navigate('JourneyDetail', { journey }),
     [navigation],
   );
 

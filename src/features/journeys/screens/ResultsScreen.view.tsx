@@ -11,7 +11,7 @@ import { StateMessage, type Action } from '../../../components/ui';
 import type { Journey } from '../../../domain/types';
 import type { PermissionStatus } from '../../../services';
 import { JourneyResults } from '../components/JourneyResults';
-import type { JourneyPlanState } from '../hooks/useJourneyPlan';
+import type { JourneyPlanState } from '../../../data/hooks/useJourneyPlan';
 
 interface ResultsScreenViewProps {
   plan: JourneyPlanState;
@@ -60,7 +60,7 @@ export function ResultsScreenView({
       />
     );
   }
-  if (loadState.errorKind === 'offline' && loadState.updatedAt === null) {
+  if (loadState.errorKind === 'offline' && loadState.status === 'error') {
     return (
       <StateMessage
         icon={WifiOff}
@@ -75,7 +75,7 @@ export function ResultsScreenView({
   }
   if (
     loadState.errorKind === 'outsideTimetable' &&
-    loadState.updatedAt === null
+    loadState.status === 'error'
   ) {
     return (
       <StateMessage

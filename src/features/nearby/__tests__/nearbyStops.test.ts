@@ -5,7 +5,7 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '../../../../dev/testing/renderApp';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { createTabLink } from '../../../domain/links';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 
@@ -107,7 +107,7 @@ test('only the 9 rows in the viewport poll when 40 stops are nearby', async () =
   await advanceClock(2 * SECOND_MS);
   const getDepartures = jest.spyOn(services.travelProvider, 'getDepartures');
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(getDepartures).toHaveBeenCalledTimes(9);
 });

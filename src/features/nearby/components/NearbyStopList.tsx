@@ -1,14 +1,13 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner, ProviderContent } from '../../../components/states';
-import { Divider, type Action } from '../../../components/ui';
+import { DataAgeBanner, ProviderContent } from '../../../components/states';
+import { Divider, List, type Action } from '../../../components/ui';
 import type { NearbyStop } from '../../../domain/boards/nearby';
 import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Stop } from '../../../domain/types';
-import type { LoadState } from '../../../hooks/useLoadState';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { useStopList } from '../../departures';
 import { NearbySkeleton } from './NearbySkeleton';
 import { MIN_ROW_HEIGHT, NearbyStopRow } from './NearbyStopRow';
@@ -21,19 +20,6 @@ interface NearbyStopListProps {
   header: ReactNode;
   searchAction: Action;
   onOpenStop: (stop: Stop) => void;
-}
-
-/** The banner shows the time of the departures, and retries each failed source. */
-function mergeLoadStates(stops: LoadState, departures: LoadState): LoadState {
-  return {
-    updatedAt: departures.updatedAt,
-    errorKind: stops.errorKind ?? departures.errorKind,
-    isRefreshing: stops.isRefreshing || departures.isRefreshing,
-    refreshData: () =>
-      [stops, departures]
-        .filter(({ errorKind }) => errorKind !== null)
-        .forEach(({ refreshData }) => refreshData()),
-  };
 }
 
 export function NearbyStopList({
@@ -52,7 +38,7 @@ export function NearbyStopList({
   );
 
   return (
-    <FlashList<NearbyStop>
+    <List<NearbyStop>
       {...stopList.listProps}
       data={nearbyStops}
       keyExtractor={({ stop }) => getStopKey(stop)}
@@ -68,9 +54,7 @@ export function NearbyStopList({
       ListHeaderComponent={
         <>
           {nearbyStops.length > 0 && (
-            <OfflineBanner
-              loadState={mergeLoadStates(loadState, stopList.loadState)}
-            />
+            <DataAgeBanner loadState={stopList.loadState} position="inline" />
           )}
           {header}
         </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LocationMessage } from '../../../components/states';
 import type { Action } from '../../../components/ui';
 import type { Stop } from '../../../domain/types';
-import { useNearbyStops } from '../hooks/useNearbyStops';
+import { useNearbyStops } from '../../../data/hooks/useNearbyStops';
 import { useWatchedPosition } from '../hooks/useWatchedPosition';
 import { NearbyScreenView } from './NearbyScreen.view';
 

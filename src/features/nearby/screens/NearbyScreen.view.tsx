@@ -5,7 +5,7 @@ import { MapSheet, SectionTitle, type Action } from '../../../components/ui';
 import { NEARBY_RADIUS_METERS } from '../../../domain/limits';
 import type { NearbyStop } from '../../../domain/boards/nearby';
 import type { Stop } from '../../../domain/types';
-import type { LoadState } from '../../../hooks/useLoadState';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { formatDistance } from '../../../i18n/formatTransit';
 import type { DevicePosition } from '../../../services';
 import { AccuracyWarning } from '../components/AccuracyWarning';
@@ -34,8 +34,7 @@ export function NearbyScreenView({
 }: NearbyScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const count = nearbyStops.length;
-  const isLoading =
-    loadState.updatedAt === null && loadState.errorKind === null;
+  const isLoading = loadState.status === 'loading';
   const sheet = useSheetLayout(count === 0 && !isLoading);
   const radius = formatDistance(NEARBY_RADIUS_METERS);
 

@@ -27,7 +27,6 @@ export function useCurrentAddress(
   const lookup = useMutation({
     mutationFn: (position: Coordinates) =>
       travelProvider.findNearestAddress(position),
-    networkMode: 'always',
   });
 
   function lookUpAddress({ isApproximate, ...position }: LocationFix): void {

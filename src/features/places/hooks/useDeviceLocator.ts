@@ -58,7 +58,6 @@ export function useDeviceLocator(
   const { mutate, reset, isPending } = useMutation({
     mutationFn: async (pendingStatus: Promise<PermissionStatus>) =>
       getLocationFix(locationService, await pendingStatus),
-    networkMode: 'always',
   });
   useFocusEffect(useCallback(() => reset, [reset]));
 

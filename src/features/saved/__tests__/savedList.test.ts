@@ -4,7 +4,7 @@ import {
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { LIVE_REFETCH_INTERVAL_MS } from '../../../data/queryClient';
+import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { lightColors } from '../../../theme';
 
 const { underWay, tightTransfer, tomorrow, yesterday, old } = SAMPLE_JOURNEYS;
@@ -58,7 +58,7 @@ test('only the journeys of the coming hours are polled', async () => {
   const { services, advanceClock } = await renderApp(SAVED);
   const refreshJourney = jest.spyOn(services.travelProvider, 'refreshJourney');
 
-  await advanceClock(LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
 
   expect(refreshJourney.mock.calls.map(([journey]) => journey.id)).toEqual([
     underWay.id,
@@ -71,7 +71,7 @@ test('no journey is polled while another tab is open', async () => {
   const refreshJourney = jest.spyOn(services.travelProvider, 'refreshJourney');
 
   await runSteps([{ press: 'Storingen' }]);
-  await advanceClock(2 * LIVE_REFETCH_INTERVAL_MS);
+  await advanceClock(2 * LIVE_REFRESH_INTERVAL_MS);
 
   expect(refreshJourney).toHaveBeenCalledTimes(0);
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { isJourneyPolled } from '../../../domain/journeys/guidance';
+import { useRefreshedJourneys } from '../../../data/hooks/useRefreshedJourneys';
 import { groupSavedJourneys } from '../../../domain/journeys/savedJourneys';
 import type { Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';
-import { useLiveJourneys, useRemoveJourneys } from '../../journeys';
+import { useRemoveJourneys } from '../../journeys';
 import { SavedScreenView } from './SavedScreen.view';
 
 export function SavedScreen(): ReactElement {
@@ -13,15 +13,11 @@ export function SavedScreen(): ReactElement {
   const now = useCurrentTime();
   const places = useUserData(state => state.places);
   const savedJourneys = useUserData(state => state.savedJourneys);
-  const { journeys, loadState } = useLiveJourneys(
-    savedJourneys,
-    isJourneyPolled,
-  );
+  const { journeys, loadState } = useRefreshedJourneys(savedJourneys);
   const removeJourneys = useRemoveJourneys();
 
   const openJourney = useCallback(
-    ({ id }: Journey) =>
-      navigation.navigate('JourneyDetail', { journeyId: id }),
+    (journey: Journey) => navigation.navigate('JourneyDetail', { journey }),
     [navigation],
   );
 

@@ -1,16 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OfflineBanner, retryLoad } from '../../../components/states';
-import { Button, SectionTitle, StateMessage } from '../../../components/ui';
+import { DataAgeBanner, retryLoad } from '../../../components/states';
+import {
+  Button,
+  List,
+  SectionTitle,
+  StateMessage,
+} from '../../../components/ui';
 import {
   OLD_JOURNEY_AGE_DAYS,
   type SavedJourneyGroups,
 } from '../../../domain/journeys/savedJourneys';
 import type { Journey, Place } from '../../../domain/types';
-import type { LoadState } from '../../../hooks/useLoadState';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
   SavedJourneyRow,
   type SavedGroupName,
@@ -76,8 +80,7 @@ export function SavedScreenView({
   }
   return (
     <>
-      <OfflineBanner loadState={loadState} />
-      <FlashList
+      <List
         data={items}
         keyExtractor={({ group, journey }) => journey?.id ?? group}
         getItemType={({ journey }) => (journey ? 'journey' : 'heading')}
@@ -100,6 +103,7 @@ export function SavedScreenView({
         onRefresh={() => retryLoad(loadState)}
         contentContainerStyle={styles.list}
       />
+      <DataAgeBanner loadState={loadState} />
     </>
   );
 }

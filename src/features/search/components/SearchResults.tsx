@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import {
-  LoadErrorMessage,
-  OfflineBanner,
-  retryLoad,
-} from '../../../components/states';
+import { LoadErrorMessage, retryLoad } from '../../../components/states';
 import { ListRowSkeleton, Skeleton } from '../../../components/ui';
 import { isSearchTextTooLong } from '../../../domain/search/searchText';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -31,24 +27,21 @@ function SearchContent({
     text,
     scope,
   );
-  const { errorKind } = loadState;
+  const errorKind = loadState.status === 'error' ? loadState.errorKind : null;
 
-  if (suggestions.length === 0 && errorKind !== null) {
-    return (
-      <LoadErrorMessage
-        isInline
-        errorKind={errorKind}
-        onRetry={() => retryLoad(loadState)}
-      />
-    );
-  }
   if (suggestions.length === 0 && answeredText !== null) {
     return <SearchMessage text={answeredText} />;
   }
   return (
     <>
-      <OfflineBanner loadState={loadState} />
       <SuggestionList suggestions={suggestions} onSelect={onSelect} />
+      {errorKind !== null && (
+        <LoadErrorMessage
+          isInline
+          errorKind={errorKind}
+          onRetry={() => retryLoad(loadState)}
+        />
+      )}
       {answeredText === null && errorKind === null && (
         <Skeleton
           repeatCount={suggestions.length === 0 ? SKELETON_ROW_COUNT : 1}

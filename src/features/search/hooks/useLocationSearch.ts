@@ -1,11 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { createSearchQueryOptions } from '../../../data/search/searchQuery';
+import { useSearch } from '../../../data/hooks/useSearch';
 import {
   mergeSuggestions,
   type SearchSuggestion,
 } from '../../../domain/search/searchSuggestions';
-import { useLoadState, type LoadState } from '../../../hooks/useLoadState';
-import { useServices } from '../../../services';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { useIsTypingPaused } from './useIsTypingPaused';
 import { useStoredSuggestions, type SearchScope } from './useStoredSuggestions';
 
@@ -20,27 +18,17 @@ export function useLocationSearch(
   text: string,
   scope: SearchScope,
 ): LocationSearch {
-  const { travelProvider } = useServices();
   const storedSuggestions = useStoredSuggestions(scope);
 
   // Only the request is debounced, so a cached text shows its results at once.
-  const query = useQuery({
-    ...createSearchQueryOptions(travelProvider, { text, scope }),
-    enabled: useIsTypingPaused(text),
-    placeholderData: keepPreviousData,
-  });
-  const loadState = useLoadState(query, undefined);
-  const isAnswered = query.data !== undefined && !query.isPlaceholderData;
-  const errorKind = isAnswered ? null : loadState.errorKind;
-  const response = errorKind === null ? query.data : undefined;
+  const { results, loadState } = useSearch(
+    { text, scope },
+    useIsTypingPaused(text),
+  );
 
   return {
-    suggestions: mergeSuggestions(
-      text,
-      storedSuggestions,
-      response?.results ?? [],
-    ),
-    answeredText: response?.text ?? null,
-    loadState: { ...loadState, errorKind },
+    suggestions: mergeSuggestions(text, storedSuggestions, results ?? []),
+    answeredText: results ? text : null,
+    loadState,
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader, showToast } from '../../../components/ui';
+import { useClearRecentStops } from '../../../data/hooks/useClearRecentStops';
 import { useServices } from '../../../services';
 import { useUserData, useUserDataActions } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
@@ -13,6 +14,7 @@ export function SettingsScreen({
   const { t } = useTranslation();
   const { appInfo } = useServices();
   const { clearRecentItems } = useUserDataActions();
+  const clearStopHistory = useClearRecentStops();
   const widgetFavourites = useWidgetFavourites();
   const places = useUserData(state => state.places);
   const hasRecentStops = useUserData(state => state.recentStops.length > 0);
@@ -21,7 +23,7 @@ export function SettingsScreen({
   );
 
   async function clearRecentStops(): Promise<void> {
-    if ((await clearRecentItems('recentStops')) === 'stored') {
+    if ((await clearStopHistory()) === 'stored') {
       showToast({ message: t('settings.data.recentStopsCleared') });
     }
   }

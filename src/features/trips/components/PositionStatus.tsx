@@ -12,7 +12,7 @@ import {
 } from '../../../domain/trips/vehicle';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatDuration } from '../../../i18n/formatTime';
-import type { VehiclePositionState } from '../hooks/useVehiclePosition';
+import type { VehiclePositionState } from '../../../data/hooks/useVehiclePosition';
 
 const MAX_AGE_SHOWN_IN_SECONDS = 179;
 

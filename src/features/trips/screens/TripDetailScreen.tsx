@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../../types/navigation';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../../../data/hooks/useTrip';
 import { createTripStopModels } from '../tripStopModel';
 import { TripDetailScreenView } from './TripDetailScreen.view';
 

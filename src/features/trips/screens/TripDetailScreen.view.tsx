@@ -12,7 +12,7 @@ import {
 } from '../../../components/ui';
 import type { Trip } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import type { LoadState } from '../../../hooks/useLoadState';
+import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
 import { capitalizeFirstLetter } from '../../../domain/search/text';
 import {
   joinCaptionParts,
@@ -35,10 +35,10 @@ interface TripDetailScreenViewProps {
   onMapPress: () => void;
 }
 
-function formatSubtitle(trip: Trip, updatedAt: number | null): string {
+function formatSubtitle(trip: Trip, loadState: LoadState): string {
   const source =
-    trip.realtime && updatedAt !== null
-      ? i18n.t('time.updatedAt', { time: formatClockTime(updatedAt) })
+    trip.realtime && hasData(loadState)
+      ? i18n.t('time.updatedAt', { time: formatClockTime(loadState.updatedAt) })
       : i18n.t('transit.scheduleOnly');
   return capitalizeFirstLetter(
     joinCaptionParts([trip.operator, lowercaseFirstLetter(source)]),
@@ -81,7 +81,7 @@ export function TripDetailScreenView({
             ? formatLineDestination(trip, trip.destination)
             : t('trips.title')
         }
-        subtitle={trip && formatSubtitle(trip, loadState.updatedAt)}
+        subtitle={trip && formatSubtitle(trip, loadState)}
       />
       <ProviderContent loadState={loadState} skeleton={<TripSkeleton />}>
         {trip && <TripAlerts trip={trip} />}

@@ -5,10 +5,9 @@ import {
   findSelectedStop,
 } from '../../../domain/trips/trip';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { isDataFresh } from '../../../hooks/useLoadState';
 import type { ScreenProps } from '../../../types/navigation';
-import { useTrip } from '../hooks/useTrip';
-import { useVehiclePosition } from '../hooks/useVehiclePosition';
+import { useTrip } from '../../../data/hooks/useTrip';
+import { useVehiclePosition } from '../../../data/hooks/useVehiclePosition';
 import { VehicleMapScreenView } from './VehicleMapScreen.view';
 
 export function VehicleMapScreen({
@@ -32,7 +31,7 @@ export function VehicleMapScreen({
     departure &&
     createDepartureRowModel(
       { key: tripId, departure, isReplacement: false },
-      { now, direction: 'departures', isFresh: isDataFresh(loadState, now) },
+      { now, direction: 'departures', isFresh: loadState.status === 'fresh' },
     );
 
   const openTripDetail = useCallback(

@@ -9,11 +9,11 @@ import {
 import { MapBackButton, Skeleton } from '../../../components/ui';
 import type { Trip, TripStop } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import type { LoadState } from '../../../hooks/useLoadState';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { spacing } from '../../../theme';
 import { PositionStatus } from '../components/PositionStatus';
 import { TripMap } from '../components/TripMap';
-import type { VehiclePositionState } from '../hooks/useVehiclePosition';
+import type { VehiclePositionState } from '../../../data/hooks/useVehiclePosition';
 import { useStyles } from './VehicleMapScreen.styles';
 
 interface VehicleMapScreenViewProps {
@@ -51,6 +51,7 @@ export function VehicleMapScreenView({
       <View style={[styles.panel, { paddingBottom }]}>
         <ProviderContent
           loadState={loadState}
+          isBottomAligned
           skeleton={
             <Skeleton>
               <DepartureRowSkeleton />

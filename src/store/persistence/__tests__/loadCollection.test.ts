@@ -1,9 +1,10 @@
 import { createFakeStorage } from '../../../../dev/fakes/createFakeStorage';
+import { encodeUserData } from '../../../../dev/fakes/encodeUserData';
 import {
   createFavourite,
   createTestJourney,
 } from '../../../../dev/testing/factories';
-import { encodeUserData, loadCollection } from '../userDataStorage';
+import { loadCollection } from '../userDataStorage';
 
 const favourites = [createFavourite()];
 const records = encodeUserData({

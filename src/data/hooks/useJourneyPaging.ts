@@ -1,29 +1,22 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import {
-  loadJourneyPage,
-  type JourneyPlan,
-} from '../../../data/plans/planQuery';
-import type { Timestamped } from '../../../data/timestamped';
+import { useMutation, type QueryKey } from '@tanstack/react-query';
+import type { JourneyPlan } from '../plans/planQuery';
+import { requestJourneyPage } from '../plans/requestJourneyPage';
+import type { Timestamped } from '../responseCache';
 import type {
   JourneyPage,
   JourneyPageCursor,
   PlanRequest,
-} from '../../../services/TravelProvider';
-import { showToast } from '../../../components/ui';
+} from '../../services/TravelProvider';
 import {
   addJourneyPage,
   type PageDirection,
-} from '../../../domain/journeys/journeyList';
-import { useJourneyQueryServices } from './useJourneyQueryServices';
+} from '../../domain/journeys/journeyList';
+import { useDataLayer } from './DataLayerContext';
 
 export interface JourneyPaging {
   isLoading: boolean;
-  loadPage: () => void;
+  /** `onResult` receives null after an error, and is not called once the screen has closed. */
+  loadPage: (onResult: (page: JourneyPage | null) => void) => void;
 }
 
 interface PageRequest {
@@ -40,9 +33,8 @@ export function useJourneyPaging(
   plan: JourneyPlan | undefined,
   direction: PageDirection,
 ): JourneyPaging | null {
-  const { t } = useTranslation();
-  const services = useJourneyQueryServices();
-  const queryClient = useQueryClient();
+  const dataLayer = useDataLayer();
+  const { queryClient } = dataLayer;
   const cursorField = `${direction}Cursor` as const;
 
   function addPage(page: JourneyPage, { cursor }: PageRequest): void {
@@ -61,18 +53,9 @@ export function useJourneyPaging(
 
   const { mutate, isPending } = useMutation({
     mutationFn: ({ request, cursor }: PageRequest) =>
-      loadJourneyPage(services, queryClient, request, cursor),
-    // Offline, the request fails at once instead of waiting for a connection.
-    networkMode: 'always',
+      requestJourneyPage(dataLayer, request, cursor),
     onSuccess: addPage,
   });
-
-  function showWarning(messageKey: 'emptyPage' | 'pageError'): void {
-    showToast({
-      message: t(`journeys.results.${messageKey}.${direction}`),
-      severity: 'warning',
-    });
-  }
 
   const cursor = plan?.[cursorField];
   if (!plan || !cursor) {
@@ -80,18 +63,10 @@ export function useJourneyPaging(
   }
   return {
     isLoading: isPending,
-    // Callbacks passed to mutate() do not run after the screen has closed.
-    loadPage: () =>
+    loadPage: onResult =>
       mutate(
         { request: plan.request, cursor },
-        {
-          onSuccess: page => {
-            if (page.journeys.length === 0) {
-              showWarning('emptyPage');
-            }
-          },
-          onError: () => showWarning('pageError'),
-        },
+        { onSettled: page => onResult(page ?? null) },
       ),
   };
 }

@@ -1,18 +1,18 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import {
-  createLaterPagesQueryOptions,
-  type BoardPage,
-  type BoardSelection,
-} from '../../../data/boards/boardQueries';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
-import { useServices } from '../../../services';
+import type { Board } from '../../domain/types';
+import { requestBoard, type BoardSelection } from '../boards/boardQueries';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useDataLayer } from './DataLayerContext';
+
+const LATER_PAGE_ROW_COUNT = 60;
+const MAX_LATER_PAGE_COUNT = 5;
 
 export type PagingStatus = 'idle' | 'loading' | 'failed' | 'offline' | 'ended';
 
 export interface LaterPages {
-  pages: BoardPage[] | undefined;
+  pages: Board[] | undefined;
   status: PagingStatus;
   loadNextPage: () => void;
 }
@@ -20,19 +20,33 @@ export interface LaterPages {
 /** Loads the pages after `firstPage` on demand, and refreshes them after it. */
 export function useLaterPages(
   selection: BoardSelection,
-  firstPage: BoardPage | undefined,
+  firstPage: Board | undefined,
+  firstPageTime: number,
 ): LaterPages {
   const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
-  const firstPageCursor = firstPage?.value.nextCursor ?? null;
-  const firstPageTime = firstPage?.receivedAt ?? 0;
+  const firstPageCursor = firstPage?.nextCursor ?? null;
+  const dataLayer = useDataLayer();
   const { data, hasNextPage, isFetching, isError, fetchNextPage, refetch } =
     useInfiniteQuery({
-      ...createLaterPagesQueryOptions(
-        useServices(),
-        selection,
-        firstPageCursor,
-      ),
+      queryKey: [
+        'laterBoardPages',
+        selection.stop.name,
+        selection.direction,
+        selection.mode,
+      ],
+      queryFn: async ({ pageParam }) => ({
+        ...(await requestBoard(dataLayer, {
+          ...selection,
+          rowCount: LATER_PAGE_ROW_COUNT,
+          cursor: pageParam ?? firstPageCursor,
+        })),
+        receivedAt: dataLayer.services.clock.getCurrentTime(),
+      }),
+      initialPageParam: null as string | null,
+      getNextPageParam: (lastPage, allPages) =>
+        allPages.length < MAX_LATER_PAGE_COUNT ? lastPage.nextCursor : null,
+      gcTime: 0,
       enabled: false,
     });
   const pages = firstPageCursor === null ? undefined : data?.pages;

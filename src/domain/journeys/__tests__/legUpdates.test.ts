@@ -2,24 +2,36 @@ import {
   createIsoTime,
   createTestJourney,
   createTransitLeg,
+  createTrip,
+  createTripStop,
   createWalkLeg,
+  parseTestTime,
 } from '../../../../dev/testing/factories';
-import { mergeNewerCopy, mergeRealtimeUpdates } from '../realtimeMerge';
+import { createTransferJourney } from '../../../../dev/testing/journeyFactories';
+import {
+  applyLegUpdates,
+  collectLegUpdates,
+  createTripLegUpdate,
+  findRefreshedLeg,
+  getRefreshTime,
+} from '../legUpdates';
 import type { TransitLeg } from '../../types';
 
-const REFRESH_TIME = createIsoTime('09:58');
 const DELAY = {
   depExpected: createIsoTime('10:07'),
   arrExpected: createIsoTime('10:34'),
 };
 
-function mergeLeg(stored: Partial<TransitLeg>, update: Partial<TransitLeg>) {
-  const journey = createTestJourney([createTransitLeg(stored)]);
-  return mergeRealtimeUpdates(journey, [createTransitLeg(update)], REFRESH_TIME)
-    .legs[0];
+function applyResponseLegs(journey, legs) {
+  return applyLegUpdates(journey, collectLegUpdates([createTestJourney(legs)]));
 }
 
-describe('mergeRealtimeUpdates', () => {
+function mergeLeg(stored: Partial<TransitLeg>, update: Partial<TransitLeg>) {
+  const journey = createTestJourney([createTransitLeg(stored)]);
+  return applyResponseLegs(journey, [createTransitLeg(update)]).legs[0];
+}
+
+describe('applyLegUpdates', () => {
   test('copies the expected times of a matching leg', () => {
     expect(mergeLeg({}, DELAY)).toMatchObject(DELAY);
   });
@@ -68,40 +80,62 @@ describe('mergeRealtimeUpdates', () => {
     const journey = createTestJourney();
     const otherLeg = createTransitLeg({ line: 'SPR', cancelled: true });
 
-    expect(mergeRealtimeUpdates(journey, [otherLeg], REFRESH_TIME)).toBe(
-      journey,
-    );
+    expect(applyResponseLegs(journey, [otherLeg])).toBe(journey);
   });
 
   test('moves the first walk with the delayed vehicle', () => {
     const journey = createTestJourney([createWalkLeg(), createTransitLeg()]);
 
-    const { legs } = mergeRealtimeUpdates(
-      journey,
-      [createTransitLeg(DELAY)],
-      REFRESH_TIME,
-    );
+    const { legs } = applyResponseLegs(journey, [createTransitLeg(DELAY)]);
 
     expect(legs[0].depExpected).toBe(createIsoTime('10:04'));
   });
 });
 
-describe('mergeNewerCopy', () => {
-  const journey = createTestJourney(undefined, {
-    lastRefreshedAt: REFRESH_TIME,
-  });
-  const createCopy = (clockTime: string) =>
-    createTestJourney([createTransitLeg(DELAY)], {
-      lastRefreshedAt: createIsoTime(clockTime),
-    });
+test('findRefreshedLeg matches a saved leg whose stop names have changed', () => {
+  const responseLeg = createTransitLeg({ fromName: 'Amsterdam C.' });
 
-  test('takes the data and lastRefreshedAt of a newer copy', () => {
-    expect(mergeNewerCopy(journey, createCopy('09:59'))).toEqual(
-      createCopy('09:59'),
+  expect(findRefreshedLeg(createTransitLeg(), [responseLeg])).toBe(responseLeg);
+});
+
+describe('getRefreshTime', () => {
+  const journey = createTransferJourney(
+    { refreshedAt: createIsoTime('09:40') },
+    { refreshedAt: createIsoTime('09:50') },
+  );
+
+  test('returns the time of the oldest leg', () => {
+    expect(getRefreshTime(journey, parseTestTime('09:51'))).toBe(
+      parseTestTime('09:40'),
     );
   });
 
-  test('ignores an older copy', () => {
-    expect(mergeNewerCopy(journey, createCopy('09:57'))).toBe(journey);
+  test('ignores a leg that has ended', () => {
+    expect(getRefreshTime(journey, parseTestTime('10:02'))).toBe(
+      parseTestTime('09:50'),
+    );
+  });
+});
+
+test('createTripLegUpdate reads the leg between its two calls', () => {
+  const trip = createTrip({
+    stops: [
+      createTripStop({ time: createIsoTime('09:50') }),
+      createTripStop({
+        time: createIsoTime('10:00'),
+        expectedTime: DELAY.depExpected,
+      }),
+      createTripStop({
+        time: createIsoTime('10:08'),
+        name: 'Amsterdam Amstel',
+      }),
+      createTripStop({ time: createIsoTime('10:27'), cancelled: true }),
+    ],
+  });
+
+  expect(createTripLegUpdate(createTransitLeg(), trip)).toMatchObject({
+    depExpected: DELAY.depExpected,
+    stops: [{ name: 'Amsterdam Amstel' }],
+    isToSkipped: true,
   });
 });

@@ -1,22 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  createJourneyPlanQueryOptions,
-  JourneySearchError,
-} from '../../../data/plans/planQuery';
-import type { PageDirection } from '../../../domain/journeys/journeyList';
-import type { Journey, JourneySearch } from '../../../domain/types';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
-import { useLoadState, type LoadState } from '../../../hooks/useLoadState';
-import {
-  EMPTY_USER_DATA,
-  selectTravelOptions,
-  useUserData,
-} from '../../../store';
+import { createPlanQuery, JourneySearchError } from '../plans/planQuery';
+import type { PageDirection } from '../../domain/journeys/journeyList';
+import type { Journey, JourneySearch } from '../../domain/types';
+import { useDataLayer } from './DataLayerContext';
+import type { LoadState } from './useLoadState';
+import { EMPTY_USER_DATA, selectTravelOptions, useUserData } from '../../store';
 import { useJourneyPaging, type JourneyPaging } from './useJourneyPaging';
-import { useJourneyQueryServices } from './useJourneyQueryServices';
 import { useLiveJourneys } from './useLiveJourneys';
+import { useProviderQuery } from './useProviderQuery';
 
 export interface JourneyPlanState {
   /** The search in effect; once a response has arrived, "Nu" is resolved. */
@@ -42,18 +34,16 @@ export function useJourneyPlan(
     ? { ...requestedSearch, via: null }
     : requestedSearch;
 
-  const planOptions = createJourneyPlanQueryOptions(useJourneyQueryServices(), {
+  const query = createPlanQuery(useDataLayer(), {
     searchId: useId(),
     search,
     options,
     currentLocationLabel: t('common.currentLocation'),
   });
-  const query = useQuery({ ...planOptions, subscribed: useIsScreenVisible() });
-  const plan = query.data?.value;
-  const loadState = useLoadState(query, query.data?.receivedAt);
-  const { journeys } = useLiveJourneys(plan?.journeys ?? []);
-  const earlier = useJourneyPaging(planOptions.queryKey, plan, 'earlier');
-  const later = useJourneyPaging(planOptions.queryKey, plan, 'later');
+  const { value: plan, loadState, error } = useProviderQuery(query);
+  const journeys = useLiveJourneys(plan?.journeys ?? []);
+  const earlier = useJourneyPaging(query.key, plan, 'earlier');
+  const later = useJourneyPaging(query.key, plan, 'later');
 
   const hasOptions =
     search.via !== null ||
@@ -67,9 +57,7 @@ export function useJourneyPlan(
     journeys,
     loadState,
     searchErrorKind:
-      !plan && query.error instanceof JourneySearchError
-        ? query.error.reason
-        : null,
+      !plan && error instanceof JourneySearchError ? error.reason : null,
     paging: { earlier, later },
     ignoreOptions: hasOptions ? () => setAreOptionsIgnored(true) : null,
   };

@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createDisruptionsQueryOptions } from '../../../data/disruptions/disruptionsQuery';
-import type { DisruptionScope } from '../../../services/TravelProvider';
-import { mergeDisruptionLists } from '../../../domain/disruptions/disruptionList';
-import type { Disruption } from '../../../domain/types';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
-import { useLoadState, type LoadState } from '../../../hooks/useLoadState';
-import { useServices } from '../../../services';
+import { createDisruptionsQuery } from '../disruptions/disruptionsQuery';
+import type { DisruptionScope } from '../../services/TravelProvider';
+import { mergeDisruptionLists } from '../../domain/disruptions/disruptionList';
+import type { Disruption } from '../../domain/types';
+import { useDataLayer } from './DataLayerContext';
+import type { LoadState } from './useLoadState';
+import { useProviderQuery } from './useProviderQuery';
 
 interface DisruptionList {
   disruptions: Disruption[] | undefined;
@@ -23,12 +22,11 @@ function useDisruptionList(
   scope: DisruptionScope,
   isEnabled: boolean,
 ): DisruptionList {
-  const query = useQuery({
-    ...createDisruptionsQueryOptions(useServices(), scope),
-    subscribed: useIsScreenVisible() && isEnabled,
+  const { value, loadState } = useProviderQuery({
+    ...createDisruptionsQuery(useDataLayer(), scope),
+    isEnabled,
   });
-  const loadState = useLoadState(query, query.data?.receivedAt);
-  return { disruptions: query.data?.value, loadState };
+  return { disruptions: value, loadState };
 }
 
 export function useDisruptions(

@@ -7,20 +7,20 @@ export function removeDuplicates<Item>(
 }
 
 /**
- * Groups items of equal key, in order of first occurrence. With `belongsWith`,
+ * Groups items of equal key, in order of first occurrence. With `isSameGroup`,
  * an item joins a group only when that holds for the group's first item.
  */
 export function groupItems<Item>(
   items: Item[],
   getKey: (item: Item) => string,
-  belongsWith: (item: Item, firstItem: Item) => boolean = () => true,
+  isSameGroup: (item: Item, firstItem: Item) => boolean = () => true,
 ): Item[][] {
   const groups: Item[][] = [];
   const groupsByKey = new Map<string, Item[][]>();
   for (const item of items) {
     const key = getKey(item);
     const candidates = groupsByKey.get(key) ?? [];
-    const group = candidates.find(([first]) => belongsWith(item, first));
+    const group = candidates.find(([first]) => isSameGroup(item, first));
     if (group) {
       group.push(item);
     } else {

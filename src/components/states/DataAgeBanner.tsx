@@ -1,0 +1,111 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { LoadState } from '../../data/hooks/useLoadState';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useServices } from '../../services';
+import { createStylesHook, sizes, spacing, useTheme } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+import { createDataAgeTag } from './createDataAgeTag';
+import { retryLoad } from './retryLoad';
+
+interface DataAgeBannerProps {
+  loadState: LoadState;
+  /**
+   * "bottom" follows a list, and "overlay" covers the bottom of a sheet; neither
+   * moves a row. "inline" is for a position away from the screen's bottom edge.
+   */
+  position?: 'bottom' | 'overlay' | 'inline';
+}
+
+/** Gives the time of content that is offline or stale. Otherwise it renders nothing. */
+export function DataAgeBanner({
+  loadState,
+  position = 'bottom',
+}: DataAgeBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const tag = createDataAgeTag(loadState, clock.getCurrentTime());
+  if (tag === null) {
+    return null;
+  }
+  const isOffline = loadState.status === 'offline';
+  const color = isOffline ? 'warning' : 'secondaryText';
+  const actionLabel = isOffline ? t('common.retry') : t('states.refresh');
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        isOffline && styles.offline,
+        position === 'overlay' && styles.overlay,
+        position !== 'inline' && { paddingBottom: bottomInset },
+      ]}
+    >
+      <View style={styles.status}>
+        {loadState.isRefreshing ? (
+          <ActivityIndicator color={colors[color]} />
+        ) : (
+          <Icon icon={isOffline ? WifiOff : ClockAlert} color={color} />
+        )}
+        <Text
+          variant="caption"
+          weight="semiBold"
+          color={color}
+          aria-live="polite"
+          style={styles.statusText}
+        >
+          {tag.label}
+        </Text>
+      </View>
+      <Touchable
+        accessibilityLabel={actionLabel}
+        disabled={loadState.isRefreshing}
+        onPress={() => retryLoad(loadState)}
+        style={styles.retryButton}
+      >
+        <Text
+          variant="caption"
+          weight="semiBold"
+          color={color}
+          style={styles.retryText}
+        >
+          {actionLabel}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.inputBackground,
+  },
+  offline: { backgroundColor: colors.warningBackground },
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  statusText: { flex: 1 },
+  retryButton: {
+    maxWidth: '45%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  retryText: { textAlign: 'right', textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,18 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Services } from '../services/Services';
+import type { UserDataStore } from '../store/userDataStore';
+import type { LegUpdateStore } from './journeys/legUpdateStore';
+import type { ResponseCache } from './responseCache';
+import type { StopIdRepair } from './stopIdRepair';
+
+/** The one owner of data in a JavaScript runtime, shared by screens and background tasks. */
+export interface DataLayer {
+  services: Services;
+  userDataStore: UserDataStore;
+  queryClient: QueryClient;
+  responseCache: ResponseCache;
+  legUpdateStore: LegUpdateStore;
+  stopIdRepair: StopIdRepair;
+  /** Resolves once the user data and the response cache are read from storage. */
+  hydration: Promise<void>;
+}

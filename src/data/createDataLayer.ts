@@ -1,0 +1,51 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+} from '@tanstack/react-query';
+import type { Services } from '../services/Services';
+import { createUserDataStore } from '../store/userDataStore';
+import type { DataLayer } from './DataLayer';
+import { createLegUpdateStore } from './journeys/legUpdateStore';
+import { createResponseCache } from './responseCache';
+import { createStopIdRepair } from './stopIdRepair';
+
+/** An entry point calls this once, before any screen or background task starts. */
+export function createDataLayer(services: Services): DataLayer {
+  const { appStateMonitor, networkMonitor } = services;
+  const userDataStore = createUserDataStore(services);
+  const { actions } = userDataStore.getState();
+  const responseCache = createResponseCache(services);
+  const legUpdateStore = createLegUpdateStore();
+  const queryClient = new QueryClient({
+    // The HTTP client retries. A paused request would block a background task.
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always' },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  focusManager.setFocused(appStateMonitor.isActive());
+  appStateMonitor.addListener(isActive => focusManager.setFocused(isActive));
+  networkMonitor.addListener(isOnline => onlineManager.setOnline(isOnline));
+
+  queryClient.getQueryCache().subscribe(event => {
+    const { queryKey, state, meta } = event.query;
+    const isNewResponse =
+      event.type === 'updated' && event.action.type === 'success';
+    if (isNewResponse && meta?.cachePolicy) {
+      responseCache.writeResponse(queryKey, state.data, meta.cachePolicy);
+    }
+  });
+  legUpdateStore.subscribe(({ updates }) => actions.storeLegUpdates(updates));
+
+  return {
+    services,
+    userDataStore,
+    queryClient,
+    responseCache,
+    legUpdateStore,
+    stopIdRepair: createStopIdRepair(actions),
+    hydration: responseCache.loadRecords().then(actions.waitForUpdates),
+  };
+}

@@ -1,0 +1,17 @@
+import { useUserDataActions, type UpdateResult } from '../../store';
+import { BOARD_GROUPS } from '../boards/boardQueries';
+import { NEARBY_GROUPS } from '../nearby/nearbyQuery';
+import { clearResponses } from '../providerQuery';
+import { useDataLayer } from './DataLayerContext';
+
+/** Clears the recent stops, with the responses that show where the traveller has been. */
+export function useClearRecentStops(): () => Promise<UpdateResult> {
+  const dataLayer = useDataLayer();
+  const { clearRecentItems } = useUserDataActions();
+  return () => {
+    for (const group of [...BOARD_GROUPS, ...NEARBY_GROUPS]) {
+      clearResponses(dataLayer, group);
+    }
+    return clearRecentItems('recentStops');
+  };
+}

@@ -1,0 +1,42 @@
+import type { CollectionName } from '../UserData';
+
+/** An item as parsed from JSON. Its schema validates it after the migration. */
+type Fields = Record<string, unknown>;
+
+/** A format 1 journey does not say which of several itinerary ids holds a leg. */
+function getItineraryId(journey: Fields): string | null {
+  const itineraryIds = journey.itineraryIds as string[];
+  return itineraryIds.length === 1 ? itineraryIds[0] : null;
+}
+
+function migrateStreetLeg(leg: Fields): Fields {
+  return { ...leg, parkingMinutes: 0, streetNames: [] };
+}
+
+function migrateTransitLeg(leg: Fields, journey: Fields): Fields {
+  return {
+    ...leg,
+    itineraryId: getItineraryId(journey),
+    refreshedAt: journey.lastRefreshedAt,
+  };
+}
+
+function migrateJourney(journey: Fields): Fields {
+  return {
+    ...journey,
+    legs: (journey.legs as Fields[]).map(leg =>
+      leg.mode === 'walk'
+        ? migrateStreetLeg(leg)
+        : migrateTransitLeg(leg, journey),
+    ),
+  };
+}
+
+const MIGRATIONS: Partial<Record<CollectionName, (item: Fields) => Fields>> = {
+  savedJourneys: migrateJourney,
+};
+
+/** Converts an item of format 1. Can throw for a malformed item. */
+export function migrateToFormat2(name: CollectionName, item: Fields): Fields {
+  return MIGRATIONS[name]?.(item) ?? item;
+}
