@@ -105,7 +105,7 @@ test('a journey with the train of a saved journey keeps its own walk', async () 
   await runSteps([
     {
       run: ({ deepLinkService }) =>
-        deepLinkService.openUrl(createLink('52.0820,5.1040')),
+        deepLinkService.openLink(createLink('52.0820,5.1040')),
     },
     openJourney,
   ]);

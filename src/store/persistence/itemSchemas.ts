@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 import { PLACE_SLOTS } from '../../domain/types';
 import {
-  coordinatesSchema,
   isoTimeSchema,
   locationSchema,
   modeSchema,

@@ -13,7 +13,7 @@ import type {
   Location,
 } from '../../../../src/domain/types';
 import { resolveStop, STOPS } from '../network';
-import { formatTripId, getEpochMinute } from '../runs';
+import { getEpochMinute } from '../runs';
 import { estimateWalkMinutes } from '../walking';
 import { listItineraries, type Itinerary } from './itineraries';
 import { createLegs } from './legs';
