@@ -44,14 +44,14 @@ async function openScreen({ link, steps = [] }) {
   return app;
 }
 
-/** Returns the methods that screens call in 6 minutes. Widget requests have no signal. */
+/** Returns the methods that screens call in 6 minutes. */
 async function recordPolledMethods({ services, advanceClock }) {
   const spies = POLLED_METHODS.map(name =>
     jest.spyOn(services.travelProvider, name),
   );
   await advanceClock(6 * MINUTE_MS);
-  return POLLED_METHODS.filter((_, index) =>
-    spies[index].mock.calls.some(call => call.at(-1) instanceof AbortSignal),
+  return POLLED_METHODS.filter(
+    (_, index) => spies[index].mock.calls.length > 0,
   );
 }
 

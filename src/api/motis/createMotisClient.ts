@@ -50,9 +50,9 @@ function classifyClientError(
   if (body.includes('outside of loaded timetable')) {
     return 'outsideTimetable';
   }
-  // A proxy's status 404 has no JSON body and says nothing about the id.
+  // An HTML body is from a proxy and says nothing about the id.
   const isUnknownId =
-    UNKNOWN_ID_STATUSES[endpoint]?.includes(status) && body.includes('"error"');
+    UNKNOWN_ID_STATUSES[endpoint]?.includes(status) && !/^\s*</.test(body);
   return isUnknownId ? 'notFound' : 'rejected';
 }
 

@@ -86,7 +86,11 @@ const FAULTS = [
   ['a connection reset', 'network', resetConnection],
   ['a reset during the body', 'network', resetDuringBody],
   ['status 403', 'rejected', createBodyHandler('', 403)],
-  ['status 404 from a proxy', 'rejected', createBodyHandler('Not Found', 404)],
+  [
+    'status 404 from a proxy',
+    'rejected',
+    createBodyHandler('<h1>Not Found</h1>', 404),
+  ],
   ['status 429', 'rateLimited', createBodyHandler('', 429)],
   ['status 500', 'server', createBodyHandler('', 500)],
   ['status 503', 'server', createBodyHandler('<h1>Unavailable</h1>', 503)],

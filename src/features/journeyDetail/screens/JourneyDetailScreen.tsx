@@ -93,7 +93,7 @@ export function JourneyDetailScreen({
         onPlanReturn={() => planReturn(journey)}
         onLegPress={openLeg}
         onOpenAlternatives={() =>
-          navigation.navigate('Alternatives', route.params)
+          navigation.navigate('Alternatives', { journey })
         }
       />
       {isLimitSheetOpen && (
