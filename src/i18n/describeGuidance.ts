@@ -12,11 +12,8 @@ import {
   type PlatformFields,
 } from './formatTransit';
 import { i18n } from './i18n';
-import {
-  createStatusTag,
-  formatTimeUntil,
-  getArrivalPlatformFields,
-} from './formatJourney';
+import { formatTimeUntil, getArrivalPlatformFields } from './formatJourney';
+import { createStatusTag } from './formatJourneyStatus';
 
 export interface GuidanceText {
   title: string;
@@ -33,14 +30,14 @@ function describeAlighting(leg: TransitLeg, now: number): GuidanceText {
   const name = appendPlatform(leg.toName, getArrivalPlatformFields(leg));
   if (stopCount > 1) {
     return {
-      title: i18n.t('journeys.guidance.alightAfterStops', { stopCount }),
+      title: i18n.t('guidance.alightAfterStops', { stopCount }),
       caption: name,
     };
   }
   const countdown = formatTimeUntil(getLegArrivalTime(leg), now);
   return {
-    title: i18n.t('journeys.guidance.alight', { countdown }),
-    caption: i18n.t('journeys.guidance.nextStop', { name }),
+    title: i18n.t('guidance.alight', { countdown }),
+    caption: i18n.t('guidance.nextStop', { name }),
   };
 }
 
@@ -53,24 +50,21 @@ export function describeStep(
     case 'depart':
     case 'arrive':
       return {
-        title: i18n.t(`journeys.guidance.${kind}`, { countdown }),
-        caption: i18n.t('journeys.guidance.walkTo', { name: leg.toName }),
+        title: i18n.t(`guidance.${kind}`, { countdown }),
+        caption: i18n.t('guidance.walkTo', { name: leg.toName }),
       };
     case 'board':
       return {
-        title: appendPlatform(
-          i18n.t('journeys.guidance.board', { countdown }),
-          leg,
-        ),
+        title: appendPlatform(i18n.t('guidance.board', { countdown }), leg),
         caption: [
           formatLineDestination(leg, leg.direction),
-          i18n.t('journeys.guidance.from', { name: leg.fromName }),
+          i18n.t('guidance.from', { name: leg.fromName }),
         ].join('\n'),
       };
     case 'staySeated':
       return {
         title: i18n.t('transit.staySeated'),
-        caption: i18n.t('journeys.guidance.continuesAs', {
+        caption: i18n.t('guidance.continuesAs', {
           name: leg.fromName,
           line: formatLineDestination(leg, leg.direction),
         }),
@@ -83,13 +77,13 @@ export function describeStep(
 export function describeBlockingStatus(status: JourneyStatus): GuidanceText {
   if (status.kind !== 'missedTransfer') {
     return {
-      title: i18n.t('journeys.status.journeyCancelled'),
+      title: i18n.t('guidance.status.journeyCancelled'),
       caption: createStatusTag(status).label,
     };
   }
   return {
-    title: i18n.t('journeys.status.missedTransfer'),
-    caption: i18n.t('journeys.status.missedTransferCause', {
+    title: i18n.t('guidance.status.missedTransfer'),
+    caption: i18n.t('guidance.status.missedTransferCause', {
       duration: formatDuration(-status.transfer.spareMinutes),
       line: formatLineName(status.leg),
       stopName: status.leg.fromName,

@@ -1,8 +1,6 @@
-import type { JourneyStatus } from '../domain/journeys/journeyStatus';
 import { isTransitLeg } from '../domain/journeys/leg';
 import { isSamePosition } from '../domain/journeys/planValidation';
 import { calculateDelayMinutes } from '../domain/time/time';
-import type { Transfer } from '../domain/journeys/transfers';
 import type { Journey, JourneyEnd, Place, TransitLeg } from '../domain/types';
 import { capitalizeFirstLetter } from '../domain/search/text';
 import { joinSpokenParts } from './formatText';
@@ -15,7 +13,6 @@ import {
 } from './formatTime';
 import {
   formatLineName,
-  formatPlatform,
   formatSpokenDelay,
   formatTransferCount,
   type PlatformFields,
@@ -102,55 +99,4 @@ export function formatSpokenLines({ legs }: Journey): string {
     .filter(isTransitLeg)
     .map(formatLineName)
     .join(i18n.t('journeys.spokenLineSeparator'));
-}
-
-export interface StatusTag {
-  label: string;
-  severity: 'success' | 'warning' | 'danger';
-}
-
-export function createTransferTag({ risk, spareMinutes }: Transfer): StatusTag {
-  const duration = formatDuration(spareMinutes);
-  switch (risk) {
-    case 'safe':
-      return {
-        label: i18n.t('journeys.status.spareTime', { duration }),
-        severity: 'success',
-      };
-    case 'tight':
-      return {
-        label: i18n.t('journeys.status.tightTransfer', { duration }),
-        severity: 'warning',
-      };
-    case 'missed':
-      return {
-        label: i18n.t('journeys.status.missedTransfer'),
-        severity: 'danger',
-      };
-  }
-}
-
-export function createStatusTag(status: JourneyStatus): StatusTag {
-  const { leg } = status;
-  const createTag = (label: string): StatusTag => ({
-    label,
-    severity: 'danger',
-  });
-  switch (status.kind) {
-    case 'cancelled':
-      return createTag(
-        i18n.t('journeys.status.cancelled', { line: formatLineName(leg) }),
-      );
-    case 'boardingSkipped':
-      return createTag(
-        i18n.t('transit.skippedStop', { stopName: leg.fromName }),
-      );
-    case 'alightingSkipped':
-      return createTag(i18n.t('transit.skippedStop', { stopName: leg.toName }));
-    case 'missedTransfer':
-    case 'tightTransfer':
-      return createTransferTag(status.transfer);
-    case 'platformChange':
-      return createTag(formatPlatform(leg) ?? '');
-  }
 }

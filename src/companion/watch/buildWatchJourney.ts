@@ -23,7 +23,7 @@ export function buildWatchJourney(journey: Journey): WatchJourney {
   return {
     id: journey.id,
     title: journey.to.label,
-    caption: i18n.t('journeys.guidance.from', { name: journey.from.label }),
+    caption: i18n.t('guidance.from', { name: journey.from.label }),
     timeText: `${departureText} – ${arrivalText}`,
     warningText: formatJourneyWarning(statuses),
     endEpochSeconds: steps[steps.length - 1].endEpochSeconds,

@@ -35,13 +35,13 @@ function describeStep({ kind, leg }: JourneyStep): StepDescription {
   switch (kind) {
     case 'depart':
       return {
-        text: i18n.t('journeys.guidance.walkTo', { name: leg.toName }),
+        text: i18n.t('guidance.walkTo', { name: leg.toName }),
         caption: formatWalk(leg),
       };
     case 'board':
       return {
         text: formatLineDestination(leg, leg.direction),
-        caption: i18n.t('journeys.guidance.from', { name: leg.fromName }),
+        caption: i18n.t('guidance.from', { name: leg.fromName }),
         platform: leg,
       };
     case 'staySeated':

@@ -28,9 +28,9 @@ function formatStatus(status: JourneyStatus): string | null {
     case 'alightingSkipped':
       return i18n.t('transit.skippedStop', { stopName: status.leg.toName });
     case 'missedTransfer':
-      return i18n.t('journeys.status.missedTransfer');
+      return i18n.t('guidance.status.missedTransfer');
     case 'tightTransfer':
-      return i18n.t('journeys.status.tightTransfer', {
+      return i18n.t('guidance.status.tightTransfer', {
         duration: formatDuration(status.transfer.spareMinutes),
       });
     case 'platformChange':
@@ -53,9 +53,9 @@ export function formatStepWarning(
 
 export function formatJourneyWarning(statuses: JourneyStatus[]): string | null {
   if (statuses.some(isCancellationStatus)) {
-    return i18n.t('journeys.status.journeyCancelled');
+    return i18n.t('guidance.status.journeyCancelled');
   }
   return statuses.some(isBlockingStatus)
-    ? i18n.t('journeys.status.missedTransfer')
+    ? i18n.t('guidance.status.missedTransfer')
     : null;
 }

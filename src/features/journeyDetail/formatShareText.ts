@@ -18,11 +18,11 @@ import {
 import { formatDelay, formatPlatform } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
 import {
-  createStatusTag,
   formatEndName,
   formatJourneyTransfers,
   getArrivalPlatformFields,
 } from '../../i18n/formatJourney';
+import { createStatusTag } from '../../i18n/formatJourneyStatus';
 import { formatLineDirection, formatWalkDuration } from './formatLeg';
 
 function formatTime(plannedTime: string, expectedTime: string | null): string {

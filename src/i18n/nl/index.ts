@@ -4,6 +4,7 @@ import { contacts } from './contacts';
 import { departures } from './departures';
 import { device } from './device';
 import { disruptions } from './disruptions';
+import { guidance } from './guidance';
 import { journeyDetail } from './journeyDetail';
 import { journeys } from './journeys';
 import { nearby } from './nearby';
@@ -24,6 +25,7 @@ export const nl = {
   departures,
   device,
   disruptions,
+  guidance,
   journeyDetail,
   journeys,
   nearby,

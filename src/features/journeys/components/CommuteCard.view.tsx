@@ -20,12 +20,12 @@ import type { Journey } from '../../../domain/types';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
 import {
-  createStatusTag,
   formatJourneyTransfers,
   formatSpokenLines,
   formatSpokenPeriod,
   formatTimeUntil,
 } from '../../../i18n/formatJourney';
+import { createStatusTag } from '../../../i18n/formatJourneyStatus';
 import { CardRow } from './CardRow';
 import { JourneyTimes } from './JourneyTimes';
 import { LegBar } from './LegBar';
@@ -65,7 +65,7 @@ export function CommuteCardView({
     );
   }
 
-  const departure = t('journeys.guidance.depart', {
+  const departure = t('guidance.depart', {
     countdown: formatTimeUntil(getJourneyDepartureTime(journey), now),
   });
   const transfers = formatJourneyTransfers(journey);

@@ -21,7 +21,8 @@ import {
   describeBlockingStatus,
   describeStep,
 } from '../../../i18n/describeGuidance';
-import { createStatusTag, formatEndName } from '../../../i18n/formatJourney';
+import { formatEndName } from '../../../i18n/formatJourney';
+import { createStatusTag } from '../../../i18n/formatJourneyStatus';
 import { CardRow } from './CardRow';
 import { LegBar } from './LegBar';
 
@@ -59,12 +60,12 @@ export function GuidanceCard({
   const tag = isBlocked ? null : (statusTag ?? fallbackTag);
   const phase =
     getJourneyPhase(journey, now) === 'underWay'
-      ? t('journeys.guidance.underWay')
-      : t('journeys.guidance.imminent');
+      ? t('guidance.underWay')
+      : t('guidance.imminent');
   const destinationParts = [
     formatEndName(journey, 'to', places),
     !isBlocked &&
-      t('journeys.guidance.arrival', {
+      t('guidance.arrival', {
         time: formatClockTime(getJourneyArrivalTime(journey)),
       }),
   ];
@@ -98,7 +99,7 @@ export function GuidanceCard({
       <LegBar legs={journey.legs} />
       {isBlocked && (
         <Text variant="label" color="primaryText">
-          {t('journeys.guidance.showAlternatives')}
+          {t('guidance.showAlternatives')}
         </Text>
       )}
       {tag && (

@@ -28,12 +28,12 @@ import {
 import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';
 import {
-  createStatusTag,
   formatJourneyTransfers,
   formatSpokenLines,
   formatSpokenPeriod,
   formatTimeUntil,
 } from '../../../i18n/formatJourney';
+import { createStatusTag } from '../../../i18n/formatJourneyStatus';
 import { CardRow } from './CardRow';
 import { JourneyTimes } from './JourneyTimes';
 import { LegBar } from './LegBar';

@@ -10,12 +10,12 @@ import {
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { createStylesHook, spacing } from '../../../theme';
 import {
-  createStatusTag,
   formatEndName,
   formatJourneyDay,
   formatJourneyTransfers,
   formatSpokenPeriod,
 } from '../../../i18n/formatJourney';
+import { createStatusTag } from '../../../i18n/formatJourneyStatus';
 import { JourneyTimes, type GuidanceCardProps } from '../../journeys';
 
 interface SavedJourneyCardProps extends GuidanceCardProps {

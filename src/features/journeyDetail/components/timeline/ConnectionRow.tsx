@@ -9,7 +9,7 @@ import type { StreetLeg } from '../../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
 import { formatDistance } from '../../../../i18n/formatTransit';
 import { spacing, useTheme } from '../../../../theme';
-import { createTransferTag } from '../../../../i18n/formatJourney';
+import { createTransferTag } from '../../../../i18n/formatJourneyStatus';
 import { formatWalkDuration } from '../../formatLeg';
 import { getWalkStroke } from './getLegStroke';
 import { SegmentRow } from './SegmentRow';
