@@ -15,6 +15,10 @@ import {
   type FakeDeepLinkService,
 } from './createFakeDeepLinkService';
 import {
+  createFakeDirectionsService,
+  type FakeDirectionsService,
+} from './createFakeDirectionsService';
+import {
   createFakeLocationService,
   type FakeLocationService,
   type FakePosition,
@@ -38,6 +42,10 @@ import {
 } from './createFakeShareService';
 import { createFakeStorage, type FakeStorage } from './createFakeStorage';
 import {
+  createFakeVibrationService,
+  type FakeVibrationService,
+} from './createFakeVibrationService';
+import {
   createFakeWatchChannel,
   type FakeWatchChannel,
 } from './createFakeWatchChannel';
@@ -60,6 +68,8 @@ export interface FakeServices extends Services {
   permissionService: FakePermissionService;
   deepLinkService: FakeDeepLinkService;
   shareService: FakeShareService;
+  directionsService: FakeDirectionsService;
+  vibrationService: FakeVibrationService;
   sharedStore: FakeSharedStore;
   watchChannel: FakeWatchChannel;
 }
@@ -113,6 +123,8 @@ export function createFakeServices(
     permissionService,
     deepLinkService: createFakeDeepLinkService(options.link),
     shareService: createFakeShareService(),
+    directionsService: createFakeDirectionsService(),
+    vibrationService: createFakeVibrationService(),
     sharedStore: createFakeSharedStore(),
     watchChannel: createFakeWatchChannel(),
     MapView: FakeMapView,

@@ -5,13 +5,14 @@ import { nativeSharedStore, nativeWatchChannel } from './companion';
 import { createNativeDeepLinkService } from './createNativeDeepLinkService';
 import { appInfo, hasMapsApiKey } from './environment';
 import { GoogleMapView } from './map/GoogleMapView';
-import { UnavailableMapView } from './map/UnavailableMapView';
 import { nativeAppStateMonitor } from './nativeAppStateMonitor';
 import { nativeContactService } from './nativeContactService';
+import { nativeDirectionsService } from './nativeDirectionsService';
 import { nativeLocationService } from './nativeLocationService';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor';
 import { nativeShareService } from './nativeShareService';
 import { nativeStorage } from './nativeStorage';
+import { nativeVibrationService } from './nativeVibrationService';
 import { createAndroidPermissionService } from './permissions/createAndroidPermissionService';
 import { createIosPermissionService } from './permissions/createIosPermissionService';
 import { AndroidTimePicker } from './timePicker/AndroidTimePicker';
@@ -36,10 +37,12 @@ export function createNativeServices(
       : createAndroidPermissionService(),
     deepLinkService: createNativeDeepLinkService(),
     shareService: nativeShareService,
+    directionsService: nativeDirectionsService,
+    vibrationService: nativeVibrationService,
     sharedStore: nativeSharedStore,
     watchChannel: nativeWatchChannel,
     // Both Maps SDKs terminate the app when a map is created without a key.
-    MapView: hasMapsApiKey ? GoogleMapView : UnavailableMapView,
+    MapView: hasMapsApiKey ? GoogleMapView : null,
     TimePicker: isIos ? IosTimePicker : AndroidTimePicker,
   };
 }

@@ -6,11 +6,13 @@ import type {
   Clock,
   ContactService,
   DeepLinkService,
+  DirectionsService,
   KeyValueStorage,
   LocationService,
   NetworkMonitor,
   PermissionService,
   ShareService,
+  VibrationService,
 } from './device';
 import type { MapViewProps, TimePickerProps } from './views';
 
@@ -33,8 +35,11 @@ export interface Services {
   permissionService: PermissionService;
   deepLinkService: DeepLinkService;
   shareService: ShareService;
+  directionsService: DirectionsService;
+  vibrationService: VibrationService;
   sharedStore: SharedStore;
   watchChannel: WatchChannel;
-  MapView: ComponentType<MapViewProps>;
+  /** Null when the build has no Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
   TimePicker: ComponentType<TimePickerProps>;
 }

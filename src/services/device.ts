@@ -1,4 +1,4 @@
-import type { Coordinates } from '../domain/types';
+import type { Coordinates, StreetMode } from '../domain/types';
 
 export type Unsubscribe = () => void;
 
@@ -88,4 +88,20 @@ export interface DeepLinkService {
 
 export interface ShareService {
   shareText(text: string): Promise<void>;
+}
+
+export interface DirectionsRequest {
+  /** Null starts at the device's position. */
+  from: Coordinates | null;
+  to: Coordinates;
+  mode: StreetMode;
+}
+
+export interface DirectionsService {
+  /** Opens the phone's own maps app. Rejects when no app accepts the route. */
+  openDirections(request: DirectionsRequest): Promise<void>;
+}
+
+export interface VibrationService {
+  vibrateDevice(): void;
 }

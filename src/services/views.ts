@@ -8,14 +8,24 @@ export interface MapPolyline {
   isDotted?: boolean;
 }
 
-export type MapMarkerSymbol =
-  /** A ring on a route, optionally with a visible label. */
-  | { kind: 'routeStop'; color: string; label?: string }
+/** In drawing order: the device position covers every other shape. */
+type MapMarkerShape =
+  /** A ring on a route. */
+  | { kind: 'routeStop'; color: string }
   /** A stop that the traveller can open. */
   | { kind: 'stop'; color: string; mode: Mode }
+  | { kind: 'destination' }
   /** Animates to its new coordinates when they change. */
   | { kind: 'vehicle'; color: string; mode: Mode }
   | { kind: 'devicePosition' };
+
+export type MapMarkerSymbol = MapMarkerShape & {
+  /** A visible name above the shape. */
+  label?: string;
+  isLabelBelow?: boolean;
+  /** Inverts the colours of the label. */
+  isLabelProminent?: boolean;
+};
 
 export interface MapMarker {
   id: string;
@@ -25,7 +35,7 @@ export interface MapMarker {
 }
 
 export interface MapCamera {
-  /** The camera fits `coordinates` on mount and whenever `key` changes. */
+  /** The camera fits `coordinates` on mount, and animates to them when `key` changes. */
   key: string;
   coordinates: Coordinates[];
 }
@@ -38,6 +48,10 @@ export interface MapViewProps {
   /** The heights in dp that the status bar and a sheet cover. */
   padding: { top: number; bottom: number };
   onMarkerPress?: (markerId: string) => void;
+  /** The traveller starts to pan or zoom. A change of `camera` does not call it. */
+  onGestureStart?: () => void;
+  /** The map is at rest after a gesture. `center` is the middle of the area inside `padding`. */
+  onGestureEnd?: (center: Coordinates) => void;
 }
 
 export interface TimePickerProps {

@@ -1,5 +1,5 @@
 /** The space around a fitted route, in which the labels of its end stops fit. */
-export const MAP_EDGE_PADDING = { top: 44, right: 68, bottom: 28, left: 68 };
+export const MAP_EDGE_PADDING = { top: 40, right: 68, bottom: 40, left: 68 };
 
 export const lightMapColors = {
   land: '#EAEDF0',

@@ -14,6 +14,8 @@ export interface Point {
 
 export interface Projection {
   pixelsPerMeter: number;
+  /** The coordinates in the middle of the area inside the padding. */
+  center: Coordinates;
   projectCoordinates(coordinates: Coordinates): Point;
 }
 
@@ -37,11 +39,12 @@ function measureRange(values: number[]): { center: number; length: number } {
   return { center: (minimum + maximum) / 2, length: maximum - minimum };
 }
 
-/** Fits `fittedCoordinates` into the part of `size` that `padding` leaves visible. */
+/** Fits `fittedCoordinates` into the part of `size` inside `padding`, then pans by `offset`. */
 export function createProjection(
   fittedCoordinates: Coordinates[],
   size: Size,
   padding: MapViewProps['padding'],
+  offset: Point = { x: 0, y: 0 },
 ): Projection {
   const points = (
     fittedCoordinates.length > 0 ? fittedCoordinates : [DEFAULT_CENTER]
@@ -56,15 +59,26 @@ export function createProjection(
     Math.max(bottom - top, MIN_FITTED_LENGTH) / yRange.length,
     MAX_PIXELS_PER_METER,
   );
-  const center = { x: size.width / 2, y: (top + bottom) / 2 };
+  const origin = {
+    x: size.width / 2 + offset.x,
+    y: (top + bottom) / 2 + offset.y,
+  };
 
   return {
     pixelsPerMeter,
+    center: {
+      lat:
+        (offset.y / pixelsPerMeter - yRange.center) /
+        METERS_PER_LATITUDE_DEGREE,
+      lon:
+        (xRange.center - offset.x / pixelsPerMeter) /
+        METERS_PER_LONGITUDE_DEGREE,
+    },
     projectCoordinates(coordinates) {
       const { x, y } = convertToMeters(coordinates);
       return {
-        x: center.x + (x - xRange.center) * pixelsPerMeter,
-        y: center.y + (y - yRange.center) * pixelsPerMeter,
+        x: origin.x + (x - xRange.center) * pixelsPerMeter,
+        y: origin.y + (y - yRange.center) * pixelsPerMeter,
       };
     },
   };

@@ -1,6 +1,7 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Mode } from '../../domain/types';
 import type { MapMarkerSymbol } from '../../services';
 import {
   createStylesHook,
@@ -15,17 +16,33 @@ import { MODE_ICONS } from './icons';
 const RING_SIZE = 14;
 const LABEL_HEIGHT = 24;
 
-function ModeDisc({
-  mode,
+const Z_INDEXES: Record<MapMarkerSymbol['kind'], number> = {
+  routeStop: 10,
+  stop: 20,
+  destination: 30,
+  vehicle: 40,
+  devicePosition: 50,
+};
+
+/** Among symbols of one kind, a labelled one is on top. */
+export function getSymbolZIndex({ kind, label }: MapMarkerSymbol): number {
+  return Z_INDEXES[kind] + (label ? 1 : 0);
+}
+
+interface MapSymbolProps {
+  symbol: MapMarkerSymbol;
+}
+
+function Disc({
+  icon: DiscIcon,
   color,
 }: {
-  mode: Mode;
+  icon: LucideIcon;
   color: string;
 }): ReactElement {
-  const ModeIcon = MODE_ICONS[mode];
   return (
     <View style={[useStyles().disc, { backgroundColor: color }]}>
-      <ModeIcon size={16} color={getContrastingTextColor(color)} />
+      <DiscIcon size={16} color={getContrastingTextColor(color)} />
     </View>
   );
 }
@@ -52,53 +69,21 @@ function Halo({
   );
 }
 
-function RouteStop({
-  color,
-  label,
-}: {
-  color: string;
-  label?: string;
-}): ReactElement {
-  const styles = useStyles();
-  const ring = <View style={[styles.ring, { borderColor: color }]} />;
-  if (!label) {
-    return ring;
-  }
-  return (
-    <View style={styles.labelledRing}>
-      <View style={styles.label}>
-        <Text
-          variant="tag"
-          color="cardBackground"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-        >
-          {label}
-        </Text>
-      </View>
-      {ring}
-    </View>
-  );
-}
-
-/** Draws a marker. The centre of its box is the marker's coordinate. */
-export function MapSymbol({
-  symbol,
-}: {
-  symbol: MapMarkerSymbol;
-}): ReactElement {
+function Shape({ symbol }: MapSymbolProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
 
   switch (symbol.kind) {
     case 'routeStop':
-      return <RouteStop color={symbol.color} label={symbol.label} />;
+      return <View style={[styles.ring, { borderColor: symbol.color }]} />;
     case 'stop':
-      return <ModeDisc mode={symbol.mode} color={symbol.color} />;
+      return <Disc icon={MODE_ICONS[symbol.mode]} color={symbol.color} />;
+    case 'destination':
+      return <Disc icon={Flag} color={colors.text} />;
     case 'vehicle':
       return (
         <Halo color={symbol.color}>
-          <ModeDisc mode={symbol.mode} color={symbol.color} />
+          <Disc icon={MODE_ICONS[symbol.mode]} color={symbol.color} />
         </Halo>
       );
     case 'devicePosition':
@@ -108,6 +93,34 @@ export function MapSymbol({
         </Halo>
       );
   }
+}
+
+/** Draws a marker. The centre of its box is the marker's coordinate. */
+export function MapSymbol({ symbol }: MapSymbolProps): ReactElement {
+  const styles = useStyles();
+  const { label, isLabelBelow, isLabelProminent } = symbol;
+  if (!label) {
+    return <Shape symbol={symbol} />;
+  }
+  return (
+    <View style={[styles.labelledShape, isLabelBelow && styles.reversed]}>
+      <View
+        aria-hidden
+        style={[styles.label, isLabelProminent && styles.prominentLabel]}
+      >
+        <Text
+          variant="tag"
+          color={isLabelProminent ? 'cardBackground' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </Text>
+      </View>
+      <Shape symbol={symbol} />
+      <View style={styles.labelSpacer} />
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(colors => ({
@@ -142,18 +155,19 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.cardBackground,
   },
-  // The padding mirrors the label, which keeps the ring in the centre.
-  labelledRing: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingBottom: LABEL_HEIGHT + spacing.xs,
-  },
+  labelledShape: { alignItems: 'center', gap: spacing.xs },
+  reversed: { flexDirection: 'column-reverse' },
   label: {
     height: LABEL_HEIGHT,
-    maxWidth: 160,
+    maxWidth: 180,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.tag,
-    backgroundColor: colors.text,
+    backgroundColor: colors.raisedBackground,
   },
+  prominentLabel: { borderColor: colors.text, backgroundColor: colors.text },
+  // Mirrors the label, which keeps the shape in the centre.
+  labelSpacer: { height: LABEL_HEIGHT },
 }));

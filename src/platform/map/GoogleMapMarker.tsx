@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { MapSymbol } from '../../components/transit/MapSymbol';
+import { getSymbolZIndex, MapSymbol } from '../../components/transit/MapSymbol';
 import type { MapMarker, MapMarkerSymbol, MapViewProps } from '../../services';
 import { useTheme } from '../../theme';
 import { convertToLatLng } from './mapGeometry';
@@ -11,13 +11,6 @@ import { useAnimatedCoordinates } from './useAnimatedCoordinates';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const VIEW_TRACKING_DURATION_MS = 500;
 const VEHICLE_ANIMATION_DURATION_MS = 1000;
-
-const Z_INDEXES: Record<MapMarkerSymbol['kind'], number> = {
-  routeStop: 1,
-  devicePosition: 2,
-  stop: 3,
-  vehicle: 4,
-};
 
 interface GoogleMapMarkerProps {
   marker: MapMarker;
@@ -50,7 +43,7 @@ function SymbolMarker({ marker, onPress }: GoogleMapMarkerProps): ReactElement {
       identifier={marker.id}
       coordinate={convertToLatLng(marker.coordinates)}
       anchor={CENTER_ANCHOR}
-      zIndex={Z_INDEXES[marker.symbol.kind]}
+      zIndex={getSymbolZIndex(marker.symbol)}
       tracksViewChanges={isTrackingView}
       accessibilityLabel={marker.accessibilityLabel}
       onPress={() => onPress?.(marker.id)}

@@ -1,6 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, {
+  PROVIDER_GOOGLE,
+  type Details,
+  type Region,
+} from 'react-native-maps';
 import type { MapViewProps } from '../../services';
 import { useTheme } from '../../theme';
 import {
@@ -21,6 +25,8 @@ export function GoogleMapView({
   markers,
   padding,
   onMarkerPress,
+  onGestureStart,
+  onGestureEnd,
 }: MapViewProps): ReactElement {
   const { isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
@@ -47,6 +53,19 @@ export function GoogleMapView({
     }
   }, [canMoveCamera, camera]);
 
+  function handleMoveStart(_: Region, { isGesture }: Details): void {
+    if (isGesture) {
+      onGestureStart?.();
+    }
+  }
+
+  // Both SDKs derive the region from the visible region, which excludes mapPadding.
+  function handleMoveEnd(region: Region, { isGesture }: Details): void {
+    if (isGesture) {
+      onGestureEnd?.({ lat: region.latitude, lon: region.longitude });
+    }
+  }
+
   return (
     <View
       style={StyleSheet.absoluteFill}
@@ -70,6 +89,8 @@ export function GoogleMapView({
         showsIndoors={false}
         toolbarEnabled={false}
         onMapReady={() => setIsMapReady(true)}
+        onRegionChangeStart={handleMoveStart}
+        onRegionChangeComplete={handleMoveEnd}
       >
         {polylines.map(polyline => (
           <GoogleMapPolyline key={polyline.id} {...polyline} />

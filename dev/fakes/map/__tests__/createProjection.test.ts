@@ -24,3 +24,17 @@ test('createProjection centres a single coordinate horizontally', () => {
 
   expect(projectCoordinates(NORTH).x).toBe(200);
 });
+
+test('createProjection returns the coordinates in the middle of the visible area after a pan', () => {
+  const { center, projectCoordinates } = createProjection(
+    [NORTH],
+    SIZE,
+    PADDING,
+    { x: 30, y: -80 },
+  );
+
+  expect(projectCoordinates(center)).toEqual({
+    x: expect.closeTo(200),
+    y: expect.closeTo(275),
+  });
+});

@@ -107,6 +107,55 @@ test('GoogleMapView passes the id of a pressed marker to onMarkerPress', () => {
   expect(onMarkerPress).toHaveBeenCalledWith('vehicle');
 });
 
+test.each([
+  [1, true],
+  [0, false],
+])(
+  'GoogleMapView calls onGestureStart %i times for a move with isGesture %s',
+  (expectedCallCount, isGesture) => {
+    const onGestureStart = jest.fn();
+    renderMap({ onGestureStart });
+
+    fireEvent(getMap(), 'regionChangeStart', {}, { isGesture });
+
+    expect(onGestureStart).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
+
+test('GoogleMapView passes the centre to onGestureEnd only after a gesture', () => {
+  const onGestureEnd = jest.fn();
+  renderMap({ onGestureEnd });
+
+  fireEvent(
+    getMap(),
+    'regionChangeComplete',
+    { latitude: 51, longitude: 3 },
+    { isGesture: false },
+  );
+  fireEvent(
+    getMap(),
+    'regionChangeComplete',
+    { latitude: 52, longitude: 4 },
+    { isGesture: true },
+  );
+
+  expect(onGestureEnd.mock.calls).toEqual([[SOUTH_WEST]]);
+});
+
+test('the device position is drawn above a vehicle', () => {
+  const deviceMarker = {
+    id: 'device',
+    coordinates: SOUTH_WEST,
+    symbol: { kind: 'devicePosition' },
+    accessibilityLabel: 'Jouw locatie',
+  };
+  renderMap({ markers: [deviceMarker, VEHICLE_MARKER] });
+
+  expect(screen.getByLabelText('Jouw locatie').props.zIndex).toBeGreaterThan(
+    getMarker().props.zIndex,
+  );
+});
+
 test('a drawn marker does not track its view when it only moves', () => {
   renderMap();
   advanceTimers(500);

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { UnavailableMapView } from '../UnavailableMapView';
 
-test('Nearby lists its stops below the notice of UnavailableMapView', async () => {
+test('Nearby lists its stops below a notice when MapView is null', async () => {
   await renderApp({
     link: 'zometeen://nearby',
     permissions: { location: 'granted' },
-    overrideServices: () => ({ MapView: UnavailableMapView }),
+    overrideServices: () => ({ MapView: null }),
   });
 
   expect(await screen.findByText('Leidseplein')).toBeOnTheScreen();
