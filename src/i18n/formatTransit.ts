@@ -1,8 +1,16 @@
 import type { BoardRow } from '../domain/boards/board';
 import { hasPlatformChanged } from '../domain/places/stop';
-import type { BoardDirection, Line, Mode } from '../domain/types';
+import type {
+  BoardDirection,
+  Departure,
+  Line,
+  Mode,
+  TripStop,
+} from '../domain/types';
 import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
 import { i18n } from './i18n';
+
+type LineName = Pick<Line, 'mode' | 'line' | 'trainCategory'>;
 
 export interface PlatformFields {
   mode: Mode;
@@ -11,13 +19,100 @@ export interface PlatformFields {
 }
 
 /** "Tram 2", "Intercity", or "Trein" for a train of unknown category. */
-export function formatLineName({ mode, line, trainCategory }: Line): string {
+export function formatLineName({
+  mode,
+  line,
+  trainCategory,
+}: LineName): string {
   return trainCategory ?? `${i18n.t(`transit.mode.${mode}`)} ${line}`.trim();
 }
 
 /** "Tram 2 naar Nieuw Sloten" */
-export function formatLineDestination(line: Line, destination: string): string {
+export function formatLineDestination(
+  line: LineName,
+  destination: string,
+): string {
   return i18n.t('transit.lineTo', { line: formatLineName(line), destination });
+}
+
+/** "Tram 2 naar Nieuw Sloten"; for an arrival, "Tram 2 uit Centraal Station". */
+export function formatLineHeading(
+  line: Line,
+  terminus: string,
+  direction: BoardDirection,
+): string {
+  return direction === 'arrivals'
+    ? i18n.t('transit.lineFrom', {
+        line: formatLineName(line),
+        origin: terminus,
+      })
+    : formatLineDestination(line, terminus);
+}
+
+/** "Rijdt niet" or "Stopt hier niet"; null for a vehicle that calls. */
+export function formatCancellation({
+  cancelled,
+  isSkipped,
+}: Pick<Departure, 'cancelled' | 'isSkipped'>): string | null {
+  return cancelled
+    ? i18n.t(isSkipped ? 'transit.skipped' : 'transit.cancelled')
+    : null;
+}
+
+export interface ConditionText {
+  text: string;
+  severity: 'danger' | 'warning';
+}
+
+/**
+ * Returns what a traveller must know before boarding a row's or leg's vehicle, most
+ * urgent first: "Niet naar Groningen", "Reserveren verplicht", "Snelbus vervangt trein".
+ */
+export function formatConditions(
+  vehicle: Line & Pick<Departure, 'plannedDestination' | 'cancelled'>,
+): ConditionText[] {
+  const conditions: ConditionText[] = [];
+  if (vehicle.cancelled) {
+    return conditions;
+  }
+  if (vehicle.plannedDestination !== null) {
+    conditions.push({
+      text: i18n.t('transit.unreachedDestination', {
+        destination: vehicle.plannedDestination,
+      }),
+      severity: 'danger',
+    });
+  }
+  if (vehicle.isReservationRequired) {
+    conditions.push({
+      text: i18n.t('transit.reservationRequired'),
+      severity: 'warning',
+    });
+  }
+  if (vehicle.isReplacementBus) {
+    conditions.push({
+      text: i18n.t('transit.replacementBus', { line: formatLineName(vehicle) }),
+      severity: 'warning',
+    });
+  }
+  return conditions;
+}
+
+/** "Alleen instappen" for an intermediate stop; null for an ordinary or cancelled one. */
+export function formatStopRestriction({
+  cancelled,
+  canBoard,
+  canAlight,
+}: TripStop): string | null {
+  if (cancelled || (canBoard && canAlight)) {
+    return null;
+  }
+  if (canBoard) {
+    return i18n.t('transit.boardingOnly');
+  }
+  return i18n.t(
+    canAlight ? 'transit.alightingOnly' : 'transit.noBoardingOrAlighting',
+  );
 }
 
 /** "Spoor 5b", "Perron B" or "Spoor 5b (was 4)"; null without a platform. */
@@ -74,23 +169,17 @@ export function formatSpokenBoardRow(
   direction: BoardDirection,
   spokenTime: string,
 ): string {
-  const heading =
-    direction === 'arrivals'
-      ? i18n.t('transit.lineFrom', {
-          line: formatLineName(departure),
-          origin: departure.destination,
-        })
-      : formatLineDestination(departure, departure.destination);
   const details = departure.cancelled
-    ? [i18n.t('transit.cancelled')]
+    ? [formatCancellation(departure)]
     : [
+        ...formatConditions(departure).map(condition => condition.text),
         formatSpokenDelay(departure.delayMin),
         formatPlatform(departure),
         isReplacement && i18n.t('transit.replacementTrain'),
         !departure.realtime && i18n.t('transit.scheduleOnly'),
       ];
   return joinSpokenParts([
-    heading,
+    formatLineHeading(departure, departure.destination, direction),
     spokenTime,
     ...details.map(detail => detail && lowercaseFirstLetter(detail)),
   ]);

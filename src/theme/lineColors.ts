@@ -1,3 +1,4 @@
+import { isStoppingTrain } from '../domain/trips/line';
 import type { Line, Mode } from '../domain/types';
 import type { Colors } from './colors';
 import { calculateContrastRatio } from './contrast';
@@ -29,4 +30,30 @@ export function getContrastingTextColor(backgroundColor: string): string {
 export function getVisibleStrokeColor(color: string, colors: Colors): string {
   const contrast = calculateContrastRatio(color, colors.cardBackground);
   return contrast >= MIN_STROKE_CONTRAST_RATIO ? color : colors.captionText;
+}
+
+interface BadgeColors {
+  backgroundColor: string;
+  borderColor: string;
+  textColor: string;
+}
+
+/** A stopping train's badge is outlined in the line colour; every other badge is filled. */
+export function getBadgeColors(
+  line: Pick<Line, 'mode' | 'line' | 'lineColor'>,
+  colors: Colors,
+): BadgeColors {
+  const color = getLineColor(line);
+  const borderColor = getVisibleStrokeColor(color, colors);
+  return isStoppingTrain(line)
+    ? {
+        backgroundColor: colors.cardBackground,
+        borderColor,
+        textColor: colors.text,
+      }
+    : {
+        backgroundColor: color,
+        borderColor,
+        textColor: getContrastingTextColor(color),
+      };
 }

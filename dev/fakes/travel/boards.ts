@@ -2,7 +2,10 @@ import type { BoardRequest } from '../../../src/services/TravelProvider';
 import type {
   Board,
   BoardDirection,
+  BoardingPoint,
   Departure,
+  LaterCall,
+  Stop,
 } from '../../../src/domain/types';
 import { NOTICES_BY_STOP_ID } from './data/realtime';
 import { resolveStop } from './network';
@@ -10,6 +13,7 @@ import {
   getDestination,
   getLine,
   getRouteStops,
+  ROUTES,
   type RouteStop,
 } from './routes';
 import {
@@ -21,6 +25,8 @@ import {
   type Run,
 } from './runs';
 import { createTripStop } from './trips';
+
+const ROADSIDE_OFFSET_DEGREES = 0.00015;
 
 interface StopEvent {
   run: Run;
@@ -50,6 +56,27 @@ function listStopEvents(
   return events;
 }
 
+/** The two directions of a line board on opposite sides of the road. */
+function createBoardingPoint(stop: Stop, isOutbound: boolean): BoardingPoint {
+  const offset = isOutbound
+    ? ROADSIDE_OFFSET_DEGREES
+    : -ROADSIDE_OFFSET_DEGREES;
+  return {
+    id: `${stop.id}-${isOutbound ? 'outbound' : 'inbound'}`,
+    name: stop.name,
+    town: stop.town,
+    lat: stop.lat + offset,
+    lon: stop.lon + offset,
+  };
+}
+
+function listLaterCalls({ route, stopIndex }: RouteStop): LaterCall[] {
+  return route.stopTimes.slice(stopIndex + 1).map(({ stop }) => ({
+    name: stop.name,
+    importance: getRouteStops(stop).length / ROUTES.length,
+  }));
+}
+
 function createDeparture(
   { run, stopIndex }: StopEvent,
   direction: BoardDirection,
@@ -57,13 +84,22 @@ function createDeparture(
   const { route, deviation } = run;
   const tripStop = createTripStop(run, stopIndex);
   const isArrival = direction === 'arrivals';
+  const { stop } = route.stopTimes[stopIndex];
+  const isOutbound = route.id.endsWith('outbound');
   return {
     ...getLine(route),
-    stopId: route.stopTimes[stopIndex].stop.id,
+    stopId: stop.id,
+    boardingPoint: createBoardingPoint(stop, isOutbound),
+    directionId: isOutbound ? '0' : '1',
     tripId: formatTripId(run),
     destination: isArrival
       ? route.stopTimes[0].stop.name
       : getDestination(route),
+    plannedDestination: null,
+    laterCalls:
+      route.definition.mode === 'train' && !isArrival
+        ? listLaterCalls({ route, stopIndex })
+        : null,
     plannedTime: isArrival ? tripStop.time : tripStop.departureTime,
     expectedTime: isArrival
       ? tripStop.expectedTime
@@ -73,7 +109,11 @@ function createDeparture(
     plannedPlatform: tripStop.plannedPlatform,
     cancelled: tripStop.cancelled,
     realtime: deviation !== null,
+    isSkipped: false,
     isAdded: false,
+    noticeTitles: route.definition.notice
+      ? [route.definition.notice.title]
+      : [],
   };
 }
 

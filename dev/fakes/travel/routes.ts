@@ -123,6 +123,8 @@ export function getLine({ definition: { mode, line } }: Route): Line {
     line,
     lineColor: null,
     trainCategory: TRAIN_CATEGORIES[line] ?? null,
+    isReplacementBus: false,
+    isReservationRequired: false,
   };
 }
 

@@ -28,6 +28,8 @@ export function createTripStop(run: Run, stopIndex: number): TripStop {
     platform: run.deviation?.platformsByStopId?.[stop.id] ?? platform,
     plannedPlatform: platform,
     cancelled: isCancelled(run),
+    canBoard: true,
+    canAlight: true,
   };
 }
 

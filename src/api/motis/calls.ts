@@ -67,6 +67,8 @@ export function convertCalls(
       expectedDepartureTime: scheduledDeparture ? departure : arrival,
       ...getPlatforms(call),
       cancelled: call.cancelled ?? false,
+      canBoard: call.pickupType !== 'NOT_ALLOWED',
+      canAlight: call.dropoffType !== 'NOT_ALLOWED',
     };
   });
 }

@@ -1,4 +1,4 @@
-import { normalizeText } from '../../domain/search/text';
+import { capitalizeFirstLetter, normalizeText } from '../../domain/search/text';
 import type { Line } from '../../domain/types';
 import type { MotisLine } from './schemas';
 
@@ -22,6 +22,15 @@ const TRAIN_CATEGORIES = [
 /** Matches "RE 19" and "S85". A longer number is a train number. */
 const TRAIN_LINE_CODE_PATTERN = /^[A-Z]{1,3}( ?\d{1,2})?\b/;
 
+/** Matches "Stopbus ipv trein", "Treinvervangend vervoer", "NS-bus" and "SEV RE19". */
+const REPLACEMENT_BUS_PATTERN =
+  /\b(i ?p ?v|in plaats van) (de )?trein|trein ?vervang|vervangend|^ns ?(snel|stop)?bus|\bsev\b|ersatzverkehr/;
+
+function getReplacementBusLine(name: string): TrainLine {
+  const kind = /(snel|stop|pendel)bus/.exec(name.toLowerCase())?.[0] ?? 'bus';
+  return { line: 'BUS', trainCategory: capitalizeFirstLetter(kind) };
+}
+
 function getTrainLine(name: string, tripId: string): TrainLine {
   // An added train has no name, but its id can end with "IFF:IC:303533".
   const label = name || (/IFF:([A-Z]+):/.exec(tripId)?.[1] ?? '');
@@ -43,7 +52,17 @@ export function convertLine(motisLine: MotisLine): Line {
     routeColor && /^[0-9a-f]{6}$/i.test(routeColor)
       ? `#${routeColor.toUpperCase()}`
       : null;
-  return mode === 'train'
-    ? { mode, lineColor, ...getTrainLine(name, tripId) }
-    : { mode, lineColor, line: name, trainCategory: null };
+  const line: Line = {
+    mode,
+    lineColor,
+    line: name,
+    trainCategory: null,
+    isReplacementBus:
+      mode === 'bus' && REPLACEMENT_BUS_PATTERN.test(normalizeText(name)),
+    isReservationRequired: motisLine.reservation === 'COMPULSORY',
+  };
+  if (line.isReplacementBus) {
+    return { ...line, ...getReplacementBusLine(name) };
+  }
+  return mode === 'train' ? { ...line, ...getTrainLine(name, tripId) } : line;
 }

@@ -1,10 +1,13 @@
 import { calculateDelayMinutes } from '../../domain/time/time';
-import type { BoardDirection, Departure } from '../../domain/types';
+import type { Destination } from '../../domain/trips/destination';
+import type { BoardDirection, Departure, LaterCall } from '../../domain/types';
 import { ProviderError } from '../../services/ProviderError';
 import { groupItems } from '../../domain/collections';
 import { parseTripId } from '../http/parseTripId';
 import { getPlatforms } from './calls';
 import { convertLine } from './convertLine';
+import { getDestination } from './getDestination';
+import { parseNotices } from './parseNotices';
 import type { MotisStopTime } from './schemas';
 import { formatStopName, splitStopName } from './stopNames';
 import { isSameStopArea } from './stops';
@@ -15,13 +18,35 @@ export interface BoardEntry {
   stopTime: MotisStopTime;
 }
 
-function getDestination(stopTime: MotisStopTime, isArrival: boolean): string {
-  const { place, headsign, tripFrom, tripTo } = stopTime;
-  if (!isArrival && headsign) {
-    return headsign;
+function getRowDestination(
+  stopTime: MotisStopTime,
+  isArrival: boolean,
+  town: string,
+): Destination {
+  const { headsign, tripFrom, cancelled } = stopTime;
+  if (isArrival) {
+    return {
+      destination: formatStopName(tripFrom?.name ?? '', town),
+      plannedDestination: null,
+    };
   }
-  const terminus = isArrival ? tripFrom : tripTo;
-  return formatStopName(terminus?.name ?? '', splitStopName(place.name).town);
+  return cancelled && headsign
+    ? { destination: headsign, plannedDestination: null }
+    : getDestination(stopTime, town);
+}
+
+function getLaterCalls(
+  { nextStops }: MotisStopTime,
+  town: string,
+): LaterCall[] | null {
+  return (
+    nextStops
+      ?.filter(stop => !stop.cancelled && stop.dropoffType !== 'NOT_ALLOWED')
+      .map(({ name, importance = 0 }) => ({
+        name: formatStopName(name, town),
+        importance: Number(importance.toPrecision(3)),
+      })) ?? null
+  );
 }
 
 /** Returns null for a row without a planned time. */
@@ -37,18 +62,33 @@ function convertStopTime(
     return null;
   }
   const expectedTime = stopTime.realTime && reportedTime ? reportedTime : null;
+  const { name, town } = splitStopName(place.name);
+  const time = Date.parse(plannedTime);
   return {
     stopId: place.parentId || place.stopId,
     tripId: stopTime.tripId,
-    destination: getDestination(stopTime, isArrival),
+    boardingPoint: {
+      id: place.stopId,
+      name,
+      town,
+      lat: place.lat,
+      lon: place.lon,
+    },
+    directionId: stopTime.directionId ?? null,
+    ...getRowDestination(stopTime, isArrival, town),
+    laterCalls: getLaterCalls(stopTime, town),
     plannedTime,
     expectedTime,
     delayMin: calculateDelayMinutes(plannedTime, expectedTime),
     cancelled: Boolean(stopTime.cancelled || stopTime.tripCancelled),
+    isSkipped: Boolean(stopTime.cancelled && !stopTime.tripCancelled),
     realtime: expectedTime !== null,
     // The source of a timetabled trip is a file name and its line numbers.
     isAdded:
       stopTime.displayName === '?' || /^RT(:|$)/.test(stopTime.source ?? ''),
+    noticeTitles: parseNotices(place.alerts ?? [], time, time).map(
+      notice => notice.title,
+    ),
     ...convertLine(stopTime),
     ...getPlatforms(place),
   };

@@ -6,6 +6,7 @@ import {
   getStopId,
 } from './calls';
 import { convertLine } from './convertLine';
+import { getDestination } from './getDestination';
 import { parseNotices } from './parseNotices';
 import type { MotisPlace, MotisTransitLeg, MotisWalkLeg } from './schemas';
 import { formatStopName, getSharedTown } from './stopNames';
@@ -24,12 +25,13 @@ export function getGeometry({
 export function convertTransitLeg(leg: MotisTransitLeg): TransitLeg {
   const { from, to, realTime, cancelled = false } = leg;
   const localTown = getSharedTown(from.name, to.name);
+  const { destination, plannedDestination } = getDestination(leg, localTown);
   const arrivalPlatforms = getPlatforms(to);
   return {
     ...convertLine(leg),
     tripId: leg.tripId,
-    direction:
-      leg.headsign || formatStopName((leg.tripTo ?? to).name, localTown),
+    direction: destination || formatStopName(to.name, localTown),
+    plannedDestination,
     operator: leg.agencyName || null,
     fromName: formatStopName(from.name, localTown),
     toName: formatStopName(to.name, localTown),

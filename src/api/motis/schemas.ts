@@ -32,6 +32,8 @@ const callSchema = placeSchema.extend({
   track: z.string().nullish(),
   scheduledTrack: z.string().nullish(),
   cancelled: z.boolean().optional(),
+  pickupType: z.string().optional(),
+  dropoffType: z.string().optional(),
   alerts: rowsSchema.nullish(),
 });
 
@@ -42,16 +44,31 @@ const lineSchema = z.object({
   routeShortName: z.string().nullish(),
   routeColor: z.string().nullish(),
   headsign: z.string().nullish(),
+  reservation: z.string().nullish(),
   realTime: z.boolean().optional(),
   cancelled: z.boolean().optional(),
 });
 
-const terminusSchema = coordinatesSchema.extend({ name: z.string() });
+const terminusSchema = coordinatesSchema.extend({
+  name: z.string(),
+  pickupType: z.string().optional(),
+  departureTimestampReason: z.string().optional(),
+});
+
+const nextStopSchema = z.object({
+  name: z.string(),
+  importance: z.number().optional(),
+  cancelled: z.boolean().optional(),
+  dropoffType: z.string().optional(),
+});
 
 export const stopTimeSchema = lineSchema.extend({
   place: callSchema.extend({ stopId: z.string().min(1) }),
   tripFrom: terminusSchema.nullish(),
   tripTo: terminusSchema.nullish(),
+  directionId: z.string().nullish(),
+  // Experimental, so a changed format must not invalidate the row.
+  nextStops: z.array(nextStopSchema).nullish().catch(null),
   tripCancelled: z.boolean().optional(),
   pickupDropoffType: z.string().optional(),
   source: z.string().optional(),
@@ -80,6 +97,7 @@ export const transitLegSchema = lineSchema.extend({
   from: callSchema,
   to: callSchema,
   intermediateStops: z.array(callSchema).nullish(),
+  tripFrom: terminusSchema.nullish(),
   tripTo: terminusSchema.nullish(),
   agencyName: z.string().nullish(),
   interlineWithPreviousLeg: z.boolean().optional(),

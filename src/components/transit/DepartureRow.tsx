@@ -11,7 +11,7 @@ import { LINE_BADGE_SIZE, LineBadge } from './LineBadge';
 
 interface DepartureRowProps extends DepartureRowModel {
   /** Must keep its identity between renders, or the row renders each time. */
-  onPress: (tripId: string, plannedTime: string) => void;
+  onPress: (tripId: string, stopId: string, plannedTime: string) => void;
 }
 
 export const DepartureRow = memo(function DepartureRow({
@@ -24,7 +24,7 @@ export const DepartureRow = memo(function DepartureRow({
   return (
     <Touchable
       accessibilityLabel={row.accessibilityLabel}
-      onPress={() => onPress(row.tripId, row.plannedTime)}
+      onPress={() => onPress(row.tripId, row.stopId, row.plannedTime)}
       style={styles.row}
     >
       <View style={styles.columns}>

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Line } from '../../domain/types';
 import {
-  getContrastingTextColor,
-  getLineColor,
-  getVisibleStrokeColor,
+  getBadgeColors,
   iconSizes,
   radii,
   spacing,
@@ -30,16 +28,13 @@ export function LineBadge({
 }: LineBadgeProps): ReactElement {
   const { colors } = useTheme();
   const ModeIcon = MODE_ICONS[mode];
-  const color = getLineColor({ mode, lineColor });
-  const textColor = isMuted
-    ? colors.secondaryText
-    : getContrastingTextColor(color);
-  const surfaceStyle = isMuted
-    ? { backgroundColor: colors.border, borderColor: colors.border }
-    : {
-        backgroundColor: color,
-        borderColor: getVisibleStrokeColor(color, colors),
-      };
+  const { textColor, ...surfaceStyle } = isMuted
+    ? {
+        backgroundColor: colors.border,
+        borderColor: colors.border,
+        textColor: colors.secondaryText,
+      }
+    : getBadgeColors({ mode, line, lineColor }, colors);
 
   return (
     <View style={[styles.badge, surfaceStyle, style]}>
@@ -67,8 +62,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs + 1,
-    borderWidth: 1,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
     borderRadius: radii.badge,
   },
   icon: { flexShrink: 0 },

@@ -28,6 +28,7 @@ export interface DepartureRowModel
     Pick<
       Departure,
       | 'tripId'
+      | 'stopId'
       | 'plannedTime'
       | 'mode'
       | 'line'
@@ -87,6 +88,7 @@ export function createDepartureRowModel(
 
   return {
     tripId: departure.tripId,
+    stopId: departure.stopId,
     plannedTime: departure.plannedTime,
     mode: departure.mode,
     line: departure.line,

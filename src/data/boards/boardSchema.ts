@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import {
+  coordinatesSchema,
   isoTimeSchema,
   lineSchema,
   noticeSchema,
@@ -8,16 +9,28 @@ import {
 
 const departureSchema = lineSchema.extend({
   stopId: z.string(),
+  boardingPoint: coordinatesSchema.extend({
+    id: z.string(),
+    name: z.string(),
+    town: z.string(),
+  }),
   tripId: z.string(),
+  directionId: z.string().nullable(),
   destination: z.string(),
+  plannedDestination: z.string().nullable(),
+  laterCalls: z
+    .array(z.object({ name: z.string(), importance: z.number() }))
+    .nullable(),
   plannedTime: isoTimeSchema,
   expectedTime: isoTimeSchema.nullable(),
   delayMin: z.number(),
   platform: z.string().nullable(),
   plannedPlatform: z.string().nullable(),
   cancelled: z.boolean(),
+  isSkipped: z.boolean(),
   realtime: z.boolean(),
   isAdded: z.boolean(),
+  noticeTitles: z.array(z.string()),
 });
 
 export const boardSchema = z.object({

@@ -1,4 +1,5 @@
 import { formatIsoTime } from '../time/time';
+import { getTripDestination } from '../trips/destination';
 import type { Journey, LegEnd, TransitLeg, Trip, TripStop } from '../types';
 import { getTransitLegKey } from './journey';
 import { alignStreetLegs, getLegArrivalTime, isTransitLeg } from './leg';
@@ -8,6 +9,7 @@ export type LegUpdate = Pick<
   TransitLeg,
   | 'tripId'
   | 'direction'
+  | 'plannedDestination'
   | 'depExpected'
   | 'arrExpected'
   | 'platform'
@@ -29,6 +31,7 @@ export function hasRealtimeData(leg: LegUpdate): boolean {
   return (
     leg.depExpected !== null ||
     leg.arrExpected !== null ||
+    leg.plannedDestination !== null ||
     leg.cancelled ||
     leg.isFromSkipped ||
     leg.isToSkipped
@@ -47,6 +50,7 @@ export function applyLegUpdate<Leg extends LegUpdate>(
     ...leg,
     tripId: update.tripId,
     direction: update.direction,
+    plannedDestination: update.plannedDestination,
     // A feed can drop its predictions for the stops that the vehicle has passed.
     depExpected: update.depExpected ?? leg.depExpected,
     arrExpected: update.arrExpected ?? leg.arrExpected,
@@ -161,9 +165,11 @@ export function createTripLegUpdate(
   if (!from || !to) {
     return null;
   }
+  const { destination, plannedDestination } = getTripDestination(trip, from);
   return {
     tripId: leg.tripId,
-    direction: trip.destination,
+    direction: destination,
+    plannedDestination,
     depExpected: from.expectedDepartureTime,
     arrExpected: to.expectedTime,
     platform: from.platform,

@@ -1,4 +1,3 @@
-import { normalizeText } from '../search/text';
 import {
   calculateDelayMinutes,
   getEffectiveTime,
@@ -11,6 +10,8 @@ import type {
   Trip,
   TripStop,
 } from '../types';
+import { getTripDestination } from './destination';
+import { extractLine } from './line';
 
 export interface StopTimes {
   plannedTime: string;
@@ -30,24 +31,21 @@ export function getStopTimes(
 }
 
 /**
- * Finds the call by its planned time, since a station's board also lists stops
- * with other names. The name decides between calls in the same minute.
+ * The planned time decides between the calls of a loop at one stop. It also
+ * finds the call when a platform change has altered the stop id.
  */
 export function findSelectedStop(
   { stops }: Trip,
-  selection: SelectedTripStop,
+  { stopId, plannedTime, direction }: SelectedTripStop,
 ): TripStop | undefined {
-  const selectedName = normalizeText(selection.name);
-  const candidates = stops.filter(
+  const hasStopId = (stop: TripStop): boolean => stop.stopId === stopId;
+  const callsAtTime = stops.filter(
     stop =>
-      Date.parse(getStopTimes(stop, selection.direction).plannedTime) ===
-      Date.parse(selection.plannedTime),
+      Date.parse(getStopTimes(stop, direction).plannedTime) ===
+      Date.parse(plannedTime),
   );
   return (
-    candidates.find(stop => stop.name === selection.name) ??
-    candidates.find(stop => normalizeText(stop.name).includes(selectedName)) ??
-    candidates.at(0) ??
-    stops.find(stop => stop.name === selection.name)
+    callsAtTime.find(hasStopId) ?? stops.find(hasStopId) ?? callsAtTime.at(0)
   );
 }
 
@@ -101,21 +99,31 @@ export function createTripDeparture(
   direction: BoardDirection,
 ): Departure {
   const { plannedTime, expectedTime } = getStopTimes(stop, direction);
+  const stopId = stop.stopId ?? '';
   return {
-    stopId: stop.stopId ?? '',
+    ...extractLine(trip),
+    ...getTripDestination(trip, stop),
+    stopId,
+    boardingPoint: {
+      id: stopId,
+      name: stop.name,
+      town: '',
+      lat: 0,
+      lon: 0,
+      ...stop.coordinates,
+    },
     tripId: trip.id,
-    mode: trip.mode,
-    line: trip.line,
-    lineColor: trip.lineColor,
-    trainCategory: trip.trainCategory,
-    destination: trip.destination,
+    directionId: null,
+    laterCalls: null,
     plannedTime,
     expectedTime,
     delayMin: calculateDelayMinutes(plannedTime, expectedTime),
     platform: stop.platform,
     plannedPlatform: stop.plannedPlatform,
     cancelled: trip.cancelled || stop.cancelled,
+    isSkipped: !trip.cancelled && stop.cancelled,
     realtime: expectedTime !== null,
     isAdded: false,
+    noticeTitles: [],
   };
 }

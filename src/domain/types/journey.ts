@@ -41,7 +41,10 @@ export interface StreetLeg extends BaseLeg {
 
 export interface TransitLeg extends BaseLeg, Line {
   tripId: string;
+  /** Where the vehicle really goes. */
   direction: string;
+  /** The destination that a shortened trip does not reach; otherwise null. */
+  plannedDestination: string | null;
   operator: string | null;
   platform: string | null;
   plannedPlatform: string | null;

@@ -8,8 +8,11 @@ export interface Line {
   line: string;
   /** "#RRGGBB", or null for the mode's default colour. */
   lineColor: string | null;
-  /** "Intercity", "Sprinter". Null for other modes and unknown categories. */
+  /** "Intercity", "Sprinter", or "Snelbus" for a replacement bus. Otherwise null. */
   trainCategory: string | null;
+  /** True for a bus that runs instead of a train. */
+  isReplacementBus: boolean;
+  isReservationRequired: boolean;
 }
 
 /** One direction of one line at a stop. */

@@ -21,11 +21,14 @@ export interface TripStop {
   platform: string | null;
   plannedPlatform: string | null;
   cancelled: boolean;
+  /** False where the timetable forbids it, like `canAlight`. See also `cancelled`. */
+  canBoard: boolean;
+  canAlight: boolean;
 }
 
 /** The traveller's call on a trip. A loop trip calls twice at one stop. */
 export interface SelectedTripStop {
-  name: string;
+  stopId: string | null;
   plannedTime: string;
   direction: BoardDirection;
 }

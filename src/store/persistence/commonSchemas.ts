@@ -33,6 +33,8 @@ export const lineSchema = z.object({
   line: z.string(),
   lineColor: z.string().nullable(),
   trainCategory: z.string().nullable(),
+  isReplacementBus: z.boolean(),
+  isReservationRequired: z.boolean(),
 });
 
 export const noticeSchema = z.object({ title: z.string(), text: z.string() });

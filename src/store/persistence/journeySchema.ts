@@ -38,6 +38,7 @@ const transitLegSchema = baseLegSchema.extend({
   ...lineSchema.shape,
   tripId: z.string(),
   direction: z.string(),
+  plannedDestination: optionalTextSchema,
   operator: optionalTextSchema,
   platform: optionalTextSchema,
   plannedPlatform: optionalTextSchema,

@@ -13,11 +13,19 @@ function migrateStreetLeg(leg: Fields): Fields {
   return { ...leg, parkingMinutes: 0, streetNames: [] };
 }
 
+function migrateTripStop(stop: Fields): Fields {
+  return { ...stop, canBoard: true, canAlight: true };
+}
+
 function migrateTransitLeg(leg: Fields, journey: Fields): Fields {
   return {
     ...leg,
     itineraryId: getItineraryId(journey),
     refreshedAt: journey.lastRefreshedAt,
+    isReplacementBus: false,
+    isReservationRequired: false,
+    plannedDestination: null,
+    stops: (leg.stops as Fields[]).map(migrateTripStop),
   };
 }
 

@@ -8,6 +8,10 @@ function isText(value: unknown): boolean {
   return typeof value === 'string';
 }
 
+function isBoolean(value: unknown): boolean {
+  return typeof value === 'boolean';
+}
+
 function allowNull(isValid: Validator): Validator {
   return value => value === null || isValid(value);
 }
@@ -38,7 +42,9 @@ const isTripStop = createObjectValidator<TripStop>({
   expectedDepartureTime: allowNull(isIsoTime),
   platform: allowNull(isText),
   plannedPlatform: allowNull(isText),
-  cancelled: value => typeof value === 'boolean',
+  cancelled: isBoolean,
+  canBoard: isBoolean,
+  canAlight: isBoolean,
 });
 
 /**

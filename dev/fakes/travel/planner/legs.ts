@@ -1,4 +1,5 @@
 import { isTransitLeg } from '../../../../src/domain/journeys/leg';
+import { extractLine } from '../../../../src/domain/trips/line';
 import type {
   Journey,
   Leg,
@@ -28,12 +29,10 @@ function createTransitLeg(
   const fromStop = trip.stops[fromIndex];
   const toStop = trip.stops[toIndex];
   return {
-    mode: trip.mode,
-    line: trip.line,
-    lineColor: trip.lineColor,
-    trainCategory: trip.trainCategory,
+    ...extractLine(trip),
     tripId: trip.id,
     direction: trip.destination,
+    plannedDestination: null,
     operator: trip.operator,
     fromName: fromStop.name,
     toName: toStop.name,

@@ -17,6 +17,7 @@ function createLetterTrip(stopNames, cancelledNames = '') {
     stops: [...stopNames].map((name, index) =>
       createTripStop({
         name,
+        stopId: name,
         time: createIsoTime(`10:${index}0`),
         cancelled: cancelledNames.includes(name),
       }),
@@ -27,22 +28,22 @@ function createLetterTrip(stopNames, cancelledNames = '') {
 test('findSelectedStop returns the second call of a loop trip', () => {
   const trip = createLetterTrip('ABCBD');
   const stop = findSelectedStop(trip, {
-    name: 'B',
+    stopId: 'B',
     plannedTime: createIsoTime('10:30'),
     direction: 'departures',
   });
   expect(stop).toBe(trip.stops[3]);
 });
 
-test('findSelectedStop uses the name for two calls in one minute', () => {
+test('findSelectedStop uses the stop id for two calls in one minute', () => {
   const trip = createTrip({
     stops: [
-      createTripStop({ name: 'Zuidpoort' }),
-      createTripStop({ name: 'Station Delft' }),
+      createTripStop({ name: 'Station Delft Campus', stopId: 'campus' }),
+      createTripStop({ name: 'Station Delft', stopId: 'station' }),
     ],
   });
   const stop = findSelectedStop(trip, {
-    name: 'Delft',
+    stopId: 'station',
     plannedTime: createIsoTime('10:00'),
     direction: 'departures',
   });

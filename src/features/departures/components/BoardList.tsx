@@ -23,7 +23,7 @@ interface BoardListProps {
   now: number;
   /** Shown under the notices, which can explain why the board is empty. */
   emptyMessage: StateMessageProps;
-  onOpenTrip: (tripId: string, plannedTime: string) => void;
+  onOpenTrip: (tripId: string, stopId: string, plannedTime: string) => void;
 }
 
 export function BoardList({

@@ -31,12 +31,12 @@ export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
   const { name } = stop ?? route.params.stop;
 
   const openTrip = useCallback(
-    (tripId: string, plannedTime: string) =>
+    (tripId: string, stopId: string, plannedTime: string) =>
       navigation.navigate('TripDetail', {
         tripId,
-        selectedStop: { name, plannedTime, direction },
+        selectedStop: { stopId, plannedTime, direction },
       }),
-    [direction, name, navigation],
+    [direction, navigation],
   );
 
   function planJourney(field: JourneyEndField): void {

@@ -22,7 +22,7 @@ interface StopBoardScreenViewProps {
   onChangeDirection: (direction: BoardDirection) => void;
   onChangeMode: (mode: Mode | null) => void;
   onOpenOptions: (() => void) | undefined;
-  onOpenTrip: (tripId: string, plannedTime: string) => void;
+  onOpenTrip: (tripId: string, stopId: string, plannedTime: string) => void;
   onPlanFromStop: () => void;
 }
 

@@ -60,11 +60,11 @@ export function JourneyDetailScreen({
     navigation.navigate('Results', search);
   }
 
-  function openLeg({ mode, tripId, fromName, depPlanned }: TransitLeg): void {
+  function openLeg({ mode, tripId, from, depPlanned }: TransitLeg): void {
     navigation.navigate(mode === 'train' ? 'TripDetail' : 'VehicleMap', {
       tripId,
       selectedStop: {
-        name: fromName,
+        stopId: from.stopId,
         plannedTime: depPlanned,
         direction: 'departures',
       },

@@ -7,7 +7,7 @@ import {
 import { createTripStopModels } from '../tripStopModel';
 
 const OTHER_STOP = {
-  name: 'Dam',
+  stopId: 'dam',
   plannedTime: createIsoTime('09:50'),
   direction: 'departures',
 };
