@@ -19,6 +19,8 @@ import {
   RECORDING_TIME,
   startRecordingServer,
 } from './recordingServer';
+import { WALKING_MODES } from '../../src/domain/journeys/bike';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
 
 type Endpoint = keyof typeof PROVIDER_PATHS;
 
@@ -114,7 +116,8 @@ export function createRecordedPlanRequest(file: string): PlanRequest {
     to: createJourneyEnd(to, 'Werk'),
     dateTime: formatIsoTime(RECORDING_TIME),
     arriveBy: file.includes('arrive-by'),
-    options: { excludedModes: [], extraTransferMinutes: 0 },
+    options: DEFAULT_TRAVEL_OPTIONS,
+    streetModes: WALKING_MODES,
     via: null,
   };
 }

@@ -9,6 +9,7 @@ import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
 import type { FakeServicesOptions } from '../fakes/createFakeServices';
 import { getSampleLocation, getSampleStop } from '../fakes/travel/sampleData';
 import { searchLocations } from '../fakes/travel/search';
+import { createTestPlace } from '../testing/planFactories';
 
 /** Returns an earlier time for each higher `index`. */
 function createPastTime(index: number): string {
@@ -55,8 +56,8 @@ export const COMMUTER = {
     recentStops,
     recentLocations,
     places: [
-      { slot: 'home', location: homeLocation, updatedAt: createPastTime(0) },
-      { slot: 'work', location: workLocation, updatedAt: createPastTime(0) },
+      createTestPlace('home', homeLocation),
+      createTestPlace('work', workLocation),
     ],
     recentPlans: [
       {

@@ -11,6 +11,9 @@ import { planJourney } from '../fakes/travel/planner/planJourney';
 import { getSampleLocation } from '../fakes/travel/sampleData';
 import { parseTestTime } from '../testing/factories';
 import { COMMUTER } from './commuter';
+import { WALKING_MODES } from '../../src/domain/journeys/bike';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
+import { hasVehicle } from '../../src/domain/journeys/sensibleJourneys';
 
 /**
  * Returns the first sample journey at or after `clockTime`, as saved on an
@@ -21,6 +24,7 @@ export function createSavedJourney(
   toLabel: string,
   clockTime: string,
   dayOffset = 0,
+  streetModes = WALKING_MODES,
 ): Journey {
   const time = parseTestTime(clockTime) + dayOffset * DAY_MS;
   const saveTime =
@@ -30,10 +34,12 @@ export function createSavedJourney(
     to: getSampleLocation(toLabel),
     dateTime: formatIsoTime(time),
     arriveBy: false,
-    options: { excludedModes: [], extraTransferMinutes: 0 },
+    options: DEFAULT_TRAVEL_OPTIONS,
+    streetModes,
     via: null,
   };
-  const [journey] = planJourney(request, null, saveTime).journeys;
+  const { journeys } = planJourney(request, null, saveTime);
+  const journey = journeys.find(hasVehicle) ?? journeys[0];
   return { ...journey, savedAt: formatIsoTime(saveTime) };
 }
 

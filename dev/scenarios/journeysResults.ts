@@ -3,6 +3,7 @@ import { getSampleLocation } from '../fakes/travel/sampleData';
 import { COMMUTER } from './commuter';
 import { createResultsLink } from './journeysData';
 import type { Scenario, ScenarioStep } from './Scenario';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
 
 export const RESULTS_LINK = createResultsLink('Kerkstraat 1', 'Domplein 9');
 export const RESULT_LABEL = /^Vertrek \d\d:\d\d/;
@@ -70,7 +71,13 @@ export const resultsScenarios: Scenario[] = [
     description: 'The travel options exclude every journey',
     link: RESULTS_LINK,
     userData: {
-      travelOptions: [{ excludedModes: ['train'], extraTransferMinutes: 0 }],
+      travelOptions: [
+        {
+          ...DEFAULT_TRAVEL_OPTIONS,
+          excludedModes: ['train'],
+          extraTransferMinutes: 0,
+        },
+      ],
     },
     expectedText: 'Zoek zonder reisopties',
   },

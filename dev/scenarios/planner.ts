@@ -2,6 +2,7 @@ import { MAX_SEARCH_TEXT_LENGTH } from '../../src/domain/limits';
 import type { ResponseMode } from '../fakes/travel/createFakeTravelProvider';
 import { COMMUTER } from './commuter';
 import type { Scenario, ScenarioStep } from './Scenario';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
 
 /** Opens the destination search and types `text`. */
 export function createSearchSteps(text: string): ScenarioStep[] {
@@ -67,7 +68,13 @@ const formScenarios: Scenario[] = [
     name: 'planOptions',
     description: 'The travel options sheet with stored choices',
     userData: {
-      travelOptions: [{ excludedModes: ['ferry'], extraTransferMinutes: 5 }],
+      travelOptions: [
+        {
+          ...DEFAULT_TRAVEL_OPTIONS,
+          excludedModes: ['ferry'],
+          extraTransferMinutes: 5,
+        },
+      ],
     },
     steps: [{ press: 'Reisopties, 2 actief' }],
     expectedText: 'Toepassen',
@@ -78,6 +85,7 @@ const formScenarios: Scenario[] = [
     userData: {
       travelOptions: [
         {
+          ...DEFAULT_TRAVEL_OPTIONS,
           excludedModes: ['bus', 'tram', 'metro', 'ferry'],
           extraTransferMinutes: 0,
         },

@@ -9,6 +9,7 @@ import type {
   SearchResult,
   Stop,
   StopReference,
+  StreetModes,
   TransitLeg,
   TravelOptions,
   Trip,
@@ -39,6 +40,9 @@ export interface PlanRequest {
   arriveBy: boolean;
   options: TravelOptions;
   via: StopReference | null;
+  streetModes: StreetModes;
+  /** Requests only the earliest arrival for each number of transfers, without shapes or further pages. */
+  isEarliestOnly?: boolean;
 }
 
 /** Opaque to callers, which pass it back unchanged. */

@@ -1,3 +1,4 @@
+import { DEFAULT_TRAVEL_OPTIONS } from '../domain/journeys/travelOptions';
 import type {
   Favourite,
   Journey,
@@ -32,11 +33,6 @@ export const EMPTY_USER_DATA: UserData = {
   recentLocations: [],
   recentPlans: [],
   travelOptions: [],
-};
-
-const DEFAULT_TRAVEL_OPTIONS: TravelOptions = {
-  excludedModes: [],
-  extraTransferMinutes: 0,
 };
 
 export function selectTravelOptions(userData: UserData): TravelOptions {

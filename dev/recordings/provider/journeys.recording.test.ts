@@ -11,6 +11,7 @@ import {
   replayPlan,
   replayRecording,
 } from '../replayRecording';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../src/domain/journeys/travelOptions';
 
 function replayRefresh(file) {
   return replayRecording('refreshItinerary', file, provider =>
@@ -71,7 +72,7 @@ test('the first journey between coordinates is 08:08–08:45 by tram 1 and bus 6
 });
 
 test('the transfer walk lasts 2 minutes with 10 extra transfer minutes', async () => {
-  const options = { excludedModes: [], extraTransferMinutes: 10 };
+  const options = { ...DEFAULT_TRAVEL_OPTIONS, extraTransferMinutes: 10 };
   const { journeys } = await replayPlan(
     'motis-local/delft-plan-additional-transfer-time.json',
     { options },

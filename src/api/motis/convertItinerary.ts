@@ -1,4 +1,7 @@
+import { groupItems } from '../../domain/collections';
+import { addParkingTime } from '../../domain/journeys/bike';
 import { createJourney } from '../../domain/journeys/journey';
+import { isTransitLeg } from '../../domain/journeys/leg';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
 import type { Journey, Leg, StreetLeg } from '../../domain/types';
 import type { PlanRequest } from '../../services/TravelProvider';
@@ -7,13 +10,27 @@ import {
   convertTransitLeg,
   getGeometry,
 } from './convertTransitLeg';
-import type { MotisItinerary, MotisWalkLeg } from './schemas';
+import type { MotisItinerary, MotisStreetLeg } from './schemas';
 import { formatStopName } from './stopNames';
 
-// `cancelled` is not read: on a walk it only means that no street path was found.
-function convertWalkLeg(leg: MotisWalkLeg): StreetLeg {
+/** A route only crosses a street that it follows for less than this. */
+const MIN_STREET_METERS = 25;
+
+function listStreetNames({ steps }: MotisStreetLeg): string[] {
+  const namedSteps = steps.filter(step => step.streetName !== '');
+  return groupItems(namedSteps, step => step.streetName)
+    .filter(
+      group =>
+        group.reduce((total, step) => total + step.distance, 0) >=
+        MIN_STREET_METERS,
+    )
+    .map(([step]) => step.streetName);
+}
+
+// `cancelled` is not read: here it only means that no street path was found.
+function convertStreetLeg(leg: MotisStreetLeg): StreetLeg {
   return {
-    mode: 'walk',
+    mode: leg.mode === 'BIKE' ? 'bike' : 'walk',
     fromName: formatStopName(leg.from.name, ''),
     toName: formatStopName(leg.to.name, ''),
     from: convertLegEnd(leg.from),
@@ -25,7 +42,7 @@ function convertWalkLeg(leg: MotisWalkLeg): StreetLeg {
     geometry: getGeometry(leg),
     walkMeters: leg.distance ? Math.round(leg.distance) : null,
     parkingMinutes: 0,
-    streetNames: [],
+    streetNames: listStreetNames(leg),
   };
 }
 
@@ -41,25 +58,28 @@ function removeExtraTransferTime(
   return { ...walk, arrPlanned: formatIsoTime(arrivalTime) };
 }
 
-/** Names each walk after its neighbours, which also replaces START and END. */
-function connectWalks(legs: Leg[], { from, to, options }: PlanRequest): Leg[] {
+/** Names each street leg after its neighbours, which also replaces START and END. */
+function connectStreetLegs(
+  legs: Leg[],
+  { from, to, options }: PlanRequest,
+): Leg[] {
   return legs.map((leg, index) => {
-    if (leg.mode !== 'walk') {
+    if (isTransitLeg(leg)) {
       return leg;
     }
     const previousLeg: Leg | undefined = legs[index - 1];
     const nextLeg: Leg | undefined = legs[index + 1];
-    const walk = {
+    const namedLeg = {
       ...leg,
       fromName: previousLeg?.toName ?? from.label,
       toName: nextLeg?.fromName ?? to.label,
     };
     const isTransfer = [previousLeg, nextLeg].every(
-      neighbour => neighbour && neighbour.mode !== 'walk',
+      neighbour => neighbour && isTransitLeg(neighbour),
     );
     return isTransfer
-      ? removeExtraTransferTime(walk, options.extraTransferMinutes)
-      : walk;
+      ? removeExtraTransferTime(namedLeg, options.extraTransferMinutes)
+      : namedLeg;
   });
 }
 
@@ -71,14 +91,14 @@ export function convertItinerary(
   const itineraryId = itinerary.id || null;
   const refreshedAt = formatIsoTime(now);
   const legs = itinerary.legs.map(leg =>
-    leg.mode === 'WALK'
-      ? convertWalkLeg(leg)
-      : { ...convertTransitLeg(leg), itineraryId, refreshedAt },
+    'tripId' in leg
+      ? { ...convertTransitLeg(leg), itineraryId, refreshedAt }
+      : convertStreetLeg(leg),
   );
   return createJourney({
     from: request.from,
     to: request.to,
-    legs: connectWalks(legs, request),
+    legs: addParkingTime(connectStreetLegs(legs, request), request.arriveBy),
     lastRefreshedAt: refreshedAt,
   });
 }

@@ -8,7 +8,7 @@ import {
 import { convertLine } from './convertLine';
 import { getDestination } from './getDestination';
 import { parseNotices } from './parseNotices';
-import type { MotisPlace, MotisTransitLeg, MotisWalkLeg } from './schemas';
+import type { MotisPlace, MotisTransitLeg, MotisStreetLeg } from './schemas';
 import { formatStopName, getSharedTown } from './stopNames';
 
 export function convertLegEnd(place: MotisPlace): LegEnd {
@@ -17,7 +17,7 @@ export function convertLegEnd(place: MotisPlace): LegEnd {
 
 export function getGeometry({
   legGeometry,
-}: MotisTransitLeg | MotisWalkLeg): EncodedPolyline | null {
+}: MotisTransitLeg | MotisStreetLeg): EncodedPolyline | null {
   return legGeometry?.points ? legGeometry : null;
 }
 

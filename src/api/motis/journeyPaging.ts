@@ -1,16 +1,19 @@
 // MOTIS returns any number of journeys, and its cursors continue after all of
 // them. The journeys that exceed a page are therefore kept in the page's cursor.
+import { removeDuplicates } from '../../domain/collections';
 import {
-  getJourneyArrivalTime,
-  getJourneyDepartureTime,
-} from '../../domain/journeys/journey';
+  omitNeedlessWalks,
+  sortJourneys,
+} from '../../domain/journeys/sensibleJourneys';
 import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
 import type { Journey } from '../../domain/types';
 import type {
   JourneyPage,
   JourneyPageCursor,
 } from '../../services/TravelProvider';
-import { removeDuplicates } from '../../domain/collections';
+
+/** The number of further requests that may replace the omitted journeys of one page. */
+const MAX_REFILL_COUNT = 2;
 
 type Direction = JourneyPageCursor['direction'];
 
@@ -20,61 +23,115 @@ export interface JourneyBatch {
   cursors: Partial<Record<Direction, string | null>>;
 }
 
-function sortJourneys(journeys: Journey[]): Journey[] {
-  return removeDuplicates(journeys, journey => journey.id).sort(
-    (first, second) =>
-      getJourneyDepartureTime(first) - getJourneyDepartureTime(second) ||
-      getJourneyArrivalTime(first) - getJourneyArrivalTime(second),
+type LoadBatch = (providerCursor: string | null) => Promise<JourneyBatch>;
+
+function canFillPage(cursor: JourneyPageCursor): boolean {
+  return (
+    cursor.providerCursor !== null &&
+    cursor.surplusJourneys.length < JOURNEY_PAGE_SIZE
   );
+}
+
+/** Adds the next batch to the surplus, and further ones in place of omitted journeys. */
+async function fillPage(
+  loadBatch: LoadBatch,
+  cursor: JourneyPageCursor,
+  maxRequestCount: number,
+): Promise<JourneyPageCursor> {
+  if (maxRequestCount === 0 || !canFillPage(cursor)) {
+    return cursor;
+  }
+  const batch = await loadBatch(cursor.providerCursor);
+  // Of two copies the first is kept, and the response has the newer times.
+  const journeys = removeDuplicates(
+    [...batch.journeys, ...cursor.surplusJourneys],
+    journey => journey.id,
+  );
+  const nextCursor = createCursor(
+    batch,
+    cursor.direction,
+    omitNeedlessWalks(journeys),
+  );
+  return nextCursor.surplusJourneys.length < journeys.length
+    ? refillPage(loadBatch, nextCursor, maxRequestCount - 1)
+    : nextCursor;
+}
+
+/** After an error the page stays short, and its cursor repeats the request. */
+function refillPage(
+  loadBatch: LoadBatch,
+  cursor: JourneyPageCursor,
+  maxRequestCount: number,
+): Promise<JourneyPageCursor> {
+  return fillPage(loadBatch, cursor, maxRequestCount).catch(error => {
+    if (cursor.surplusJourneys.length === 0) {
+      throw error;
+    }
+    return cursor;
+  });
 }
 
 function createCursor(
-  batch: JourneyBatch,
+  { cursors }: JourneyBatch,
   direction: Direction,
   surplusJourneys: Journey[],
-): JourneyPageCursor | null {
-  const providerCursor = batch.cursors[direction] ?? null;
-  return providerCursor === null && surplusJourneys.length === 0
-    ? null
-    : { direction, providerCursor, surplusJourneys };
+): JourneyPageCursor {
+  const providerCursor = cursors[direction] ?? null;
+  return { direction, providerCursor, surplusJourneys };
 }
 
-/** Takes one page from `batch` and leaves the surplus on the side of `direction`. */
-function createPage(batch: JourneyBatch, direction: Direction): JourneyPage {
-  const journeys = sortJourneys(batch.journeys);
-  const surplusCount = Math.max(0, journeys.length - JOURNEY_PAGE_SIZE);
-  const start = direction === 'earlier' ? surplusCount : 0;
-  const end = start + JOURNEY_PAGE_SIZE;
+function omitEmptyCursor(cursor: JourneyPageCursor): JourneyPageCursor | null {
+  return cursor.providerCursor === null && cursor.surplusJourneys.length === 0
+    ? null
+    : cursor;
+}
+
+/** Takes one page from the surplus of `cursor`, and continues in its direction. */
+function takePage(cursor: JourneyPageCursor): JourneyPage {
+  const surplusJourneys = sortJourneys(cursor.surplusJourneys);
+  const isEarlier = cursor.direction === 'earlier';
+  const journeys = isEarlier
+    ? surplusJourneys.splice(-JOURNEY_PAGE_SIZE)
+    : surplusJourneys.splice(0, JOURNEY_PAGE_SIZE);
+  const nextCursor = omitEmptyCursor({ ...cursor, surplusJourneys });
   return {
-    journeys: journeys.slice(start, end),
-    earlierCursor: createCursor(batch, 'earlier', journeys.slice(0, start)),
-    laterCursor: createCursor(batch, 'later', journeys.slice(end)),
+    journeys,
+    earlierCursor: isEarlier ? nextCursor : null,
+    laterCursor: isEarlier ? null : nextCursor,
   };
 }
 
-/** The first page has both cursors; a further page continues in its own direction. */
-export async function getJourneyPage(
-  loadBatch: (providerCursor: string | null) => Promise<JourneyBatch>,
-  cursor: JourneyPageCursor | null,
+/** A journey that fails `isInTime` waits on the adjacent page. */
+export async function getFirstJourneyPage(
+  loadBatch: LoadBatch,
   arriveBy: boolean,
+  isInTime: (journey: Journey) => boolean,
 ): Promise<JourneyPage> {
-  if (cursor === null) {
-    // The best arrive-by journeys are the last ones.
-    return createPage(await loadBatch(null), arriveBy ? 'earlier' : 'later');
-  }
-  const { direction, providerCursor, surplusJourneys } = cursor;
-  const batch =
-    providerCursor !== null && surplusJourneys.length < JOURNEY_PAGE_SIZE
-      ? await loadBatch(providerCursor)
-      : null;
-  return createPage(
-    {
-      // Of two copies the first is kept, and the response has the newer times.
-      journeys: [...(batch?.journeys ?? []), ...surplusJourneys],
-      cursors: {
-        [direction]: batch ? batch.cursors[direction] : providerCursor,
-      },
-    },
-    direction,
+  // The best arrive-by journeys are the last ones.
+  const direction = arriveBy ? 'earlier' : 'later';
+  const oppositeDirection = arriveBy ? 'later' : 'earlier';
+  const batch = await loadBatch(null);
+  const journeys = omitNeedlessWalks(
+    removeDuplicates(batch.journeys, journey => journey.id),
   );
+  const cursor = createCursor(batch, direction, journeys.filter(isInTime));
+  const hasOmissions = cursor.surplusJourneys.length < batch.journeys.length;
+  const oppositeCursor = createCursor(
+    batch,
+    oppositeDirection,
+    journeys.filter(journey => !isInTime(journey)),
+  );
+  return {
+    ...takePage(
+      await refillPage(loadBatch, cursor, hasOmissions ? MAX_REFILL_COUNT : 0),
+    ),
+    [`${oppositeDirection}Cursor`]: omitEmptyCursor(oppositeCursor),
+  };
+}
+
+export async function getAdjacentJourneyPage(
+  loadBatch: LoadBatch,
+  cursor: JourneyPageCursor,
+): Promise<JourneyPage> {
+  return takePage(await fillPage(loadBatch, cursor, 1 + MAX_REFILL_COUNT));
 }

@@ -1,11 +1,7 @@
 import { z } from 'zod/v3';
-import {
-  getJourneyArrivalTime,
-  getJourneyDepartureTime,
-} from '../../domain/journeys/journey';
+import { selectCompetitiveJourneys } from '../../domain/journeys/sensibleJourneys';
 import { getStopReference } from '../../domain/places/stop';
-import { MINUTE_MS } from '../../domain/time/time';
-import type { Coordinates, Journey, Location } from '../../domain/types';
+import type { Coordinates, Location } from '../../domain/types';
 import type { PlanRequest } from '../../services/TravelProvider';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';
 import { convertItinerary } from './convertItinerary';
@@ -17,9 +13,6 @@ import {
   type MotisItinerary,
 } from './schemas';
 import { assertStopLocation } from './stops';
-
-/** A walk is listed unless a vehicle saves more than this. */
-const MAX_WALK_TIME_LOSS_MS = 10 * MINUTE_MS;
 
 const responseSchema = z.object({
   from: coordinatesSchema,
@@ -41,21 +34,8 @@ function getVisitedPlaces({ legs }: MotisItinerary): Coordinates[] {
   return legs.flatMap(leg => [
     leg.from,
     leg.to,
-    ...(leg.mode === 'WALK' ? [] : (leg.intermediateStops ?? [])),
+    ...('tripId' in leg ? (leg.intermediateStops ?? []) : []),
   ]);
-}
-
-function isWalkCompetitive(
-  walk: Journey,
-  transitJourneys: Journey[],
-  arriveBy: boolean,
-): boolean {
-  return transitJourneys.every(journey => {
-    const timeLossMs = arriveBy
-      ? getJourneyDepartureTime(journey) - getJourneyDepartureTime(walk)
-      : getJourneyArrivalTime(walk) - getJourneyArrivalTime(journey);
-    return timeLossMs <= MAX_WALK_TIME_LOSS_MS;
-  });
 }
 
 /**
@@ -78,16 +58,21 @@ export function parsePlanResponse(
   }
 
   const transitJourneys = rows.map(row => convertItinerary(row, request, now));
-  // A direct walk ignores both the via stop and the page cursor.
+  // A direct itinerary ignores both the via stop and the page cursor.
   const directRows = request.via || pageCursor ? [] : plan.direct;
-  const walks = parseRows(itinerarySchema, directRows, 'direct itineraries')
-    .map(row => convertItinerary(row, request, now))
-    .filter(walk => isWalkCompetitive(walk, transitJourneys, request.arriveBy));
+  const streetJourneys = selectCompetitiveJourneys(
+    parseRows(itinerarySchema, directRows, 'direct itineraries').map(row =>
+      convertItinerary(row, request, now),
+    ),
+    transitJourneys,
+    request.arriveBy,
+  );
+  const cursors = {
+    earlier: getNextCursor(plan.previousPageCursor, pageCursor, rows.length),
+    later: getNextCursor(plan.nextPageCursor, pageCursor, rows.length),
+  };
   return {
-    journeys: [...walks, ...transitJourneys],
-    cursors: {
-      earlier: getNextCursor(plan.previousPageCursor, pageCursor, rows.length),
-      later: getNextCursor(plan.nextPageCursor, pageCursor, rows.length),
-    },
+    journeys: [...streetJourneys, ...transitJourneys],
+    cursors: request.isEarliestOnly ? {} : cursors,
   };
 }

@@ -1,48 +1,38 @@
-import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
+import {
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
+} from '../../domain/journeys/journey';
 import { getStopReference } from '../../domain/places/stop';
-import { formatIsoTime } from '../../domain/time/time';
-import { MODES, type Location } from '../../domain/types';
+import { truncateToMinute } from '../../domain/time/time';
+import type { Journey, Location } from '../../domain/types';
 import type {
   JourneyPage,
   JourneyPageCursor,
   PlanRequest,
 } from '../../services/TravelProvider';
-import type { QueryParameters } from '../http/buildUrl';
-import { formatCoordinates, type MotisClient } from './createMotisClient';
-import { getJourneyPage, type JourneyBatch } from './journeyPaging';
-import { getMotisModes } from './modes';
+import type { MotisClient } from './createMotisClient';
+import {
+  getAdjacentJourneyPage,
+  getFirstJourneyPage,
+  type JourneyBatch,
+} from './journeyPaging';
 import { parsePlanResponse } from './parsePlanResponse';
+import { buildPlanParameters } from './planParameters';
 import {
   findCurrentStop,
   getCurrentStop,
   loadWithCurrentIds,
 } from './stopResolution';
 
-/** The server's default of 15 minutes reaches no stop from many rural addresses. */
-const MAX_ACCESS_WALK_SECONDS = 30 * 60;
-
-/** A refresh must repeat these parameters to reconstruct the same legs. */
-export const ITINERARY_PARAMETERS: QueryParameters = {
-  joinInterlinedLegs: false,
-  maxPreTransitTime: MAX_ACCESS_WALK_SECONDS,
-  maxPostTransitTime: MAX_ACCESS_WALK_SECONDS,
-};
-
-function buildPlanParameters(request: PlanRequest): QueryParameters {
-  const { from, to, dateTime, arriveBy, options, via } = request;
-  const modes = MODES.filter(mode => !options.excludedModes.includes(mode));
-  return {
-    fromPlace: from.stopId || formatCoordinates(from),
-    toPlace: to.stopId || formatCoordinates(to),
-    via: via?.id,
-    time: formatIsoTime(Date.parse(dateTime)),
-    arriveBy,
-    numItineraries: JOURNEY_PAGE_SIZE,
-    transitModes:
-      modes.length < MODES.length ? modes.flatMap(getMotisModes) : undefined,
-    additionalTransferTime: options.extraTransferMinutes || undefined,
-    ...ITINERARY_PARAMETERS,
-  };
+/** Parking at a station takes longer than the requested time allowed for. */
+function hasTimeToPark(journey: Journey, request: PlanRequest): boolean {
+  const time = truncateToMinute(Date.parse(request.dateTime));
+  if (journey.legs.at(request.arriveBy ? -1 : 0)?.mode !== 'bike') {
+    return true;
+  }
+  return request.arriveBy
+    ? getJourneyArrivalTime(journey) <= time
+    : getJourneyDepartureTime(journey) >= time;
 }
 
 /** An end whose stop no longer exists is planned by its coordinates. */
@@ -90,5 +80,9 @@ export function planJourney(
       : loadPlan(request);
   }
 
-  return getJourneyPage(loadBatch, cursor, request.arriveBy);
+  return cursor
+    ? getAdjacentJourneyPage(loadBatch, cursor)
+    : getFirstJourneyPage(loadBatch, request.arriveBy, journey =>
+        hasTimeToPark(journey, request),
+      );
 }

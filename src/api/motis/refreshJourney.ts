@@ -1,14 +1,15 @@
 import { z } from 'zod/v3';
+import { getStreetModes } from '../../domain/journeys/bike';
 import { isTransitLeg } from '../../domain/journeys/leg';
-import type { Journey, TransitLeg } from '../../domain/types';
+import type { Journey, StreetModes, TransitLeg } from '../../domain/types';
 import { parseRows, parseValue } from '../http/validation';
 import { convertTransitLeg } from './convertTransitLeg';
 import type { MotisClient } from './createMotisClient';
-import { ITINERARY_PARAMETERS } from './planJourney';
+import { buildItineraryParameters } from './planParameters';
 import { legListSchema, transitLegSchema } from './schemas';
 
 const ignoredLegSchema = z.union([
-  z.object({ mode: z.literal('WALK') }),
+  z.object({ mode: z.enum(['WALK', 'BIKE']) }),
   // The placeholder for a leg that MOTIS cannot match: unknown, not cancelled.
   z.object({ cancelled: z.literal(true), tripId: z.literal('').nullish() }),
 ]);
@@ -21,12 +22,13 @@ const legSchema = z.union([
 async function refreshItinerary(
   client: MotisClient,
   itineraryId: string,
+  streetModes: StreetModes,
 ): Promise<TransitLeg[]> {
   const body = await client.getJson('refreshItinerary', {
     itineraryId,
     // The stored journey already holds the geometry.
     detailedLegs: false,
-    ...ITINERARY_PARAMETERS,
+    ...buildItineraryParameters(streetModes),
   });
   const { legs } = parseValue(legListSchema, body, 'itinerary');
   return parseRows(legSchema, legs, 'legs')
@@ -43,7 +45,9 @@ export async function refreshJourney(
     legs.filter(isTransitLeg).flatMap(leg => leg.itineraryId ?? []),
   );
   const results = await Promise.allSettled(
-    [...itineraryIds].map(itineraryId => refreshItinerary(client, itineraryId)),
+    [...itineraryIds].map(itineraryId =>
+      refreshItinerary(client, itineraryId, getStreetModes(legs)),
+    ),
   );
   const rejections = results.filter(result => result.status === 'rejected');
   if (rejections.length > 0 && rejections.length === results.length) {

@@ -82,12 +82,16 @@ const legFields = {
     .nullish(),
 };
 
-const walkLegSchema = z.object({
+const streetLegSchema = z.object({
   ...legFields,
-  mode: z.literal('WALK'),
+  mode: z.enum(['WALK', 'BIKE']),
   from: placeSchema,
   to: placeSchema,
   distance: z.number().nullish(),
+  steps: z
+    .array(z.object({ streetName: z.string(), distance: z.number() }))
+    .default([])
+    .catch([]),
 });
 
 export const transitLegSchema = lineSchema.extend({
@@ -106,7 +110,7 @@ export const transitLegSchema = lineSchema.extend({
 
 export const itinerarySchema = z.object({
   id: z.string().nullish(),
-  legs: z.array(z.union([walkLegSchema, transitLegSchema])).min(1),
+  legs: z.array(z.union([streetLegSchema, transitLegSchema])).min(1),
 });
 
 /** An itinerary whose legs are validated one by one. */
@@ -117,6 +121,6 @@ export type MotisStop = z.infer<typeof stopSchema>;
 export type MotisCall = z.infer<typeof callSchema>;
 export type MotisLine = z.infer<typeof lineSchema>;
 export type MotisStopTime = z.infer<typeof stopTimeSchema>;
-export type MotisWalkLeg = z.infer<typeof walkLegSchema>;
+export type MotisStreetLeg = z.infer<typeof streetLegSchema>;
 export type MotisTransitLeg = z.infer<typeof transitLegSchema>;
 export type MotisItinerary = z.infer<typeof itinerarySchema>;

@@ -14,6 +14,7 @@ import { journeySchema } from '../../store/persistence/journeySchema';
 import type { DataLayer } from '../DataLayer';
 import type { ProviderQuery } from '../providerQuery';
 import { requestJourneyPage } from './requestJourneyPage';
+import { WALKING_MODES } from '../../domain/journeys/bike';
 
 const COMMUTE_REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -43,6 +44,7 @@ function createCommuteRequest(
     arriveBy: false,
     options,
     via: null,
+    streetModes: WALKING_MODES,
   };
 }
 

@@ -11,6 +11,7 @@ import type { JourneyPage, PlanRequest } from '../../services/TravelProvider';
 import type { DataLayer } from '../DataLayer';
 import type { ProviderQuery } from '../providerQuery';
 import { requestJourneyPage } from './requestJourneyPage';
+import { WALKING_MODES } from '../../domain/journeys/bike';
 
 /** A list planned for "Nu" is planned again when it becomes visible after this long. */
 const CURRENT_PLAN_STALE_TIME_MS = 15 * MINUTE_MS;
@@ -62,7 +63,15 @@ async function resolveSearch(
   }
   const { time, arriveBy, via } = search;
   const dateTime = formatIsoTime(time ?? clock.getCurrentTime());
-  return { from, to, dateTime, arriveBy, options, via };
+  return {
+    from,
+    to,
+    dateTime,
+    arriveBy,
+    options,
+    via,
+    streetModes: { ...WALKING_MODES, ...search.streetModes },
+  };
 }
 
 /** A fetch resolves "Nu" and the current location, and loads the first page. */

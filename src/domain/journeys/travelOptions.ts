@@ -3,7 +3,21 @@ import {
   type Mode,
   type StopReference,
   type TravelOptions,
+  type WalkingSpeed,
 } from '../types';
+
+export const DEFAULT_TRAVEL_OPTIONS: TravelOptions = {
+  excludedModes: [],
+  extraTransferMinutes: 0,
+  walkingSpeed: 'normal',
+  isDirectOnly: false,
+};
+
+export const WALKING_METERS_PER_SECOND: Record<WalkingSpeed, number> = {
+  slow: 0.9,
+  normal: 1.2,
+  fast: 1.5,
+};
 
 export const EXTRA_TRANSFER_MINUTE_CHOICES = [0, 5, 10, 15];
 
@@ -30,6 +44,8 @@ export function countActiveOptions(
   return [
     options.excludedModes.length > 0,
     options.extraTransferMinutes > 0,
+    options.walkingSpeed !== 'normal',
+    options.isDirectOnly,
     via !== null,
   ].filter(Boolean).length;
 }

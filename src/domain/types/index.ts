@@ -4,3 +4,4 @@ export * from './journey';
 export * from './line';
 export * from './location';
 export * from './trip';
+export * from './plan';

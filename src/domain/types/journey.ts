@@ -1,14 +1,6 @@
-import type { Line, Mode, Notice } from './line';
-import type {
-  Coordinates,
-  JourneyEnd,
-  Location,
-  StopReference,
-} from './location';
+import type { Line, Notice } from './line';
+import type { Coordinates, Location, StreetMode } from './location';
 import type { EncodedPolyline, TripStop } from './trip';
-
-export const STREET_MODES = ['walk', 'bike'] as const;
-export type StreetMode = (typeof STREET_MODES)[number];
 
 export interface LegEnd extends Coordinates {
   stopId: string | null;
@@ -83,24 +75,3 @@ export interface Journey {
 
 /** A link supplies only the id of a saved journey. */
 export type JourneyReference = Journey | Pick<Journey, 'id'>;
-
-export interface TravelOptions {
-  excludedModes: Mode[];
-  extraTransferMinutes: number;
-}
-
-/** What the traveller asks for, before "Nu" and the current location are resolved. */
-export interface JourneySearch {
-  from: JourneyEnd;
-  to: JourneyEnd;
-  /** Epoch milliseconds; null means the moment at which the request is sent. */
-  time: number | null;
-  arriveBy: boolean;
-  via: StopReference | null;
-}
-
-export interface RecentPlan {
-  from: JourneyEnd;
-  to: JourneyEnd;
-  usedAt: string;
-}

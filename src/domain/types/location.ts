@@ -49,12 +49,17 @@ export interface SearchResult {
   address: StreetAddress | null;
 }
 
+export const STREET_MODES = ['walk', 'bike'] as const;
+export type StreetMode = (typeof STREET_MODES)[number];
+
 export const PLACE_SLOTS = ['home', 'school', 'work'] as const;
 export type PlaceSlot = (typeof PLACE_SLOTS)[number];
 
 export interface Place {
   slot: PlaceSlot;
   location: Location;
+  /** How the traveller gets between this place and a stop. */
+  streetMode: StreetMode;
   updatedAt: string;
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { PLACE_SLOTS } from '../../domain/types';
+import { PLACE_SLOTS, STREET_MODES, WALKING_SPEEDS } from '../../domain/types';
 import {
   isoTimeSchema,
   locationSchema,
@@ -28,6 +28,7 @@ export const recentStopSchema = storedStopSchema.extend({
 export const placeSchema = z.object({
   slot: z.enum(PLACE_SLOTS),
   location: locationSchema,
+  streetMode: z.enum(STREET_MODES),
   updatedAt: isoTimeSchema,
 });
 
@@ -61,4 +62,6 @@ export const recentPlanSchema = z.object({
 export const travelOptionsSchema = z.object({
   excludedModes: z.array(modeSchema),
   extraTransferMinutes: z.number(),
+  walkingSpeed: z.enum(WALKING_SPEEDS),
+  isDirectOnly: z.boolean(),
 });

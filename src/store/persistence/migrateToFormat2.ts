@@ -41,7 +41,13 @@ function migrateJourney(journey: Fields): Fields {
 }
 
 const MIGRATIONS: Partial<Record<CollectionName, (item: Fields) => Fields>> = {
+  places: place => ({ ...place, streetMode: 'walk' }),
   savedJourneys: migrateJourney,
+  travelOptions: options => ({
+    ...options,
+    walkingSpeed: 'normal',
+    isDirectOnly: false,
+  }),
 };
 
 /** Converts an item of format 1. Can throw for a malformed item. */

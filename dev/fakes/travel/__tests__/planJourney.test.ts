@@ -20,6 +20,7 @@ import { createFakeTravelProvider } from '../createFakeTravelProvider';
 import { getSampleLocation, getSampleStop } from '../sampleData';
 import { SEARCH_RESULTS } from '../searchIndex';
 import { createPlanRequest, createTestProvider } from './requests';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../../src/domain/journeys/travelOptions';
 
 const provider = createTestProvider();
 const locations = SEARCH_RESULTS.map(({ location }) => location);
@@ -130,7 +131,11 @@ test('planJourney with arriveBy returns the last journeys that arrive in time', 
 });
 
 test('planJourney omits excluded modes', async () => {
-  const options = { excludedModes: ['tram', 'bus'], extraTransferMinutes: 0 };
+  const options = {
+    ...DEFAULT_TRAVEL_OPTIONS,
+    excludedModes: ['tram', 'bus'],
+    extraTransferMinutes: 0,
+  };
 
   expect(listModes(await planJourneys({ options }))).toEqual(
     new Set(['walk', 'metro', 'train']),
@@ -138,7 +143,7 @@ test('planJourney omits excluded modes', async () => {
 });
 
 test('planJourney adds extraTransferMinutes to each transfer', async () => {
-  const options = { excludedModes: [], extraTransferMinutes: 10 };
+  const options = { ...DEFAULT_TRAVEL_OPTIONS, extraTransferMinutes: 10 };
 
   const journeys = await planJourneys({ options });
 
@@ -189,7 +194,9 @@ test('refreshJourney returns the planned transit legs when the clock is unchange
   const [journey] = await planJourneys();
 
   expect(await provider.refreshJourney(journey)).toEqual(
-    journey.legs.filter(isTransitLeg),
+    journey.legs
+      .filter(isTransitLeg)
+      .map(leg => ({ ...leg, refreshedAt: null })),
   );
 });
 

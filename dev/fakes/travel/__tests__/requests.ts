@@ -5,6 +5,8 @@ import type {
 import { createIsoTime, parseTestTime } from '../../../testing/factories';
 import { createFakeTravelProvider } from '../createFakeTravelProvider';
 import { getSampleLocation, getSampleStop } from '../sampleData';
+import { WALKING_MODES } from '../../../../src/domain/journeys/bike';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../../src/domain/journeys/travelOptions';
 
 export function createTestProvider(clockTime = '09:58') {
   return createFakeTravelProvider({
@@ -33,7 +35,8 @@ export function createPlanRequest(
     to: getSampleLocation('Domplein 9, Utrecht'),
     dateTime: createIsoTime('09:58'),
     arriveBy: false,
-    options: { excludedModes: [], extraTransferMinutes: 0 },
+    options: DEFAULT_TRAVEL_OPTIONS,
+    streetModes: WALKING_MODES,
     via: null,
     ...overrides,
   };

@@ -1,5 +1,7 @@
 import type { PlanRequest } from '../../../../src/services/TravelProvider';
-import type { Coordinates } from '../../../../src/domain/types';
+import { getParkingMinutes } from '../../../../src/domain/journeys/bike';
+import { getClockTime, MINUTE_MS } from '../../../../src/domain/time/time';
+import type { Stop } from '../../../../src/domain/types';
 import {
   findFirstRun,
   getEffectiveMinute,
@@ -7,12 +9,13 @@ import {
   isCancelled,
   type Run,
 } from '../runs';
-import { estimateWalkMinutes } from '../walking';
+import { estimateStreetMinutes } from '../walking';
 import type { Path, Ride } from './paths';
 
 const MIN_TRANSFER_MINUTES = 2;
 /** Holds a page of hourly journeys on either side of the centre. */
 const WINDOW_RADIUS_MINUTES = 7 * 60;
+const NIGHT_GAP = { startMinute: 30, endMinute: 5 * 60 };
 
 /** A path with one run for each ride. Its minutes include delays and walks. */
 export interface Itinerary {
@@ -22,21 +25,49 @@ export interface Itinerary {
   arrivalMinute: number;
 }
 
-/** Returns the minutes of the walk before each ride, then those of the last walk. */
-function listWalkMinutes(
-  path: Path,
-  from: Coordinates,
-  to: Coordinates,
-): number[] {
-  const starts = [
-    from,
-    ...path.map(ride => ride.route.stopTimes[ride.toIndex].stop),
+/** Returns the minutes of the street leg before each ride, then those of the last one. */
+function listStreetMinutes(path: Path, request: PlanRequest): number[] {
+  const { walkingSpeed } = request.options;
+  const getStop = (ride: Ride, end: 'from' | 'to'): Stop =>
+    ride.route.stopTimes[ride[`${end}Index`]].stop;
+
+  function getEndMinutes(ride: Ride, end: 'from' | 'to'): number {
+    const stop = getStop(ride, end);
+    const mode = request.streetModes[end];
+    const minutes = estimateStreetMinutes(
+      request[end],
+      stop,
+      mode,
+      walkingSpeed,
+    );
+    return mode === 'bike' && minutes > 0
+      ? minutes + getParkingMinutes(ride.route.definition.mode, stop.name)
+      : minutes;
+  }
+
+  return [
+    getEndMinutes(path[0], 'from'),
+    ...path
+      .slice(1)
+      .map((ride, index) =>
+        estimateStreetMinutes(
+          getStop(path[index], 'to'),
+          getStop(ride, 'from'),
+          'walk',
+          walkingSpeed,
+        ),
+      ),
+    getEndMinutes(path[path.length - 1], 'to'),
   ];
-  const ends = [
-    ...path.map(ride => ride.route.stopTimes[ride.fromIndex].stop),
-    to,
-  ];
-  return starts.map((start, index) => estimateWalkMinutes(start, ends[index]));
+}
+
+/** The sample lines run all night, for the boards; journeys leave a gap as real ones do. */
+function isInNightGap({ departureMinute }: Itinerary): boolean {
+  const { hour, minute } = getClockTime(departureMinute * MINUTE_MS);
+  const minuteOfDay = hour * 60 + minute;
+  return (
+    minuteOfDay >= NIGHT_GAP.startMinute && minuteOfDay < NIGHT_GAP.endMinute
+  );
 }
 
 function getDepartureOffset({ route, fromIndex }: Ride): number {
@@ -62,18 +93,19 @@ function findOperatingRun(
 
 function schedulePath(
   path: Path,
-  { from, to, options }: PlanRequest,
+  request: PlanRequest,
   centreMinute: number,
   now: number,
 ): Itinerary[] {
-  const walkMinutes = listWalkMinutes(path, from, to);
-  const transferMinutes = MIN_TRANSFER_MINUTES + options.extraTransferMinutes;
+  const streetMinutes = listStreetMinutes(path, request);
+  const transferMinutes =
+    MIN_TRANSFER_MINUTES + request.options.extraTransferMinutes;
 
   function findItinerary(earliestMinute: number): Itinerary {
     const runs: Run[] = [];
     let minute = earliestMinute;
     path.forEach((ride, index) => {
-      minute += walkMinutes[index] + (index > 0 ? transferMinutes : 0);
+      minute += streetMinutes[index] + (index > 0 ? transferMinutes : 0);
       const run = findOperatingRun(ride, minute, now);
       runs.push(run);
       minute = getEffectiveMinute(
@@ -88,8 +120,8 @@ function schedulePath(
     return {
       path,
       runs,
-      departureMinute: boardingMinute - walkMinutes[0],
-      arrivalMinute: minute + walkMinutes[path.length],
+      departureMinute: boardingMinute - streetMinutes[0],
+      arrivalMinute: minute + streetMinutes[path.length],
     };
   }
 
@@ -123,6 +155,7 @@ export function listItineraries(
 ): Itinerary[] {
   const latestFirst = paths
     .flatMap(path => schedulePath(path, request, centreMinute, now))
+    .filter(itinerary => !isInNightGap(itinerary))
     .sort(
       (first, second) =>
         second.departureMinute - first.departureMinute ||

@@ -7,11 +7,13 @@ import type {
   Location,
   TransitLeg,
   StreetLeg,
+  StreetMode,
 } from '../../../../src/domain/types';
 import { findRunByTripId, formatMinute, type Run } from '../runs';
 import { createTrip } from '../trips';
-import { estimateWalkMeters, estimateWalkMinutes } from '../walking';
+import { estimateStreetMinutes, estimateWalkMeters } from '../walking';
 import type { Itinerary } from './itineraries';
+import type { PlanRequest } from '../../../../src/services/TravelProvider';
 
 type WalkEnd = Omit<Location, 'type'>;
 
@@ -58,20 +60,23 @@ function createTransitLeg(
   };
 }
 
-function createWalkLeg(
+function createStreetLeg(
   from: WalkEnd,
   to: WalkEnd,
+  mode: StreetMode,
   startMinute: number,
+  { options }: PlanRequest,
 ): StreetLeg {
+  const minutes = estimateStreetMinutes(from, to, mode, options.walkingSpeed);
   return {
-    mode: 'walk',
+    mode,
     fromName: from.label,
     toName: to.label,
     from: { stopId: from.stopId, lat: from.lat, lon: from.lon },
     to: { stopId: to.stopId, lat: to.lat, lon: to.lon },
     depPlanned: formatMinute(startMinute),
     depExpected: null,
-    arrPlanned: formatMinute(startMinute + estimateWalkMinutes(from, to)),
+    arrPlanned: formatMinute(startMinute + minutes),
     arrExpected: null,
     walkMeters: estimateWalkMeters(from, to),
     parkingMinutes: 0,
@@ -80,25 +85,30 @@ function createWalkLeg(
   };
 }
 
-/** Every walk starts at `departureMinute`; createJourney aligns it with the vehicles. */
+/** Every street leg starts at `departureMinute`; createJourney aligns it with the vehicles. */
 export function createLegs(
   { path, runs, departureMinute }: Itinerary,
-  from: Location,
-  to: Location,
+  request: PlanRequest,
 ): Leg[] {
-  if (path.length === 0) {
-    return [createWalkLeg(from, to, departureMinute)];
-  }
+  const { from, to, streetModes } = request;
   const legs: Leg[] = [];
   let walkStart: WalkEnd = from;
   path.forEach(({ fromIndex, toIndex }, index) => {
     const leg = createTransitLeg(runs[index], fromIndex, toIndex);
     const walkEnd = { ...leg.from, label: leg.fromName };
-    legs.push(createWalkLeg(walkStart, walkEnd, departureMinute), leg);
+    const mode = index === 0 ? streetModes.from : 'walk';
+    legs.push(
+      createStreetLeg(walkStart, walkEnd, mode, departureMinute, request),
+      leg,
+    );
     walkStart = { ...leg.to, label: leg.toName };
   });
-  legs.push(createWalkLeg(walkStart, to, departureMinute));
-  return legs.filter(leg => isTransitLeg(leg) || leg.walkMeters !== 0);
+  legs.push(
+    createStreetLeg(walkStart, to, streetModes.to, departureMinute, request),
+  );
+  return legs.filter(
+    leg => isTransitLeg(leg) || leg.walkMeters !== 0 || path.length === 0,
+  );
 }
 
 export function refreshLegs(journey: Journey, now: number): TransitLeg[] {

@@ -1,13 +1,18 @@
-import type { Coordinates, Mode, Stop } from '../../../../src/domain/types';
+import type {
+  Coordinates,
+  Stop,
+  StreetMode,
+  TravelOptions,
+} from '../../../../src/domain/types';
 import { STOPS } from '../network';
 import { getRouteStops, type Route } from '../routes';
-import { estimateWalkMinutes } from '../walking';
+import { estimateStreetMinutes } from '../walking';
 
 export const MAX_TRANSFER_WALK_MINUTES = 4;
 const SEARCH_COUNT = 6;
 
 // Costs are in minutes of riding.
-const WALK_MINUTE_COST = 1.8;
+const MINUTE_COSTS = { walk: 1.8, bike: 1.4 };
 const BOARDING_COST = 8;
 const ROUTE_REUSE_COST = 7;
 
@@ -22,7 +27,8 @@ export type Path = Ride[];
 
 export interface PathEnd {
   position: Coordinates;
-  maxWalkMinutes: number;
+  mode: StreetMode;
+  maxMinutes: number;
 }
 
 interface Walk {
@@ -35,19 +41,23 @@ interface Candidate {
   cost: number;
 }
 
-function listWalks({ position, maxWalkMinutes }: PathEnd): Walk[] {
-  return STOPS.filter(
-    stop => estimateWalkMinutes(position, stop) <= maxWalkMinutes,
-  ).map(stop => ({
+function listWalks({ position, mode, maxMinutes }: PathEnd): Walk[] {
+  const getMinutes = (stop: Stop): number =>
+    estimateStreetMinutes(position, stop, mode, 'normal');
+  return STOPS.filter(stop => getMinutes(stop) <= maxMinutes).map(stop => ({
     stop,
-    cost: estimateWalkMinutes(position, stop) * WALK_MINUTE_COST,
+    cost: getMinutes(stop) * MINUTE_COSTS[mode],
   }));
 }
 
 const TRANSFER_WALKS_BY_STOP_ID = Object.fromEntries(
   STOPS.map(stop => [
     stop.id,
-    listWalks({ position: stop, maxWalkMinutes: MAX_TRANSFER_WALK_MINUTES }),
+    listWalks({
+      position: stop,
+      mode: 'walk',
+      maxMinutes: MAX_TRANSFER_WALK_MINUTES,
+    }),
   ]),
 );
 
@@ -55,6 +65,7 @@ const TRANSFER_WALKS_BY_STOP_ID = Object.fromEntries(
 function findCheapestPaths(
   accessWalks: Walk[],
   getBoardingCost: (route: Route) => number,
+  isDirectOnly: boolean,
 ): Map<Stop, Candidate> {
   const candidates = new Map<Stop, Candidate>();
   const queue = new Map<Stop, Candidate>();
@@ -81,6 +92,9 @@ function findCheapestPaths(
   }
 
   accessWalks.forEach(walk => relaxRides({ path: [], cost: 0 }, walk));
+  if (isDirectOnly) {
+    return candidates;
+  }
   // Map.forEach also visits the entries that are added during the iteration.
   queue.forEach((candidate, stop) => {
     queue.delete(stop);
@@ -92,9 +106,14 @@ function findCheapestPaths(
 }
 
 function getDirectWalkCost(from: PathEnd, to: PathEnd): number {
-  const minutes = estimateWalkMinutes(from.position, to.position);
-  return minutes <= from.maxWalkMinutes + to.maxWalkMinutes
-    ? minutes * WALK_MINUTE_COST
+  const minutes = estimateStreetMinutes(
+    from.position,
+    to.position,
+    'walk',
+    'normal',
+  );
+  return minutes <= from.maxMinutes + to.maxMinutes
+    ? minutes * MINUTE_COSTS.walk
     : Infinity;
 }
 
@@ -105,7 +124,7 @@ function getDirectWalkCost(from: PathEnd, to: PathEnd): number {
 export function findPaths(
   from: PathEnd,
   to: PathEnd,
-  excludedModes: Mode[],
+  { excludedModes, isDirectOnly }: TravelOptions,
 ): Path[] {
   const accessWalks = listWalks(from);
   const egressWalks = listWalks(to);
@@ -117,7 +136,11 @@ export function findPaths(
 
   const paths: Path[] = [];
   while (paths.length < SEARCH_COUNT) {
-    const candidates = findCheapestPaths(accessWalks, getBoardingCost);
+    const candidates = findCheapestPaths(
+      accessWalks,
+      getBoardingCost,
+      isDirectOnly,
+    );
     let best: Candidate = { path: [], cost: getDirectWalkCost(from, to) };
     for (const walk of egressWalks) {
       const candidate = candidates.get(walk.stop);

@@ -4,17 +4,29 @@ import type {
   JourneyPageCursor,
   PlanRequest,
 } from '../../../../src/services/TravelProvider';
-import { createJourney } from '../../../../src/domain/journeys/journey';
+import { addParkingTime } from '../../../../src/domain/journeys/bike';
+import {
+  hasVehicle,
+  MAX_STREET_JOURNEY_MINUTES,
+  selectCompetitiveJourneys,
+  sortJourneys,
+} from '../../../../src/domain/journeys/sensibleJourneys';
+import {
+  createJourney,
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
+} from '../../../../src/domain/journeys/journey';
 import { JOURNEY_PAGE_SIZE } from '../../../../src/domain/limits';
 import { formatIsoTime } from '../../../../src/domain/time/time';
 import type {
   Coordinates,
   Journey,
   Location,
+  StreetMode,
 } from '../../../../src/domain/types';
 import { resolveStop, STOPS } from '../network';
 import { getEpochMinute } from '../runs';
-import { estimateWalkMinutes } from '../walking';
+import { estimateStreetMinutes, estimateWalkMinutes } from '../walking';
 import { listItineraries, type Itinerary } from './itineraries';
 import { createLegs } from './legs';
 import {
@@ -44,35 +56,42 @@ function resolveLocation(location: Location): Location {
   return { ...location, stopId: id, lat, lon };
 }
 
-function createPathEnd(position: Coordinates): PathEnd {
+function createPathEnd(position: Coordinates, mode: StreetMode): PathEnd {
   const nearestStopMinutes = Math.min(
     ...STOPS.map(stop => estimateWalkMinutes(position, stop)),
   );
   return {
     position,
-    maxWalkMinutes: Math.min(
+    mode,
+    maxMinutes: Math.min(
       nearestStopMinutes + MAX_EXTRA_WALK_MINUTES,
       MAX_WALK_MINUTES,
     ),
   };
 }
 
-function findRequestedPaths({ from, to, via, options }: PlanRequest): Path[] {
-  const { excludedModes } = options;
-  const origin = createPathEnd(from);
-  const destination = createPathEnd(to);
+function findRequestedPaths({
+  from,
+  to,
+  via,
+  options,
+  streetModes,
+}: PlanRequest): Path[] {
+  const origin = createPathEnd(from, streetModes.from);
+  const destination = createPathEnd(to, streetModes.to);
   if (via === null) {
-    return findPaths(origin, destination, excludedModes);
+    return findPaths(origin, destination, options);
   }
-  const viaEnd = {
+  const viaEnd: PathEnd = {
     position: resolveStop(via),
-    maxWalkMinutes: MAX_TRANSFER_WALK_MINUTES,
+    mode: 'walk',
+    maxMinutes: MAX_TRANSFER_WALK_MINUTES,
   };
-  const firstPaths = findPaths(origin, viaEnd, excludedModes).slice(
+  const firstPaths = findPaths(origin, viaEnd, options).slice(
     0,
     VIA_ALTERNATIVE_COUNT,
   );
-  const secondPaths = findPaths(viaEnd, destination, excludedModes).slice(
+  const secondPaths = findPaths(viaEnd, destination, options).slice(
     0,
     VIA_ALTERNATIVE_COUNT,
   );
@@ -85,16 +104,24 @@ function getRequestedMinute({ dateTime }: PlanRequest): number {
   return getEpochMinute(Date.parse(dateTime));
 }
 
-function createWalkItinerary(request: PlanRequest): Itinerary {
-  const walkMinutes = estimateWalkMinutes(request.from, request.to);
+/** Returns the walk or the ride for the whole way, when it is short enough. */
+function listStreetJourneys(request: PlanRequest, now: number): Journey[] {
+  const { from, to, via, arriveBy, options, streetModes } = request;
+  const mode = streetModes.from === 'bike' ? 'bike' : streetModes.to;
+  const minutes = estimateStreetMinutes(from, to, mode, options.walkingSpeed);
+  if (via !== null || minutes > MAX_STREET_JOURNEY_MINUTES) {
+    return [];
+  }
   const departureMinute =
-    getRequestedMinute(request) - (request.arriveBy ? walkMinutes : 0);
-  return {
-    path: [],
-    runs: [],
-    departureMinute,
-    arrivalMinute: departureMinute + walkMinutes,
-  };
+    getRequestedMinute(request) - (arriveBy ? minutes : 0);
+  const arrivalMinute = departureMinute + minutes;
+  return [
+    buildJourney(
+      { path: [], runs: [], departureMinute, arrivalMinute },
+      { ...request, streetModes: { from: mode, to: mode } },
+      now,
+    ),
+  ];
 }
 
 function selectItineraries(
@@ -124,14 +151,15 @@ function selectItineraries(
 
 function buildJourney(
   itinerary: Itinerary,
-  { from, to }: PlanRequest,
+  request: PlanRequest,
   now: number,
 ): Journey {
+  const { from, to, arriveBy } = request;
   const refreshedAt = formatIsoTime(now);
   return createJourney({
     from,
     to,
-    legs: createLegs(itinerary, from, to).map(leg =>
+    legs: addParkingTime(createLegs(itinerary, request), arriveBy).map(leg =>
       isTransitLeg(leg) ? { ...leg, refreshedAt } : leg,
     ),
     lastRefreshedAt: refreshedAt,
@@ -145,6 +173,26 @@ function createCursor(
   return { direction, providerCursor: String(minute), surplusJourneys: [] };
 }
 
+function createPage(journeys: Journey[]): JourneyPage {
+  const minutes = journeys
+    .filter(hasVehicle)
+    .map(journey => getEpochMinute(getJourneyDepartureTime(journey)));
+  return minutes.length === 0
+    ? { ...EMPTY_JOURNEY_PAGE, journeys }
+    : {
+        journeys,
+        earlierCursor: createCursor('earlier', Math.min(...minutes)),
+        laterCursor: createCursor('later', Math.max(...minutes) + 1),
+      };
+}
+
+function selectEarliestArrival(journeys: Journey[]): Journey[] {
+  const arrivalTime = Math.min(...journeys.map(getJourneyArrivalTime));
+  return journeys
+    .filter(journey => getJourneyArrivalTime(journey) === arrivalTime)
+    .slice(-1);
+}
+
 export function planJourney(
   unresolvedRequest: PlanRequest,
   cursor: JourneyPageCursor | null,
@@ -155,25 +203,22 @@ export function planJourney(
     from: resolveLocation(unresolvedRequest.from),
     to: resolveLocation(unresolvedRequest.to),
   };
-  const paths = findRequestedPaths(request);
-  if (paths.length === 0) {
-    return EMPTY_JOURNEY_PAGE;
+  const paths = findRequestedPaths(request).filter(path => path.length > 0);
+  const transitJourneys = selectItineraries(paths, request, cursor, now).map(
+    itinerary => buildJourney(itinerary, request, now),
+  );
+  const streetJourneys = selectCompetitiveJourneys(
+    cursor ? [] : listStreetJourneys(request, now),
+    transitJourneys,
+    request.arriveBy,
+  );
+  const journeys = sortJourneys([...streetJourneys, ...transitJourneys]);
+  if (request.isEarliestOnly) {
+    return { ...EMPTY_JOURNEY_PAGE, journeys: selectEarliestArrival(journeys) };
   }
-  const transitPaths = paths.filter(path => path.length > 0);
-  if (transitPaths.length === 0) {
-    const walk = buildJourney(createWalkItinerary(request), request, now);
-    return { ...EMPTY_JOURNEY_PAGE, journeys: [walk] };
-  }
-  const itineraries = selectItineraries(transitPaths, request, cursor, now);
-  if (itineraries.length === 0) {
-    return EMPTY_JOURNEY_PAGE;
-  }
-  const minutes = itineraries.map(({ departureMinute }) => departureMinute);
-  return {
-    journeys: itineraries.map(itinerary =>
-      buildJourney(itinerary, request, now),
-    ),
-    earlierCursor: createCursor('earlier', Math.min(...minutes)),
-    laterCursor: createCursor('later', Math.max(...minutes) + 1),
-  };
+  return createPage(
+    request.arriveBy
+      ? journeys.slice(-JOURNEY_PAGE_SIZE)
+      : journeys.slice(0, JOURNEY_PAGE_SIZE),
+  );
 }

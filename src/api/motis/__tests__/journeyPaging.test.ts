@@ -5,7 +5,7 @@ import {
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { formatIsoTime, MINUTE_MS } from '../../../domain/time/time';
-import { getJourneyPage } from '../journeyPaging';
+import { getAdjacentJourneyPage, getFirstJourneyPage } from '../journeyPaging';
 
 const TIMETABLE = Array.from({ length: 100 }, (_value, index) => {
   const time = parseTestTime('06:00') + index * 5 * MINUTE_MS;
@@ -16,6 +16,12 @@ const TIMETABLE = Array.from({ length: 100 }, (_value, index) => {
     }),
   ]);
 });
+
+function getJourneyPage(loadBatch, cursor, arriveBy) {
+  return cursor
+    ? getAdjacentJourneyPage(loadBatch, cursor)
+    : getFirstJourneyPage(loadBatch, arriveBy, () => true);
+}
 
 function getDepartureTimes(journeys) {
   return journeys.map(journey => journey.departure);

@@ -7,6 +7,8 @@ import type {
   BoardRequest,
   PlanRequest,
 } from '../../../services/TravelProvider';
+import { WALKING_MODES } from '../../../domain/journeys/bike';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../domain/journeys/travelOptions';
 
 export const DELFT = { lat: 52.0065, lon: 4.3565 };
 export const ROTTERDAM = { lat: 51.9244, lon: 4.4697 };
@@ -150,7 +152,8 @@ export function createPlanRequest(overrides = {}): PlanRequest {
     to: createLocation({ label: 'Weena 1, Rotterdam', ...ROTTERDAM }),
     dateTime: createIsoTime('10:00'),
     arriveBy: false,
-    options: { excludedModes: [], extraTransferMinutes: 0 },
+    options: DEFAULT_TRAVEL_OPTIONS,
+    streetModes: WALKING_MODES,
     via: null,
     ...overrides,
   };

@@ -13,6 +13,7 @@ import {
   createPlanResponse,
   DELFT_STOP,
 } from './motisFactories';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../domain/journeys/travelOptions';
 
 const TRANSFER_LEGS = [
   createMotisWalk('09:45', '10:00'),
@@ -65,7 +66,7 @@ describe('a journey', () => {
   });
 
   test('excludes the extra transfer time from its transfer walk only', () => {
-    const options = { excludedModes: [], extraTransferMinutes: 10 };
+    const options = { ...DEFAULT_TRAVEL_OPTIONS, extraTransferMinutes: 10 };
     const walks = parseJourney(TRANSFER_LEGS, { options }).legs.filter(
       leg => leg.mode === 'walk',
     );

@@ -11,6 +11,7 @@ import {
   GRONINGEN,
   moveNorth,
 } from './motisFactories';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../domain/journeys/travelOptions';
 
 const context = setUpProvider();
 const STOP_END = createLocation({
@@ -44,6 +45,7 @@ test('planJourney sends coordinates, the UTC time and 30-minute access walks', a
       joinInterlinedLegs: 'false',
       maxPreTransitTime: '1800',
       maxPostTransitTime: '1800',
+      maxDirectTime: '3600',
       language: 'nl',
     },
   );
@@ -58,7 +60,11 @@ test('planJourney sends the ids of a stop end and a via stop', async () => {
 });
 
 test('planJourney sends the travel options', async () => {
-  const options = { excludedModes: ['bus', 'train'], extraTransferMinutes: 5 };
+  const options = {
+    ...DEFAULT_TRAVEL_OPTIONS,
+    excludedModes: ['bus', 'train'],
+    extraTransferMinutes: 5,
+  };
   expect(await getPlanQuery({ options })).toMatchObject({
     transitModes: 'TRAM,SUBWAY,FERRY',
     additionalTransferTime: '5',

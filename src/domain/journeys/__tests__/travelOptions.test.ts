@@ -1,9 +1,13 @@
 import { createStop } from '../../../../dev/testing/factories';
-import { countActiveOptions, toggleMode } from '../travelOptions';
+import {
+  DEFAULT_TRAVEL_OPTIONS,
+  countActiveOptions,
+  toggleMode,
+} from '../travelOptions';
 import type { Mode } from '../../types';
 
 function createOptions(excludedModes: Mode[], extraTransferMinutes = 0) {
-  return { excludedModes, extraTransferMinutes };
+  return { ...DEFAULT_TRAVEL_OPTIONS, excludedModes, extraTransferMinutes };
 }
 
 test('toggleMode adds an included mode to excludedModes in a fixed order', () => {

@@ -11,6 +11,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { HOUR_MS } from '../../../domain/time/time';
 import type { JourneyEnd } from '../../../domain/types';
 import { loadUserData } from '../../../store';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../domain/journeys/travelOptions';
 
 const PLAN_RECENT = { press: /Domplein 9/ };
 
@@ -105,7 +106,13 @@ test('"Zoek zonder reisopties" finds the journeys that the options exclude', asy
   const { runSteps } = await renderApp({
     link: RESULTS_LINK,
     userData: {
-      travelOptions: [{ excludedModes: ['train'], extraTransferMinutes: 0 }],
+      travelOptions: [
+        {
+          ...DEFAULT_TRAVEL_OPTIONS,
+          excludedModes: ['train'],
+          extraTransferMinutes: 0,
+        },
+      ],
     },
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ADD_VIA_STEPS } from '../../../../dev/scenarios/planner';
 import { renderPlanner } from './renderPlanner';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../../domain/journeys/travelOptions';
 
 test('applied options are sent with a request after a restart', async () => {
   const { runSteps, restartApp, submitPlan } = await renderPlanner();
@@ -15,6 +16,7 @@ test('applied options are sent with a request after a restart', async () => {
   await runSteps([{ press: 'Werk' }, { waitFor: 'Reisopties, 2 actief' }]);
 
   expect((await submitPlan())?.options).toEqual({
+    ...DEFAULT_TRAVEL_OPTIONS,
     excludedModes: ['bus'],
     extraTransferMinutes: 5,
   });

@@ -1,0 +1,43 @@
+import { formatIsoTime, MINUTE_MS } from '../time/time';
+import type { Leg, StreetModes } from '../types';
+
+export const WALKING_MODES: StreetModes = { from: 'walk', to: 'walk' };
+export const STATION_PARKING_MINUTES = 5;
+export const DEFAULT_PARKING_MINUTES = 1;
+
+/** A bus, tram or metro stop at a station shares that station's bike park. */
+const STATION_NAME_PATTERN = /\b(station|centraal)\b/i;
+
+export function getParkingMinutes(
+  vehicleMode: Leg['mode'] | undefined,
+  stopName = '',
+): number {
+  return vehicleMode === 'train' || STATION_NAME_PATTERN.test(stopName)
+    ? STATION_PARKING_MINUTES
+    : DEFAULT_PARKING_MINUTES;
+}
+
+/** Lengthens each bike leg by its parking time, at its start when the arrival is fixed. */
+export function addParkingTime(legs: Leg[], arriveBy: boolean): Leg[] {
+  return legs.map((leg, index) => {
+    if (leg.mode !== 'bike') {
+      return leg;
+    }
+    const previousLeg: Leg | undefined = legs[index - 1];
+    const nextLeg: Leg | undefined = legs[index + 1];
+    const parkingMinutes = nextLeg
+      ? getParkingMinutes(nextLeg.mode, nextLeg.fromName)
+      : getParkingMinutes(previousLeg?.mode, previousLeg?.toName);
+    const timeField = arriveBy ? 'depPlanned' : 'arrPlanned';
+    const offsetMs = (arriveBy ? -parkingMinutes : parkingMinutes) * MINUTE_MS;
+    const time = formatIsoTime(Date.parse(leg[timeField]) + offsetMs);
+    return { ...leg, parkingMinutes, [timeField]: time };
+  });
+}
+
+export function getStreetModes(legs: Leg[]): StreetModes {
+  return {
+    from: legs.at(0)?.mode === 'bike' ? 'bike' : 'walk',
+    to: legs.at(-1)?.mode === 'bike' ? 'bike' : 'walk',
+  };
+}

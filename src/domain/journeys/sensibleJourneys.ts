@@ -1,0 +1,91 @@
+import { MINUTE_MS } from '../time/time';
+import type { Journey } from '../types';
+import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
+import { isJourneyFeasible } from './journeyStatus';
+import { calculateLegMinutes, isTransitLeg } from './leg';
+
+export const MAX_STREET_JOURNEY_MINUTES = 60;
+const MIN_WALK_SAVING_MINUTES = 10;
+/** Walking or cycling the whole way is listed unless another journey saves more. */
+const MAX_STREET_JOURNEY_TIME_LOSS_MS = 10 * MINUTE_MS;
+
+export function hasVehicle({ legs }: Journey): boolean {
+  return legs.some(isTransitLeg);
+}
+
+/** Sorts by expected departure, then by expected arrival. */
+export function sortJourneys(journeys: Journey[]): Journey[] {
+  return [...journeys].sort(
+    (first, second) =>
+      getJourneyDepartureTime(first) - getJourneyDepartureTime(second) ||
+      getJourneyArrivalTime(first) - getJourneyArrivalTime(second),
+  );
+}
+
+/** Returns those of `streetJourneys` that compete with every other journey. */
+export function selectCompetitiveJourneys(
+  streetJourneys: Journey[],
+  transitJourneys: Journey[],
+  arriveBy: boolean,
+): Journey[] {
+  const getCostMs = (journey: Journey): number =>
+    arriveBy
+      ? -getJourneyDepartureTime(journey)
+      : getJourneyArrivalTime(journey);
+  const minCostMs = Math.min(
+    ...[...streetJourneys, ...transitJourneys].map(getCostMs),
+  );
+  return streetJourneys.filter(
+    journey =>
+      getCostMs(journey) - minCostMs <= MAX_STREET_JOURNEY_TIME_LOSS_MS,
+  );
+}
+
+interface JourneyCost {
+  departureTime: number;
+  arrivalTime: number;
+  walkMinutes: number;
+}
+
+function getJourneyCost(journey: Journey): JourneyCost {
+  return {
+    departureTime: getJourneyDepartureTime(journey),
+    arrivalTime: getJourneyArrivalTime(journey),
+    walkMinutes: journey.legs
+      .filter(leg => leg.mode === 'walk')
+      .reduce((total, leg) => total + calculateLegMinutes(leg), 0),
+  };
+}
+
+/**
+ * Omits a journey by public transport when a feasible one leaves no earlier,
+ * arrives no later and walks at least MIN_WALK_SAVING_MINUTES less.
+ */
+export function omitNeedlessWalks(journeys: Journey[]): Journey[] {
+  const latestFirst = journeys
+    .filter(hasVehicle)
+    .map(journey => ({ journey, ...getJourneyCost(journey) }))
+    .sort(
+      (first, second) =>
+        second.departureTime - first.departureTime ||
+        first.walkMinutes - second.walkMinutes,
+    );
+  // Indexed by walk minutes: the earliest arrival of the journeys visited so far.
+  const arrivalTimes: number[] = [];
+  const omittedJourneys = new Set<Journey>();
+  for (const { journey, arrivalTime, walkMinutes } of latestFirst) {
+    const isDominated = arrivalTimes.some(
+      (time, minutes) =>
+        time <= arrivalTime && walkMinutes - minutes >= MIN_WALK_SAVING_MINUTES,
+    );
+    if (isDominated) {
+      omittedJourneys.add(journey);
+    } else if (isJourneyFeasible(journey.legs)) {
+      arrivalTimes[walkMinutes] = Math.min(
+        arrivalTimes[walkMinutes] ?? Infinity,
+        arrivalTime,
+      );
+    }
+  }
+  return journeys.filter(journey => !omittedJourneys.has(journey));
+}
