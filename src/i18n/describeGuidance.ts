@@ -1,74 +1,148 @@
+import { getFallback } from '../domain/journeys/fallbacks';
 import { countRemainingStops } from '../domain/journeys/guidance';
-import type { JourneyStatus } from '../domain/journeys/journeyStatus';
-import type { JourneyStep } from '../domain/journeys/journeySteps';
-import { getLegArrivalTime } from '../domain/journeys/leg';
-import type { TransitLeg } from '../domain/types';
-import { joinCaptionParts, lowercaseFirstLetter } from './formatText';
-import { formatDuration } from './formatTime';
 import {
+  listJourneyStatuses,
+  type JourneyStatus,
+} from '../domain/journeys/journeyStatus';
+import type { JourneyStep } from '../domain/journeys/journeySteps';
+import {
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isTransitLeg,
+} from '../domain/journeys/leg';
+import type {
+  Fallback,
+  Journey,
+  TransitLeg,
+  WalkingSpeed,
+} from '../domain/types';
+import { formatTimeUntil, getArrivalPlatformFields } from './formatJourney';
+import { createStatusTag, type StatusTag } from './formatJourneyStatus';
+import { formatLegEndName, formatStreetLegParts } from './formatLeg';
+import { joinCaptionParts, lowercaseFirstLetter } from './formatText';
+import { formatClockTime, formatDuration } from './formatTime';
+import {
+  formatConditions,
   formatLineDestination,
   formatLineName,
   formatPlatform,
   type PlatformFields,
 } from './formatTransit';
 import { i18n } from './i18n';
-import { formatTimeUntil, getArrivalPlatformFields } from './formatJourney';
-import { createStatusTag } from './formatJourneyStatus';
+
+/** The wording of a step that holds at any time. */
+export interface StepText {
+  text: string;
+  caption: string | null;
+  platform: PlatformFields | null;
+}
 
 export interface GuidanceText {
   title: string;
   caption: string;
 }
 
-function appendPlatform(text: string, fields: PlatformFields): string {
-  const platform = formatPlatform(fields);
-  return joinCaptionParts([text, platform && lowercaseFirstLetter(platform)]);
+/** The statuses of its leg that each kind of step shows, most serious first. */
+const STATUS_KINDS_BY_STEP_KIND: Record<
+  JourneyStep['kind'],
+  JourneyStatus['kind'][]
+> = {
+  depart: [],
+  board: ['cancelled', 'boardingSkipped', 'missedTransfer', 'tightTransfer'],
+  staySeated: ['cancelled'],
+  alight: ['cancelled', 'alightingSkipped'],
+  arrive: [],
+};
+
+export function describeStep({ kind, leg }: JourneyStep): StepText {
+  const name = formatLegEndName(leg, 'to');
+  switch (kind) {
+    case 'depart':
+    case 'arrive':
+      return {
+        text: i18n.t(
+          kind === 'depart' ? `guidance.goTo.${leg.mode}` : 'guidance.arriveAt',
+          { name },
+        ),
+        caption: joinCaptionParts(formatStreetLegParts(leg)),
+        platform: null,
+      };
+    case 'board':
+      return {
+        text: formatLineDestination(leg, leg.direction),
+        caption: i18n.t('guidance.from', { name: leg.fromName }),
+        platform: leg,
+      };
+    case 'staySeated':
+      return {
+        text: i18n.t('transit.staySeated'),
+        caption: i18n.t('guidance.continuesAs', {
+          name: leg.fromName,
+          line: formatLineDestination(leg, leg.direction),
+        }),
+        platform: null,
+      };
+    case 'alight':
+      return {
+        text: i18n.t('guidance.alightAt', { name }),
+        caption: null,
+        platform: getArrivalPlatformFields(leg),
+      };
+  }
+}
+
+function formatLowercasePlatform(fields: PlatformFields): string {
+  return lowercaseFirstLetter(formatPlatform(fields) ?? '');
 }
 
 function describeAlighting(leg: TransitLeg, now: number): GuidanceText {
   const stopCount = countRemainingStops(leg, now);
-  const name = appendPlatform(leg.toName, getArrivalPlatformFields(leg));
-  if (stopCount > 1) {
-    return {
-      title: i18n.t('guidance.alightAfterStops', { stopCount }),
-      caption: name,
-    };
-  }
-  const countdown = formatTimeUntil(getLegArrivalTime(leg), now);
-  return {
-    title: i18n.t('guidance.alight', { countdown }),
-    caption: i18n.t('guidance.nextStop', { name }),
-  };
+  const time = getLegArrivalTime(leg);
+  const name = joinCaptionParts([
+    leg.toName,
+    formatClockTime(time),
+    formatLowercasePlatform(getArrivalPlatformFields(leg)),
+  ]);
+  return stopCount > 1
+    ? {
+        title: i18n.t('guidance.alightAfterStops', { stopCount }),
+        caption: name,
+      }
+    : {
+        title: i18n.t('guidance.alight', {
+          countdown: formatTimeUntil(time, now),
+        }),
+        caption: i18n.t('guidance.nextStop', { name }),
+      };
 }
 
-export function describeStep(
-  { kind, leg, time }: JourneyStep,
+/** Returns what to do at `now`, for the step that is next. */
+export function describeInstruction(
+  step: JourneyStep,
   now: number,
 ): GuidanceText {
+  const { kind, leg, time } = step;
+  const { text, caption } = describeStep(step);
   const countdown = formatTimeUntil(time, now);
   switch (kind) {
     case 'depart':
     case 'arrive':
       return {
         title: i18n.t(`guidance.${kind}`, { countdown }),
-        caption: i18n.t('guidance.walkTo', { name: leg.toName }),
+        caption: i18n.t(`guidance.goTo.${leg.mode}`, {
+          name: formatLegEndName(leg, 'to'),
+        }),
       };
     case 'board':
       return {
-        title: appendPlatform(i18n.t('guidance.board', { countdown }), leg),
-        caption: [
-          formatLineDestination(leg, leg.direction),
-          i18n.t('guidance.from', { name: leg.fromName }),
-        ].join('\n'),
+        title: joinCaptionParts([
+          i18n.t('guidance.board', { countdown }),
+          formatLowercasePlatform(leg),
+        ]),
+        caption: [text, caption].join('\n'),
       };
     case 'staySeated':
-      return {
-        title: i18n.t('transit.staySeated'),
-        caption: i18n.t('guidance.continuesAs', {
-          name: leg.fromName,
-          line: formatLineDestination(leg, leg.direction),
-        }),
-      };
+      return { title: text, caption: caption ?? '' };
     case 'alight':
       return describeAlighting(leg, now);
   }
@@ -89,4 +163,76 @@ export function describeBlockingStatus(status: JourneyStatus): GuidanceText {
       stopName: status.leg.fromName,
     }),
   };
+}
+
+export function createConditionTags(leg: TransitLeg): StatusTag[] {
+  return formatConditions(leg).map(({ text, severity }) => ({
+    label: text,
+    severity,
+  }));
+}
+
+/** Returns the warnings about `step` itself, most serious first. */
+export function listStepWarnings(
+  { legs }: Journey,
+  step: JourneyStep,
+  walkingSpeed: WalkingSpeed,
+): StatusTag[] {
+  const statuses = listJourneyStatuses(legs, walkingSpeed).filter(
+    ({ legIndex }) => legIndex === step.legIndex,
+  );
+  const statusTags = STATUS_KINDS_BY_STEP_KIND[step.kind]
+    .flatMap(statusKind => statuses.filter(({ kind }) => kind === statusKind))
+    .map(createStatusTag);
+  return step.kind === 'board' || step.kind === 'staySeated'
+    ? [...statusTags, ...createConditionTags(step.leg)]
+    : statusTags;
+}
+
+/**
+ * Returns the parts of "Gemist? 10:26 · aankomst 11:05" for the vehicle `missedLeg`.
+ * It names the line and the stop of the connection when they are different ones.
+ */
+export function describeFallbackConnection(
+  { legs }: Fallback,
+  missedLeg: TransitLeg,
+): { question: string; departure: string; details: string } {
+  const lastLeg = legs[legs.length - 1];
+  const leg = legs.find(isTransitLeg);
+  const differences = leg && [
+    formatLineName(leg) !== formatLineName(missedLeg) && formatLineName(leg),
+    leg.fromName !== missedLeg.fromName &&
+      i18n.t('guidance.from', { name: leg.fromName }),
+  ];
+  return {
+    question: i18n.t('guidance.fallback.question'),
+    departure: leg
+      ? formatClockTime(getLegDepartureTime(leg))
+      : i18n.t('guidance.fallback.walk'),
+    details: joinCaptionParts([
+      differences?.filter(Boolean).join(' '),
+      i18n.t('guidance.arrival', {
+        time: formatClockTime(getLegArrivalTime(lastLeg)),
+      }),
+    ]),
+  };
+}
+
+/** "Gemist? 10:26 · aankomst 11:05" or "Laatste verbinding"; null for a step without a fallback. */
+export function formatStepFallback(
+  journey: Journey,
+  step: JourneyStep,
+): string | null {
+  const fallback = getFallback(journey, step.legIndex);
+  if (step.kind !== 'board' || fallback === null) {
+    return null;
+  }
+  if (fallback.isLastConnection) {
+    return i18n.t('guidance.fallback.lastConnection');
+  }
+  const { question, departure, details } = describeFallbackConnection(
+    fallback,
+    step.leg,
+  );
+  return joinCaptionParts([`${question} ${departure}`, details]);
 }

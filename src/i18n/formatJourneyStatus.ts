@@ -1,33 +1,37 @@
 import type { JourneyStatus } from '../domain/journeys/journeyStatus';
 import type { Transfer } from '../domain/journeys/transfers';
+import { lowercaseFirstLetter } from './formatText';
 import { formatDuration } from './formatTime';
-import { formatLineName, formatPlatform } from './formatTransit';
+import {
+  formatDistance,
+  formatLineName,
+  formatPlatform,
+} from './formatTransit';
 import { i18n } from './i18n';
 
 export interface StatusTag {
   label: string;
-  severity: 'success' | 'warning' | 'danger';
+  severity: 'warning' | 'danger';
 }
 
-export function createTransferTag({ risk, spareMinutes }: Transfer): StatusTag {
-  const duration = formatDuration(spareMinutes);
-  switch (risk) {
-    case 'safe':
-      return {
-        label: i18n.t('guidance.status.spareTime', { duration }),
-        severity: 'success',
-      };
-    case 'tight':
-      return {
-        label: i18n.t('guidance.status.tightTransfer', { duration }),
-        severity: 'warning',
-      };
-    case 'missed':
-      return {
-        label: i18n.t('guidance.status.missedTransfer'),
-        severity: 'danger',
-      };
+/** Returns the warning for a transfer whose `risk` is not "safe". */
+export function createTransferTag(transfer: Transfer): StatusTag {
+  if (transfer.risk === 'missed') {
+    return {
+      label: i18n.t('guidance.status.missedTransfer'),
+      severity: 'danger',
+    };
   }
+  const label =
+    transfer.risk === 'fastWalk'
+      ? i18n.t('guidance.status.fastWalk', {
+          distance: formatDistance(transfer.walkMeters),
+          duration: formatDuration(transfer.totalMinutes),
+        })
+      : i18n.t('guidance.status.tightTransfer', {
+          duration: formatDuration(transfer.spareMinutes),
+        });
+  return { label, severity: 'warning' };
 }
 
 export function createStatusTag(status: JourneyStatus): StatusTag {
@@ -51,6 +55,12 @@ export function createStatusTag(status: JourneyStatus): StatusTag {
     case 'tightTransfer':
       return createTransferTag(status.transfer);
     case 'platformChange':
-      return createTag(formatPlatform(leg) ?? '');
+      return createTag(
+        i18n.t('guidance.status.platformChange', {
+          line: formatLineName(leg),
+          stopName: leg.fromName,
+          platform: lowercaseFirstLetter(formatPlatform(leg) ?? ''),
+        }),
+      );
   }
 }

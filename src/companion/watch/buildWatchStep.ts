@@ -35,7 +35,7 @@ function describeStep({ kind, leg }: JourneyStep): StepDescription {
   switch (kind) {
     case 'depart':
       return {
-        text: i18n.t('guidance.walkTo', { name: leg.toName }),
+        text: i18n.t(`guidance.goTo.${leg.mode}`, { name: leg.toName }),
         caption: formatWalk(leg),
       };
     case 'board':

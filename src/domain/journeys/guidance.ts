@@ -1,15 +1,28 @@
-import { getJourneyDepartureTime } from './journey';
-import { buildJourneySteps } from './journeySteps';
-import { isJourneyFeasible } from './journeyStatus';
-import { HOUR_MS } from '../time/time';
+import {
+  formatIsoTime,
+  HOUR_MS,
+  MINUTE_MS,
+  truncateToMinute,
+} from '../time/time';
 import { isStopPassed } from '../trips/trip';
 import type { Journey, TransitLeg } from '../types';
-import { isTransitLeg } from './leg';
+import { getJourneyDepartureTime } from './journey';
+import {
+  findBlockingStatus,
+  isJourneyFeasible,
+  type JourneyStatus,
+} from './journeyStatus';
+import { buildJourneySteps } from './journeySteps';
+import { getLegArrivalTime, isTransitLeg } from './leg';
+import { isSamePosition } from './planValidation';
+import { findPreviousVehicleIndex } from './transfers';
 
 const GUIDANCE_LEAD_TIME_MS = HOUR_MS;
 const POLLING_LEAD_TIME_MS = 3 * HOUR_MS;
 /** A journey can run this much longer than its last known times say. */
 const OVERRUN_MARGIN_MS = HOUR_MS;
+/** A feed needs this long to report that a vehicle has not arrived after all. */
+const FEED_LATENCY_MS = 2 * MINUTE_MS;
 
 export type JourneyPhase = 'upcoming' | 'imminent' | 'underWay' | 'ended';
 
@@ -18,15 +31,23 @@ export function getJourneyEndTime(journey: Journey): number {
   return Math.max(...buildJourneySteps(journey).map(step => step.endTime));
 }
 
+/** An expired journey needs no refresh and no alternatives. */
+export function isJourneyExpired(journey: Journey, now: number): boolean {
+  return now >= getJourneyEndTime(journey) + OVERRUN_MARGIN_MS;
+}
+
+/** The arrival time of a blocked journey means nothing, so it lasts until it expires. */
+export function getGuidanceEndTime(journey: Journey): number {
+  const overrunMs = isJourneyFeasible(journey.legs) ? 0 : OVERRUN_MARGIN_MS;
+  return getJourneyEndTime(journey) + overrunMs;
+}
+
 export function getJourneyPhase(journey: Journey, now: number): JourneyPhase {
-  const departureTime = getJourneyDepartureTime(journey);
-  if (now >= getJourneyEndTime(journey)) {
-    return 'ended';
+  const leadTimeMs = getJourneyDepartureTime(journey) - now;
+  if (leadTimeMs > 0) {
+    return leadTimeMs <= GUIDANCE_LEAD_TIME_MS ? 'imminent' : 'upcoming';
   }
-  if (now >= departureTime) {
-    return 'underWay';
-  }
-  return departureTime - now <= GUIDANCE_LEAD_TIME_MS ? 'imminent' : 'upcoming';
+  return now < getGuidanceEndTime(journey) ? 'underWay' : 'ended';
 }
 
 export function isJourneyActive(journey: Journey, now: number): boolean {
@@ -34,28 +55,71 @@ export function isJourneyActive(journey: Journey, now: number): boolean {
   return phase === 'imminent' || phase === 'underWay';
 }
 
-/** Returns the first active journey, preferring one that is still feasible. */
+/**
+ * Reports whether the traveller has saved a way around a blocked journey. Once a
+ * vehicle has taken the traveller away, a journey from the same origin is not one.
+ */
+function isJourneySuperseded(
+  journey: Journey,
+  journeys: Journey[],
+  now: number,
+): boolean {
+  const status = findBlockingStatus(journey.legs);
+  if (status === null) {
+    return false;
+  }
+  const departureTime = getJourneyDepartureTime(journey);
+  const hasLeftOrigin =
+    now >= departureTime &&
+    (status.kind === 'alightingSkipped' ||
+      findPreviousVehicleIndex(journey.legs, status.legIndex) !== -1);
+  const minDepartureTime = departureTime - GUIDANCE_LEAD_TIME_MS;
+  const maxDepartureTime = Math.min(
+    getGuidanceEndTime(journey),
+    now + GUIDANCE_LEAD_TIME_MS,
+  );
+  return journeys.some(
+    candidate =>
+      getJourneyDepartureTime(candidate) >= minDepartureTime &&
+      getJourneyDepartureTime(candidate) <= maxDepartureTime &&
+      isSamePosition(candidate.to, journey.to) &&
+      !(hasLeftOrigin && isSamePosition(candidate.from, journey.from)) &&
+      isJourneyFeasible(candidate.legs),
+  );
+}
+
+/** Returns the journey that leads. `journeys` must be in order of departure. */
 export function findActiveJourney(
   journeys: Journey[],
   now: number,
 ): Journey | null {
-  const activeJourneys = journeys.filter(journey =>
-    isJourneyActive(journey, now),
+  const activeJourney = journeys.find(
+    journey =>
+      isJourneyActive(journey, now) &&
+      !isJourneySuperseded(journey, journeys, now),
   );
-  return (
-    activeJourneys.find(({ legs }) => isJourneyFeasible(legs)) ??
-    activeJourneys.at(0) ??
-    null
-  );
+  return activeJourney ?? null;
 }
 
-/** An expired journey needs no refresh and no alternatives. */
-export function isJourneyExpired(journey: Journey, now: number): boolean {
-  return now >= getJourneyEndTime(journey) + OVERRUN_MARGIN_MS;
+/** Until a later response confirms it, a passed arrival time can still be a delay. */
+function isArrivalConfirmed({ legs }: Journey, now: number): boolean {
+  const leg = legs.filter(isTransitLeg).at(-1);
+  if (!leg?.refreshedAt) {
+    return false;
+  }
+  const responseTime = Math.min(Date.parse(leg.refreshedAt), now);
+  return (
+    responseTime >= getLegArrivalTime(leg) + FEED_LATENCY_MS &&
+    isJourneyFeasible(legs)
+  );
 }
 
 export function isJourneyRefreshable(journey: Journey, now: number): boolean {
-  return journey.legs.some(isTransitLeg) && !isJourneyExpired(journey, now);
+  return (
+    journey.legs.some(isTransitLeg) &&
+    !isJourneyExpired(journey, now) &&
+    !isArrivalConfirmed(journey, now)
+  );
 }
 
 export function isJourneyPolled(journey: Journey, now: number): boolean {
@@ -71,4 +135,35 @@ export function countRemainingStops(leg: TransitLeg, now: number): number {
     stop => !stop.cancelled && !isStopPassed(stop, now),
   );
   return stopsAhead.length + 1;
+}
+
+/** Returns the "probably missed" transfer that the traveller can have made by `now`. */
+export function findConfirmableTransfer(
+  journey: Journey,
+  now: number,
+): JourneyStatus | null {
+  const { legs } = journey;
+  const status = findBlockingStatus(legs);
+  if (status?.kind !== 'missedTransfer' || isJourneyExpired(journey, now)) {
+    return null;
+  }
+  const previousLeg = legs[findPreviousVehicleIndex(legs, status.legIndex)];
+  return now >= truncateToMinute(Date.parse(previousLeg.arrPlanned))
+    ? status
+    : null;
+}
+
+/** Records that the traveller is on board `legs[legIndex]`, which resumes guidance. */
+export function confirmBoarding(
+  journey: Journey,
+  legIndex: number,
+  now: number,
+): Journey {
+  const caughtAt = formatIsoTime(truncateToMinute(now));
+  return {
+    ...journey,
+    legs: journey.legs.map((leg, index) =>
+      index === legIndex ? { ...leg, caughtAt } : leg,
+    ),
+  };
 }

@@ -86,6 +86,7 @@ export function createJourney(fields: JourneyFields): Journey {
     arrival: legs[legs.length - 1].arrPlanned,
     transfers: countTransfers(legs),
     legs,
+    fallbacks: [],
     savedAt: null,
     lastRefreshedAt,
   };

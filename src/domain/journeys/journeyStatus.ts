@@ -2,7 +2,7 @@ import { getLegDepartureTime, isTransitLeg } from './leg';
 import { hasPlatformChanged } from '../places/stop';
 import { getExpiryTime } from '../time/time';
 import { getTransfer, type Transfer } from './transfers';
-import type { Leg, TransitLeg } from '../types';
+import type { Leg, TransitLeg, WalkingSpeed } from '../types';
 
 type Deviation =
   | {
@@ -43,23 +43,36 @@ export function isLegContinued(legs: Leg[], legIndex: number): boolean {
   return legs.slice(legIndex + 1).find(isTransitLeg)?.isStaySeated ?? false;
 }
 
+/** Returns the index of the last vehicle that the traveller has confirmed, or -1. */
+export function findCaughtLegIndex(legs: Leg[]): number {
+  return legs
+    .map(leg => isTransitLeg(leg) && leg.caughtAt !== undefined)
+    .lastIndexOf(true);
+}
+
 /** Returns every status, in the order in which the traveller meets them. */
-export function listJourneyStatuses(legs: Leg[]): JourneyStatus[] {
+export function listJourneyStatuses(
+  legs: Leg[],
+  walkingSpeed?: WalkingSpeed,
+): JourneyStatus[] {
+  const caughtLegIndex = findCaughtLegIndex(legs);
   return legs.flatMap((leg, legIndex) => {
-    if (!isTransitLeg(leg)) {
+    if (!isTransitLeg(leg) || legIndex < caughtLegIndex) {
       return [];
     }
-    const transfer = getTransfer(legs, legIndex);
-    const isBoardingSkipped = leg.isFromSkipped && !leg.isStaySeated;
+    const transfer = getTransfer(legs, legIndex, walkingSpeed);
+    const needsBoarding = !leg.isStaySeated && legIndex > caughtLegIndex;
+    const isBoardingSkipped = needsBoarding && leg.isFromSkipped;
     const isAlightingSkipped =
       leg.isToSkipped && !isLegContinued(legs, legIndex);
-    const isPlatformChanged = hasPlatformChanged(
-      leg.platform,
-      leg.plannedPlatform,
-    );
+    const isPlatformChanged =
+      needsBoarding && hasPlatformChanged(leg.platform, leg.plannedPlatform);
     const deviations: (Deviation | false)[] = [
       transfer?.risk === 'missed' && { kind: 'missedTransfer', transfer },
-      transfer?.risk === 'tight' && { kind: 'tightTransfer', transfer },
+      (transfer?.risk === 'tight' || transfer?.risk === 'fastWalk') && {
+        kind: 'tightTransfer',
+        transfer,
+      },
       isPlatformChanged && { kind: 'platformChange' },
       leg.cancelled && { kind: 'cancelled' },
       isBoardingSkipped && { kind: 'boardingSkipped' },
@@ -75,8 +88,9 @@ export function listJourneyStatuses(legs: Leg[]): JourneyStatus[] {
 export function getJourneyStatus(
   legs: Leg[],
   now: number,
+  walkingSpeed?: WalkingSpeed,
 ): JourneyStatus | null {
-  const statuses = listJourneyStatuses(legs)
+  const statuses = listJourneyStatuses(legs, walkingSpeed)
     .filter(
       status =>
         isBlockingStatus(status) ||
@@ -90,6 +104,11 @@ export function getJourneyStatus(
   return statuses.at(0) ?? null;
 }
 
+/** Returns the first status that the traveller cannot get past. */
+export function findBlockingStatus(legs: Leg[]): JourneyStatus | null {
+  return listJourneyStatuses(legs).find(isBlockingStatus) ?? null;
+}
+
 export function isJourneyFeasible(legs: Leg[]): boolean {
-  return !listJourneyStatuses(legs).some(isBlockingStatus);
+  return findBlockingStatus(legs) === null;
 }

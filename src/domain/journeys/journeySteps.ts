@@ -1,13 +1,22 @@
+import { getEffectiveTime, getExpiryTime, MINUTE_MS } from '../time/time';
+import type { Journey, Leg, StreetLeg, TransitLeg } from '../types';
+import {
+  findBlockingStatus,
+  findCaughtLegIndex,
+  isLegContinued,
+} from './journeyStatus';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
   isStreetLeg,
   isTransitLeg,
 } from './leg';
-import { getExpiryTime } from '../time/time';
-import type { Journey, Leg, TransitLeg, StreetLeg } from '../types';
+
+const MIN_ALERT_LEAD_TIME_MS = MINUTE_MS;
+const MAX_ALERT_LEAD_TIME_MS = 3 * MINUTE_MS;
 
 type JourneyEvent = {
+  legIndex: number;
   /** The expected time of the event. */
   time: number;
 } & (
@@ -18,44 +27,51 @@ type JourneyEvent = {
 /** An event, with the interval during which it is the traveller's next step. */
 export type JourneyStep = JourneyEvent & { startTime: number; endTime: number };
 
-function getTransitEvents(legs: Leg[]): JourneyEvent[] {
-  const transitLegs = legs.filter(isTransitLeg);
-  return transitLegs.flatMap((leg, index): JourneyEvent[] => {
-    const startEvent: JourneyEvent = {
-      kind: leg.isStaySeated ? 'staySeated' : 'board',
-      leg,
-      time: getLegDepartureTime(leg),
-    };
-    return transitLegs[index + 1]?.isStaySeated
-      ? [startEvent]
-      : [startEvent, { kind: 'alight', leg, time: getLegArrivalTime(leg) }];
+function listJourneyEvents(legs: Leg[]): JourneyEvent[] {
+  const events = legs.flatMap((leg, legIndex): (JourneyEvent | false)[] => {
+    const start = { legIndex, time: getLegDepartureTime(leg) };
+    const end = { legIndex, time: getLegArrivalTime(leg) };
+    return isStreetLeg(leg)
+      ? [
+          legIndex === 0 && { ...start, kind: 'depart', leg },
+          legIndex === legs.length - 1 && { ...end, kind: 'arrive', leg },
+        ]
+      : [
+          { ...start, kind: leg.isStaySeated ? 'staySeated' : 'board', leg },
+          !isLegContinued(legs, legIndex) && { ...end, kind: 'alight', leg },
+        ];
   });
+  return events.filter(event => event !== false);
 }
 
-function getJourneyEvents({ legs }: Journey): JourneyEvent[] {
-  const events = getTransitEvents(legs);
-  const firstLeg = legs[0];
-  const lastLeg = legs[legs.length - 1];
-  if (isStreetLeg(firstLeg)) {
-    const time = getLegDepartureTime(firstLeg);
-    events.unshift({ kind: 'depart', leg: firstLeg, time });
-  }
-  if (isStreetLeg(lastLeg)) {
-    const time = getLegArrivalTime(lastLeg);
-    events.push({ kind: 'arrive', leg: lastLeg, time });
-  }
-  return events;
+/** A confirmed boarding ends every step up to it, whatever their expected times. */
+function getEventEndTime(
+  { kind, legIndex, time }: JourneyEvent,
+  legs: Leg[],
+  caughtLegIndex: number,
+): number {
+  const caughtLeg = legs[caughtLegIndex];
+  const isBeforeBoarding =
+    legIndex < caughtLegIndex ||
+    (legIndex === caughtLegIndex && kind === 'board');
+  return isBeforeBoarding && isTransitLeg(caughtLeg) && caughtLeg.caughtAt
+    ? Math.min(getExpiryTime(time), Date.parse(caughtLeg.caughtAt))
+    : getExpiryTime(time);
 }
 
 /**
  * Returns the steps that the phone and the watch show. Their intervals are
  * consecutive, and the first interval starts at 0.
  */
-export function buildJourneySteps(journey: Journey): JourneyStep[] {
+export function buildJourneySteps({ legs }: Journey): JourneyStep[] {
+  const caughtLegIndex = findCaughtLegIndex(legs);
   const steps: JourneyStep[] = [];
-  for (const event of getJourneyEvents(journey)) {
+  for (const event of listJourneyEvents(legs)) {
     const startTime = steps.at(-1)?.endTime ?? 0;
-    const endTime = Math.max(startTime, getExpiryTime(event.time));
+    const endTime = Math.max(
+      startTime,
+      getEventEndTime(event, legs, caughtLegIndex),
+    );
     steps.push({ ...event, startTime, endTime });
   }
   return steps;
@@ -67,4 +83,27 @@ export function findNextStep(
   now: number,
 ): JourneyStep | null {
   return buildJourneySteps(journey).find(step => now < step.endTime) ?? null;
+}
+
+/**
+ * Returns when to warn before getting off: as the vehicle leaves the previous stop,
+ * within the lead times. Null for other steps, and for a stop that cannot be reached.
+ */
+export function getAlightingAlertTime(
+  { legs }: Journey,
+  step: JourneyStep,
+): number | null {
+  const blockedLegIndex = findBlockingStatus(legs)?.legIndex ?? Infinity;
+  if (step.kind !== 'alight' || step.legIndex >= blockedLegIndex) {
+    return null;
+  }
+  const stop = step.leg.stops.filter(({ cancelled }) => !cancelled).at(-1);
+  const previousStopTime = stop
+    ? getEffectiveTime(stop.departureTime, stop.expectedDepartureTime)
+    : step.startTime;
+  return Math.max(
+    step.startTime,
+    step.time - MAX_ALERT_LEAD_TIME_MS,
+    Math.min(previousStopTime, step.time - MIN_ALERT_LEAD_TIME_MS),
+  );
 }

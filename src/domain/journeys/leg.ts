@@ -37,6 +37,12 @@ function shiftTime(isoTime: string, offsetMs: number): string {
 }
 
 function alignLegStart(leg: StreetLeg, previousLeg: Leg): StreetLeg {
+  if (
+    leg.hasFixedStart &&
+    getLegDepartureTime(leg) >= getLegArrivalTime(previousLeg)
+  ) {
+    return leg;
+  }
   const { arrPlanned, arrExpected } = previousLeg;
   const durationMs = getPlannedDurationMs(leg);
   return {
@@ -49,6 +55,9 @@ function alignLegStart(leg: StreetLeg, previousLeg: Leg): StreetLeg {
 }
 
 function alignLegEnd(leg: StreetLeg, nextLeg: Leg): StreetLeg {
+  if (leg.hasFixedStart) {
+    return leg;
+  }
   const { depPlanned, depExpected } = nextLeg;
   const durationMs = getPlannedDurationMs(leg);
   return {
@@ -63,7 +72,8 @@ function alignLegEnd(leg: StreetLeg, nextLeg: Leg): StreetLeg {
 /**
  * Derives the planned and expected times of each street leg from the vehicles:
  * those before the first vehicle end at its departure, and later ones start when
- * the previous leg ends. Their durations do not change.
+ * the previous leg ends. Their durations do not change, and a fixed start only
+ * moves when the previous leg ends after it.
  */
 export function alignStreetLegs(legs: Leg[]): Leg[] {
   const firstTransitIndex = legs.findIndex(isTransitLeg);

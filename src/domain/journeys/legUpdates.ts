@@ -1,6 +1,13 @@
 import { formatIsoTime } from '../time/time';
 import { getTripDestination } from '../trips/destination';
-import type { Journey, LegEnd, TransitLeg, Trip, TripStop } from '../types';
+import type {
+  Journey,
+  Leg,
+  LegEnd,
+  TransitLeg,
+  Trip,
+  TripStop,
+} from '../types';
 import { getTransitLegKey } from './journey';
 import { alignStreetLegs, getLegArrivalTime, isTransitLeg } from './leg';
 
@@ -78,22 +85,34 @@ function listRefreshTimes(journey: Journey, legs: TransitLeg[]): number[] {
     .map(Date.parse);
 }
 
+/** Returns `legs` itself when `updates` has none of them. */
+function updateLegs(legs: Leg[], updates: LegUpdates): Leg[] {
+  const nextLegs = legs.map(leg => {
+    const update = isTransitLeg(leg) && updates.get(getTransitLegKey(leg));
+    return update ? applyLegUpdate(leg, update) : leg;
+  });
+  return nextLegs.every((leg, index) => leg === legs[index])
+    ? legs
+    : alignStreetLegs(nextLegs);
+}
+
 /** Returns the live journey, or `journey` itself when `updates` has none of its legs. */
 export function applyLegUpdates(
   journey: Journey,
   updates: LegUpdates,
 ): Journey {
-  const legs = journey.legs.map(leg => {
-    const update = isTransitLeg(leg) && updates.get(getTransitLegKey(leg));
-    return update ? applyLegUpdate(leg, update) : leg;
-  });
-  if (legs.every((leg, index) => leg === journey.legs[index])) {
+  const legs = updateLegs(journey.legs, updates);
+  if (legs === journey.legs) {
     return journey;
   }
   const times = listRefreshTimes(journey, legs.filter(isTransitLeg));
   return {
     ...journey,
-    legs: alignStreetLegs(legs),
+    legs,
+    fallbacks: journey.fallbacks.map(fallback => ({
+      ...fallback,
+      legs: updateLegs(fallback.legs, updates),
+    })),
     lastRefreshedAt:
       times.length > 0 ? formatIsoTime(Math.min(...times)) : null,
   };

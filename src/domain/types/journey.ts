@@ -29,6 +29,8 @@ export interface StreetLeg extends BaseLeg {
   parkingMinutes: number;
   /** In the order of the route; empty when the provider gives none. */
   streetNames: string[];
+  /** Set under way, when the leg starts at its own time instead of with a vehicle. */
+  hasFixedStart?: boolean;
 }
 
 export interface TransitLeg extends BaseLeg, Line {
@@ -54,9 +56,22 @@ export interface TransitLeg extends BaseLeg, Line {
   itineraryId: string | null;
   /** The time of the response that supplied this leg's real-time fields. */
   refreshedAt: string | null;
+  /** When the traveller confirmed being on board, against the prediction. */
+  caughtAt?: string;
 }
 
 export type Leg = StreetLeg | TransitLeg;
+
+/** How to go on after missing one vehicle. */
+export interface Fallback {
+  /** The `getTransitLegKey` of that vehicle's leg. */
+  legKey: string;
+  /** From its boarding stop to the destination. Empty without a usable connection. */
+  legs: Leg[];
+  /** True when no connection follows that night. */
+  isLastConnection: boolean;
+  plannedAt: string;
+}
 
 export interface Journey {
   /** An opaque UUID. `isSameJourney` finds duplicates. */
@@ -68,6 +83,8 @@ export interface Journey {
   arrival: string;
   transfers: number;
   legs: Leg[];
+  /** At most one for each boarding; read them with `getFallback`. */
+  fallbacks: Fallback[];
   savedAt: string | null;
   /** The oldest `refreshedAt` of the legs; without a vehicle, the time of planning. */
   lastRefreshedAt: string | null;

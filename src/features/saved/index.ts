@@ -1,1 +1,2 @@
 export { SavedScreen } from './screens/SavedScreen';
+export { useSaveJourney } from './hooks/useSaveJourney';

@@ -8,7 +8,7 @@ export const journeyDetail = {
   planReturn: 'Plan de terugreis',
   limit: {
     title: 'Je hebt al {{maxCount}} reizen bewaard',
-    text: 'Verwijder er eerst een, dan kun je deze reis bewaren.',
+    text: 'Verwijder er een, dan bewaren we deze reis meteen.',
   },
   notFound: {
     title: 'Reis niet gevonden',

@@ -5,12 +5,21 @@ import {
   type LegUpdates,
 } from '../../domain/journeys/legUpdates';
 import { MAX_SAVED_JOURNEY_COUNT } from '../../domain/limits';
-import type { Journey } from '../../domain/types';
-import type { UpdateCollection, UpdateResult } from '../UserData';
+import type { Fallback, Journey } from '../../domain/types';
+import type {
+  UpdateCollection,
+  UpdateErrorKind,
+  UpdateResult,
+} from '../UserData';
 
 export interface SavedJourneyActions {
-  /** Stores a copy with a new id, or restores a removed journey with its own. */
+  /** Stores a copy with a new id; a journey with `savedAt` keeps its own. */
   saveJourney(journey: Journey): Promise<UpdateResult>;
+  /** Like `saveJourney`, and removes `replacedId` in the same update. */
+  replaceSavedJourney(
+    replacedId: string,
+    journey: Journey,
+  ): Promise<UpdateResult>;
   removeSavedJourneys(journeyIds: string[]): Promise<UpdateResult>;
   /**
    * Replaces a saved journey, under the same id, by the result of `getNextJourney`,
@@ -22,6 +31,10 @@ export interface SavedJourneyActions {
   ): Promise<UpdateResult>;
   /** Keeps the latest real-time data in the saved journeys, for offline use. */
   storeLegUpdates(updates: LegUpdates): Promise<UpdateResult>;
+  storeFallbacks(
+    journeyId: string,
+    fallbacks: Fallback[],
+  ): Promise<UpdateResult>;
 }
 
 export function createSavedJourneyActions(
@@ -29,24 +42,39 @@ export function createSavedJourneyActions(
   updateSilently: UpdateCollection,
   getIsoTime: () => string,
 ): SavedJourneyActions {
+  function addJourney(
+    journeys: Journey[],
+    journey: Journey,
+  ): Journey[] | UpdateErrorKind {
+    if (
+      journeys.some(
+        entry => entry.id === journey.id || isSameJourney(entry, journey),
+      )
+    ) {
+      return 'duplicate';
+    }
+    if (journeys.length >= MAX_SAVED_JOURNEY_COUNT) {
+      return 'limitReached';
+    }
+    return [
+      ...journeys,
+      journey.savedAt ? journey : createSavedCopy(journey, getIsoTime()),
+    ];
+  }
+
   return {
     saveJourney: journey =>
-      updateCollection('savedJourneys', journeys => {
-        if (
-          journeys.some(
-            entry => entry.id === journey.id || isSameJourney(entry, journey),
-          )
-        ) {
-          return 'duplicate';
-        }
-        if (journeys.length >= MAX_SAVED_JOURNEY_COUNT) {
-          return 'limitReached';
-        }
-        return [
-          ...journeys,
-          journey.savedAt ? journey : createSavedCopy(journey, getIsoTime()),
-        ];
-      }),
+      updateCollection('savedJourneys', journeys =>
+        addJourney(journeys, journey),
+      ),
+
+    replaceSavedJourney: (replacedId, journey) =>
+      updateCollection('savedJourneys', journeys =>
+        addJourney(
+          journeys.filter(({ id }) => id !== replacedId),
+          journey,
+        ),
+      ),
 
     removeSavedJourneys: journeyIds =>
       updateCollection('savedJourneys', journeys =>
@@ -75,6 +103,15 @@ export function createSavedJourneyActions(
       updateSilently('savedJourneys', journeys =>
         journeys.map(journey =>
           replaceEqualDeep(journey, applyLegUpdates(journey, updates)),
+        ),
+      ),
+
+    storeFallbacks: (journeyId, fallbacks) =>
+      updateSilently('savedJourneys', journeys =>
+        journeys.map(journey =>
+          journey.id === journeyId
+            ? replaceEqualDeep(journey, { ...journey, fallbacks })
+            : journey,
         ),
       ),
   };

@@ -32,6 +32,7 @@ const streetLegSchema = baseLegSchema.extend({
   walkMeters: z.number().nullable(),
   parkingMinutes: z.number(),
   streetNames: z.array(z.string()),
+  hasFixedStart: z.boolean().optional(),
 });
 
 const transitLegSchema = baseLegSchema.extend({
@@ -52,6 +53,18 @@ const transitLegSchema = baseLegSchema.extend({
   notices: z.array(noticeSchema),
   itineraryId: optionalTextSchema,
   refreshedAt: optionalTimeSchema,
+  caughtAt: isoTimeSchema.optional(),
+});
+
+const legsSchema = z.array(
+  z.discriminatedUnion('mode', [streetLegSchema, transitLegSchema]),
+);
+
+const fallbackSchema = z.object({
+  legKey: z.string(),
+  legs: legsSchema,
+  isLastConnection: z.boolean(),
+  plannedAt: isoTimeSchema,
 });
 
 export const journeySchema = z.object({
@@ -61,9 +74,8 @@ export const journeySchema = z.object({
   departure: isoTimeSchema,
   arrival: isoTimeSchema,
   transfers: z.number(),
-  legs: z
-    .array(z.discriminatedUnion('mode', [streetLegSchema, transitLegSchema]))
-    .min(1),
+  legs: legsSchema.min(1),
+  fallbacks: z.array(fallbackSchema),
   savedAt: optionalTimeSchema,
   lastRefreshedAt: optionalTimeSchema,
 });

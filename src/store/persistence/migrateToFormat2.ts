@@ -32,6 +32,7 @@ function migrateTransitLeg(leg: Fields, journey: Fields): Fields {
 function migrateJourney(journey: Fields): Fields {
   return {
     ...journey,
+    fallbacks: [],
     legs: (journey.legs as Fields[]).map(leg =>
       leg.mode === 'walk'
         ? migrateStreetLeg(leg)

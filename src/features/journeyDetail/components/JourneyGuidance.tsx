@@ -12,7 +12,7 @@ import { findNextStep } from '../../../domain/journeys/journeySteps';
 import type { Journey } from '../../../domain/types';
 import {
   describeBlockingStatus,
-  describeStep,
+  describeInstruction,
 } from '../../../i18n/describeGuidance';
 import { JourneyBanner } from './JourneyBanner';
 
@@ -50,6 +50,6 @@ export function JourneyGuidance({
 
   const step = findNextStep(journey, now);
   return step && isSaved && isJourneyActive(journey, now) ? (
-    <JourneyBanner {...describeStep(step, now)} severity="primary" />
+    <JourneyBanner {...describeInstruction(step, now)} severity="primary" />
   ) : null;
 }

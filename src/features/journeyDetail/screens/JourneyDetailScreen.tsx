@@ -1,15 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/ui';
 import { createReturnSearch } from '../../../domain/journeys/returnJourney';
 import type { Journey, TransitLeg } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services';
-import { useUpdatePlanForm, useUserDataActions } from '../../../store';
+import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { useRemoveJourneys } from '../../journeys';
 import { JourneyNotFound } from '../components/JourneyNotFound';
-import { SaveLimitSheet } from '../components/SaveLimitSheet';
+import { useSaveJourney } from '../../saved';
 import { formatShareText } from '../formatShareText';
 import { useJourney } from '../../../data/hooks/useJourney';
 import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
@@ -20,33 +19,15 @@ export function JourneyDetailScreen({
 }: ScreenProps<'JourneyDetail'>): ReactElement {
   const { t } = useTranslation();
   const { shareService } = useServices();
-  const { saveJourney } = useUserDataActions();
+  const { saveJourney, limitSheet } = useSaveJourney();
   const removeJourneys = useRemoveJourneys();
   const updatePlanForm = useUpdatePlanForm();
   const now = useCurrentTime();
   const { journey, savedJourney, loadState } = useJourney(route.params.journey);
-  const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false);
 
   function removeSavedJourney(): void {
     if (savedJourney) {
       void removeJourneys([savedJourney]);
-    }
-  }
-
-  async function storeJourney(openJourney: Journey): Promise<void> {
-    const result = await saveJourney(openJourney);
-    if (result === 'stored') {
-      showToast({ message: t('journeyDetail.savedMessage') });
-    } else if (result === 'duplicate') {
-      showToast({
-        message: t('journeyDetail.duplicateMessage'),
-        action: {
-          label: t('saved.remove'),
-          onPress: removeSavedJourney,
-        },
-      });
-    } else if (result === 'limitReached') {
-      setIsLimitSheetOpen(true);
     }
   }
 
@@ -71,11 +52,6 @@ export function JourneyDetailScreen({
     });
   }
 
-  function openSaved(): void {
-    setIsLimitSheetOpen(false);
-    navigation.popTo('Tabs', { screen: 'SavedTab' });
-  }
-
   if (journey === null) {
     return <JourneyNotFound onBack={navigation.goBack} />;
   }
@@ -87,7 +63,7 @@ export function JourneyDetailScreen({
         loadState={loadState}
         now={now}
         onBack={navigation.goBack}
-        onSave={() => storeJourney(journey)}
+        onSave={() => saveJourney(journey)}
         onRemove={removeSavedJourney}
         onShare={() => shareService.shareText(formatShareText(journey))}
         onPlanReturn={() => planReturn(journey)}
@@ -96,12 +72,7 @@ export function JourneyDetailScreen({
           navigation.navigate('Alternatives', { journey })
         }
       />
-      {isLimitSheetOpen && (
-        <SaveLimitSheet
-          onOpenSaved={openSaved}
-          onClose={() => setIsLimitSheetOpen(false)}
-        />
-      )}
+      {limitSheet}
     </>
   );
 }

@@ -19,7 +19,7 @@ import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
 import {
   describeBlockingStatus,
-  describeStep,
+  describeInstruction,
 } from '../../../i18n/describeGuidance';
 import { formatEndName } from '../../../i18n/formatJourney';
 import { createStatusTag } from '../../../i18n/formatJourneyStatus';
@@ -53,7 +53,7 @@ export function GuidanceCard({
   const isBlocked = status !== null && isBlockingStatus(status);
   const { title, caption } = isBlocked
     ? describeBlockingStatus(status)
-    : describeStep(step, now);
+    : describeInstruction(step, now);
   const isStatusInTitle =
     status?.kind === 'platformChange' && status.leg === step.leg;
   const statusTag = status && !isStatusInTitle ? createStatusTag(status) : null;

@@ -29,7 +29,8 @@ export function ConnectionRow({
 }: ConnectionRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const tag = transfer && createTransferTag(transfer);
+  const tag =
+    transfer && transfer.risk !== 'safe' ? createTransferTag(transfer) : null;
   const captionParts = walk
     ? [
         formatWalkDuration(walk),
