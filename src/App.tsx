@@ -21,7 +21,7 @@ export interface AppProps {
 export function App({ services, dataLayer }: AppProps): ReactElement {
   const [stores] = useState<Stores>(() => ({
     userDataStore: dataLayer.userDataStore,
-    planFormStore: createPlanFormStore(),
+    planFormStore: createPlanFormStore(services.clock),
   }));
 
   useEffect(

@@ -11,7 +11,7 @@ export function createSearchSteps(text: string): ScenarioStep[] {
 
 /** Adds Gouda as the via stop, starting in the travel options sheet. */
 export const ADD_VIA_STEPS: ScenarioStep[] = [
-  { press: 'Halte of station toevoegen' },
+  { press: 'Via een halte of station' },
   { type: 'gouda', into: 'Zoek een halte of station' },
   { press: /^Gouda, Station/ },
 ];

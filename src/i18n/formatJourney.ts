@@ -25,6 +25,11 @@ export function formatEndLabel(end: JourneyEnd): string {
     : end.label;
 }
 
+/** "Domplein 9" for "Domplein 9, Utrecht" */
+export function formatShortEndLabel(end: JourneyEnd): string {
+  return formatEndLabel(end).split(', ')[0];
+}
+
 /**
  * Returns "Thuis" for an end at one of `places`. "Huidige locatie" means nothing
  * at a later time, so such an end takes the name of the journey's nearest stop.

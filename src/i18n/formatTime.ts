@@ -2,12 +2,12 @@ import {
   calculateDayOffset,
   calculateMinutesBetween,
   getClockTime,
+  NIGHT_END_HOUR,
 } from '../domain/time/time';
 import { getLocalMoment } from '../domain/time/timeZone';
 import { i18n } from './i18n';
 
 const MAX_COUNTDOWN_MINUTES = 59;
-const NIGHT_END_HOUR = 4;
 
 // Read once, because returnObjects translates every element on each call.
 const WEEKDAYS = i18n.t('time.weekdays', { returnObjects: true });
@@ -106,4 +106,11 @@ export function formatSpokenCountdown(time: number, now: number): string {
   return minutes === 0
     ? i18n.t('time.spokenNow')
     : i18n.t('time.spokenIn', { count: minutes });
+}
+
+/** "nu" for null, otherwise "vandaag om 09:00" */
+export function formatPickedTime(time: number | null, now: number): string {
+  return time === null
+    ? i18n.t('time.spokenNow')
+    : `${formatRelativeDay(time, now)} ${i18n.t('time.spokenAt', { time: formatClockTime(time) })}`;
 }

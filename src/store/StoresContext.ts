@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import type { PlanForm, PlanFormStore } from './planFormStore';
+import type { PlanForm } from '../domain/types';
+import type { PlanFormState, PlanFormStore } from './planFormStore';
 import type {
   UserDataActions,
   UserDataState,
@@ -32,10 +33,20 @@ export function useUserDataActions(): UserDataActions {
   return useUserData(state => state.actions);
 }
 
-export function usePlanForm(): PlanForm {
-  return useStore(useStores().planFormStore);
+export function usePlanFormStore(): PlanFormStore {
+  return useStores().planFormStore;
 }
 
-export function useUpdatePlanForm(): (changes: Partial<PlanForm>) => void {
-  return useStores().planFormStore.setState;
+export function usePlanFormState<Selection>(
+  selector: (state: PlanFormState) => Selection,
+): Selection {
+  return useStore(usePlanFormStore(), selector);
+}
+
+export function usePlanForm(): PlanForm {
+  return usePlanFormState(state => state.form);
+}
+
+export function useUpdatePlanForm(): PlanFormState['updateForm'] {
+  return usePlanFormState(state => state.updateForm);
 }

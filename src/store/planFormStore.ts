@@ -1,20 +1,47 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { JourneyEnd, JourneySearch } from '../domain/types';
+import {
+  applyFormChanges,
+  CURRENT_LOCATION,
+  DEPART_NOW,
+  getPickedTimeExpiry,
+} from '../domain/journeys/planForm';
+import type { PlanForm, StopReference } from '../domain/types';
+import type { Clock } from '../services/device';
 
-export interface PlanForm extends Omit<JourneySearch, 'from' | 'to'> {
-  from: JourneyEnd | null;
-  to: JourneyEnd | null;
+export interface PlanFormState {
+  form: PlanForm;
+  /** When the picked time becomes "Nu". */
+  timeExpiresAt: number;
+  /** The via stop in the open options sheet, which the location search fills. */
+  draftVia: StopReference | null;
+  /** Also resets an expired time. Returns the new form. */
+  updateForm: (changes: Partial<PlanForm>) => PlanForm;
+  setDraftVia: (via: StopReference | null) => void;
 }
 
-export type PlanFormStore = StoreApi<PlanForm>;
+export type PlanFormStore = StoreApi<PlanFormState>;
 
 /** The Plan screen's fields, which other screens fill. They are not persisted. */
-export function createPlanFormStore(): PlanFormStore {
-  return createStore<PlanForm>(() => ({
-    from: null,
-    to: null,
-    time: null,
-    arriveBy: false,
-    via: null,
+export function createPlanFormStore(clock: Clock): PlanFormStore {
+  return createStore<PlanFormState>((setState, getState) => ({
+    form: { from: CURRENT_LOCATION, to: null, via: null, ...DEPART_NOW },
+    timeExpiresAt: Infinity,
+    draftVia: null,
+    updateForm(changes) {
+      const now = clock.getCurrentTime();
+      const previousState = getState();
+      const currentChanges =
+        now >= previousState.timeExpiresAt
+          ? { ...DEPART_NOW, ...changes }
+          : changes;
+      const form = applyFormChanges(previousState.form, currentChanges);
+      const timeExpiresAt =
+        'time' in currentChanges
+          ? getPickedTimeExpiry(form.time, now)
+          : previousState.timeExpiresAt;
+      setState({ form, timeExpiresAt });
+      return form;
+    },
+    setDraftVia: draftVia => setState({ draftVia }),
   }));
 }

@@ -1,5 +1,6 @@
 import {
   DEFAULT_PARKING_MINUTES,
+  hasBike,
   STATION_PARKING_MINUTES,
 } from '../../domain/journeys/bike';
 import { MAX_STREET_JOURNEY_MINUTES } from '../../domain/journeys/sensibleJourneys';
@@ -77,14 +78,13 @@ function getRequestTime(request: PlanRequest): number {
 
 export function buildPlanParameters(request: PlanRequest): QueryParameters {
   const { from, to, arriveBy, options, via, streetModes } = request;
-  const hasBike = Object.values(streetModes).includes('bike');
   return {
     fromPlace: formatEnd(from, streetModes.from),
     toPlace: formatEnd(to, streetModes.to),
     via: via?.id,
     time: formatIsoTime(getRequestTime(request)),
     arriveBy,
-    directModes: hasBike ? ['WALK', 'BIKE'] : undefined,
+    directModes: hasBike(streetModes) ? ['WALK', 'BIKE'] : undefined,
     maxDirectTime: MAX_STREET_JOURNEY_MINUTES * 60,
     ...(request.isEarliestOnly
       ? { timetableView: false, detailedLegs: false }

@@ -1,7 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -9,7 +11,12 @@ const TRACK_INSET = 5;
 const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> {
-  segments: { value: Value; label: string }[];
+  segments: {
+    value: Value;
+    label: string;
+    icon?: LucideIcon;
+    accessibilityLabel?: string;
+  }[];
   selectedValue: Value;
   onChange: (value: Value) => void;
   /**
@@ -35,23 +42,21 @@ export function SegmentedControl<Value>({
       style={[styles.control, isFullWidth && styles.fullWidth, style]}
     >
       <View style={styles.track} />
-      {segments.map(({ value, label }) => {
+      {segments.map(({ value, label, icon, accessibilityLabel = label }) => {
         const isSelected = value === selectedValue;
+        const color = isSelected ? 'text' : 'captionText';
         return (
           <Touchable
             key={label}
             accessibilityRole="radio"
-            accessibilityLabel={label}
+            accessibilityLabel={accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => onChange(value)}
             style={[styles.touchTarget, isFullWidth && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="label"
-                color={isSelected ? 'text' : 'captionText'}
-                style={styles.label}
-              >
+              {icon && <Icon icon={icon} size="sm" color={color} />}
+              <Text variant="label" color={color} style={styles.label}>
                 {label}
               </Text>
             </View>
@@ -87,10 +92,13 @@ const useStyles = createStylesHook(colors => ({
   growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm + 2,
     borderRadius: radii.input - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.raisedBackground },
-  label: { textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,5 +1,9 @@
+import { appendBikeLeg } from '../../domain/journeys/bike';
+import { calculateLegMinutes } from '../../domain/journeys/leg';
 import { collectLegUpdates } from '../../domain/journeys/legUpdates';
 import { getStopReference } from '../../domain/places/stop';
+import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
+import type { JourneySearch, StreetLeg } from '../../domain/types';
 import type {
   JourneyPage,
   JourneyPageCursor,
@@ -7,8 +11,25 @@ import type {
 } from '../../services/TravelProvider';
 import type { DataLayer } from '../DataLayer';
 
-/** Every plan request passes here, so that its real-time data and stop ids reach all journeys. */
-export async function requestJourneyPage(
+export type JourneyRequest = PlanRequest & Pick<JourneySearch, 'parkedBikeLeg'>;
+
+/** A via stop would also allow journeys that pass the bike and cycle from another stop. */
+function createBikeStopRequest(
+  request: PlanRequest,
+  bikeLeg: StreetLeg,
+): PlanRequest {
+  const rideMs = request.arriveBy
+    ? calculateLegMinutes(bikeLeg) * MINUTE_MS
+    : 0;
+  return {
+    ...request,
+    to: { ...bikeLeg.from, label: bikeLeg.fromName, type: 'stop' },
+    dateTime: formatIsoTime(Date.parse(request.dateTime) - rideMs),
+    streetModes: { ...request.streetModes, to: 'walk' },
+  };
+}
+
+async function requestProviderPage(
   { services, legUpdateStore, stopIdRepair }: DataLayer,
   request: PlanRequest,
   cursor: JourneyPageCursor | null,
@@ -36,4 +57,28 @@ export async function requestJourneyPage(
     }
   }
   return page;
+}
+
+/** Every plan request passes here, so that its real-time data and stop ids reach all journeys. */
+export async function requestJourneyPage(
+  dataLayer: DataLayer,
+  { parkedBikeLeg, ...request }: JourneyRequest,
+  cursor: JourneyPageCursor | null,
+  signal?: AbortSignal,
+): Promise<JourneyPage> {
+  if (!parkedBikeLeg) {
+    return requestProviderPage(dataLayer, request, cursor, signal);
+  }
+  const page = await requestProviderPage(
+    dataLayer,
+    createBikeStopRequest(request, parkedBikeLeg),
+    cursor,
+    signal,
+  );
+  return {
+    ...page,
+    journeys: page.journeys.map(journey =>
+      appendBikeLeg(journey, parkedBikeLeg, request.to),
+    ),
+  };
 }

@@ -1,5 +1,15 @@
 import { formatIsoTime, MINUTE_MS } from '../time/time';
-import type { Leg, StreetModes } from '../types';
+import type {
+  Journey,
+  Leg,
+  Location,
+  StreetChoices,
+  StreetLeg,
+  StreetModes,
+} from '../types';
+import { reversePolyline } from '../places/geometry';
+import { createJourney } from './journey';
+import { calculateLegMinutes } from './leg';
 
 export const WALKING_MODES: StreetModes = { from: 'walk', to: 'walk' };
 export const STATION_PARKING_MINUTES = 5;
@@ -40,4 +50,54 @@ export function getStreetModes(legs: Leg[]): StreetModes {
     from: legs.at(0)?.mode === 'bike' ? 'bike' : 'walk',
     to: legs.at(-1)?.mode === 'bike' ? 'bike' : 'walk',
   };
+}
+
+export function hasBike({ from, to }: StreetModes): boolean {
+  return from === 'bike' || to === 'bike';
+}
+
+function reverseLeg(leg: StreetLeg): StreetLeg {
+  return {
+    ...leg,
+    from: leg.to,
+    to: leg.from,
+    fromName: leg.toName,
+    toName: leg.fromName,
+    depExpected: null,
+    arrExpected: null,
+    geometry: leg.geometry && reversePolyline(leg.geometry),
+    streetNames: [...leg.streetNames].reverse(),
+  };
+}
+
+/** On the way back, each bike is where `journey` left it. */
+export function getReturnStreetChoices({ legs }: Journey): StreetChoices {
+  const [firstLeg] = legs;
+  const isParkedAtStop = firstLeg.mode === 'bike' && legs.length > 1;
+  return {
+    streetModes: {
+      from: getStreetModes(legs).to,
+      to: isParkedAtStop ? 'bike' : 'walk',
+    },
+    parkedBikeLeg: isParkedAtStop ? reverseLeg(firstLeg) : undefined,
+  };
+}
+
+/** Continues a journey that ends at the stop of a parked bike. */
+export function appendBikeLeg(
+  journey: Journey,
+  bikeLeg: StreetLeg,
+  to: Location,
+): Journey {
+  const arrivalTime =
+    Date.parse(journey.arrival) + calculateLegMinutes(bikeLeg) * MINUTE_MS;
+  const lastLeg = {
+    ...bikeLeg,
+    toName: to.label,
+    depPlanned: journey.arrival,
+    depExpected: null,
+    arrPlanned: formatIsoTime(arrivalTime),
+    arrExpected: null,
+  };
+  return createJourney({ ...journey, to, legs: [...journey.legs, lastLeg] });
 }

@@ -1,6 +1,11 @@
 import { calculateDistanceMeters } from '../places/geometry';
 import { calculateDayOffset } from '../time/time';
-import type { Coordinates, JourneyEnd, JourneySearch } from '../types';
+import type {
+  Coordinates,
+  JourneyEnd,
+  JourneySearch,
+  PlanForm,
+} from '../types';
 
 export const MIN_PLAN_DAY_OFFSET = -1;
 export const MAX_PLAN_DAY_OFFSET = 30;
@@ -13,11 +18,6 @@ export type PlanErrorKind =
   | 'sameEnds'
   | 'viaAtEnd'
   | 'dateOutOfRange';
-
-interface PlanInput extends Omit<JourneySearch, 'from' | 'to'> {
-  from: JourneyEnd | null;
-  to: JourneyEnd | null;
-}
 
 type PlanValidation =
   | { search: JourneySearch; errorKind: null }
@@ -65,7 +65,7 @@ function findSearchErrorKind(
   return isPlannableTime(search.time ?? now, now) ? null : 'dateOutOfRange';
 }
 
-export function validatePlan(input: PlanInput, now: number): PlanValidation {
+export function validatePlan(input: PlanForm, now: number): PlanValidation {
   const { from, to } = input;
   if (from === null) {
     return {

@@ -1,4 +1,4 @@
-import { decode } from '@googlemaps/polyline-codec';
+import { decode, encode } from '@googlemaps/polyline-codec';
 import { getDistance } from 'geolib';
 import type { Coordinates, EncodedPolyline } from '../types';
 
@@ -31,4 +31,14 @@ export function getRouteCoordinates(
     lat,
     lon,
   }));
+}
+
+export function reversePolyline({
+  points,
+  precision,
+}: EncodedPolyline): EncodedPolyline {
+  return {
+    points: encode(decode(points, precision).reverse(), precision),
+    precision,
+  };
 }

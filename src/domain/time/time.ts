@@ -9,6 +9,9 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Real-time data older than this is no longer shown as live. */
 export const MAX_LIVE_AGE_MS = 90 * SECOND_MS;
 
+/** An earlier clock time belongs to the evening before. */
+export const NIGHT_END_HOUR = 4;
+
 export interface ClockTime {
   hour: number;
   minute: number;
@@ -47,6 +50,12 @@ export function createLocalTime(
     .add(dayOffset, 'days')
     .set(clockTime)
     .valueOf();
+}
+
+/** Returns the first instant at or after `now` that has a Dutch clock time. */
+export function getNextLocalTime(now: number, clockTime: ClockTime): number {
+  const time = createLocalTime(now, 0, clockTime);
+  return time >= now ? time : createLocalTime(now, 1, clockTime);
 }
 
 export function truncateToMinute(time: number): number {

@@ -19,17 +19,27 @@ export interface PlanTime {
   /** Epoch milliseconds; null means the moment at which the request is sent. */
   time: number | null;
   arriveBy: boolean;
+  /** True asks for the last journey of the night that ends at `time`. */
+  isLastJourney?: boolean;
+}
+
+export interface StreetChoices {
+  /** An end without a mode takes that of its place, otherwise "walk". */
+  streetModes?: Partial<StreetModes>;
+  /** The ride to the destination from the stop where the traveller left a bike. */
+  parkedBikeLeg?: StreetLeg;
+}
+
+export interface PlanForm extends PlanTime, StreetChoices {
+  from: JourneyEnd | null;
+  to: JourneyEnd | null;
+  via: StopReference | null;
 }
 
 /** What the traveller asks for, before "Nu" and the current location are resolved. */
-export interface JourneySearch extends PlanTime {
+export interface JourneySearch extends PlanForm {
   from: JourneyEnd;
   to: JourneyEnd;
-  via: StopReference | null;
-  /** An end without a mode takes that of the place nearby, otherwise "walk". */
-  streetModes?: Partial<StreetModes>;
-  /** The ride to `to` from the stop where the traveller left a bike. */
-  parkedBikeLeg?: StreetLeg;
 }
 
 export interface RecentPlan {

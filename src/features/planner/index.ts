@@ -1,2 +1,7 @@
-export { PlanScreen } from './screens/PlanScreen';
+export { PlanTimeSheet } from './components/PlanTimeSheet';
+export { TravelOptionsSheet } from './components/TravelOptionsSheet';
+export { formatPlanTime } from './formatPlanTime';
+export { usePlanShortcut } from './hooks/usePlanShortcut';
+export { useStreetModes } from './hooks/useStreetModes';
 export { LocationSearchScreen } from './screens/LocationSearchScreen';
+export { PlanScreen } from './screens/PlanScreen';

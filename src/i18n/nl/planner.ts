@@ -29,9 +29,18 @@ export const planner = {
   time: {
     title: 'Wanneer reis je?',
     spokenButton: 'Datum en tijd, {{time}}',
-    inQuarter: 'Over 15 min',
-    inHour: 'Over 1 uur',
-    dayAndTime: '{{day}} om {{time}}',
+    lastJourney: 'Laatste reis',
+    last: 'Laatste',
+    tonight: 'vannacht',
+  },
+  streetMode: {
+    from: 'Vanaf {{name}}',
+    to: 'Naar {{name}}',
+    emptyEnd: { from: 'je vertrekpunt', to: 'je bestemming' },
+    walk: 'Lopen',
+    bike: 'Fiets',
+    remembered: 'Onthouden voor {{name}}',
+    once: 'Alleen deze reis',
   },
   options: {
     title: 'Reisopties',
@@ -42,8 +51,14 @@ export const planner = {
     lastMode: 'Je hebt minstens één vervoermiddel nodig.',
     transferTime: 'Extra overstaptijd',
     noTransferTime: 'Geen',
-    addVia: 'Halte of station toevoegen',
-    viaCaption: 'Geldt alleen voor de reis die je nu plant.',
+    walkingSpeed: {
+      title: 'Looptempo',
+      slow: 'Rustig',
+      normal: 'Normaal',
+      fast: 'Snel',
+    },
+    directOnly: 'Alleen rechtstreeks',
+    addVia: 'Via een halte of station',
     apply: 'Toepassen',
   },
 } as const;

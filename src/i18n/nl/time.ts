@@ -1,5 +1,7 @@
 export const time = {
   now: 'Nu',
+  inQuarter: 'Over 15 min',
+  inHour: 'Over 1 uur',
   yesterday: 'gisteren',
   today: 'vandaag',
   tomorrow: 'morgen',

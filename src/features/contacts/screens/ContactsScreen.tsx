@@ -3,18 +3,17 @@ import type { SearchResult } from '../../../domain/types';
 import { usePermission } from '../../../hooks/usePermission';
 import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import { useServices } from '../../../services';
-import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { useAddressLookup } from '../hooks/useAddressLookup';
 import { useContactEntries } from '../hooks/useContactEntries';
 import { ContactsScreenView } from './ContactsScreen.view';
+import { useFillJourneyEnd } from '../../../hooks/useFillJourneyEnd';
 
 export function ContactsScreen({
-  navigation,
   route,
 }: ScreenProps<'Contacts'>): ReactElement {
   const { permissionService } = useServices();
-  const updatePlanForm = useUpdatePlanForm();
+  const fillJourneyEnd = useFillJourneyEnd();
   const { status, requestPermission } = usePermission('contacts');
   const contactEntries = useContactEntries(isPermissionGranted(status));
   const lookup = useAddressLookup(fillField);
@@ -25,8 +24,7 @@ export function ContactsScreen({
   }, [requestPermission]);
 
   function fillField({ location }: SearchResult): void {
-    updatePlanForm({ [route.params.field]: { ...location, type: 'contact' } });
-    navigation.popTo('Tabs');
+    fillJourneyEnd(route.params.field, { ...location, type: 'contact' });
   }
 
   return (

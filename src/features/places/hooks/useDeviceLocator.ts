@@ -7,15 +7,13 @@ import {
 } from '../../../components/states';
 import type { Coordinates } from '../../../domain/types';
 import { usePermission } from '../../../hooks/usePermission';
+import { isApproximatePosition } from '../../../services/isApproximatePosition';
 import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import {
   useServices,
   type LocationService,
   type PermissionStatus,
 } from '../../../services';
-
-/** Beyond this accuracy, the nearest address is likely to be in another street. */
-const MAX_ADDRESS_ACCURACY_METERS = 100;
 
 export interface LocationFix extends Coordinates {
   isApproximate: boolean;
@@ -41,10 +39,8 @@ async function getLocationFix(
   if (position === null) {
     return errorKind;
   }
-  const { lat, lon, accuracyMeters } = position;
-  const isApproximate =
-    status === 'limited' || accuracyMeters > MAX_ADDRESS_ACCURACY_METERS;
-  return { lat, lon, isApproximate };
+  const { lat, lon } = position;
+  return { lat, lon, isApproximate: isApproximatePosition(position, status) };
 }
 
 /** `onLocated` is not called when the traveller has left the screen meanwhile. */

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import type { Location, PlaceSlot } from '../../../domain/types';
-import { useUpdatePlanForm, useUserData } from '../../../store';
+import { useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { usePlaceActions } from '../hooks/usePlaceActions';
 import { createPlaceEnd } from '../placeEnds';
 import { PlacesScreenView } from './PlacesScreen.view';
+import { useFillJourneyEnd } from '../../../hooks/useFillJourneyEnd';
 
 export function PlacesScreen({
   navigation,
@@ -14,7 +15,7 @@ export function PlacesScreen({
 }: ScreenProps<'Places'>): ReactElement {
   const { t } = useTranslation();
   const places = useUserData(state => state.places);
-  const updatePlanForm = useUpdatePlanForm();
+  const fillJourneyEnd = useFillJourneyEnd();
   const { storePlace, clearPlace } = usePlaceActions();
   const [openSlot, setOpenSlot] = useState<PlaceSlot | null>(params.slot);
   const [text, setText] = useState('');
@@ -33,8 +34,7 @@ export function PlacesScreen({
       return;
     }
     if (params.field && slot === params.slot) {
-      updatePlanForm({ [params.field]: createPlaceEnd(slot, location) });
-      navigation.popTo('Tabs');
+      fillJourneyEnd(params.field, createPlaceEnd(slot, location));
     } else {
       changeOpenSlot(null);
     }

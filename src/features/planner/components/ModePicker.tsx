@@ -1,12 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { MODE_ICONS } from '../../../components/transit';
-import { Callout, Chip } from '../../../components/ui';
+import { Callout, Icon, Text, Touchable } from '../../../components/ui';
 import { toggleMode } from '../../../domain/journeys/travelOptions';
 import type { Mode, TravelOptions } from '../../../domain/types';
-import { spacing } from '../../../theme';
+import { createStylesHook, radii, sizes, spacing } from '../../../theme';
 
 const DISPLAYED_MODES: Mode[] = ['train', 'bus', 'tram', 'metro', 'ferry'];
 
@@ -20,11 +20,12 @@ export function ModePicker({
   onChange,
 }: ModePickerProps): ReactElement {
   const { t } = useTranslation();
-  const [wasRefused, setWasRefused] = useState(false);
+  const styles = useStyles();
+  const [isErrorShown, setIsErrorShown] = useState(false);
 
   function selectMode(mode: Mode): void {
     const nextOptions = toggleMode(options, mode);
-    setWasRefused(nextOptions === null);
+    setIsErrorShown(nextOptions === null);
     if (nextOptions === null) {
       AccessibilityInfo.announceForAccessibility(t('planner.options.lastMode'));
     } else {
@@ -32,20 +33,30 @@ export function ModePicker({
     }
   }
 
+  function renderTile(mode: Mode): ReactElement {
+    const label = t(`transit.mode.${mode}`);
+    const isSelected = !options.excludedModes.includes(mode);
+    const color = isSelected ? 'primaryText' : 'captionText';
+    return (
+      <Touchable
+        key={mode}
+        accessibilityLabel={label}
+        aria-selected={isSelected}
+        onPress={() => selectMode(mode)}
+        style={[styles.tile, isSelected && styles.selectedTile]}
+      >
+        <Icon icon={MODE_ICONS[mode]} color={color} />
+        <Text variant="caption" weight="semiBold" color={color}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
     <>
-      <View style={styles.chips}>
-        {DISPLAYED_MODES.map(mode => (
-          <Chip
-            key={mode}
-            icon={MODE_ICONS[mode]}
-            label={t(`transit.mode.${mode}`)}
-            isSelected={!options.excludedModes.includes(mode)}
-            onPress={() => selectMode(mode)}
-          />
-        ))}
-      </View>
-      {wasRefused && (
+      <View style={styles.tiles}>{DISPLAYED_MODES.map(renderTile)}</View>
+      {isErrorShown && (
         <Callout
           icon={Info}
           severity="warning"
@@ -56,6 +67,26 @@ export function ModePicker({
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});
+const useStyles = createStylesHook(colors => ({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  tile: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+  },
+  selectedTile: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryBackground,
+  },
+}));

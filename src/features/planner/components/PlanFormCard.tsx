@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from '../../../components/ui';
-import type { PlanForm } from '../../../store';
+import { changeArriveBy, swapEnds } from '../../../domain/journeys/planForm';
+import type { PlanForm } from '../../../domain/types';
+import { useServices } from '../../../services';
 import { spacing } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
 import { ArriveByControl } from './ArriveByControl';
@@ -16,13 +18,13 @@ export interface PlanFormCardProps {
   form: PlanForm;
   activeOptionCount: number;
   onChange: (changes: Partial<PlanForm>) => void;
-  onEditField: (field: JourneyEndField | 'via') => void;
+  onEditField: (field: JourneyEndField) => void;
   onEditTime: () => void;
   onEditOptions: () => void;
 }
 
 export function PlanFormCard({
-  form: { from, to, via, time, arriveBy },
+  form,
   activeOptionCount,
   onChange,
   onEditField,
@@ -30,10 +32,11 @@ export function PlanFormCard({
   onEditOptions,
 }: PlanFormCardProps): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useServices();
+  const { from, to, via, time, arriveBy } = form;
 
-  function changeArriveBy(value: boolean): void {
-    onChange({ arriveBy: value });
-    // Every journey that arrives now has already left.
+  function selectArriveBy(value: boolean): void {
+    onChange(changeArriveBy(time, value, clock.getCurrentTime()));
     if (value && time === null) {
       onEditTime();
     }
@@ -45,13 +48,13 @@ export function PlanFormCard({
         from={from}
         to={to}
         onEdit={onEditField}
-        onSwap={() => onChange({ from: to, to: from })}
+        onSwap={() => onChange(swapEnds(form))}
       />
       <View style={styles.inset}>
         {via ? (
           <ViaField
             via={via}
-            onEdit={() => onEditField('via')}
+            onEdit={onEditOptions}
             onRemove={() => onChange({ via: null })}
           />
         ) : (
@@ -62,10 +65,10 @@ export function PlanFormCard({
         <ArriveByControl
           isCompact
           arriveBy={arriveBy}
-          onChange={changeArriveBy}
+          onChange={selectArriveBy}
         />
         <View style={styles.buttons}>
-          <TimeButton time={time} onPress={onEditTime} />
+          <TimeButton value={form} onPress={onEditTime} />
           <TileButton
             icon={SlidersHorizontal}
             severity={activeOptionCount > 0 ? 'primary' : 'neutral'}

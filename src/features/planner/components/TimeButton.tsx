@@ -4,25 +4,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time/time';
+import type { PlanTime } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { formatClockTime, formatRelativeDay } from '../../../i18n/formatTime';
+import {
+  formatClockTime,
+  formatPickedTime,
+  formatRelativeDay,
+} from '../../../i18n/formatTime';
 import { sizes, spacing } from '../../../theme';
-import { formatPlanTime } from '../formatPlan';
+import { formatNight, formatPlanTime } from '../formatPlanTime';
 
 interface TimeButtonProps {
-  time: number | null;
+  value: PlanTime;
   onPress: () => void;
 }
 
-export function TimeButton({ time, onPress }: TimeButtonProps): ReactElement {
+export function TimeButton({ value, onPress }: TimeButtonProps): ReactElement {
   const { t } = useTranslation();
   // Only the name of the day depends on the current time.
   const now = useCurrentTime(HOUR_MS);
+  const { time, isLastJourney } = value;
+  const formatDay = isLastJourney ? formatNight : formatRelativeDay;
+  const timeText = time === null ? t('time.now') : formatClockTime(time);
 
   return (
     <Touchable
       accessibilityLabel={t('planner.time.spokenButton', {
-        time: formatPlanTime(time, now),
+        time: isLastJourney
+          ? formatPlanTime(value, now)
+          : formatPickedTime(time, now),
       })}
       onPress={onPress}
       style={styles.button}
@@ -30,11 +40,11 @@ export function TimeButton({ time, onPress }: TimeButtonProps): ReactElement {
       <View style={styles.texts}>
         {time !== null && (
           <Text variant="tag" weight="medium" color="captionText">
-            {formatRelativeDay(time, now)}
+            {formatDay(time, now)}
           </Text>
         )}
         <Text variant="rowTitle" weight="bold" isTabular>
-          {time === null ? t('time.now') : formatClockTime(time)}
+          {isLastJourney ? t('planner.time.last') : timeText}
         </Text>
       </View>
       <Icon icon={ChevronDown} size="sm" color="text" />

@@ -1,101 +1,81 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { Button, DialogSheet } from '../../../components/ui';
+import type {
+  PlanForm,
+  StreetChoices,
+  StreetModes,
+} from '../../../domain/types';
 import {
-  Button,
-  DialogSheet,
-  SegmentedControl,
-  Text,
-} from '../../../components/ui';
-import { EXTRA_TRANSFER_MINUTE_CHOICES } from '../../../domain/journeys/travelOptions';
-import type { StopReference, TravelOptions } from '../../../domain/types';
-import { formatDuration } from '../../../i18n/formatTime';
-import { spacing } from '../../../theme';
-import { ModePicker } from './ModePicker';
+  selectTravelOptions,
+  usePlanFormState,
+  useUserData,
+  useUserDataActions,
+} from '../../../store';
+import { useStreetModes } from '../hooks/useStreetModes';
+import { StreetModeRow } from './StreetModeRow';
+import { TravelOptionFields } from './TravelOptionFields';
 import { ViaField } from './ViaField';
 
-function Section({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>): ReactElement {
-  return (
-    <View style={styles.section}>
-      <Text variant="rowTitle" accessibilityRole="header">
-        {title}
-      </Text>
-      {children}
-    </View>
-  );
-}
-
 interface TravelOptionsSheetProps {
-  initialOptions: TravelOptions;
-  via: StopReference | null;
-  onEditVia: () => void;
-  onRemoveVia: () => void;
-  onApply: (options: TravelOptions) => void;
+  form: PlanForm;
+  /** Receives the choices for this journey, once the others are stored. */
+  onApply: (changes: StreetChoices & Pick<PlanForm, 'via'>) => void;
   onClose: () => void;
 }
 
+/** Changes nothing until the traveller presses "Toepassen". */
 export function TravelOptionsSheet({
-  initialOptions,
-  via,
-  onEditVia,
-  onRemoveVia,
+  form,
   onApply,
   onClose,
 }: TravelOptionsSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const [options, setOptions] = useState(initialOptions);
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { setTravelOptions } = useUserDataActions();
+  const [options, setOptions] = useState(useUserData(selectTravelOptions));
+  const { streetModes, endPlaces, storeStreetModes } = useStreetModes(form);
+  const [modeChanges, setModeChanges] = useState<Partial<StreetModes>>({});
+  const modes = { ...streetModes, ...modeChanges };
+  const via = usePlanFormState(state => state.draftVia);
+  const setVia = usePlanFormState(state => state.setDraftVia);
+  useLayoutEffect(() => setVia(form.via), [form.via, setVia]);
 
-  // The sheet would cover the via search. It returns afterwards, with `options` intact.
+  // The sheet would cover the via search. It returns afterwards, with its state intact.
   if (!isFocused) {
     return null;
   }
 
-  function applyOptions(): void {
-    onApply(options);
+  async function applyOptions(): Promise<void> {
+    await setTravelOptions(options);
+    onApply({ ...(await storeStreetModes(modes)), via });
     onClose();
   }
 
   return (
     <DialogSheet title={t('planner.options.title')} onClose={onClose}>
-      <Section title={t('planner.options.modes')}>
-        <ModePicker options={options} onChange={setOptions} />
-      </Section>
-      <Section title={t('planner.options.transferTime')}>
-        <SegmentedControl
-          segments={EXTRA_TRANSFER_MINUTE_CHOICES.map(minutes => ({
-            value: minutes,
-            label:
-              minutes === 0
-                ? t('planner.options.noTransferTime')
-                : `+${formatDuration(minutes)}`,
-          }))}
-          selectedValue={options.extraTransferMinutes}
-          onChange={extraTransferMinutes =>
-            setOptions({ ...options, extraTransferMinutes })
-          }
-        />
-      </Section>
-      <Section title={t('planner.field.via')}>
-        <ViaField via={via} onEdit={onEditVia} onRemove={onRemoveVia} />
-        <Text variant="caption" color="captionText">
-          {t('planner.options.viaCaption')}
-        </Text>
-      </Section>
-      <Button
-        label={t('planner.options.apply')}
-        onPress={applyOptions}
-        style={styles.applyButton}
+      <View>
+        {(['from', 'to'] as const).map(field => (
+          <StreetModeRow
+            key={field}
+            field={field}
+            end={form[field]}
+            place={endPlaces[field]}
+            mode={modes[field]}
+            onChange={mode => setModeChanges({ ...modeChanges, [field]: mode })}
+          />
+        ))}
+      </View>
+      <TravelOptionFields options={options} onChange={setOptions} />
+      <ViaField
+        via={via}
+        onEdit={() => navigation.navigate('LocationSearch', { field: 'via' })}
+        onRemove={() => setVia(null)}
       />
+      <Button label={t('planner.options.apply')} onPress={applyOptions} />
     </DialogSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
-  applyButton: { marginTop: spacing.sm },
-});

@@ -3,26 +3,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../../../components/ui';
+import { usesCurrentLocation } from '../../../domain/journeys/planForm';
 import {
   validatePlan,
   type PlanErrorKind,
 } from '../../../domain/journeys/planValidation';
+import type { PlanForm } from '../../../domain/types';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../services';
 import {
   usePlanForm,
   useUpdatePlanForm,
   useUserData,
   useUserDataActions,
-  type PlanForm,
 } from '../../../store';
 import { applyPlaceAddress } from '../../places';
 
 interface PlanSubmission {
-  /** The form's current problem; null until a submission has been refused. */
+  /** The form's current error; null until a submission has been rejected. */
   errorKind: PlanErrorKind | null;
-  /** Applies `changes` to the form, then opens Results when the form is valid. */
-  submitPlan: (changes?: Partial<PlanForm>) => void;
+  /** Applies the ends of a recent plan, then opens Results when the form is valid. */
+  submitPlan: (recentEnds?: Pick<PlanForm, 'from' | 'to'>) => Promise<void>;
 }
 
 export function usePlanSubmission(): PlanSubmission {
@@ -30,43 +32,49 @@ export function usePlanSubmission(): PlanSubmission {
   const navigation = useNavigation();
   const { clock } = useServices();
   const isOnline = useIsOnline();
+  const locationPermission = usePermission('location');
   const form = usePlanForm();
   const updatePlanForm = useUpdatePlanForm();
   const places = useUserData(state => state.places);
   const { addRecentPlan } = useUserDataActions();
-  const [wasRefused, setWasRefused] = useState(false);
+  const [isErrorShown, setIsErrorShown] = useState(false);
 
-  function submitPlan(changes: Partial<PlanForm> = {}): void {
-    // The second tap of a double tap would repeat the search without its via stop.
-    if (!navigation.isFocused()) {
-      return;
-    }
+  const submitPlan: PlanSubmission['submitPlan'] = async recentEnds => {
     if (!isOnline) {
       showToast({ message: t('planner.offline'), severity: 'warning' });
       return;
     }
-    updatePlanForm(changes);
     const { search, errorKind } = validatePlan(
-      { ...form, ...changes },
+      updatePlanForm(recentEnds ?? {}),
       clock.getCurrentTime(),
     );
-    setWasRefused(search === null);
+    setIsErrorShown(search === null);
     if (search === null) {
-      AccessibilityInfo.announceForAccessibility(
-        t(`planner.error.${errorKind}`),
-      );
+      const message = t(`planner.error.${errorKind}`);
+      // The message above the plan button can be out of view from a recent plan.
+      if (recentEnds) {
+        showToast({ message, severity: 'warning' });
+      } else {
+        AccessibilityInfo.announceForAccessibility(message);
+      }
       return;
     }
+    // Results explains a permission that is still missing after the prompt.
+    if (
+      usesCurrentLocation(search) &&
+      locationPermission.status === 'requestable'
+    ) {
+      await locationPermission.requestPermission();
+    }
     navigation.navigate('Results', search);
-    updatePlanForm({ via: null });
     void addRecentPlan(
       applyPlaceAddress(search.from, places),
       applyPlaceAddress(search.to, places),
     );
-  }
+  };
 
   return {
-    errorKind: wasRefused
+    errorKind: isErrorShown
       ? validatePlan(form, clock.getCurrentTime()).errorKind
       : null,
     submitPlan,

@@ -1,14 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { isPlaceSlot } from '../../../domain/search/searchSuggestions';
-import {
-  useUpdatePlanForm,
-  useUserDataActions,
-  type PlanForm,
-} from '../../../store';
+import { usePlanFormState, useUserDataActions } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { createPlaceEnd } from '../../places';
 import { useStoredSuggestions, type SelectResult } from '../../search';
 import { LocationSearchScreenView } from './LocationSearchScreen.view';
+import { useFillJourneyEnd } from '../../../hooks/useFillJourneyEnd';
 
 export function LocationSearchScreen({
   navigation,
@@ -16,31 +13,30 @@ export function LocationSearchScreen({
 }: ScreenProps<'LocationSearch'>): ReactElement {
   const { field } = route.params;
   const scope = field === 'via' ? 'stops' : 'all';
-  const updatePlanForm = useUpdatePlanForm();
+  const fillJourneyEnd = useFillJourneyEnd();
+  const setDraftVia = usePlanFormState(state => state.setDraftVia);
   const { addRecentLocation } = useUserDataActions();
   const storedSuggestions = useStoredSuggestions(scope);
   const [text, setText] = useState('');
 
-  const fillForm = useCallback(
-    (changes: Partial<PlanForm>) => {
-      if (navigation.isFocused()) {
-        updatePlanForm(changes);
-        navigation.goBack();
-      }
-    },
-    [navigation, updatePlanForm],
-  );
-
   const selectResult = useCallback<SelectResult>(
     (result, source) => {
-      if (isPlaceSlot(source)) {
-        fillForm({ [field]: createPlaceEnd(source, result.location) });
-      } else {
-        fillForm({ [field]: field === 'via' ? result.stop : result.location });
+      const isPlace = isPlaceSlot(source);
+      if (field !== 'via') {
+        const { location } = result;
+        fillJourneyEnd(
+          field,
+          isPlace ? createPlaceEnd(source, location) : location,
+        );
+      } else if (navigation.isFocused()) {
+        setDraftVia(result.stop);
+        navigation.goBack();
+      }
+      if (!isPlace) {
         void addRecentLocation(result);
       }
     },
-    [addRecentLocation, field, fillForm],
+    [addRecentLocation, field, fillJourneyEnd, navigation, setDraftVia],
   );
 
   return (
@@ -51,7 +47,7 @@ export function LocationSearchScreen({
       storedSuggestions={storedSuggestions}
       onChangeText={setText}
       onSelect={selectResult}
-      onFill={(filledField, end) => fillForm({ [filledField]: end })}
+      onFill={fillJourneyEnd}
     />
   );
 }

@@ -7,13 +7,11 @@ import {
   usePlanForm,
   useUpdatePlanForm,
   useUserData,
-  useUserDataActions,
 } from '../../../store';
-import type { JourneyEndField } from '../../../types/navigation';
 import { applyPlaceName } from '../../places';
-import { DateTimeSheet } from '../components/DateTimeSheet';
+import { PlanTimeSheet } from '../components/PlanTimeSheet';
 import { TravelOptionsSheet } from '../components/TravelOptionsSheet';
-import { useDefaultOrigin } from '../hooks/useDefaultOrigin';
+import { usePickedTimeExpiry } from '../hooks/usePickedTimeExpiry';
 import { usePlanSubmission } from '../hooks/usePlanSubmission';
 import { PlanScreenView } from './PlanScreen.view';
 
@@ -25,14 +23,9 @@ export function PlanScreen(): ReactElement {
   const places = useUserData(state => state.places);
   const recentPlans = useUserData(state => state.recentPlans);
   const travelOptions = useUserData(selectTravelOptions);
-  const { setTravelOptions } = useUserDataActions();
   const { errorKind, submitPlan } = usePlanSubmission();
   const [openSheet, setOpenSheet] = useState<'time' | 'options' | null>(null);
-  useDefaultOrigin();
-
-  function openSearch(field: JourneyEndField | 'via'): void {
-    navigation.navigate('LocationSearch', { field });
-  }
+  usePickedTimeExpiry();
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -50,13 +43,13 @@ export function PlanScreen(): ReactElement {
           to: applyPlaceName(to, places),
         }))}
         onChange={updatePlanForm}
-        onEditField={openSearch}
+        onEditField={field => navigation.navigate('LocationSearch', { field })}
         onEditTime={() => setOpenSheet('time')}
         onEditOptions={() => setOpenSheet('options')}
         onSubmit={submitPlan}
       />
       {openSheet === 'time' && (
-        <DateTimeSheet
+        <PlanTimeSheet
           initialValue={form}
           onApply={updatePlanForm}
           onClose={closeSheet}
@@ -64,11 +57,8 @@ export function PlanScreen(): ReactElement {
       )}
       {openSheet === 'options' && (
         <TravelOptionsSheet
-          initialOptions={travelOptions}
-          via={form.via}
-          onEditVia={() => openSearch('via')}
-          onRemoveVia={() => updatePlanForm({ via: null })}
-          onApply={setTravelOptions}
+          form={form}
+          onApply={updatePlanForm}
           onClose={closeSheet}
         />
       )}

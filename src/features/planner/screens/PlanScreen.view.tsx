@@ -31,7 +31,13 @@ export function PlanScreenView({
   return (
     <ScreenScrollView>
       <ActiveJourneyCard />
+      <CommuteCard />
       <PlanFormCard {...formProps} />
+      <ShortcutChips
+        field="to"
+        currentLocationField="from"
+        onFill={(field, end) => formProps.onChange({ [field]: end })}
+      />
       {errorKind && (
         <Callout
           icon={CircleAlert}
@@ -39,11 +45,6 @@ export function PlanScreenView({
           text={t(`planner.error.${errorKind}`)}
         />
       )}
-      <ShortcutChips
-        field="to"
-        currentLocationField="from"
-        onFill={(field, end) => formProps.onChange({ [field]: end })}
-      />
       {!isOnline && (
         <Callout
           icon={WifiOff}
@@ -57,7 +58,6 @@ export function PlanScreenView({
         isDisabled={!isOnline}
         onPress={onSubmit}
       />
-      <CommuteCard />
       <RecentPlanList plans={recentPlans} onSelect={onSubmit} />
     </ScreenScrollView>
   );

@@ -1,13 +1,14 @@
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../components/ui';
+import { Chip } from '../ui';
 import {
   MAX_PLAN_DAY_OFFSET,
   MIN_PLAN_DAY_OFFSET,
-} from '../../../domain/journeys/planValidation';
-import { createLocalTime } from '../../../domain/time/time';
-import { spacing } from '../../../theme';
-import { formatDayLabel } from '../formatPlan';
+} from '../../domain/journeys/planValidation';
+import { createLocalTime } from '../../domain/time/time';
+import { spacing } from '../../theme';
+import { capitalizeFirstLetter } from '../../domain/search/text';
+import { formatRelativeDay } from '../../i18n/formatTime';
 
 const NOON = { hour: 12, minute: 0 };
 const DAY_OFFSETS = Array.from(
@@ -16,6 +17,12 @@ const DAY_OFFSETS = Array.from(
 );
 /** The distance in dp before the selected day, which keeps the previous day in view. */
 const SELECTED_DAY_INSET = 120;
+
+/** "Morgen" or "vr 5 mrt" */
+function formatDayLabel(dayOffset: number, now: number): string {
+  const day = formatRelativeDay(createLocalTime(now, dayOffset, NOON), now);
+  return Math.abs(dayOffset) <= 1 ? capitalizeFirstLetter(day) : day;
+}
 
 interface DayPickerProps {
   now: number;
@@ -55,7 +62,7 @@ export const DayPicker = memo(function DayPicker({
       {DAY_OFFSETS.map(dayOffset => (
         <Chip
           key={dayOffset}
-          label={formatDayLabel(createLocalTime(now, dayOffset, NOON), now)}
+          label={formatDayLabel(dayOffset, now)}
           isSelected={dayOffset === selectedDayOffset}
           onLayout={event =>
             recordDayPosition(dayOffset, event.nativeEvent.layout.x)

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { STREET_MODE_ICONS } from '../../../components/transit';
+import { SegmentedControl, Text } from '../../../components/ui';
+import {
+  STREET_MODES,
+  type JourneyEnd,
+  type Place,
+  type StreetMode,
+} from '../../../domain/types';
+import { formatShortEndLabel } from '../../../i18n/formatJourney';
+import { joinSpokenParts } from '../../../i18n/formatText';
+import { spacing } from '../../../theme';
+import type { JourneyEndField } from '../../../types/navigation';
+
+interface StreetModeRowProps {
+  field: JourneyEndField;
+  end: JourneyEnd | null;
+  /** The place that remembers the choice. */
+  place: Place | undefined;
+  mode: StreetMode;
+  onChange: (mode: StreetMode) => void;
+}
+
+export function StreetModeRow({
+  field,
+  end,
+  place,
+  mode,
+  onChange,
+}: StreetModeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`planner.streetMode.${field}`, {
+    name: end
+      ? formatShortEndLabel(end)
+      : t(`planner.streetMode.emptyEnd.${field}`),
+  });
+
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.texts}>
+        <Text weight="semiBold">{title}</Text>
+        <Text variant="caption" color="captionText">
+          {place
+            ? t('planner.streetMode.remembered', {
+                name: t(`common.place.${place.slot}`),
+              })
+            : t('planner.streetMode.once')}
+        </Text>
+      </View>
+      <SegmentedControl
+        isCompact
+        segments={STREET_MODES.map(value => {
+          const label = t(`planner.streetMode.${value}`);
+          return {
+            value,
+            label,
+            icon: STREET_MODE_ICONS[value],
+            accessibilityLabel: joinSpokenParts([title, label]),
+          };
+        })}
+        selectedValue={mode}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexBasis: '35%' },
+});
