@@ -57,7 +57,7 @@ function createResults(
       stop: restoreStop(favourite),
       departures,
       notices: [],
-      nextCursor: null,
+      endTime: null,
     };
     results.boards.set(
       getBoardKey(createFavouriteQuery(favourite)),

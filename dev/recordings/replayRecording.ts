@@ -89,7 +89,14 @@ export function replayBoard(
   const direction: BoardDirection = file.includes('arrivals')
     ? 'arrivals'
     : 'departures';
-  const request = { stop, direction, mode: null, rowCount: 10, cursor: null };
+  const request = {
+    stop,
+    direction,
+    mode: null,
+    startTime: null,
+    rowCount: 10,
+    periodMs: 0,
+  };
   return replayRecording(
     'stopTimes',
     file,

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/Services';
 import type { UserDataStore } from '../store/userDataStore';
+import type { BoardStore } from './boards/boardStore';
 import type { LegUpdateStore } from './journeys/legUpdateStore';
 import type { ResponseCache } from './responseCache';
 import type { StopIdRepair } from './stopIdRepair';
@@ -11,6 +12,7 @@ export interface DataLayer {
   userDataStore: UserDataStore;
   queryClient: QueryClient;
   responseCache: ResponseCache;
+  boardStore: BoardStore;
   legUpdateStore: LegUpdateStore;
   stopIdRepair: StopIdRepair;
   /** Resolves once the user data and the response cache are read from storage. */

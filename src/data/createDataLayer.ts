@@ -5,6 +5,8 @@ import {
 } from '@tanstack/react-query';
 import type { Services } from '../services/Services';
 import { createUserDataStore } from '../store/userDataStore';
+import { createBoardCache } from './boards/boardCache';
+import { createBoardStore } from './boards/boardStore';
 import type { DataLayer } from './DataLayer';
 import { createLegUpdateStore } from './journeys/legUpdateStore';
 import { createResponseCache } from './responseCache';
@@ -12,7 +14,7 @@ import { createStopIdRepair } from './stopIdRepair';
 
 /** An entry point calls this once, before any screen or background task starts. */
 export function createDataLayer(services: Services): DataLayer {
-  const { appStateMonitor, networkMonitor } = services;
+  const { appStateMonitor, clock, networkMonitor } = services;
   const userDataStore = createUserDataStore(services);
   const { actions } = userDataStore.getState();
   const responseCache = createResponseCache(services);
@@ -44,6 +46,10 @@ export function createDataLayer(services: Services): DataLayer {
     userDataStore,
     queryClient,
     responseCache,
+    boardStore: createBoardStore(
+      createBoardCache(responseCache, userDataStore, clock),
+      clock,
+    ),
     legUpdateStore,
     stopIdRepair: createStopIdRepair(actions),
     hydration: responseCache.loadRecords().then(actions.waitForUpdates),

@@ -1,9 +1,11 @@
 import type {
   Board,
   BoardDirection,
+  BoardStop,
   Coordinates,
   Disruption,
   Journey,
+  Line,
   Location,
   Mode,
   SearchResult,
@@ -23,14 +25,15 @@ export interface SearchRequest {
 }
 
 export interface BoardRequest {
-  stop: StopReference;
+  stop: BoardStop;
   direction: BoardDirection;
-  /** Null requests every mode. */
+  /** Null requests every mode. Only "train" returns `laterCalls`. */
   mode: Mode | null;
-  /** The minimum number of rows to request. */
+  /** Null starts at the current time. */
+  startTime: number | null;
+  /** The response has at least `rowCount` rows, and every row of `periodMs`. */
   rowCount: number;
-  /** `Board.nextCursor` of the previous page; null starts at the current time. */
-  cursor: string | null;
+  periodMs: number;
 }
 
 export interface PlanRequest {
@@ -79,8 +82,8 @@ export interface TravelProvider {
     signal?: AbortSignal,
   ): Promise<Location | null>;
   getDepartures(request: BoardRequest, signal?: AbortSignal): Promise<Board>;
-  /** Returns the modes of all routes that the stop's board covers. */
-  getStopModes(stop: StopReference, signal?: AbortSignal): Promise<Mode[]>;
+  /** Returns every line that the stop's board covers, whether or not it runs now. */
+  getStopLines(stop: BoardStop, signal?: AbortSignal): Promise<Line[]>;
   /** Returns stops sorted by distance. */
   getNearbyStops(
     position: Coordinates,

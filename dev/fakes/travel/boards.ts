@@ -1,11 +1,15 @@
+import { getLineKey } from '../../../src/domain/boards/lineFilter';
+import { removeDuplicates } from '../../../src/domain/collections';
 import type { BoardRequest } from '../../../src/services/TravelProvider';
+import { MINUTE_MS } from '../../../src/domain/time/time';
 import type {
   Board,
-  BoardDirection,
   BoardingPoint,
   Departure,
   LaterCall,
+  Line,
   Stop,
+  StopReference,
 } from '../../../src/domain/types';
 import { NOTICES_BY_STOP_ID } from './data/realtime';
 import { resolveStop } from './network';
@@ -37,7 +41,7 @@ interface StopEvent {
 function listStopEvents(
   { route, stopIndex }: RouteStop,
   { direction, rowCount }: BoardRequest,
-  startMinute: number,
+  [startMinute, endMinute]: number[],
   now: number,
 ): StopEvent[] {
   const isArrival = direction === 'arrivals';
@@ -49,7 +53,10 @@ function listStopEvents(
   const offset = isArrival ? arrivalOffset : departureOffset;
   const events: StopEvent[] = [];
   let run = findFirstRun(route, offset, startMinute, now);
-  while (events.length < rowCount) {
+  while (
+    events.length < rowCount ||
+    getEffectiveMinute(run, offset) < endMinute
+  ) {
     events.push({ run, stopIndex, minute: getEffectiveMinute(run, offset) });
     run = getNextRun(run, now);
   }
@@ -79,7 +86,7 @@ function listLaterCalls({ route, stopIndex }: RouteStop): LaterCall[] {
 
 function createDeparture(
   { run, stopIndex }: StopEvent,
-  direction: BoardDirection,
+  { direction, mode }: BoardRequest,
 ): Departure {
   const { route, deviation } = run;
   const tripStop = createTripStop(run, stopIndex);
@@ -97,7 +104,7 @@ function createDeparture(
       : getDestination(route),
     plannedDestination: null,
     laterCalls:
-      route.definition.mode === 'train' && !isArrival
+      mode === 'train' && !isArrival
         ? listLaterCalls({ route, stopIndex })
         : null,
     plannedTime: isArrival ? tripStop.time : tripStop.departureTime,
@@ -117,22 +124,38 @@ function createDeparture(
   };
 }
 
-/** A page ends with a complete minute, and its cursor is the following minute. */
+/** A page ends with a complete minute. */
 export function getBoard(request: BoardRequest, now: number): Board {
-  const { mode, direction, rowCount, cursor } = request;
+  const { mode, rowCount, periodMs } = request;
   const stop = resolveStop(request.stop);
-  const startMinute = cursor === null ? getEpochMinute(now) : Number(cursor);
-  const events = getRouteStops(stop)
-    .filter(({ route }) => mode === null || route.definition.mode === mode)
-    .flatMap(routeStop => listStopEvents(routeStop, request, startMinute, now))
+  const startTime = request.startTime ?? now;
+  const minutes = [startTime, startTime + periodMs].map(getEpochMinute);
+  const routeStops = getRouteStops(stop).filter(
+    ({ route }) => mode === null || route.definition.mode === mode,
+  );
+  const events = routeStops
+    .flatMap(routeStop => listStopEvents(routeStop, request, minutes, now))
     .sort((first, second) => first.minute - second.minute);
-  const notices = NOTICES_BY_STOP_ID[stop.id] ?? [];
+  const notices = [
+    ...(NOTICES_BY_STOP_ID[stop.id] ?? []),
+    ...new Set(
+      routeStops.flatMap(({ route }) => route.definition.notice ?? []),
+    ),
+  ];
   if (events.length === 0) {
-    return { stop, departures: [], notices, nextCursor: null };
+    return { stop, departures: [], notices, endTime: null };
   }
-  const lastMinute = events[rowCount - 1].minute;
+  const endMinute = Math.max(events[rowCount - 1].minute + 1, minutes[1]);
   const departures = events
-    .filter(({ minute }) => minute <= lastMinute)
-    .map(event => createDeparture(event, direction));
-  return { stop, departures, notices, nextCursor: String(lastMinute + 1) };
+    .filter(({ minute }) => minute < endMinute)
+    .map(event => createDeparture(event, request));
+  return { stop, departures, notices, endTime: endMinute * MINUTE_MS };
+}
+
+export function getStopLines(stop: StopReference): Line[] {
+  const routeStops = getRouteStops(resolveStop(stop));
+  return removeDuplicates(
+    routeStops.map(({ route }) => getLine(route)),
+    getLineKey,
+  );
 }

@@ -1,7 +1,7 @@
 import { ProviderError } from '../../../src/services/ProviderError';
 import type { TravelProvider } from '../../../src/services/TravelProvider';
 import type { Clock } from '../../../src/services/device';
-import { getBoard } from './boards';
+import { getBoard, getStopLines } from './boards';
 import { getDisruptions } from './disruptions';
 import { findNearbyStops, resolveStop } from './network';
 import { refreshLegs } from './planner/legs';
@@ -24,7 +24,7 @@ export type ResponseMode =
 export interface FakeTravelProvider extends TravelProvider {
   /**
    * Applies to subsequent calls. Only "slow" uses a timer, and "pending" never
-   * settles. "empty" does not affect getTrip and getStopModes.
+   * settles. "empty" does not affect getTrip and getStopLines.
    */
   setResponseMode(mode: ResponseMode): void;
 }
@@ -81,10 +81,10 @@ export function createFakeTravelProvider(clock: Clock): FakeTravelProvider {
           stop: resolveStop(request.stop),
           departures: [],
           notices: [],
-          nextCursor: null,
+          endTime: null,
         }),
       ),
-    getStopModes: stop => sendResponse(() => resolveStop(stop).modes),
+    getStopLines: stop => sendResponse(() => getStopLines(stop)),
     getNearbyStops: (position, radiusMeters) =>
       sendResponse(
         () => findNearbyStops(position, radiusMeters),

@@ -131,10 +131,13 @@ test('a center without a stop gives "notFound"', async () => {
   });
 });
 
-test.each(listRecordings('stop'))('%s gives the mode "train"', async file => {
-  const { place } = readRecordingJson(file);
-  const modes = await replayRecording('stop', file, provider =>
-    provider.getStopModes({ ...place, id: place.stopId }),
-  );
-  expect(modes).toEqual(['train']);
-});
+test.each(listRecordings('stop'))(
+  '%s gives the train categories',
+  async file => {
+    const { place } = readRecordingJson(file);
+    const lines = await replayRecording('stop', file, provider =>
+      provider.getStopLines({ ...place, id: place.stopId }),
+    );
+    expect(lines.map(({ line }) => line)).toEqual(['IC', 'SPR']);
+  },
+);

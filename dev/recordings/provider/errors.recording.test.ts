@@ -12,9 +12,10 @@ const CALLS_BY_ENDPOINT = {
       direction: 'departures',
       mode: null,
       rowCount: 10,
-      cursor: null,
+      startTime: null,
+      periodMs: 0,
     }),
-  stop: provider => provider.getStopModes(createStop()),
+  stop: provider => provider.getStopLines(createStop()),
   plan: provider =>
     provider.planJourney(
       createRecordedPlanRequest('motis-local/delft-plan-stop-ids.json'),

@@ -1,12 +1,23 @@
 import { z } from 'zod/v3';
-import { formatIsoTime, truncateToMinute } from '../../domain/time/time';
-import type { Board, Mode, StopReference } from '../../domain/types';
+import { getLineKey } from '../../domain/boards/lineFilter';
+import { removeDuplicates } from '../../domain/collections';
+import {
+  STATION_RADIUS_METERS,
+  STOP_RADIUS_METERS,
+} from '../../domain/places/stationArea';
+import {
+  formatIsoTime,
+  SECOND_MS,
+  truncateToMinute,
+} from '../../domain/time/time';
+import type { Board, BoardStop, Line } from '../../domain/types';
 import type {
   BoardRequest,
   PreparedRequest,
 } from '../../services/TravelProvider';
 import type { QueryParameters } from '../http/buildUrl';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';
+import { convertLine } from './convertLine';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
 import { getMotisModes, parseStopModes } from './modes';
 import { parseBoardResponse } from './parseBoardResponse';
@@ -14,29 +25,36 @@ import { coordinatesSchema } from './schemas';
 import { getCurrentStop, loadWithCurrentIds } from './stopResolution';
 import { assertStopLocation } from './stops';
 
-/** Without a radius, a station's board omits the adjacent buses and trams. */
-const BOARD_RADIUS_METERS = 50;
-
 const stopResponseSchema = z.object({
   place: coordinatesSchema,
   routes: rowsSchema,
 });
-const routeSchema = z.object({ mode: z.string() });
+const routeSchema = z.object({
+  mode: z.string(),
+  routeShortName: z.string().nullish(),
+  routeColor: z.string().nullish(),
+});
+
+function getRadiusMeters({ kind }: BoardStop): number {
+  return kind === 'station' ? STATION_RADIUS_METERS : STOP_RADIUS_METERS;
+}
 
 function buildBoardParameters(request: BoardRequest): QueryParameters {
-  const { stop, direction, mode, rowCount, cursor } = request;
+  const { stop, direction, mode, rowCount, periodMs } = request;
   return {
     stopId: stop.id,
     // The server uses `center` when `stopId` is unknown. The rows then identify
     // the stop, which rows of one mode cannot: a station would become its bus stop.
     center: mode === null ? formatCoordinates(stop) : undefined,
-    radius: BOARD_RADIUS_METERS,
+    radius: getRadiusMeters(stop),
     n: rowCount,
+    window: periodMs > 0 ? Math.ceil(periodMs / SECOND_MS) : undefined,
     arriveBy: direction === 'arrivals',
     // For arrivals, the default is EARLIER.
     direction: 'LATER',
     mode: mode === null ? undefined : getMotisModes(mode),
-    pageCursor: cursor || undefined,
+    // The later calls triple the size of a row, and only trains show them.
+    fetchStops: (mode === 'train' && direction === 'departures') || undefined,
   };
 }
 
@@ -53,13 +71,17 @@ export function getDepartures(
   request: BoardRequest,
   now: number,
 ): Promise<Board> {
-  async function loadBoard(stop: StopReference): Promise<Board> {
+  async function loadBoard(stop: BoardStop): Promise<Board> {
     const stopRequest = { ...request, stop };
     const body = await client.getJson('stopTimes', {
       ...buildBoardParameters(stopRequest),
-      time: formatIsoTime(truncateToMinute(now)),
+      time: formatIsoTime(truncateToMinute(request.startTime ?? now)),
     });
-    return parseBoardResponse(body, stopRequest, now);
+    const board = parseBoardResponse(body, stopRequest, now);
+    // A link does not say that its stop is a station, which needs the larger radius.
+    return stop.kind === undefined && board.stop.kind === 'station'
+      ? loadBoard(board.stop)
+      : board;
   }
 
   return loadWithCurrentIds(request.stop, loadBoard, () =>
@@ -67,23 +89,26 @@ export function getDepartures(
   );
 }
 
-export function getStopModes(
+export function getStopLines(
   client: MotisClient,
-  reference: StopReference,
-): Promise<Mode[]> {
-  async function loadModes(stop: StopReference): Promise<Mode[]> {
+  reference: BoardStop,
+): Promise<Line[]> {
+  async function loadLines(stop: BoardStop): Promise<Line[]> {
     const body = await client.getJson('stop', {
       stopId: stop.id,
-      radius: BOARD_RADIUS_METERS,
+      radius: getRadiusMeters(stop),
     });
     const { place, routes } = parseValue(stopResponseSchema, body, 'stop');
     assertStopLocation(stop, [place]);
-    return parseStopModes(
-      parseRows(routeSchema, routes, 'routes').map(route => route.mode),
+    const lines = parseRows(routeSchema, routes, 'routes').flatMap(route =>
+      parseStopModes([route.mode]).map(mode =>
+        convertLine({ ...route, mode, tripId: '' }),
+      ),
     );
+    return removeDuplicates(lines, getLineKey);
   }
 
-  return loadWithCurrentIds(reference, loadModes, () =>
+  return loadWithCurrentIds(reference, loadLines, () =>
     getCurrentStop(client, reference),
   );
 }

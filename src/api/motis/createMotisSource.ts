@@ -1,7 +1,7 @@
 import type { Clock } from '../../services/device';
 import type { TravelProvider } from '../../services/TravelProvider';
 import type { HttpClient } from '../http/createHttpClient';
-import { getDepartures, getStopModes, prepareBoardRequest } from './boards';
+import { getDepartures, getStopLines, prepareBoardRequest } from './boards';
 import { createMotisClient, type MotisClient } from './createMotisClient';
 import { getNearbyStops } from './getNearbyStops';
 import { getTrip } from './getTrip';
@@ -29,7 +29,7 @@ export function createMotisSource(
       findNearestAddress(createClient(signal), position),
     getDepartures: (request, signal) =>
       getDepartures(createClient(signal), request, clock.getCurrentTime()),
-    getStopModes: (stop, signal) => getStopModes(createClient(signal), stop),
+    getStopLines: (stop, signal) => getStopLines(createClient(signal), stop),
     getNearbyStops: (position, radiusMeters, signal) =>
       getNearbyStops(createClient(signal), position, radiusMeters),
     planJourney: (request, cursor, signal) =>

@@ -1,16 +1,18 @@
 // Also runs in the iOS widget extension, which has only ECMAScript globals.
 import { z } from 'zod/v3';
-import { getLineDirectionKey } from '../../domain/boards/board';
-import type { Board, Stop, StopReference } from '../../domain/types';
+import { getLineDirectionKey } from '../../domain/boards/lineFilter';
+import { isPartOfStation } from '../../domain/places/stationArea';
+import type { Board, BoardStop, Stop, StopReference } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
 import { groupItems, removeDuplicates } from '../../domain/collections';
 import { parseTripId } from '../http/parseTripId';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';
 import { convertStopTimes, type BoardEntry } from './convertStopTimes';
-import { getNextCursor } from './getNextCursor';
+import { getBoardEndTime } from './getBoardEndTime';
 import { parseStopModes } from './modes';
 import { parseNotices } from './parseNotices';
 import { stopSchema, stopTimeSchema, type MotisStopTime } from './schemas';
+import { splitStopName } from './stopNames';
 import {
   assertStopLocation,
   convertStop,
@@ -28,6 +30,19 @@ const responseSchema = z.object({
   stopTimes: rowsSchema,
   nextPageCursor: z.string().nullish(),
 });
+
+/** The radius of a station's request also holds unrelated stops. */
+function selectOwnRows(
+  stopTimes: MotisStopTime[],
+  stop: BoardStop,
+): MotisStopTime[] {
+  return stopTimes.filter(
+    ({ place, mode }) =>
+      stop.kind !== 'station' ||
+      mode === 'train' ||
+      isPartOfStation({ ...place, ...splitStopName(place.name) }, stop),
+  );
+}
 
 function identifyStop(
   reference: StopReference,
@@ -91,7 +106,10 @@ export function parseBoardResponse(
   assertStopLocation(request.stop, [place]);
 
   const stopTimes = parseRows(stopTimeSchema, response.stopTimes, 'stopTimes');
-  const entries = convertStopTimes(stopTimes, request.direction).filter(
+  const entries = convertStopTimes(
+    selectOwnRows(stopTimes, request.stop),
+    request.direction,
+  ).filter(
     ({ departure }) => request.mode === null || departure.mode === request.mode,
   );
   const alerts = [...(place.alerts ?? []), ...getBoardAlerts(entries)];
@@ -102,6 +120,6 @@ export function parseBoardResponse(
       : identifyStop(request.stop, stopTimes),
     departures: entries.map(entry => entry.departure),
     notices: parseNotices(alerts, now, now),
-    nextCursor: getNextCursor(nextPageCursor, request.cursor, stopTimes.length),
+    endTime: nextPageCursor ? getBoardEndTime(stopTimes, request, now) : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { BoardRequest } from '../../services/TravelProvider';
-import { getLineDirectionKey } from '../../domain/boards/board';
+import { getLineDirectionKey } from '../../domain/boards/lineFilter';
 import { restoreStop } from '../../domain/places/stop';
 import type {
   BoardDirection,
@@ -53,6 +53,7 @@ export function createBoardRequest(query: BoardQuery): BoardRequest {
     mode: null,
     rowCount:
       lineFilter.length > 0 ? FILTERED_REQUEST_ROW_COUNT : MAX_ROW_COUNT,
-    cursor: null,
+    startTime: null,
+    periodMs: 0,
   };
 }

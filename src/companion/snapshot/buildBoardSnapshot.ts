@@ -1,9 +1,9 @@
 import {
-  applyLineFilter,
   buildBoardRows,
   getDepartureTime,
   type BoardRow,
 } from '../../domain/boards/board';
+import { applyLineFilter } from '../../domain/boards/lineFilter';
 import { createStopLink } from '../../domain/links';
 import { getExpiryTime } from '../../domain/time/time';
 import type { Departure } from '../../domain/types';

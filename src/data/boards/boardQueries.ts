@@ -1,72 +1,191 @@
 import { z } from 'zod/v3';
+import {
+  getSelectionStartTime,
+  selectBoard,
+  type BoardSelection,
+  type SelectedBoard,
+} from '../../domain/boards/boardSelection';
+import { findFavourite } from '../../domain/boards/favourites';
 import { getStopKey } from '../../domain/boards/stopBoard';
-import { restoreStop } from '../../domain/places/stop';
-import { HOUR_MS } from '../../domain/time/time';
-import type { Board, Mode, StopReference } from '../../domain/types';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time/time';
+import type { BoardStop, Line } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
-import { modeSchema } from '../../store/persistence/commonSchemas';
+import { lineSchema } from '../../store/persistence/commonSchemas';
 import type { DataLayer } from '../DataLayer';
-import { LIVE_REFRESH_INTERVAL_MS, type ProviderQuery } from '../providerQuery';
-import { boardSchema } from './boardSchema';
+import {
+  clearResponses,
+  fetchResponse,
+  LIVE_REFRESH_INTERVAL_MS,
+  type ProviderQuery,
+} from '../providerQuery';
+import type { ResponseKey } from '../responseCache';
+import {
+  createFirstPageRequest,
+  createNextPageRequest,
+  createRefreshRequest,
+  createTrainCallsRequest,
+  type BoardRequestFactory,
+} from './boardRequests';
 
-export const BOARD_GROUPS = ['board', 'stopModes'];
+const REQUEST_GROUP = 'boardRequest';
+const LINES_GROUP = 'stopLines';
 
-const FIRST_PAGE_ROW_COUNT = 30;
-const MAX_CACHED_BOARD_COUNT = 30;
-/** The provider cannot filter by line, and at a hub a first page spans minutes. */
-export const LINE_SEARCH_ROW_COUNT = 120;
+const LATER_ROWS_REFRESH_INTERVAL_MS = MINUTE_MS;
+const TRAIN_CALLS_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+const MAX_CONSECUTIVE_PAGE_COUNT = 4;
+/** What a favourite can show offline. */
+const FAVOURITE_PERIOD_MS = HOUR_MS;
 
-export type BoardSelection = Pick<BoardRequest, 'stop' | 'direction' | 'mode'>;
+/** The rows go to the board store, so the query itself has no value. */
+export type BoardQuery = ProviderQuery<null>;
 
-export async function requestBoard(
-  { services, stopIdRepair }: DataLayer,
-  request: BoardRequest,
-): Promise<Board> {
-  const board = await services.travelProvider.getDepartures({
-    ...request,
-    stop: stopIdRepair.applyCurrentId(request.stop),
+/** Sends the request that `createRequest` makes. Resolves with false when it makes none. */
+async function requestRows(
+  { services: { travelProvider, clock }, boardStore, stopIdRepair }: DataLayer,
+  selection: BoardSelection,
+  createRequest: BoardRequestFactory,
+): Promise<boolean> {
+  const now = clock.getCurrentTime();
+  const responses = boardStore.getResponses(selection);
+  const request = createRequest(responses, selection, now);
+  if (request === null) {
+    return false;
+  }
+  const stop: BoardRequest['stop'] = {
+    kind: responses.at(-1)?.stop.kind,
+    ...stopIdRepair.applyCurrentId(selection.stop),
+  };
+  const addResponse = boardStore.startRequest(selection);
+  const board = await travelProvider.getDepartures({ ...request, stop });
+  stopIdRepair.recordCurrentId(selection.stop, board.stop.id);
+  addResponse({
+    ...board,
+    mode: request.mode,
+    startTime: getSelectionStartTime(request, now),
+    isPartial: false,
   });
-  stopIdRepair.recordCurrentId(request.stop, board.stop.id);
-  return board;
+  return true;
 }
 
-export function createBoardQuery(
+function getQueryKey(name: string, selection: BoardSelection): ResponseKey {
+  const { stop, direction, mode = null, startTime = null } = selection;
+  return [REQUEST_GROUP, name, getStopKey(stop), direction, mode, startTime];
+}
+
+/** A stop's board, card, widget and watch share this query, whatever their filters. */
+export function createFirstPageQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
-  rowCount: number = FIRST_PAGE_ROW_COUNT,
-): ProviderQuery<Board> {
-  const { stop, direction, mode } = selection;
+): BoardQuery {
   return {
-    key: ['board', getStopKey(stop), direction, mode, rowCount],
-    loadValue: () =>
-      requestBoard(dataLayer, { ...selection, rowCount, cursor: null }),
+    key: getQueryKey('firstPage', selection),
+    async loadValue() {
+      const { stop, direction, mode, startTime } = selection;
+      const { favourites } = dataLayer.userDataStore.getState();
+      const isFavouriteBoard =
+        direction === 'departures' &&
+        !mode &&
+        !startTime &&
+        findFavourite(favourites, stop);
+      const periodMs = isFavouriteBoard ? FAVOURITE_PERIOD_MS : 0;
+      await requestRows(
+        dataLayer,
+        { periodMs, ...selection },
+        createFirstPageRequest,
+      );
+      return null;
+    },
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPolled: true,
-    cachePolicy: {
-      schema: boardSchema,
-      maxCount: MAX_CACHED_BOARD_COUNT,
-      isPinned: ([, stopKey]) =>
-        dataLayer.userDataStore
-          .getState()
-          .favourites.some(
-            favourite => getStopKey(restoreStop(favourite)) === stopKey,
-          ),
-    },
   };
 }
 
-export function createStopModesQuery(
-  { services, stopIdRepair }: DataLayer,
-  stop: StopReference,
-): ProviderQuery<Mode[]> {
+/** Finds and refreshes the selected rows that the first page does not hold. */
+export function createLaterRowsQuery(
+  dataLayer: DataLayer,
+  selection: BoardSelection,
+): BoardQuery {
+  async function requestNextPages(): Promise<void> {
+    for (let count = 0; count < MAX_CONSECUTIVE_PAGE_COUNT; count++) {
+      if (!(await requestRows(dataLayer, selection, createNextPageRequest))) {
+        return;
+      }
+    }
+  }
+
+  const { rowCount, periodMs, lineFilter, callName } = selection;
   return {
-    key: ['stopModes', getStopKey(stop)],
-    loadValue: () =>
-      services.travelProvider.getStopModes(stopIdRepair.applyCurrentId(stop)),
-    refreshIntervalMs: 12 * HOUR_MS,
-    cachePolicy: {
-      schema: z.array(modeSchema),
-      maxCount: MAX_CACHED_BOARD_COUNT,
+    key: [
+      ...getQueryKey('laterRows', selection),
+      { rowCount, periodMs, lineFilter, callName },
+    ],
+    async loadValue() {
+      await Promise.all([
+        requestRows(dataLayer, selection, createRefreshRequest),
+        requestNextPages(),
+      ]);
+      return null;
     },
+    refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
+    isPolled: true,
   };
+}
+
+/** Adds the later calls to the trains of a board of all modes. */
+export function createTrainCallsQuery(
+  dataLayer: DataLayer,
+  selection: BoardSelection,
+): BoardQuery {
+  return {
+    key: [...getQueryKey('trainCalls', selection), selection.rowCount],
+    async loadValue() {
+      await requestRows(dataLayer, selection, createTrainCallsRequest);
+      return null;
+    },
+    refreshIntervalMs: TRAIN_CALLS_REFRESH_INTERVAL_MS,
+    isPolled: true,
+  };
+}
+
+export function createStopLinesQuery(
+  { services, stopIdRepair }: DataLayer,
+  stop: BoardStop,
+): ProviderQuery<Line[]> {
+  return {
+    key: [LINES_GROUP, getStopKey(stop)],
+    loadValue: () =>
+      services.travelProvider.getStopLines(stopIdRepair.applyCurrentId(stop)),
+    refreshIntervalMs: 12 * HOUR_MS,
+    cachePolicy: { schema: z.array(lineSchema), maxCount: 30 },
+  };
+}
+
+/** Selects from the rows received so far, without a request. Await `hydration` first. */
+export function getCachedBoard(
+  { boardStore, services }: DataLayer,
+  selection: BoardSelection,
+): SelectedBoard {
+  const responses = boardStore.getResponses(selection);
+  return selectBoard(responses, selection, services.clock.getCurrentTime());
+}
+
+/**
+ * Like useBoard, for code without React. Rejects when the first page fails.
+ * When later rows fail, they keep their `receivedAt` or the board ends early.
+ */
+export async function fetchBoard(
+  dataLayer: DataLayer,
+  selection: BoardSelection,
+): Promise<SelectedBoard> {
+  await fetchResponse(dataLayer, createFirstPageQuery(dataLayer, selection));
+  await Promise.allSettled([
+    fetchResponse(dataLayer, createLaterRowsQuery(dataLayer, selection)),
+  ]);
+  return getCachedBoard(dataLayer, selection);
+}
+
+export function clearBoards(dataLayer: DataLayer): void {
+  dataLayer.boardStore.clearBoards();
+  clearResponses(dataLayer, REQUEST_GROUP);
+  clearResponses(dataLayer, LINES_GROUP);
 }

@@ -3,6 +3,7 @@ import {
   coordinatesSchema,
   isoTimeSchema,
   lineSchema,
+  modeSchema,
   noticeSchema,
   stopSchema,
 } from '../../store/persistence/commonSchemas';
@@ -33,9 +34,23 @@ const departureSchema = lineSchema.extend({
   noticeTitles: z.array(z.string()),
 });
 
-export const boardSchema = z.object({
+const responseSchema = z.object({
   stop: stopSchema,
   departures: z.array(departureSchema),
   notices: z.array(noticeSchema),
-  nextCursor: z.string().nullable(),
+  mode: modeSchema.nullable(),
+  startTime: z.number(),
+  endTime: z.number().nullable(),
+  isPartial: z.boolean(),
+  requestIndex: z.number(),
+  receivedAt: z.number(),
+});
+
+export const recordKeySchema = z.object({
+  stop: stopSchema.pick({ id: true, name: true, lat: true, lon: true }),
+  direction: z.enum(['departures', 'arrivals']),
+});
+
+export const stopResponsesSchema = recordKeySchema.extend({
+  responses: z.array(responseSchema),
 });

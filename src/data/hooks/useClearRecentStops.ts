@@ -1,5 +1,5 @@
 import { useUserDataActions, type UpdateResult } from '../../store';
-import { BOARD_GROUPS } from '../boards/boardQueries';
+import { clearBoards } from '../boards/boardQueries';
 import { NEARBY_GROUPS } from '../nearby/nearbyQuery';
 import { clearResponses } from '../providerQuery';
 import { useDataLayer } from './DataLayerContext';
@@ -9,7 +9,8 @@ export function useClearRecentStops(): () => Promise<UpdateResult> {
   const dataLayer = useDataLayer();
   const { clearRecentItems } = useUserDataActions();
   return () => {
-    for (const group of [...BOARD_GROUPS, ...NEARBY_GROUPS]) {
+    clearBoards(dataLayer);
+    for (const group of NEARBY_GROUPS) {
       clearResponses(dataLayer, group);
     }
     return clearRecentItems('recentStops');

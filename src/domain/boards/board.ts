@@ -3,7 +3,7 @@ import {
   getExpiryTime,
   truncateToMinute,
 } from '../time/time';
-import type { Departure, LineDirection } from '../types';
+import type { Departure } from '../types';
 
 export interface BoardRow {
   key: string;
@@ -12,32 +12,15 @@ export interface BoardRow {
   isReplacement: boolean;
 }
 
+/** A cancelled row sorts and expires by its planned time. */
 export function getDepartureTime(departure: Departure): number {
-  return getEffectiveTime(departure.plannedTime, departure.expectedTime);
+  const { plannedTime, expectedTime, cancelled } = departure;
+  return getEffectiveTime(plannedTime, cancelled ? null : expectedTime);
 }
 
 /** A loop trip calls twice at one stop, so the key includes the planned time. */
 export function getDepartureKey(departure: Departure): string {
   return `${departure.tripId}|${departure.plannedTime}`;
-}
-
-export function getLineDirectionKey(lineDirection: LineDirection): string {
-  const { mode, line, destination } = lineDirection;
-  return `${mode}|${line}|${destination}`;
-}
-
-/** An empty `lineFilter` keeps every departure. */
-export function applyLineFilter(
-  departures: Departure[],
-  lineFilter: LineDirection[],
-): Departure[] {
-  if (lineFilter.length === 0) {
-    return departures;
-  }
-  const keys = new Set(lineFilter.map(getLineDirectionKey));
-  return departures.filter(departure =>
-    keys.has(getLineDirectionKey(departure)),
-  );
 }
 
 function getTimetableSlotKey(departure: Departure): string {

@@ -28,13 +28,3 @@ export function listBoardModes(
       departures.some(departure => departure.mode === mode),
   );
 }
-
-/** A `mode` of null keeps every departure. */
-export function applyModeFilter(
-  departures: Departure[],
-  mode: Mode | null,
-): Departure[] {
-  return departures.filter(
-    departure => mode === null || departure.mode === mode,
-  );
-}

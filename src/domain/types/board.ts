@@ -1,7 +1,10 @@
 import type { Line, LineDirection, Mode, Notice } from './line';
-import type { Coordinates, Stop } from './location';
+import type { Coordinates, Stop, StopReference } from './location';
 
 export type BoardDirection = 'departures' | 'arrivals';
+
+/** A link does not give the `kind` of its stop. */
+export type BoardStop = StopReference & Partial<Pick<Stop, 'kind'>>;
 
 /** One platform or side of the road. `name` and `town` are those of its stop. */
 export interface BoardingPoint extends Coordinates {
@@ -51,7 +54,8 @@ export interface Board {
   stop: Stop;
   departures: Departure[];
   notices: Notice[];
-  nextCursor: string | null;
+  /** All rows before this time are present. Null when the timetable has no later rows. */
+  endTime: number | null;
 }
 
 export interface StoredStop extends Coordinates {

@@ -19,7 +19,10 @@ export interface Line {
 export interface LineDirection {
   mode: Mode;
   line: string;
-  destination: string;
+  /** Null stands for all directions. */
+  destination: string | null;
+  /** Identifies the direction while no run has `destination`. */
+  directionId?: string | null;
 }
 
 /** A plain-text operator message that is in effect. */

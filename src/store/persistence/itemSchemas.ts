@@ -17,7 +17,12 @@ export const favouriteSchema = storedStopSchema.extend({
   order: z.number(),
   inWidget: z.boolean(),
   lineFilter: z.array(
-    z.object({ mode: modeSchema, line: z.string(), destination: z.string() }),
+    z.object({
+      mode: modeSchema,
+      line: z.string(),
+      destination: z.string().nullable(),
+      directionId: z.string().nullish(),
+    }),
   ),
 });
 

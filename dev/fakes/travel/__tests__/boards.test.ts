@@ -59,16 +59,16 @@ test('getDepartures returns only the requested mode', async () => {
   );
 });
 
-test('getDepartures returns no rows and no cursor for a mode that the stop lacks', async () => {
+test('getDepartures returns no rows and no endTime for a mode that the stop lacks', async () => {
   expect(await getBoard({ mode: 'ferry' })).toMatchObject({
     departures: [],
-    nextCursor: null,
+    endTime: null,
   });
 });
 
-test('getDepartures continues at nextCursor without a gap or a duplicate', async () => {
+test('getDepartures continues at endTime without a gap or a duplicate', async () => {
   const firstPage = await getBoard();
-  const secondPage = await getBoard({ cursor: firstPage.nextCursor });
+  const secondPage = await getBoard({ startTime: firstPage.endTime });
   const pagedRows = [...firstPage.departures, ...secondPage.departures];
 
   const { departures } = await getBoard({ rowCount: pagedRows.length });

@@ -22,7 +22,8 @@ export function createBoardRequest(
     direction: 'departures',
     mode: null,
     rowCount: 8,
-    cursor: null,
+    startTime: null,
+    periodMs: 0,
     ...overrides,
   };
 }

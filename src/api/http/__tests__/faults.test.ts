@@ -42,7 +42,7 @@ const CALLS = [
     validBody: createBoardResponse(),
   },
   {
-    method: 'getStopModes',
+    method: 'getStopLines',
     parameters: [DELFT_STOP],
     validBody: { place: DELFT, routes: [{ mode: 'BUS' }] },
   },
@@ -157,7 +157,7 @@ describe.each(CALLS)('$method', ({ method, parameters, validBody }) => {
 });
 
 test.each(
-  excludeCalls('getStopModes', 'getNearbyStops', 'getVehiclePositions'),
+  excludeCalls('getStopLines', 'getNearbyStops', 'getVehiclePositions'),
 )(
   '$method rejects when every row has an unknown mode or type',
   async ({ method, parameters, validBody }) => {

@@ -76,8 +76,9 @@ export function createBoardRequest(overrides = {}): BoardRequest {
     stop: DELFT_STOP,
     direction: 'departures',
     mode: null,
+    startTime: null,
     rowCount: 30,
-    cursor: null,
+    periodMs: 0,
     ...overrides,
   };
 }

@@ -69,7 +69,7 @@ function serveLongBoards({ travelProvider }) {
     stop: createStop(),
     departures,
     notices: [],
-    nextCursor: null,
+    endTime: null,
   });
 }
 

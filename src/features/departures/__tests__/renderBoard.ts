@@ -28,7 +28,7 @@ export async function renderBoard({
           stop: createStop(),
           departures: [],
           notices: [],
-          nextCursor: null,
+          endTime: null,
           ...getBoard(request),
         }));
       }
@@ -40,10 +40,7 @@ export async function renderBoard({
     ...app,
     /** Returns the screens' requests since the previous call. */
     takeRequests() {
-      // The requests of the widget refresh have no AbortSignal.
-      const requests = getDepartures.mock.calls
-        .filter(([, signal]) => signal !== undefined)
-        .map(([request]) => request);
+      const requests = getDepartures.mock.calls.map(([request]) => request);
       getDepartures.mockClear();
       return requests;
     },

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import type { PagingStatus } from '../../../data/hooks/useLaterPages';
+import type { LaterRowsStatus } from '../../../data/hooks/useBoards';
 
 interface BoardFooterProps {
-  status: PagingStatus;
+  status: LaterRowsStatus;
   onLoadNextPage: () => void;
 }
 

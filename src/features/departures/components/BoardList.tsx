@@ -14,11 +14,14 @@ import {
 import type { BoardDirection } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { spacing } from '../../../theme';
-import type { BoardState } from '../../../data/hooks/useBoard';
+import type { LiveBoard } from '../../../data/hooks/useBoards';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { BoardFooter } from './BoardFooter';
 
 interface BoardListProps {
-  board: BoardState;
+  board: LiveBoard;
+  loadState: LoadState;
+  onLoadNextPage: () => void;
   direction: BoardDirection;
   now: number;
   /** Shown under the notices, which can explain why the board is empty. */
@@ -27,16 +30,15 @@ interface BoardListProps {
 }
 
 export function BoardList({
-  board: { rows, firstPage, laterPages, loadState },
+  board: { rows, notices, laterRowsStatus },
+  loadState,
+  onLoadNextPage,
   direction,
   now,
   emptyMessage,
   onOpenTrip,
 }: BoardListProps): ReactElement {
   const paddingBottom = useBottomInset();
-  const isFresh = loadState.status === 'fresh';
-  // The cursor of an old page points to the past, and a failure must not repeat itself.
-  const canLoadOnScroll = isFresh && laterPages.status === 'idle';
 
   return (
     <List
@@ -45,13 +47,17 @@ export function BoardList({
       keyExtractor={row => row.key}
       renderItem={({ item }) => (
         <DepartureRow
-          {...createDepartureRowModel(item, { now, direction, isFresh })}
+          {...createDepartureRowModel(item, {
+            now,
+            direction,
+            isFresh: item.isFresh,
+          })}
           onPress={onOpenTrip}
         />
       )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        <NoticeList notices={firstPage?.notices ?? []} style={styles.notices} />
+        <NoticeList notices={notices} style={styles.notices} />
       }
       ListEmptyComponent={
         <View style={styles.emptyMessage}>
@@ -60,11 +66,15 @@ export function BoardList({
       }
       ListFooterComponent={
         <BoardFooter
-          status={laterPages.status}
-          onLoadNextPage={laterPages.loadNextPage}
+          status={laterRowsStatus}
+          onLoadNextPage={
+            laterRowsStatus === 'failed'
+              ? loadState.refreshData
+              : onLoadNextPage
+          }
         />
       }
-      onEndReached={canLoadOnScroll ? laterPages.loadNextPage : null}
+      onEndReached={onLoadNextPage}
       refreshing={loadState.isRefreshing}
       onRefresh={loadState.refreshData}
       // By default the list would follow a delayed first row, past earlier rows.

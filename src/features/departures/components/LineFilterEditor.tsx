@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { DataAgeBanner } from '../../../components/states';
 import { DepartureRowSkeleton } from '../../../components/transit';
 import { ListCard, Skeleton, Text } from '../../../components/ui';
+import { useBoard } from '../../../data/hooks/useBoards';
 import {
-  useDepartures,
-  useLineSearch,
-} from '../../../data/hooks/useDepartures';
-import { getLineDirectionKey } from '../../../domain/boards/board';
-import {
-  includesLineDirection,
+  getSelectedOptionKeys,
   listLineOptions,
-  toggleLineDirection,
-} from '../../../domain/boards/lineFilter';
+  toggleLineOption,
+} from '../../../domain/boards/lineOptions';
 import type { LineDirection, StopReference } from '../../../domain/types';
 import { useUserDataActions } from '../../../store';
 import { LineOptionRow } from './LineOptionRow';
@@ -32,16 +28,17 @@ export function LineFilterEditor({
   // A line that is not running stays listed after it is unchecked.
   const [initialLineFilter] = useState(lineFilter);
 
-  const { value: firstPage } = useDepartures(stop, true);
-  const { value: page = firstPage, loadState } = useLineSearch(
+  const { board, loadState } = useBoard({
     stop,
-    null,
-    true,
+    direction: 'departures',
+    rowCount: 1,
+  });
+  const selectedKeys = getSelectedOptionKeys(lineFilter, board.allDepartures);
+  const options = listLineOptions(
+    board.allDepartures,
+    [],
+    [...initialLineFilter, ...lineFilter],
   );
-  const options = listLineOptions(page?.departures ?? [], [
-    ...initialLineFilter,
-    ...lineFilter,
-  ]);
 
   return (
     <>
@@ -57,11 +54,14 @@ export function LineFilterEditor({
         />
         {options.map(option => (
           <LineOptionRow
-            key={getLineDirectionKey(option)}
+            key={option.key}
             option={option}
-            isChecked={includesLineDirection(lineFilter, option)}
+            isChecked={selectedKeys.includes(option.key)}
             onPress={() =>
-              setLineFilter(stop, toggleLineDirection(lineFilter, option))
+              setLineFilter(
+                stop,
+                toggleLineOption(lineFilter, option, board.allDepartures),
+              )
             }
           />
         ))}

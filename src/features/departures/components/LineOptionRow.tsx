@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
 import { Icon, ListRow } from '../../../components/ui';
-import type { LineOption } from '../../../domain/boards/lineFilter';
+import type { LineOption } from '../../../domain/boards/lineOptions';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatLineDestination } from '../../../i18n/formatTransit';
 import { createStylesHook, radii, spacing } from '../../../theme';
@@ -24,14 +24,15 @@ export function LineOptionRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasBadge = !useHasLargeText() && option !== null;
+  const destination = option?.lineDirection.destination ?? '';
   const label = option
-    ? formatLineDestination(option, option.destination)
+    ? formatLineDestination(option.line, destination)
     : t('departures.lineFilter.allLines');
 
   return (
     <ListRow
-      leading={hasBadge && <LineBadge {...option} />}
-      title={hasBadge ? option.destination : label}
+      leading={hasBadge && <LineBadge {...option.line} />}
+      title={hasBadge ? destination : label}
       accessibilityLabel={label}
       accessibilityRole="checkbox"
       aria-checked={isChecked}

@@ -2,22 +2,9 @@ import {
   createDepartureRowModel,
   type DepartureRowModel,
 } from '../../../components/transit';
-import {
-  useDepartures,
-  useLineSearch,
-} from '../../../data/hooks/useDepartures';
-import type { LoadState } from '../../../data/hooks/useLoadState';
-import {
-  applyLineFilter,
-  buildBoardRows,
-  type BoardRow,
-} from '../../../domain/boards/board';
-import { getCommonMode } from '../../../domain/boards/lineFilter';
-import type {
-  Board,
-  LineDirection,
-  StopReference,
-} from '../../../domain/types';
+import { useBoard } from '../../../data/hooks/useBoards';
+import type { DataState } from '../../../data/hooks/useLoadState';
+import type { LineDirection, StopReference } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { i18n } from '../../../i18n/i18n';
 
@@ -37,17 +24,17 @@ export interface DepartureSummary {
 }
 
 function getEmptyMessage(
-  loadState: LoadState,
+  dataState: DataState,
   hasLineFilter: boolean,
 ): string | null {
-  if (loadState.errorKind === 'notFound') {
+  if (dataState.errorKind === 'notFound') {
     return i18n.t('states.error.notFound.title');
   }
-  if (loadState.errorKind !== null) {
+  if (dataState.errorKind !== null) {
     return i18n.t('departures.summary.failed');
   }
   // An old response has no rows left, which does not mean that nothing departs.
-  if (loadState.status !== 'fresh') {
+  if (dataState.status !== 'fresh') {
     return null;
   }
   return hasLineFilter
@@ -65,39 +52,25 @@ export function useDepartureSummary({
   const now = useCurrentTime();
   const hasLineFilter = lineFilter.length > 0;
 
-  function selectRows(page: Board | undefined): BoardRow[] {
-    const departures = page?.departures ?? [];
-    const rows = buildBoardRows(applyLineFilter(departures, lineFilter), now);
-    return rows.slice(0, rowCount);
-  }
-
-  const firstPageQuery = useDepartures(stop, isViewable);
-  const firstPageRows = selectRows(firstPageQuery.value);
-
-  const needsLineSearch =
-    hasLineFilter &&
-    firstPageRows.length < rowCount &&
-    Boolean(firstPageQuery.value?.nextCursor);
-  const lineSearchQuery = useLineSearch(
+  const direction = 'departures';
+  const { board } = useBoard({
     stop,
-    getCommonMode(lineFilter),
-    isViewable && needsLineSearch,
-  );
-  const lineSearchRows = selectRows(lineSearchQuery.value);
-  const usesLineSearch =
-    needsLineSearch && lineSearchRows.length >= firstPageRows.length;
-
-  const { loadState } = usesLineSearch ? lineSearchQuery : firstPageQuery;
-  const isFresh = loadState.status === 'fresh';
-  const rows = (usesLineSearch ? lineSearchRows : firstPageRows).map(row =>
-    createDepartureRowModel(row, { now, direction: 'departures', isFresh }),
-  );
+    direction,
+    rowCount,
+    lineFilter,
+    isEnabled: isViewable,
+  });
+  const rows = board.rows
+    .slice(0, rowCount)
+    .map(row =>
+      createDepartureRowModel(row, { now, direction, isFresh: row.isFresh }),
+    );
 
   if (rows.length > 0) {
     const spokenText = rows.map(row => row.accessibilityLabel).join('. ');
     return { rows, message: null, spokenText };
   }
-  const message = getEmptyMessage(loadState, hasLineFilter);
+  const message = getEmptyMessage(board.dataState, hasLineFilter);
   const spokenText = message ?? i18n.t('departures.summary.loading');
   return { rows, message, spokenText };
 }

@@ -1,6 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { useDeparturesLoadState } from '../../../data/hooks/useDepartures';
+import { useBoards } from '../../../data/hooks/useBoards';
 import type { StopReference } from '../../../domain/types';
 import type { LoadState } from '../../../data/hooks/useLoadState';
 
@@ -28,8 +28,10 @@ export function useStopList(
   const [indexes, setIndexes] = useState(INITIAL_VIEWABLE_INDEXES);
   const viewableIndexes = indexes.slice(0, maxViewableCount);
 
-  const loadState = useDeparturesLoadState(
-    stops.filter((_, index) => viewableIndexes.includes(index)),
+  const { loadState } = useBoards(
+    stops
+      .filter((_, index) => viewableIndexes.includes(index))
+      .map(stop => ({ stop, direction: 'departures', rowCount: 1 })),
   );
 
   const listProps = useMemo<StopList['listProps']>(

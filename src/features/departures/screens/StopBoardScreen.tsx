@@ -11,10 +11,12 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUpdatePlanForm } from '../../../store';
 import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
 import { StopOptionsSheet } from '../components/StopOptionsSheet';
-import { useBoard } from '../../../data/hooks/useBoard';
-import { useBoardStop } from '../hooks/useBoardStop';
+import { useStopBoard } from '../../../data/hooks/useStopBoard';
+import { listBoardModes } from '../../../domain/boards/stopBoard';
 import { useFavouriteToggle } from '../hooks/useFavouriteToggle';
 import { StopBoardScreenView } from './StopBoardScreen.view';
+
+const PAGE_ROW_COUNT = 20;
 
 export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
   const { navigation, route } = props;
@@ -25,8 +27,13 @@ export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
   const [mode, setMode] = useState<Mode | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const board = useBoard({ stop: route.params.stop, direction, mode }, now);
-  const stop = useBoardStop(props, board.firstPage);
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const { stop, lines, board, loadState } = useStopBoard({
+    stop: route.params.stop,
+    direction,
+    mode,
+    rowCount,
+  });
   const { favourite, toggleFavourite } = useFavouriteToggle(stop);
   const { name } = stop ?? route.params.stop;
 
@@ -74,6 +81,13 @@ export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
       />
       <StopBoardScreenView
         board={board}
+        loadState={loadState}
+        modes={listBoardModes(
+          lines?.map(line => line.mode) ?? stop?.modes ?? [],
+          board.allDepartures,
+          mode,
+        )}
+        onLoadNextPage={() => setRowCount(board.rows.length + PAGE_ROW_COUNT)}
         direction={direction}
         mode={mode}
         now={now}

@@ -9,13 +9,17 @@ import type { BoardDirection, Mode } from '../../../domain/types';
 import { BoardList } from '../components/BoardList';
 import { BoardToolbar } from '../components/BoardToolbar';
 import { ModeTabs } from '../components/ModeTabs';
-import type { BoardState } from '../../../data/hooks/useBoard';
+import type { LiveBoard } from '../../../data/hooks/useBoards';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import { useStyles } from './StopBoardScreen.styles';
 
 const SKELETON_ROW_COUNT = 10;
 
 interface StopBoardScreenViewProps {
-  board: BoardState;
+  board: LiveBoard;
+  loadState: LoadState;
+  modes: Mode[];
+  onLoadNextPage: () => void;
   direction: BoardDirection;
   mode: Mode | null;
   now: number;
@@ -28,6 +32,9 @@ interface StopBoardScreenViewProps {
 
 export function StopBoardScreenView({
   board,
+  loadState,
+  modes,
+  onLoadNextPage,
   direction,
   mode,
   now,
@@ -63,22 +70,18 @@ export function StopBoardScreenView({
 
   return (
     <View style={styles.screen}>
-      {(board.modes.length > 1 || mode !== null) && (
-        <ModeTabs
-          modes={board.modes}
-          selectedMode={mode}
-          onChange={onChangeMode}
-        />
+      {(modes.length > 1 || mode !== null) && (
+        <ModeTabs modes={modes} selectedMode={mode} onChange={onChangeMode} />
       )}
       <BoardToolbar
         direction={direction}
-        loadState={board.loadState}
+        loadState={loadState}
         now={now}
         onChangeDirection={onChangeDirection}
         onOpenOptions={onOpenOptions}
       />
       <ProviderContent
-        loadState={board.loadState}
+        loadState={loadState}
         skeleton={
           <Skeleton repeatCount={SKELETON_ROW_COUNT}>
             <DepartureRowSkeleton />
@@ -89,6 +92,8 @@ export function StopBoardScreenView({
         <BoardList
           key={`${direction}|${mode}`}
           board={board}
+          loadState={loadState}
+          onLoadNextPage={onLoadNextPage}
           direction={direction}
           now={now}
           emptyMessage={emptyMessage}

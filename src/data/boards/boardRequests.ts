@@ -1,0 +1,163 @@
+// Decides which requests a selection needs, given the responses of its stop.
+import { getDepartureTime } from '../../domain/boards/board';
+import {
+  getCoverageEndTime,
+  getEndTime,
+  type BoardResponse,
+} from '../../domain/boards/boardResponses';
+import {
+  getSelectionStartTime,
+  selectBoard,
+  type BoardSelection,
+} from '../../domain/boards/boardSelection';
+import { hasEveryLine } from '../../domain/boards/lineFilter';
+import { DAY_MS, isRecent, MINUTE_MS } from '../../domain/time/time';
+import type { BoardRequest } from '../../services/TravelProvider';
+
+const PAGE_ROW_COUNT = 30;
+/** For the trains that join a board between two requests for their calls. */
+const EXTRA_TRAIN_COUNT = 10;
+
+/** Until this age, a response says which vehicles run in its period. */
+const MAX_COVERAGE_AGE_MS = 15 * MINUTE_MS;
+
+/** A vehicle that is further ahead has no real-time data that is worth a request. */
+const LIVE_PERIOD_MS = 90 * MINUTE_MS;
+const EARLY_MARGIN_MS = 2 * MINUTE_MS;
+const DELAY_MARGIN_MS = 10 * MINUTE_MS;
+
+/** A board ends this long after its start. */
+export const MAX_BOARD_PERIOD_MS = DAY_MS;
+
+// The provider cannot filter by line or call, so a search reads the other rows too.
+const SEARCH_PAGE_ROW_COUNT = 150;
+const MAX_SEARCH_ROWS_PER_RESULT = 8;
+/** The limit while a chosen line has no row at all: 2.5 hours at 3 rows a minute. */
+const MAX_SEARCH_ROW_COUNT = 450;
+
+/** Returns null when the selection needs no such request. */
+export type BoardRequestFactory = (
+  responses: BoardResponse[],
+  selection: BoardSelection,
+  now: number,
+) => BoardRequest | null;
+
+function selectRecentResponses(
+  responses: BoardResponse[],
+  now: number,
+): BoardResponse[] {
+  return responses.filter(
+    ({ isPartial, receivedAt }) =>
+      !isPartial && isRecent(receivedAt, MAX_COVERAGE_AGE_MS, now),
+  );
+}
+
+/** Asks for all of `selection.periodMs` once in MAX_COVERAGE_AGE_MS, and otherwise for one page. */
+export function createFirstPageRequest(
+  responses: BoardResponse[],
+  selection: BoardSelection,
+  now: number,
+): BoardRequest {
+  const { stop, direction, mode = null, periodMs = 0 } = selection;
+  const startTime = getSelectionStartTime(selection, now);
+  const isPeriodCovered =
+    getCoverageEndTime(
+      selectRecentResponses(responses, now),
+      mode,
+      startTime,
+    ) >=
+    startTime + periodMs;
+  return {
+    stop,
+    direction,
+    mode,
+    startTime: startTime > now ? startTime : null,
+    rowCount: PAGE_ROW_COUNT,
+    periodMs: isPeriodCovered ? 0 : periodMs + MAX_COVERAGE_AGE_MS,
+  };
+}
+
+/** Asks again, in one request, for the selected rows that follow the first page. */
+export const createRefreshRequest: BoardRequestFactory = (
+  responses,
+  selection,
+  now,
+) => {
+  const { stop, direction, rowCount } = selection;
+  const { rows, mode, firstResponse } = selectBoard(responses, selection, now);
+  const times = rows
+    .slice(0, rowCount)
+    .map(({ departure }) => getDepartureTime(departure))
+    .filter((time, index) => index === 0 || time < now + LIVE_PERIOD_MS)
+    .filter(time => firstResponse && time >= getEndTime(firstResponse));
+  if (times.length === 0) {
+    return null;
+  }
+  const startTime = Math.min(...times) - EARLY_MARGIN_MS;
+  const periodMs = Math.max(...times) + DELAY_MARGIN_MS - startTime;
+  return { stop, direction, mode, startTime, rowCount: 1, periodMs };
+};
+
+/** Asks for the rows that follow the known period, while the selection lacks rows. */
+export const createNextPageRequest: BoardRequestFactory = (
+  responses,
+  selection,
+  now,
+) => {
+  const { stop, direction, rowCount, periodMs = 0 } = selection;
+  const { lineFilter = [], callName } = selection;
+  const recentResponses = selectRecentResponses(responses, now);
+  const board = selectBoard(recentResponses, selection, now);
+  const { rows, mode, startTime, endTime } = board;
+  if (endTime - startTime >= MAX_BOARD_PERIOD_MS) {
+    return null;
+  }
+
+  function countMissingRows(): number {
+    if (lineFilter.length === 0 && !callName) {
+      return rowCount - rows.length;
+    }
+    const departures = rows.map(({ departure }) => departure);
+    const hasResults = rows.length > 0 && hasEveryLine(departures, lineFilter);
+    const limit = Math.max(
+      hasResults ? 0 : MAX_SEARCH_ROW_COUNT,
+      rows.length < rowCount ? rowCount * MAX_SEARCH_ROWS_PER_RESULT : 0,
+    );
+    const unfilteredBoard = selectBoard(
+      recentResponses,
+      { mode, startTime },
+      now,
+    );
+    return Math.min(SEARCH_PAGE_ROW_COUNT, limit - unfilteredBoard.rows.length);
+  }
+
+  const missingRowCount = countMissingRows();
+  const missingPeriodMs = Math.max(0, startTime + periodMs - endTime);
+  if (missingRowCount <= 0 && missingPeriodMs === 0) {
+    return null;
+  }
+  return {
+    stop,
+    direction,
+    mode,
+    startTime: endTime,
+    rowCount: Math.max(PAGE_ROW_COUNT, missingRowCount),
+    periodMs: missingPeriodMs,
+  };
+};
+
+/** Asks for the trains among the selected rows, because such a response has their calls. */
+export const createTrainCallsRequest: BoardRequestFactory = (
+  responses,
+  selection,
+  now,
+) => {
+  const trainRows = selectBoard(responses, selection, now)
+    .rows.slice(0, selection.rowCount)
+    .filter(({ departure }) => departure.mode === 'train');
+  return {
+    ...createFirstPageRequest([], { ...selection, periodMs: 0 }, now),
+    mode: 'train',
+    rowCount: trainRows.length + EXTRA_TRAIN_COUNT,
+  };
+};
