@@ -1,15 +1,12 @@
-import Rss from 'lucide-react-native/icons/rss';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../theme';
 import { Text } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
-
-const LIVE_MARK_SIZE = 11;
+import { LiveMark } from './LiveMark';
 
 type CountdownProps = Pick<
   DepartureRowModel,
-  'countdownText' | 'countdownUnit' | 'countdownDay' | 'isLive'
+  'countdownText' | 'countdownUnit' | 'countdownDay' | 'isLive' | 'isMuted'
 >;
 
 export function Countdown({
@@ -17,13 +14,17 @@ export function Countdown({
   countdownUnit,
   countdownDay,
   isLive,
+  isMuted,
 }: CountdownProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <View style={styles.countdown}>
       <View style={styles.texts}>
         <View style={styles.value}>
-          <Text variant="title" isTabular>
+          <Text
+            variant={isMuted ? 'label' : 'title'}
+            color={isMuted ? 'captionText' : 'text'}
+            isTabular
+          >
             {countdownText}
           </Text>
           {countdownUnit && (
@@ -38,11 +39,7 @@ export function Countdown({
           </Text>
         )}
       </View>
-      <View testID={isLive ? 'live-mark' : undefined} style={styles.liveMark}>
-        {isLive && (
-          <Rss size={LIVE_MARK_SIZE} strokeWidth={3} color={colors.success} />
-        )}
-      </View>
+      <LiveMark isLive={isLive} />
     </View>
   );
 }
@@ -51,5 +48,4 @@ const styles = StyleSheet.create({
   countdown: { flexDirection: 'row', gap: 1 },
   texts: { alignItems: 'flex-end' },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
-  liveMark: { width: LIVE_MARK_SIZE },
 });

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { Tag, Text } from '../ui';
+import { Text } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
+import { DepartureConditions, DepartureTitle } from './DepartureTitle';
 import { PlatformTag } from './PlatformTag';
 
 /** The destination, and under it "10:00 +4 → 10:04" with the tags. */
@@ -15,13 +16,7 @@ export function DepartureDetails({
   const { t } = useTranslation();
   return (
     <>
-      <Text
-        variant="rowTitle"
-        color={row.cancelled ? 'captionText' : 'text'}
-        isStruckThrough={row.cancelled}
-      >
-        {row.title}
-      </Text>
+      <DepartureTitle row={row} />
       <View style={styles.details}>
         <View style={styles.times}>
           <Text
@@ -53,9 +48,7 @@ export function DepartureDetails({
           platform={row.platform}
           plannedPlatform={row.plannedPlatform}
         />
-        {row.isReplacement && (
-          <Tag label={t('transit.replacementTrain')} severity="primary" />
-        )}
+        <DepartureConditions row={row} />
         {row.isScheduleOnly && (
           <Text variant="caption" color="captionText">
             {t('transit.scheduleOnly')}

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
@@ -8,42 +7,48 @@ import { Countdown } from './Countdown';
 import { DepartureDetails } from './DepartureDetails';
 import type { DepartureRowModel } from './departureRowModel';
 import { LINE_BADGE_SIZE, LineBadge } from './LineBadge';
+import { StationRowColumns } from './StationRowColumns';
 
 interface DepartureRowProps extends DepartureRowModel {
+  /** True leads with the clock time and gives the platform a column. */
+  hasStationLayout?: boolean;
   /** Must keep its identity between renders, or the row renders each time. */
   onPress: (tripId: string, stopId: string, plannedTime: string) => void;
 }
 
+function StopRowColumns({ row }: { row: DepartureRowModel }): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return (
+    <>
+      <View style={styles.columns}>
+        <LineBadge {...row} />
+        <View style={styles.details}>
+          {!hasLargeText && <DepartureDetails row={row} />}
+        </View>
+        {row.cancellationText ? (
+          <Tag label={row.cancellationText} severity="danger" />
+        ) : (
+          <Countdown {...row} />
+        )}
+      </View>
+      {hasLargeText && <DepartureDetails row={row} />}
+    </>
+  );
+}
+
 export const DepartureRow = memo(function DepartureRow({
+  hasStationLayout,
   onPress,
   ...row
 }: DepartureRowProps): ReactElement {
-  const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
-
+  const Columns = hasStationLayout ? StationRowColumns : StopRowColumns;
   return (
     <Touchable
       accessibilityLabel={row.accessibilityLabel}
       onPress={() => onPress(row.tripId, row.stopId, row.plannedTime)}
       style={styles.row}
     >
-      <View style={styles.columns}>
-        <LineBadge
-          mode={row.mode}
-          line={row.line}
-          lineColor={row.lineColor}
-          isMuted={row.cancelled}
-        />
-        <View style={styles.details}>
-          {!hasLargeText && <DepartureDetails row={row} />}
-        </View>
-        {row.cancelled ? (
-          <Tag label={t('transit.cancelled')} severity="danger" />
-        ) : (
-          <Countdown {...row} />
-        )}
-      </View>
-      {hasLargeText && <DepartureDetails row={row} />}
+      <Columns row={row} />
     </Touchable>
   );
 });

@@ -1,12 +1,22 @@
 import { getDepartureTime, type BoardRow } from '../../domain/boards/board';
+import { getMainCallNames } from '../../domain/boards/laterCalls';
+import { getExpiryTime } from '../../domain/time/time';
 import type { BoardDirection, Departure } from '../../domain/types';
+import { joinCaptionParts, joinSpokenParts } from '../../i18n/formatText';
 import {
   formatClockTime,
+  formatCountdown,
   formatDistantDay,
   formatSpokenCountdown,
   getCountdownMinutes,
 } from '../../i18n/formatTime';
-import { formatDelay, formatSpokenBoardRow } from '../../i18n/formatTransit';
+import {
+  formatCancellation,
+  formatConditions,
+  formatDelay,
+  formatSpokenBoardRow,
+  type ConditionText,
+} from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
 
 interface CountdownTexts {
@@ -42,6 +52,18 @@ export interface DepartureRowModel
   delayText: string | null;
   /** Null when it equals the planned time. */
   expectedTimeText: string | null;
+  /** "6 min", or "morgen" for a later day: what a clock time does not say. */
+  relativeTimeText: string | null;
+  /** "Rijdt niet" or "Stopt hier niet". */
+  cancellationText: string | null;
+  /** The texts of formatConditions, by severity. */
+  dangerText: string | null;
+  warningText: string | null;
+  /** "via Amsterdam C., Alkmaar" */
+  viaText: string | null;
+  hasNotice: boolean;
+  /** True for a vehicle that is cancelled or has left. */
+  isMuted: boolean;
   isReplacement: boolean;
   isScheduleOnly: boolean;
   isLive: boolean;
@@ -77,6 +99,30 @@ function getCountdownTexts(time: number, now: number): CountdownTexts {
       };
 }
 
+function formatRelativeTime(departure: Departure, now: number): string | null {
+  const time = getDepartureTime(departure);
+  return departure.cancelled || getCountdownMinutes(time, now) === null
+    ? formatDistantDay(time, now)
+    : formatCountdown(time, now);
+}
+
+function formatConditionText(
+  departure: Departure,
+  severity: ConditionText['severity'],
+): string | null {
+  const texts = formatConditions(departure).map(
+    condition => condition.severity === severity && condition.text,
+  );
+  return joinCaptionParts(texts) || null;
+}
+
+function formatMainCalls(departure: Departure): string | null {
+  const stopNames = getMainCallNames(departure).join(', ');
+  return departure.mode !== 'train' || departure.cancelled || stopNames === ''
+    ? null
+    : i18n.t('board.row.via', { stopNames });
+}
+
 export function createDepartureRowModel(
   row: BoardRow,
   { now, direction, isFresh }: DepartureRowContext,
@@ -85,6 +131,10 @@ export function createDepartureRowModel(
   const { cancelled, destination, realtime } = departure;
   const time = getDepartureTime(departure);
   const delayMinutes = cancelled ? 0 : departure.delayMin;
+  const viaText = formatMainCalls(departure);
+  const hasNotice = departure.noticeTitles.length > 0;
+  const isExpired = !cancelled && getExpiryTime(time) <= now;
+  const expiredText = isExpired && i18n.t(`board.row.expired.${direction}`);
 
   return {
     tripId: departure.tripId,
@@ -103,14 +153,25 @@ export function createDepartureRowModel(
     plannedTimeText: formatClockTime(Date.parse(departure.plannedTime)),
     delayText: formatDelay(delayMinutes),
     expectedTimeText: delayMinutes === 0 ? null : formatClockTime(time),
+    relativeTimeText: formatRelativeTime(departure, now),
+    cancellationText: formatCancellation(departure),
+    dangerText: formatConditionText(departure, 'danger'),
+    warningText: formatConditionText(departure, 'warning'),
+    viaText: viaText && viaText.replace(/ Centraal\b/g, '\u00a0C.'),
+    hasNotice,
+    isMuted: cancelled || isExpired,
     isReplacement,
     isScheduleOnly: !realtime && !cancelled,
-    isLive: realtime && isFresh,
-    accessibilityLabel: formatSpokenBoardRow(
-      row,
-      direction,
-      formatSpokenCountdown(time, now),
-    ),
+    isLive: realtime && isFresh && !cancelled && !isExpired,
+    accessibilityLabel: joinSpokenParts([
+      formatSpokenBoardRow(row, direction, formatSpokenCountdown(time, now)),
+      viaText,
+      hasNotice && i18n.t('board.row.spokenNotice'),
+    ]),
     ...getCountdownTexts(time, now),
+    ...(expiredText && {
+      countdownText: expiredText,
+      relativeTimeText: expiredText,
+    }),
   };
 }

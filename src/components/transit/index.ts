@@ -3,6 +3,7 @@ export * from './DepartureRow';
 export * from './departureRowModel';
 export * from './icons';
 export * from './LineBadge';
+export * from './LiveMark';
 export * from './MapSymbol';
 export * from './NoticeList';
 export * from './PlatformTag';

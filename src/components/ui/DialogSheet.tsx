@@ -12,10 +12,10 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { spacing } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
 import { useSheetModality } from './DialogSheetProvider';
 import { IconButton } from './IconButton';
 import { COMMON_SHEET_PROPS, SheetHandle } from './SheetSurface';
@@ -24,6 +24,8 @@ import { Text } from './Text';
 interface DialogSheetProps extends PropsWithChildren {
   /** A heading, or an element that replaces it. */
   title: string | ReactElement;
+  /** Stays below the title while `children` scroll. */
+  fixedContent?: ReactElement | false;
   onClose: () => void;
 }
 
@@ -47,10 +49,12 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
  */
 export function DialogSheet({
   title,
+  fixedContent,
   onClose,
   children,
 }: DialogSheetProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   useAndroidBackButton(onClose);
@@ -85,28 +89,34 @@ export function DialogSheet({
       <BottomSheetScrollView
         onAccessibilityEscape={onClose}
         keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: insets.bottom + spacing.lg },
         ]}
       >
-        <View style={styles.header}>
-          {typeof title === 'string' ? (
-            <Text
-              variant="headline"
-              accessibilityRole="header"
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          ) : (
-            title
+        <View style={styles.fixedHeader}>
+          <View style={styles.header}>
+            {typeof title === 'string' ? (
+              <Text
+                variant="headline"
+                accessibilityRole="header"
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+            <IconButton
+              icon={X}
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {fixedContent && (
+            <View style={styles.fixedContent}>{fixedContent}</View>
           )}
-          <IconButton
-            icon={X}
-            accessibilityLabel={t('common.close')}
-            onPress={onClose}
-          />
         </View>
         {children}
       </BottomSheetScrollView>
@@ -114,14 +124,15 @@ export function DialogSheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginRight: -spacing.md,
-    marginBottom: -spacing.xs,
   },
+  fixedHeader: { backgroundColor: colors.cardBackground },
+  fixedContent: { paddingVertical: spacing.xs },
   title: { flex: 1 },
-});
+}));

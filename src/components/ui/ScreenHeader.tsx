@@ -11,11 +11,20 @@ const SIDE_BUTTON_WIDTH = sizes.touchTarget + spacing.lg;
 interface HeaderTitleProps {
   title: string;
   subtitle?: string;
+  /** The number of buttons in `rightButton`. */
+  rightButtonCount?: number;
 }
 
-function HeaderTitle({ title, subtitle }: HeaderTitleProps): ReactElement {
+function HeaderTitle({
+  title,
+  subtitle,
+  rightButtonCount = 1,
+}: HeaderTitleProps): ReactElement {
   // The native header does not limit the width of a custom title.
-  const maxWidth = useWindowDimensions().width - 2 * SIDE_BUTTON_WIDTH;
+  const maxWidth =
+    useWindowDimensions().width -
+    2 * SIDE_BUTTON_WIDTH -
+    (rightButtonCount - 1) * sizes.touchTarget;
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
@@ -51,16 +60,23 @@ export function ScreenHeader({
   title,
   subtitle,
   rightButton,
+  rightButtonCount,
 }: ScreenHeaderProps): null {
   const navigation = useNavigation();
 
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerTitle: () => <HeaderTitle title={title} subtitle={subtitle} />,
+      headerTitle: () => (
+        <HeaderTitle
+          title={title}
+          subtitle={subtitle}
+          rightButtonCount={rightButtonCount}
+        />
+      ),
       headerRight: rightButton && (() => rightButton),
     } satisfies NativeStackNavigationOptions);
-  }, [navigation, rightButton, subtitle, title]);
+  }, [navigation, rightButton, rightButtonCount, subtitle, title]);
 
   return null;
 }

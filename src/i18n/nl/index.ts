@@ -1,3 +1,4 @@
+import { board } from './board';
 import { common } from './common';
 import { companion } from './companion';
 import { contacts } from './contacts';
@@ -19,6 +20,7 @@ import { transit } from './transit';
 import { trips } from './trips';
 
 export const nl = {
+  board,
   common,
   companion,
   contacts,

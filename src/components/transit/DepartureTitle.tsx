@@ -1,0 +1,56 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Icon, Tag, Text } from '../ui';
+import type { DepartureRowModel } from './departureRowModel';
+
+interface RowPartProps {
+  row: DepartureRowModel;
+}
+
+/** The destination, with a mark when a notice concerns the row. */
+export function DepartureTitle({ row }: RowPartProps): ReactElement {
+  return (
+    <View style={styles.title}>
+      <Text
+        variant="rowTitle"
+        color={row.isMuted ? 'captionText' : 'text'}
+        isStruckThrough={row.cancelled}
+        style={styles.text}
+      >
+        {row.title}
+      </Text>
+      {row.hasNotice && <Icon icon={Info} size="sm" color="warning" />}
+    </View>
+  );
+}
+
+/** What the traveller must know before boarding, as items of a wrapping row. */
+export function DepartureConditions({ row }: RowPartProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {row.dangerText && (
+        <Text
+          variant="caption"
+          weight="bold"
+          color="danger"
+          style={styles.text}
+        >
+          {row.dangerText}
+        </Text>
+      )}
+      {row.warningText && <Tag label={row.warningText} severity="warning" />}
+      {row.isReplacement && (
+        <Tag label={t('transit.replacementTrain')} severity="primary" />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

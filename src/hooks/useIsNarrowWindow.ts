@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+/** In dp at font scale 1. */
+const MIN_REGULAR_WIDTH = 360;
+
+/** Returns true on a small phone, and on a larger one with enlarged text. */
+export function useIsNarrowWindow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
