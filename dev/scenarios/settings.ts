@@ -20,6 +20,18 @@ export const settingsScenarios: Scenario[] = [
     expectedText: 'Nog geen favorieten',
   },
   {
+    name: 'settingsDefaultWidgetStop',
+    description: 'No favourite is chosen, so the widgets show the first',
+    userData: {
+      favourites: FULL_FAVOURITES.slice(0, 2).map(favourite => ({
+        ...favourite,
+        inWidget: false,
+      })),
+    },
+    steps: SETTINGS_STEPS,
+    expectedText: /^Zolang je geen halte kiest/,
+  },
+  {
     name: 'settingsWidgetLimit',
     description: 'A fourth widget favourite is refused',
     userData: { favourites: FULL_FAVOURITES },

@@ -3,6 +3,8 @@ export const settings = {
   widgets: {
     title: 'Haltes in widgets',
     count: '{{count}} van {{maxCount}}',
+    defaultStop:
+      'Zolang je geen halte kiest, tonen de widgets je eerste favoriet: {{stopName}}.',
     explanation: 'Sleep om de volgorde van je favorieten te wijzigen.',
     rowLabel: '{{stopName}} in widgets, plaats {{position}} van {{count}}',
     position: '{{stopName}}, plaats {{position}} van {{count}}',

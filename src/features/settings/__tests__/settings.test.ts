@@ -40,6 +40,14 @@ test('a switch removes its favourite from the widgets', async () => {
   ]);
 });
 
+test('the counter includes the first favourite while none is chosen', async () => {
+  await renderSettings({
+    userData: { favourites: [{ ...FULL_FAVOURITES[0], inWidget: false }] },
+  });
+
+  expect(screen.getByText('1 van 3')).toBeOnTheScreen();
+});
+
 test('a fourth widget favourite is refused with a message', async () => {
   const { runSteps } = await renderSettings({
     userData: { favourites: FULL_FAVOURITES },

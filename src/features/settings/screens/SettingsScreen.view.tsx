@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { SectionTitle, Text } from '../../../components/ui';
-import { countWidgetFavourites } from '../../../domain/boards/favourites';
+import { selectWidgetFavourites } from '../../../domain/boards/favourites';
 import {
   MAX_FAVOURITE_COUNT,
   MAX_WIDGET_FAVOURITE_COUNT,
@@ -41,8 +41,10 @@ export function SettingsScreenView({
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + spacing.lg;
   const panGesture = useMemo(() => Gesture.Pan().hitSlop(DRAG_AREA), []);
+  const shownFavourites = selectWidgetFavourites(favourites);
+  const defaultFavourite = shownFavourites.find(({ inWidget }) => !inWidget);
   const countLabel = t('settings.widgets.count', {
-    count: countWidgetFavourites(favourites),
+    count: shownFavourites.length,
     maxCount: MAX_WIDGET_FAVOURITE_COUNT,
   });
 
@@ -74,6 +76,13 @@ export function SettingsScreenView({
       ListEmptyComponent={<NoFavouritesCard />}
       ListFooterComponent={
         <View style={styles.footer}>
+          {defaultFavourite && (
+            <Text variant="caption" color="captionText">
+              {t('settings.widgets.defaultStop', {
+                stopName: defaultFavourite.stopName,
+              })}
+            </Text>
+          )}
           {favourites.length > 1 && (
             <Text variant="caption" color="captionText">
               {t('settings.widgets.explanation')}
