@@ -94,6 +94,23 @@ export async function fetchResponse<Value>(
   return dataLayer.queryClient.query(createQueryOptions(dataLayer, query));
 }
 
+/** Adds a response that another process received, so only its time gives its order. */
+export function importResponse<Value>(
+  dataLayer: DataLayer,
+  query: ProviderQuery<Value>,
+  response: Timestamped<Value>,
+): void {
+  const { key, cachePolicy } = query;
+  const cachedTime = getCachedResponse(dataLayer, query)?.receivedAt ?? 0;
+  if (response.receivedAt <= cachedTime) {
+    return;
+  }
+  dataLayer.queryClient.setQueryData(key, response);
+  if (cachePolicy) {
+    dataLayer.responseCache.writeResponse(key, response, cachePolicy);
+  }
+}
+
 /** Deletes the responses whose key starts with `group`, in memory and in storage. */
 export function clearResponses(
   { queryClient, responseCache }: DataLayer,

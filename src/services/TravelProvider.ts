@@ -71,8 +71,19 @@ export interface PreparedRequest {
   headers: Record<string, string>;
 }
 
+/** For Apple's widget extensions. A method returns null when its source has no address. */
+export interface RequestFactory {
+  prepareBoardRequest(request: BoardRequest): PreparedRequest | null;
+  prepareNearbyStopsRequest(
+    position: Coordinates,
+    radiusMeters: number,
+  ): PreparedRequest | null;
+  /** The request for the active disruptions. */
+  prepareDisruptionsRequest(): PreparedRequest | null;
+}
+
 /** Every asynchronous method rejects with a ProviderError unless it is aborted. */
-export interface TravelProvider {
+export interface TravelProvider extends RequestFactory {
   searchLocations(
     request: SearchRequest,
     signal?: AbortSignal,
@@ -110,8 +121,4 @@ export interface TravelProvider {
     scope: DisruptionScope,
     signal?: AbortSignal,
   ): Promise<Disruption[]>;
-  /** For the iOS widget extension. Null when the source has no address. */
-  prepareBoardRequest(request: BoardRequest): PreparedRequest | null;
-  /** The request for the active disruptions. Null when the source has no address. */
-  prepareDisruptionsRequest(): PreparedRequest | null;
 }

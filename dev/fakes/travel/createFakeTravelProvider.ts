@@ -112,6 +112,7 @@ export function createFakeTravelProvider(clock: Clock): FakeTravelProvider {
         () => [],
       ),
     prepareBoardRequest: () => null,
+    prepareNearbyStopsRequest: () => null,
     prepareDisruptionsRequest: () => null,
   };
 }

@@ -3,7 +3,7 @@ import type { TravelProvider } from '../../services/TravelProvider';
 import type { HttpClient } from '../http/createHttpClient';
 import { getDepartures, getStopLines, prepareBoardRequest } from './boards';
 import { createMotisClient, type MotisClient } from './createMotisClient';
-import { getNearbyStops } from './getNearbyStops';
+import { getNearbyStops, prepareNearbyStopsRequest } from './getNearbyStops';
 import { getTrip } from './getTrip';
 import { planJourney } from './planJourney';
 import { refreshJourney } from './refreshJourney';
@@ -42,6 +42,8 @@ export function createMotisSource(
     refreshJourney: (journey, signal) =>
       refreshJourney(createClient(signal), journey),
     getTrip: (tripId, signal) => getTrip(createClient(signal), tripId),
+    prepareNearbyStopsRequest: (position, radiusMeters) =>
+      prepareNearbyStopsRequest(createClient(), position, radiusMeters),
     prepareBoardRequest: request =>
       prepareBoardRequest(createClient(), request),
   };

@@ -4,21 +4,44 @@ import {
   sortByDistance,
 } from '../../domain/places/geometry';
 import type { Coordinates, Stop } from '../../domain/types';
+import type { PreparedRequest } from '../../services/TravelProvider';
+import type { QueryParameters } from '../http/buildUrl';
 import { parseRows } from '../http/validation';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
 import { parseStopModes } from './modes';
 import { stopSchema } from './schemas';
 import { convertStop, groupStopCopies, mergeStopCopies } from './stops';
 
+function buildParameters(
+  position: Coordinates,
+  radiusMeters: number,
+): QueryParameters {
+  const [min, max] = getBoundsOfDistance(position, radiusMeters).map(corner =>
+    formatCoordinates({ lat: corner.latitude, lon: corner.longitude }),
+  );
+  return { min, max, grouped: true };
+}
+
+export function prepareNearbyStopsRequest(
+  client: MotisClient,
+  position: Coordinates,
+  radiusMeters: number,
+): PreparedRequest {
+  return client.prepareRequest(
+    'mapStops',
+    buildParameters(position, radiusMeters),
+  );
+}
+
 export async function getNearbyStops(
   client: MotisClient,
   position: Coordinates,
   radiusMeters: number,
 ): Promise<Stop[]> {
-  const [min, max] = getBoundsOfDistance(position, radiusMeters).map(corner =>
-    formatCoordinates({ lat: corner.latitude, lon: corner.longitude }),
+  const body = await client.getJson(
+    'mapStops',
+    buildParameters(position, radiusMeters),
   );
-  const body = await client.getJson('mapStops', { min, max, grouped: true });
   const stops = parseRows(stopSchema, body, 'map stops')
     .map(place => convertStop(place, parseStopModes(place.modes ?? [])))
     .filter(
