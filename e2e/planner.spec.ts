@@ -7,7 +7,7 @@ test('the options sheet returns after the via search and closes completely', asy
   await openPreview(page, { scenario: 'planOptions' });
   await page.getByLabel('+10 min').click();
 
-  await page.getByLabel('Halte of station toevoegen').click();
+  await page.getByLabel('Via een halte of station').click();
   await page.getByLabel('Zoek een halte of station').fill('gouda');
   await page.getByLabel(/^Gouda, Station/).click();
 

@@ -1,17 +1,41 @@
 import { ProviderError } from '../../src/services/ProviderError';
 import { getSampleLocation } from '../fakes/travel/sampleData';
+import { createSlowReturnSteps, PARKED_BIKE_OPTIONS } from './commute';
 import { COMMUTER } from './commuter';
 import { createResultsLink } from './journeysData';
 import type { Scenario, ScenarioStep } from './Scenario';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
+import { HOUR_MS } from '../../src/domain/time/time';
+import { EMPTY_JOURNEY_PAGE } from '../fakes/travel/planner/planJourney';
+import { hasBike } from '../../src/domain/journeys/bike';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 export const RESULTS_LINK = createResultsLink('Kerkstraat 1', 'Domplein 9');
 export const RESULT_LABEL = /^Vertrek \d\d:\d\d/;
-/** With location permission, the form starts from the current location. */
 export const PLAN_HOME_FROM_HERE: ScenarioStep[] = [
   { press: 'Thuis' },
   { press: 'Plan je reis' },
 ];
+
+export const ARRIVE_BY_NOON_STEPS: ScenarioStep[] = [
+  { press: /^Datum en tijd/ },
+  { press: 'Aankomst' },
+  { press: '12 uur' },
+  { press: 'Aankomst vandaag om 12:00' },
+];
+export const LAST_JOURNEY_STEPS: ScenarioStep[] = [
+  { press: /^Datum en tijd/ },
+  { press: 'Laatste reis' },
+  { press: 'Laatste reis vannacht' },
+];
+
+export function removeBikeRoutes({ travelProvider }: FakeServices): void {
+  const { planJourney } = travelProvider;
+  travelProvider.planJourney = async (request, cursor) =>
+    hasBike(request.streetModes)
+      ? EMPTY_JOURNEY_PAGE
+      : planJourney(request, cursor);
+}
 
 export const resultsScenarios: Scenario[] = [
   {
@@ -19,6 +43,82 @@ export const resultsScenarios: Scenario[] = [
     description: 'Six journeys with delays and a platform change',
     link: RESULTS_LINK,
     expectedText: RESULT_LABEL,
+  },
+  {
+    name: 'resultsBike',
+    description: 'By bike to the station',
+    link: RESULTS_LINK,
+    steps: [{ press: 'Fiets' }],
+    expectedText: /minuten fietsen/,
+  },
+  {
+    name: 'resultsBikeWholeWay',
+    description: 'Cycling the whole way competes with the tram',
+    link: createResultsLink('Kerkstraat 1', 'Zuidplein 1'),
+    steps: [{ press: 'Fiets' }],
+    expectedText: /^Hele weg fietsen/,
+  },
+  {
+    name: 'resultsBikeNotFound',
+    description: 'Cycling finds nothing, so the journeys walk',
+    link: RESULTS_LINK,
+    configure: removeBikeRoutes,
+    steps: [{ press: 'Fiets' }],
+    expectedText: /^Geen reis met de fiets/,
+  },
+  {
+    ...PARKED_BIKE_OPTIONS,
+    name: 'resultsParkedBike',
+    description: 'Every journey ends at the parked bike',
+    steps: [{ waitFor: /^Naar huis, Vertrek/ }, { press: 'Alle reizen' }],
+    expectedText: 'Eerder',
+  },
+  {
+    name: 'resultsNight',
+    description: 'The last journey of the night, and the first of the morning',
+    link: RESULTS_LINK,
+    clockStartTime: '2027-01-09T00:14:00+01:00',
+    expectedText: 'Laatste reis vannacht',
+  },
+  {
+    name: 'resultsLastJourney',
+    description: 'The "Laatste reis" shortcut',
+    link: RESULTS_LINK,
+    steps: LAST_JOURNEY_STEPS,
+    expectedText: 'Morgen, za 9 jan',
+  },
+  {
+    name: 'resultsArriveBy',
+    description: 'The last journey that is in time is in view',
+    link: RESULTS_LINK,
+    steps: ARRIVE_BY_NOON_STEPS,
+    expectedText: 'Laatste op tijd',
+  },
+  {
+    name: 'resultsTooLate',
+    description: 'Later journeys miss the requested arrival',
+    link: RESULTS_LINK,
+    steps: [
+      ...ARRIVE_BY_NOON_STEPS,
+      { waitFor: 'Laatste op tijd' },
+      { press: 'Later' },
+    ],
+    expectedText: /te laat$/,
+  },
+  {
+    ...COMMUTER,
+    name: 'resultsApproximate',
+    description: 'Planned from an approximate position',
+    permissions: { location: 'limited' },
+    steps: [{ press: 'Werk' }, { press: 'Plan je reis' }],
+    expectedText: /^Je locatie is niet precies/,
+  },
+  {
+    name: 'resultsStale',
+    description: 'An hour later, while the refresh is pending',
+    link: RESULTS_LINK,
+    steps: [{ waitFor: RESULT_LABEL }, ...createSlowReturnSteps(HOUR_MS)],
+    expectedText: /gegevens van 09:58/i,
   },
   {
     name: 'resultsManyLegs',
@@ -36,14 +136,14 @@ export const resultsScenarios: Scenario[] = [
           new ProviderError('outsideTimetable', `No timetable for ${dateTime}`),
         );
     },
-    expectedText: 'Reis aanpassen',
+    expectedText: 'Kies een ander tijdstip',
   },
   {
     name: 'resultsEarlier',
     description: 'An earlier page above the first one',
     link: RESULTS_LINK,
     steps: [{ press: 'Eerder' }],
-    expectedText: /vertrokken/,
+    expectedText: 'Vertrokken',
   },
   {
     name: 'resultsWalkOnly',

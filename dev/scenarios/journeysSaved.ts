@@ -61,27 +61,4 @@ export const savedScenarios: Scenario[] = [
     isOffline: true,
     expectedText: 'Vertrek over 5 min',
   },
-  {
-    userData: COMMUTER.userData,
-    name: 'commuteHome',
-    description: 'The journey home in the afternoon',
-    clockStartTime: '2027-01-08T17:20:00+01:00',
-    expectedText: 'Naar huis',
-  },
-  {
-    ...COMMUTER,
-    name: 'commuteLoading',
-    description: 'The commute request is pending',
-    configure: ({ travelProvider }) =>
-      travelProvider.setResponseMode('pending'),
-    expectedText: 'Bezig met laden',
-  },
-  {
-    ...COMMUTER,
-    name: 'commuteError',
-    description: 'The commute request fails',
-    configure: ({ travelProvider }) =>
-      travelProvider.setResponseMode('failing'),
-    expectedText: 'Plan je reis vanaf Thuis',
-  },
 ];

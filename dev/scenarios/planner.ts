@@ -80,6 +80,18 @@ const formScenarios: Scenario[] = [
     expectedText: 'Toepassen',
   },
   {
+    ...COMMUTER,
+    name: 'planOptionsBike',
+    description: 'Near Thuis, the street mode is remembered for that place',
+    steps: [
+      ...createSearchSteps('domplein 9'),
+      { press: /^Domplein 9, Adres/ },
+      { press: 'Reisopties' },
+      { press: 'Vanaf Huidige locatie, Fiets' },
+    ],
+    expectedText: 'Onthouden voor Thuis',
+  },
+  {
     name: 'planOptionsLastMode',
     description: 'The last selected mode cannot be excluded',
     userData: {

@@ -1,3 +1,4 @@
+import { CYCLIST_PLACES } from './commute';
 import { COMMUTER } from './commuter';
 import type { Scenario } from './Scenario';
 
@@ -5,6 +6,7 @@ import type { Scenario } from './Scenario';
 export const startScenarios: Scenario[] = [
   {
     ...COMMUTER,
+    userData: { ...COMMUTER.userData, places: CYCLIST_PLACES },
     name: 'commuter',
     description: 'Favourites, places and recents; location is granted',
     expectedText: 'zometeen',

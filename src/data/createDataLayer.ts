@@ -9,6 +9,7 @@ import { createBoardCache } from './boards/boardCache';
 import { createBoardStore } from './boards/boardStore';
 import type { DataLayer } from './DataLayer';
 import { createLegUpdateStore } from './journeys/legUpdateStore';
+import { storeCommuteUpdates } from './plans/commuteQuery';
 import { createResponseCache } from './responseCache';
 import { createStopIdRepair } from './stopIdRepair';
 
@@ -39,9 +40,8 @@ export function createDataLayer(services: Services): DataLayer {
       responseCache.writeResponse(queryKey, state.data, meta.cachePolicy);
     }
   });
-  legUpdateStore.subscribe(({ updates }) => actions.storeLegUpdates(updates));
 
-  return {
+  const dataLayer: DataLayer = {
     services,
     userDataStore,
     queryClient,
@@ -54,4 +54,9 @@ export function createDataLayer(services: Services): DataLayer {
     stopIdRepair: createStopIdRepair(actions),
     hydration: responseCache.loadRecords().then(actions.waitForUpdates),
   };
+  legUpdateStore.subscribe(({ updates }) => {
+    void actions.storeLegUpdates(updates);
+    storeCommuteUpdates(dataLayer);
+  });
+  return dataLayer;
 }

@@ -22,6 +22,8 @@ export interface CachePolicy<Value> {
   isPinned?: (key: ResponseKey) => boolean;
   /** The default is DAY_MS. */
   maxAgeMs?: number;
+  /** The default is WRITE_INTERVAL_MS. */
+  writeIntervalMs?: number;
 }
 
 /** Provider responses in storage, one record each. A storage error loses only cached data. */
@@ -127,7 +129,16 @@ export function createResponseCache({
       return { value: result.data, receivedAt: record.receivedAt };
     },
 
-    writeResponse(key, response, { maxCount, isPinned, maxAgeMs = DAY_MS }) {
+    writeResponse(
+      key,
+      response,
+      {
+        maxCount,
+        isPinned,
+        maxAgeMs = DAY_MS,
+        writeIntervalMs = WRITE_INTERVAL_MS,
+      },
+    ) {
       const storageKey = getStorageKey(key);
       const now = clock.getCurrentTime();
       records.delete(storageKey);
@@ -136,7 +147,7 @@ export function createResponseCache({
       const writeTime = writeTimes.get(storageKey) ?? -Infinity;
       if (
         appStateMonitor.isActive() &&
-        isRecent(writeTime, WRITE_INTERVAL_MS, now)
+        isRecent(writeTime, writeIntervalMs, now)
       ) {
         unwrittenKeys.add(storageKey);
       } else {

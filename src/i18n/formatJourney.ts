@@ -1,9 +1,16 @@
-import { isTransitLeg } from '../domain/journeys/leg';
+import { getStreetModes } from '../domain/journeys/bike';
+import { selectSummaryLegs } from '../domain/journeys/legSummary';
+import {
+  calculateLegMinutes,
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isTransitLeg,
+} from '../domain/journeys/leg';
 import { isSamePosition } from '../domain/journeys/planValidation';
-import { calculateDelayMinutes } from '../domain/time/time';
+import { calculateDelayMinutes, formatIsoTime } from '../domain/time/time';
 import type { Journey, JourneyEnd, Place, TransitLeg } from '../domain/types';
 import { capitalizeFirstLetter } from '../domain/search/text';
-import { joinSpokenParts } from './formatText';
+import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
 import {
   formatClockTime,
   formatDuration,
@@ -13,6 +20,7 @@ import {
 } from './formatTime';
 import {
   formatLineName,
+  formatPlatform,
   formatSpokenDelay,
   formatTransferCount,
   type PlatformFields,
@@ -71,11 +79,11 @@ export function formatJourneyDay({ departure }: Journey, now: number): string {
   return capitalizeFirstLetter(formatRelativeDay(Date.parse(departure), now));
 }
 
-/** "2 overstappen", "rechtstreeks" or "lopen" */
+/** "2 overstappen", "rechtstreeks", "lopen" or "fietsen" */
 export function formatJourneyTransfers({ legs, transfers }: Journey): string {
   return legs.some(isTransitLeg)
     ? formatTransferCount(transfers)
-    : i18n.t('journeys.walkOnly');
+    : i18n.t(`journeys.streetOnly.${getStreetModes(legs).to}`);
 }
 
 /** "10:00, 4 minuten vertraging" */
@@ -89,12 +97,30 @@ export function formatSpokenTime(
   ]);
 }
 
+type TimePair = [plannedTime: string, expectedTime: string | null];
+
+/** A delay belongs to a vehicle: a street leg at an end gives one plain, expected time. */
+export function getPeriodTimes({
+  legs,
+}: Journey): Record<'departure' | 'arrival', TimePair> {
+  const firstLeg = legs[0];
+  const lastLeg = legs[legs.length - 1];
+  return {
+    departure: isTransitLeg(firstLeg)
+      ? [firstLeg.depPlanned, firstLeg.depExpected]
+      : [formatIsoTime(getLegDepartureTime(firstLeg)), null],
+    arrival: isTransitLeg(lastLeg)
+      ? [lastLeg.arrPlanned, lastLeg.arrExpected]
+      : [formatIsoTime(getLegArrivalTime(lastLeg)), null],
+  };
+}
+
 /** "Vertrek 10:02, aankomst 11:04, 2 minuten vertraging" */
 export function formatSpokenPeriod(journey: Journey): string {
-  const { departure, arrival, legs } = journey;
+  const { departure, arrival } = getPeriodTimes(journey);
   return i18n.t('journeys.spokenPeriod', {
-    departure: formatSpokenTime(departure, legs[0].depExpected),
-    arrival: formatSpokenTime(arrival, legs[legs.length - 1].arrExpected),
+    departure: formatSpokenTime(...departure),
+    arrival: formatSpokenTime(...arrival),
   });
 }
 
@@ -104,4 +130,33 @@ export function formatSpokenLines({ legs }: Journey): string {
     .filter(isTransitLeg)
     .map(formatLineName)
     .join(i18n.t('journeys.spokenLineSeparator'));
+}
+
+/** "9 minuten fietsen, dan Intercity"; null without a vehicle. */
+export function formatSpokenLegs({ legs }: Journey): string | null {
+  if (!legs.some(isTransitLeg)) {
+    return null;
+  }
+  return selectSummaryLegs(legs)
+    .map(leg =>
+      isTransitLeg(leg)
+        ? formatLineName(leg)
+        : `${i18n.t('time.spokenMinutes', { count: calculateLegMinutes(leg) })} ${i18n.t(`journeys.streetOnly.${leg.mode}`)}`,
+    )
+    .join(i18n.t('journeys.spokenLineSeparator'));
+}
+
+/** "instappen 10:26, 4 minuten vertraging, vanaf Amsterdam Amstel, spoor 4" */
+export function formatSpokenBoarding({ legs }: Journey): string | null {
+  const leg = legs.find(isTransitLeg);
+  if (!leg) {
+    return null;
+  }
+  return joinSpokenParts([
+    i18n.t('journeys.spokenBoarding', {
+      time: formatSpokenTime(leg.depPlanned, leg.depExpected),
+    }),
+    i18n.t('journeys.from', { name: leg.fromName }),
+    lowercaseFirstLetter(formatPlatform(leg) ?? ''),
+  ]);
 }

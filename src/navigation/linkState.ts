@@ -1,4 +1,5 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
+import { createJourneySearch } from '../domain/journeys/planForm';
 import { parseLink, type LinkLocation, type LinkTab } from '../domain/links';
 import type { Location } from '../domain/types';
 import { i18n } from '../i18n/i18n';
@@ -69,13 +70,10 @@ export function createLinkState(url: string): LinkState {
     case 'results':
       return createTabState('Plan', {
         name: 'Results',
-        params: {
-          from: createLocation(target.from, i18n.t('common.unnamedOrigin')),
-          to: createLocation(target.to, i18n.t('common.unnamedDestination')),
-          time: null,
-          arriveBy: false,
-          via: null,
-        },
+        params: createJourneySearch(
+          createLocation(target.from, i18n.t('common.unnamedOrigin')),
+          createLocation(target.to, i18n.t('common.unnamedDestination')),
+        ),
       });
     default:
       return createTabState('Plan');

@@ -3,7 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { StopBoardScreen } from '../features/departures';
-import { ResultsScreen } from '../features/journeys';
+import { ResultsScreen } from '../features/results';
 import { TripDetailScreen } from '../features/trips';
 import { i18n } from '../i18n/i18n';
 import type { StackParamList } from '../types/navigation';
@@ -24,7 +24,11 @@ export const STACK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
  */
 export const SHARED_SCREENS = (
   <>
-    <Stack.Screen name="Results" component={ResultsScreen} />
+    <Stack.Screen
+      name="Results"
+      component={ResultsScreen}
+      options={{ headerShown: false }}
+    />
     <Stack.Screen name="StopBoard" component={StopBoardScreen} />
     <Stack.Screen name="TripDetail" component={TripDetailScreen} />
   </>

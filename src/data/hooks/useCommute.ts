@@ -1,25 +1,106 @@
-import { getOutwardCommute } from '../../domain/journeys/commute';
+import { useState } from 'react';
+import {
+  createCommuteSearch,
+  selectCommute,
+  selectCommuteJourneys,
+  type Commute,
+  type CommutePlaces,
+} from '../../domain/journeys/commute';
+import { isJourneyActive } from '../../domain/journeys/guidance';
+import { getRefreshTime } from '../../domain/journeys/legUpdates';
+import { hasVehicle } from '../../domain/journeys/sensibleJourneys';
+import { isRecent, MAX_LIVE_AGE_MS, MINUTE_MS } from '../../domain/time/time';
+import type { Journey, JourneySearch } from '../../domain/types';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { selectTravelOptions, useUserData } from '../../store';
-import { createCommuteQuery, type CommutePlan } from '../plans/commuteQuery';
+import { COMMUTE_INTERVAL_MS, createCommuteQuery } from '../plans/commuteQuery';
 import { useDataLayer } from './DataLayerContext';
-import type { LoadState } from './useLoadState';
-import { useProviderQuery } from './useProviderQuery';
+import { useExpiryTimer } from './useExpiryTimer';
+import { useLiveJourneys } from './useLiveJourneys';
+import type { DataState } from './useLoadState';
+import { usePlanPosition } from './usePlanPosition';
+import {
+  useProviderQueries,
+  type QueryResult,
+  type ScreenQuery,
+} from './useProviderQuery';
+import { useRefreshedJourneys } from './useRefreshedJourneys';
 
-interface CommuteState {
-  plan: CommutePlan | null;
-  isLoading: boolean;
-  loadState: LoadState;
+export interface CommuteState {
+  commute: Commute;
+  search: JourneySearch;
+  /** The next journey and the two after it. */
+  journeys: Journey[];
+  dataState: DataState;
+  isPositionApproximate: boolean;
+  retryRequest: () => void;
 }
 
-export function useCommute(): CommuteState {
+/** After an error, the query waits for its interval, a reconnection or `retryRequest`. */
+function useQueryWithBackoff(
+  query: ScreenQuery<Journey[]>,
+): QueryResult<Journey[]> & Pick<CommuteState, 'retryRequest'> {
+  const { clock } = useDataLayer().services;
+  const [errorTime, setErrorTime] = useState(-Infinity);
+  const now = useExpiryTimer([errorTime + COMMUTE_INTERVAL_MS]);
+  const isBackingOff = isRecent(errorTime, COMMUTE_INTERVAL_MS, now);
+  const retryRequest = (): void => setErrorTime(-Infinity);
+  if (!useIsOnline() && isBackingOff) {
+    retryRequest();
+  }
+
+  const [result] = useProviderQueries([
+    {
+      ...query,
+      isEnabled: query.isEnabled && !isBackingOff,
+      loadValue: context =>
+        query.loadValue(context).catch(error => {
+          setErrorTime(clock.getCurrentTime());
+          throw error;
+        }),
+    },
+  ]);
+  return { ...result, retryRequest };
+}
+
+export function useCommute(commutePlaces: CommutePlaces): CommuteState {
+  const now = useCurrentTime();
   const places = useUserData(state => state.places);
+  const savedJourneys = useUserData(state => state.savedJourneys);
   const options = useUserData(selectTravelOptions);
-  const isEnabled = getOutwardCommute(places) !== null;
-  const { value, loadState } = useProviderQuery({
-    ...createCommuteQuery(useDataLayer(), places, options),
-    isEnabled,
+  const { position, isLocating } = usePlanPosition(true);
+  const commute = selectCommute(commutePlaces, position, now);
+  const search = createCommuteSearch(commute, savedJourneys, now);
+
+  const { value, dataState, retryRequest } = useQueryWithBackoff({
+    ...createCommuteQuery(
+      useDataLayer(),
+      { search, options, places },
+      position,
+    ),
+    isEnabled: !isLocating,
   });
-  const isPending =
-    loadState.status === 'loading' || loadState.status === 'stale';
-  return { plan: value ?? null, isLoading: isEnabled && isPending, loadState };
+  const journeys = selectCommuteJourneys(useLiveJourneys(value ?? []), now);
+
+  // Between two plans, one small request a minute keeps the first journey live.
+  useRefreshedJourneys(
+    journeys.slice(0, 1),
+    journey =>
+      commute.isPlausible &&
+      dataState.status === 'fresh' &&
+      hasVehicle(journey) &&
+      isJourneyActive(journey, now) &&
+      now + MINUTE_MS - getRefreshTime(journey, now) > MAX_LIVE_AGE_MS,
+  );
+
+  return {
+    commute,
+    search,
+    journeys,
+    dataState,
+    isPositionApproximate:
+      commute.origin === null && position !== null && position.isApproximate,
+    retryRequest,
+  };
 }

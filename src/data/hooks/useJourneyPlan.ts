@@ -1,64 +1,90 @@
+import { hashKey } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createPlanQuery, JourneySearchError } from '../plans/planQuery';
 import type { PageDirection } from '../../domain/journeys/journeyList';
+import { usesCurrentLocation } from '../../domain/journeys/planForm';
+import {
+  countActiveOptions,
+  DEFAULT_TRAVEL_OPTIONS,
+} from '../../domain/journeys/travelOptions';
 import type { Journey, JourneySearch } from '../../domain/types';
+import { selectTravelOptions, useUserData } from '../../store';
+import {
+  createPlanQuery,
+  JourneySearchError,
+  type SearchErrorKind,
+} from '../plans/planQuery';
 import { useDataLayer } from './DataLayerContext';
-import type { LoadState } from './useLoadState';
-import { EMPTY_USER_DATA, selectTravelOptions, useUserData } from '../../store';
 import { useJourneyPaging, type JourneyPaging } from './useJourneyPaging';
 import { useLiveJourneys } from './useLiveJourneys';
+import type { LoadState } from './useLoadState';
+import { usePlanPosition } from './usePlanPosition';
 import { useProviderQuery } from './useProviderQuery';
 
 export interface JourneyPlanState {
-  /** The search in effect; once a response has arrived, "Nu" is resolved. */
-  search: JourneySearch;
+  /** Changes with the search or the options. */
+  id: string;
   journeys: Journey[];
   loadState: LoadState;
-  /** Why no request was sent; null while an earlier result is on screen. */
-  searchErrorKind: JourneySearchError['reason'] | null;
+  /** Why no request was sent. */
+  searchErrorKind: SearchErrorKind | null;
+  /** Null for a direction without a further page. */
   paging: Record<PageDirection, JourneyPaging | null>;
+  isWalkingFallback: boolean;
+  isPositionApproximate: boolean;
+  areOptionsIgnored: boolean;
   /** Plans again without travel options and via stop; null when none applies. */
   ignoreOptions: (() => void) | null;
 }
 
 export function useJourneyPlan(
-  requestedSearch: JourneySearch,
+  search: JourneySearch,
+  isEnabled = true,
 ): JourneyPlanState {
-  const { t } = useTranslation();
-  const [areOptionsIgnored, setAreOptionsIgnored] = useState(false);
-  const options = useUserData(state =>
-    selectTravelOptions(areOptionsIgnored ? EMPTY_USER_DATA : state),
+  const places = useUserData(state => state.places);
+  const options = useUserData(selectTravelOptions);
+  const [searchWithoutOptions, setSearchWithoutOptions] =
+    useState<JourneySearch>();
+  const areOptionsIgnored = searchWithoutOptions === search;
+  const hasOptions = countActiveOptions(options, search.via) > 0;
+
+  const query = createPlanQuery(
+    useDataLayer(),
+    useId(),
+    areOptionsIgnored
+      ? {
+          search: { ...search, via: null },
+          options: DEFAULT_TRAVEL_OPTIONS,
+          places,
+        }
+      : { search, options, places },
   );
-  const search = areOptionsIgnored
-    ? { ...requestedSearch, via: null }
-    : requestedSearch;
-
-  const query = createPlanQuery(useDataLayer(), {
-    searchId: useId(),
-    search,
-    options,
-    currentLocationLabel: t('common.currentLocation'),
-  });
-  const { value: plan, loadState, error } = useProviderQuery(query);
-  const journeys = useLiveJourneys(plan?.journeys ?? []);
-  const earlier = useJourneyPaging(query.key, plan, 'earlier');
-  const later = useJourneyPaging(query.key, plan, 'later');
-
-  const hasOptions =
-    search.via !== null ||
-    options.excludedModes.length > 0 ||
-    options.extraTransferMinutes > 0;
+  const {
+    value: plan,
+    loadState,
+    error,
+  } = useProviderQuery({ ...query, isEnabled });
+  const { position } = usePlanPosition(false);
+  const earlier = useJourneyPaging(query.key, 'earlier');
+  const later = useJourneyPaging(query.key, 'later');
 
   return {
-    search: plan
-      ? { ...search, time: Date.parse(plan.request.dateTime) }
-      : search,
-    journeys,
+    id: hashKey(query.key),
+    journeys: useLiveJourneys(plan?.journeys ?? []),
     loadState,
-    searchErrorKind:
-      !plan && error instanceof JourneySearchError ? error.reason : null,
-    paging: { earlier, later },
-    ignoreOptions: hasOptions ? () => setAreOptionsIgnored(true) : null,
+    searchErrorKind: error instanceof JourneySearchError ? error.kind : null,
+    paging: {
+      earlier: plan?.earlierCursor ? earlier : null,
+      later: plan?.laterCursor ? later : null,
+    },
+    isWalkingFallback: plan?.isWalkingFallback ?? false,
+    isPositionApproximate:
+      usesCurrentLocation(search) &&
+      position !== null &&
+      position.isApproximate,
+    areOptionsIgnored,
+    ignoreOptions:
+      hasOptions && !areOptionsIgnored
+        ? () => setSearchWithoutOptions(search)
+        : null,
   };
 }

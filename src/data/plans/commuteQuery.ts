@@ -1,81 +1,78 @@
 import { z } from 'zod/v3';
-import { selectCommute, type Commute } from '../../domain/journeys/commute';
-import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
-import type {
-  Coordinates,
-  Journey,
-  Place,
-  TravelOptions,
-} from '../../domain/types';
-import { isPermissionGranted } from '../../services/isPermissionGranted';
-import type { PlanRequest } from '../../services/TravelProvider';
-import { placeSchema } from '../../store/persistence/itemSchemas';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time/time';
+import type { Journey } from '../../domain/types';
 import { journeySchema } from '../../store/persistence/journeySchema';
 import type { DataLayer } from '../DataLayer';
+import { getLiveJourney } from '../journeys/journeyQuery';
 import type { ProviderQuery } from '../providerQuery';
-import { requestJourneyPage } from './requestJourneyPage';
-import { WALKING_MODES } from '../../domain/journeys/bike';
+import type { CachePolicy } from '../responseCache';
+import {
+  createJourneyRequest,
+  requestPlan,
+  type PlanInput,
+} from './journeyPlan';
+import type { PlanPosition } from './positionQuery';
 
-const COMMUTE_REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
+export const COMMUTE_GROUP = 'commute';
+export const COMMUTE_INTERVAL_MS = 5 * MINUTE_MS;
 
-export interface CommutePlan extends Commute {
-  journeys: Journey[];
-}
-
-/** Without permission, a position request on iOS can last until its timeout. */
-async function getPermittedPosition({
-  services: { permissionService, locationService },
-}: DataLayer): Promise<Coordinates | null> {
-  const status = await permissionService.checkPermission('location');
-  return isPermissionGranted(status)
-    ? (await locationService.getCurrentPosition()).position
-    : null;
-}
-
-function createCommuteRequest(
-  { origin, destination }: Commute,
-  options: TravelOptions,
-  now: number,
-): PlanRequest {
-  return {
-    from: origin.location,
-    to: destination.location,
-    dateTime: formatIsoTime(now),
-    arriveBy: false,
-    options,
-    via: null,
-    streetModes: WALKING_MODES,
-  };
-}
-
-const commutePlanSchema = z
-  .object({
-    origin: placeSchema,
-    destination: placeSchema,
-    journeys: z.array(journeySchema),
-  })
-  .nullable();
+const COMMUTE_CACHE_POLICY: CachePolicy<Journey[]> = {
+  schema: z.array(journeySchema),
+  maxCount: 1,
+  writeIntervalMs: 0,
+};
 
 export function createCommuteQuery(
   dataLayer: DataLayer,
-  places: Place[],
-  options: TravelOptions,
-): ProviderQuery<CommutePlan | null> {
+  input: PlanInput,
+  position: PlanPosition | null,
+): ProviderQuery<Journey[]> {
+  const { clock } = dataLayer.services;
+  const { time } = input.search;
+  const isDistant = time !== null && time - clock.getCurrentTime() > HOUR_MS;
   return {
-    key: ['commute', places, options],
+    key: [
+      COMMUTE_GROUP,
+      { ...createJourneyRequest(input, position, 0), dateTime: time },
+    ],
     async loadValue() {
-      const position = await getPermittedPosition(dataLayer);
-      const now = dataLayer.services.clock.getCurrentTime();
-      const commute = selectCommute(places, position, now);
-      if (commute === null) {
-        return null;
-      }
-      const request = createCommuteRequest(commute, options, now);
-      const page = await requestJourneyPage(dataLayer, request, null);
-      return { ...commute, journeys: page.journeys };
+      const request = createJourneyRequest(
+        input,
+        position,
+        clock.getCurrentTime(),
+      );
+      return (await requestPlan(dataLayer, request)).journeys;
     },
-    refreshIntervalMs: COMMUTE_REQUEST_INTERVAL_MS,
+    refreshIntervalMs: isDistant ? HOUR_MS : COMMUTE_INTERVAL_MS,
     isPolled: true,
-    cachePolicy: { schema: commutePlanSchema, maxCount: 1 },
+    cachePolicy: COMMUTE_CACHE_POLICY,
   };
+}
+
+/** A refresh that changes nothing but its own time is not worth a write. */
+function serializeContent(journeys: Journey[]): string {
+  return JSON.stringify(journeys, (key, value) =>
+    key === 'refreshedAt' || key === 'lastRefreshedAt' ? undefined : value,
+  );
+}
+
+/** Writes real-time data from any response to the cached commute, for an offline restart. */
+export function storeCommuteUpdates(dataLayer: DataLayer): void {
+  const { responseCache } = dataLayer;
+  const key = responseCache.listKeys(COMMUTE_GROUP).at(0);
+  const response =
+    key && responseCache.readResponse(key, COMMUTE_CACHE_POLICY.schema);
+  if (!key || !response) {
+    return;
+  }
+  const value = response.value.map(journey =>
+    getLiveJourney(dataLayer, journey),
+  );
+  if (serializeContent(value) !== serializeContent(response.value)) {
+    responseCache.writeResponse(
+      key,
+      { ...response, value },
+      COMMUTE_CACHE_POLICY,
+    );
+  }
 }

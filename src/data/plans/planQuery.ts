@@ -1,93 +1,199 @@
+import { isSameJourney } from '../../domain/journeys/journey';
+import {
+  getAvailableJourneys,
+  hasFirstVehicleDeparted,
+  mergeJourneys,
+  type PageDirection,
+} from '../../domain/journeys/journeyList';
+import { usesCurrentLocation } from '../../domain/journeys/planForm';
 import { isSamePosition } from '../../domain/journeys/planValidation';
-import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
-import type {
-  JourneyEnd,
-  JourneySearch,
-  Location,
-  TravelOptions,
-} from '../../domain/types';
+import { hasVehicle } from '../../domain/journeys/sensibleJourneys';
+import { isJourneyPolled } from '../../domain/journeys/guidance';
+import { MINUTE_MS } from '../../domain/time/time';
+import type { Coordinates, Journey } from '../../domain/types';
 import type { PositionErrorKind } from '../../services/device';
-import type { JourneyPage, PlanRequest } from '../../services/TravelProvider';
 import type { DataLayer } from '../DataLayer';
-import type { ProviderQuery } from '../providerQuery';
-import { requestJourneyPage } from './requestJourneyPage';
-import { WALKING_MODES } from '../../domain/journeys/bike';
+import { fetchLiveJourney, getLiveJourney } from '../journeys/journeyQuery';
+import { fetchResponse, type ProviderQuery } from '../providerQuery';
+import type { ResponseKey, Timestamped } from '../responseCache';
+import {
+  createJourneyRequest,
+  extendPlan,
+  requestPlan,
+  type JourneyPlan,
+  type PlanInput,
+} from './journeyPlan';
+import { createPositionQuery } from './positionQuery';
+import type { JourneyRequest } from './requestJourneyPage';
 
-/** A list planned for "Nu" is planned again when it becomes visible after this long. */
-const CURRENT_PLAN_STALE_TIME_MS = 15 * MINUTE_MS;
+const LIVE_PLAN_INTERVAL_MS = MINUTE_MS;
+const DISTANT_PLAN_INTERVAL_MS = 15 * MINUTE_MS;
+/** A longer list refreshes less often, to stay within the provider's rate limit. */
+const PAGES_PER_INTERVAL = 3;
 
-export interface JourneyPlanInput {
-  /** Distinguishes searches with equal fields, which must not share a result. */
-  searchId: string;
-  search: JourneySearch;
-  options: TravelOptions;
-  currentLocationLabel: string;
-}
-
-/** All loaded pages as one, with the request that further pages repeat. */
-export interface JourneyPlan extends JourneyPage {
-  request: PlanRequest;
-}
+export type SearchErrorKind = PositionErrorKind | 'sameEnds';
 
 /** The search cannot become a request. */
 export class JourneySearchError extends Error {
-  readonly reason: PositionErrorKind | 'sameEnds';
+  readonly kind: SearchErrorKind;
 
-  constructor(reason: JourneySearchError['reason']) {
-    super(`Cannot resolve the journey search: ${reason}`);
+  constructor(kind: SearchErrorKind) {
+    super(`Cannot resolve the journey search: ${kind}`);
     this.name = 'JourneySearchError';
-    this.reason = reason;
+    this.kind = kind;
   }
+}
+
+async function getPosition(dataLayer: DataLayer): Promise<Coordinates> {
+  const query = { ...createPositionQuery(dataLayer), refreshIntervalMs: 0 };
+  const { position, errorKind } = (await fetchResponse(dataLayer, query)).value;
+  if (position === null) {
+    throw new JourneySearchError(errorKind);
+  }
+  return position;
 }
 
 async function resolveSearch(
-  { services: { locationService, clock } }: DataLayer,
-  { search, options, currentLocationLabel }: JourneyPlanInput,
-): Promise<PlanRequest> {
-  async function resolveEnd(end: JourneyEnd): Promise<Location> {
-    if (end.type !== 'currentLocation') {
-      return end;
-    }
-    const { position, errorKind } = await locationService.getCurrentPosition();
-    if (position === null) {
-      throw new JourneySearchError(errorKind);
-    }
-    const { lat, lon } = position;
-    return { label: currentLocationLabel, type: 'gps', lat, lon, stopId: null };
-  }
-
-  const from = await resolveEnd(search.from);
-  const to = await resolveEnd(search.to);
-  if (isSamePosition(from, to)) {
+  dataLayer: DataLayer,
+  input: PlanInput,
+): Promise<JourneyRequest> {
+  const position = usesCurrentLocation(input.search)
+    ? await getPosition(dataLayer)
+    : null;
+  const request = createJourneyRequest(
+    input,
+    position,
+    dataLayer.services.clock.getCurrentTime(),
+  );
+  if (isSamePosition(request.from, request.to)) {
     throw new JourneySearchError('sameEnds');
   }
-  const { time, arriveBy, via } = search;
-  const dateTime = formatIsoTime(time ?? clock.getCurrentTime());
+  return request;
+}
+
+/** An arrive-by plan adds the next page to show the night's gap, or a journey that has not left. */
+async function startPlan(
+  dataLayer: DataLayer,
+  input: PlanInput,
+  signal?: AbortSignal,
+): Promise<JourneyPlan> {
+  const { time, arriveBy, isLastJourney } = input.search;
+  const plan = await requestPlan(
+    dataLayer,
+    await resolveSearch(dataLayer, input),
+    signal,
+  );
+  const now = dataLayer.services.clock.getCurrentTime();
+  const isTooLate =
+    arriveBy &&
+    (time ?? now) >= now &&
+    getAvailableJourneys(plan.journeys, now).length === 0;
+  return isLastJourney || isTooLate
+    ? extendPlan(dataLayer, plan, 'later', signal)
+    : plan;
+}
+
+/**
+ * The planner no longer offers a journey that is cancelled, or whose first walk
+ * has begun. It stays listed, with its own refresh, until its vehicle leaves.
+ */
+async function retainJourneys(
+  dataLayer: DataLayer,
+  plan: JourneyPlan,
+  previousJourneys: Journey[],
+): Promise<JourneyPlan> {
+  const now = dataLayer.services.clock.getCurrentTime();
+  const retainedJourneys = previousJourneys.filter(
+    journey =>
+      hasVehicle(journey) &&
+      isSamePosition(journey.from, plan.request.from) &&
+      isSamePosition(journey.to, plan.request.to) &&
+      !hasFirstVehicleDeparted(getLiveJourney(dataLayer, journey), now) &&
+      !plan.journeys.some(newJourney => isSameJourney(newJourney, journey)),
+  );
+  await Promise.allSettled(
+    retainedJourneys.map(journey => fetchLiveJourney(dataLayer, journey)),
+  );
+  return { ...plan, journeys: mergeJourneys(plan.journeys, retainedJourneys) };
+}
+
+/** Loads as many pages as `previousPlan` has. Without a usable position it keeps the ends. */
+async function refreshPlan(
+  dataLayer: DataLayer,
+  input: PlanInput,
+  previousPlan: JourneyPlan,
+  signal?: AbortSignal,
+): Promise<JourneyPlan> {
+  const { from, to } = previousPlan.request;
+  const request = await resolveSearch(dataLayer, input).catch(() =>
+    createJourneyRequest(
+      input,
+      from.type === 'gps' ? from : to,
+      dataLayer.services.clock.getCurrentTime(),
+    ),
+  );
+  let plan = await requestPlan(dataLayer, request, signal);
+  for (const direction of previousPlan.pageDirections) {
+    plan = await extendPlan(dataLayer, plan, direction, signal);
+  }
+  return retainJourneys(dataLayer, plan, previousPlan.journeys);
+}
+
+function getPlanResponse(
+  { queryClient }: DataLayer,
+  key: ResponseKey,
+): Timestamped<JourneyPlan> | undefined {
+  return queryClient.getQueryData(key);
+}
+
+function getRefreshIntervalMs(
+  plan: JourneyPlan | undefined,
+  now: number,
+): number {
+  if (!plan?.journeys.some(journey => isJourneyPolled(journey, now))) {
+    return DISTANT_PLAN_INTERVAL_MS;
+  }
+  const pageCount = plan.pageDirections.length + 1;
+  return LIVE_PLAN_INTERVAL_MS * Math.ceil(pageCount / PAGES_PER_INTERVAL);
+}
+
+/** `searchId` distinguishes searches with equal fields, which must not share a result. */
+export function createPlanQuery(
+  dataLayer: DataLayer,
+  searchId: string,
+  input: PlanInput,
+): ProviderQuery<JourneyPlan> {
+  const key: ResponseKey = ['journeyPlan', searchId, input];
   return {
-    from,
-    to,
-    dateTime,
-    arriveBy,
-    options,
-    via,
-    streetModes: { ...WALKING_MODES, ...search.streetModes },
+    key,
+    loadValue: ({ signal, previousValue }) =>
+      previousValue
+        ? refreshPlan(dataLayer, input, previousValue, signal)
+        : startPlan(dataLayer, input, signal),
+    refreshIntervalMs: getRefreshIntervalMs(
+      getPlanResponse(dataLayer, key)?.value,
+      dataLayer.services.clock.getCurrentTime(),
+    ),
+    isPolled: true,
+    isAbortable: true,
   };
 }
 
-/** A fetch resolves "Nu" and the current location, and loads the first page. */
-export function createPlanQuery(
+/** Adds a page to the plan at `key`, and returns the journeys that are new. */
+export async function loadPlanPage(
   dataLayer: DataLayer,
-  input: JourneyPlanInput,
-): ProviderQuery<JourneyPlan> {
-  return {
-    key: ['journeyPlan', input],
-    async loadValue({ signal }) {
-      const request = await resolveSearch(dataLayer, input);
-      const page = await requestJourneyPage(dataLayer, request, null, signal);
-      return { ...page, request };
-    },
-    refreshIntervalMs:
-      input.search.time === null ? CURRENT_PLAN_STALE_TIME_MS : Infinity,
-    isAbortable: true,
-  };
+  key: ResponseKey,
+  direction: PageDirection,
+): Promise<Journey[]> {
+  const response = getPlanResponse(dataLayer, key);
+  if (!response) {
+    return [];
+  }
+  const value = await extendPlan(dataLayer, response.value, direction);
+  // A refresh that is under way does not know the new page.
+  await dataLayer.queryClient.cancelQueries({ queryKey: key });
+  dataLayer.queryClient.setQueryData(key, { ...response, value });
+  return value.journeys.filter(
+    journey => !response.value.journeys.includes(journey),
+  );
 }

@@ -9,7 +9,6 @@ import type {
 } from '../types';
 import { reversePolyline } from '../places/geometry';
 import { createJourney } from './journey';
-import { calculateLegMinutes } from './leg';
 
 export const WALKING_MODES: StreetModes = { from: 'walk', to: 'walk' };
 export const STATION_PARKING_MINUTES = 5;
@@ -89,15 +88,6 @@ export function appendBikeLeg(
   bikeLeg: StreetLeg,
   to: Location,
 ): Journey {
-  const arrivalTime =
-    Date.parse(journey.arrival) + calculateLegMinutes(bikeLeg) * MINUTE_MS;
-  const lastLeg = {
-    ...bikeLeg,
-    toName: to.label,
-    depPlanned: journey.arrival,
-    depExpected: null,
-    arrPlanned: formatIsoTime(arrivalTime),
-    arrExpected: null,
-  };
+  const lastLeg = { ...bikeLeg, toName: to.label };
   return createJourney({ ...journey, to, legs: [...journey.legs, lastLeg] });
 }

@@ -1,55 +1,220 @@
-import { calculateDistanceMeters } from '../places/geometry';
-import { getClockTime } from '../time/time';
-import type { Coordinates, Place, PlaceSlot } from '../types';
+import { removeDuplicates } from '../collections';
+import {
+  createLocalTime,
+  getClockTime,
+  getNextLocalTime,
+  NIGHT_END_HOUR,
+} from '../time/time';
+import { getLocalMoment } from '../time/timeZone';
+import type { Coordinates, Journey, JourneySearch, Place } from '../types';
+import { getReturnStreetChoices } from './bike';
+import {
+  createJourney,
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
+} from './journey';
+import { getAvailableJourneys } from './journeyList';
+import { isStreetLeg, moveStreetLeg } from './leg';
+import { getNightEndTime } from './night';
+import { createJourneySearch, CURRENT_LOCATION } from './planForm';
+import { isSamePosition } from './planValidation';
+import { hasVehicle, sortJourneys } from './sensibleJourneys';
+import { findNearestPlace, PLACE_RADIUS_METERS } from './streetModes';
 
-const OUTWARD_START_HOUR = 4;
-const OUTWARD_END_HOUR = 12;
-const MAX_ORIGIN_DISTANCE_METERS = 1000;
+const OUTBOUND_START_HOUR = 5;
+const OUTBOUND_END_HOUR = 12;
+/** Without a position, the traveller is presumed to leave work between these hours. */
+const INBOUND_START_HOUR = 15;
+const INBOUND_END_HOUR = 20;
+const USUAL_OUTBOUND_TIME = { hour: 8, minute: 0 };
+const USUAL_INBOUND_TIME = { hour: 17, minute: 0 };
+const LAST_ISO_WORKDAY = 5;
+const COMMUTE_JOURNEY_COUNT = 3;
 
 export interface Commute {
-  origin: Place;
+  /** Null means the device position. */
+  origin: Place | null;
   destination: Place;
+  /** Null plans for now; otherwise the usual time of the next commute. */
+  time: number | null;
+  /** True when the traveller is likely to make this journey now. */
+  isPlausible: boolean;
 }
 
-export function findNearestPlace(
-  places: Place[],
-  position: Coordinates,
-  maxDistanceMeters: number,
-): Place | undefined {
-  const getDistance = (place: Place): number =>
-    calculateDistanceMeters(place.location, position);
-  return places
-    .filter(place => getDistance(place) <= maxDistanceMeters)
-    .sort((first, second) => getDistance(first) - getDistance(second))
-    .at(0);
+export interface CommutePlaces {
+  home: Place;
+  /** Work before school; not empty. */
+  destinations: Place[];
 }
 
-/** Returns home to work, else home to school, else null. */
-export function getOutwardCommute(places: Place[]): Commute | null {
-  const findPlace = (slot: PlaceSlot): Place | undefined =>
-    places.find(place => place.slot === slot);
-  const origin = findPlace('home');
-  const destination = findPlace('work') ?? findPlace('school');
-  return origin && destination ? { origin, destination } : null;
-}
-
-/** A `position` at one of the places decides the direction; otherwise the clock does. */
-export function selectCommute(
-  places: Place[],
-  position: Coordinates | null,
-  now: number,
-): Commute | null {
-  const outward = getOutwardCommute(places);
-  if (outward === null) {
+/** Returns null unless home and a different work or school are set. */
+export function getCommutePlaces(places: Place[]): CommutePlaces | null {
+  const home = places.find(place => place.slot === 'home');
+  if (!home) {
     return null;
   }
-  const { hour } = getClockTime(now);
-  const isMorning = hour >= OUTWARD_START_HOUR && hour < OUTWARD_END_HOUR;
-  const currentPlace =
-    position && findNearestPlace(places, position, MAX_ORIGIN_DISTANCE_METERS);
-  const origin =
-    currentPlace ?? (isMorning ? outward.origin : outward.destination);
-  return origin.slot === 'home'
-    ? outward
-    : { origin, destination: outward.origin };
+  const destinations = ['work', 'school']
+    .flatMap(slot => places.filter(place => place.slot === slot))
+    .filter(place => !isSamePosition(place.location, home.location));
+  return destinations.length > 0 ? { home, destinations } : null;
+}
+
+function isWorkday(time: number): boolean {
+  return getLocalMoment(time).isoWeekday() <= LAST_ISO_WORKDAY;
+}
+
+function isHourInRange(time: number, start: number, end: number): boolean {
+  const { hour } = getClockTime(time);
+  return hour >= start && hour < end;
+}
+
+function getNextOutboundTime(now: number): number {
+  let time = getNextLocalTime(now, USUAL_OUTBOUND_TIME);
+  while (!isWorkday(time)) {
+    time = createLocalTime(time, 1, USUAL_OUTBOUND_TIME);
+  }
+  return time;
+}
+
+function createOutboundCommute(
+  { home, destinations }: CommutePlaces,
+  now: number,
+): Commute {
+  const isPlausible =
+    isWorkday(now) &&
+    isHourInRange(now, OUTBOUND_START_HOUR, OUTBOUND_END_HOUR);
+  const time = isPlausible ? null : getNextOutboundTime(now);
+  return { origin: home, destination: destinations[0], time, isPlausible };
+}
+
+function createInboundCommute(
+  origin: Place,
+  home: Place,
+  isPlausible: boolean,
+  now: number,
+): Commute {
+  const time = isPlausible ? null : createLocalTime(now, 0, USUAL_INBOUND_TIME);
+  return { origin, destination: home, time, isPlausible };
+}
+
+/** The position decides the direction; without one, the clock does. */
+export function selectCommute(
+  places: CommutePlaces,
+  position: (Coordinates & { accuracyMeters: number }) | null,
+  now: number,
+): Commute {
+  const { home, destinations } = places;
+  if (position === null) {
+    const isAtDestination =
+      isWorkday(now) && isHourInRange(now, OUTBOUND_END_HOUR, INBOUND_END_HOUR);
+    const isPlausible = isHourInRange(
+      now,
+      INBOUND_START_HOUR,
+      INBOUND_END_HOUR,
+    );
+    return isAtDestination
+      ? createInboundCommute(destinations[0], home, isPlausible, now)
+      : createOutboundCommute(places, now);
+  }
+
+  const origin = findNearestPlace(
+    [home, ...destinations],
+    position,
+    PLACE_RADIUS_METERS + position.accuracyMeters,
+  );
+  if (origin === home) {
+    return createOutboundCommute(places, now);
+  }
+  const isPlausible = !isHourInRange(now, NIGHT_END_HOUR, OUTBOUND_END_HOUR);
+  return origin
+    ? createInboundCommute(origin, home, isPlausible, now)
+    : { origin: null, destination: home, time: null, isPlausible };
+}
+
+/** Returns the saved journey with which the traveller last left `home` today. */
+function findJourneyFromHome(
+  savedJourneys: Journey[],
+  home: Place,
+  now: number,
+): Journey | undefined {
+  const dayStartTime = createLocalTime(getNightEndTime(now), -1, {
+    hour: NIGHT_END_HOUR,
+    minute: 0,
+  });
+  return sortJourneys(
+    savedJourneys.filter(journey => {
+      const time = getJourneyDepartureTime(journey);
+      return (
+        time >= dayStartTime &&
+        time <= now &&
+        findNearestPlace([home], journey.from, PLACE_RADIUS_METERS)
+      );
+    }),
+  ).at(-1);
+}
+
+/** The way home ends at the stop where today's saved journey left the bike. */
+export function createCommuteSearch(
+  { origin, destination, time }: Commute,
+  savedJourneys: Journey[],
+  now: number,
+): JourneySearch {
+  const search = {
+    ...createJourneySearch(
+      origin?.location ?? CURRENT_LOCATION,
+      destination.location,
+    ),
+    time,
+  };
+  const journey =
+    destination.slot === 'home'
+      ? findJourneyFromHome(savedJourneys, destination, now)
+      : undefined;
+  if (journey?.legs[0].mode !== 'bike') {
+    return search;
+  }
+  const { parkedBikeLeg } = getReturnStreetChoices(journey);
+  return {
+    ...search,
+    parkedBikeLeg,
+    streetModes: parkedBikeLeg ? { to: 'bike' } : { from: 'bike', to: 'walk' },
+  };
+}
+
+/** A walk or a ride for the whole way can start at any time. */
+function postponeStreetJourney(journey: Journey, now: number): Journey {
+  const [firstLeg, ...laterLegs] = journey.legs;
+  return isStreetLeg(firstLeg) &&
+    !hasVehicle(journey) &&
+    getJourneyDepartureTime(journey) < now
+    ? createJourney({
+        ...journey,
+        legs: [moveStreetLeg(firstLeg, now), ...laterLegs],
+      })
+    : journey;
+}
+
+/** Returns the next journeys, without those that a later departure overtakes. */
+export function selectCommuteJourneys(
+  journeys: Journey[],
+  now: number,
+): Journey[] {
+  const currentJourneys = journeys.map(journey =>
+    postponeStreetJourney(journey, now),
+  );
+  const selection: Journey[] = [];
+  for (const journey of sortJourneys(
+    getAvailableJourneys(currentJourneys, now),
+  ).reverse()) {
+    const nextJourney = selection.at(-1);
+    if (
+      !nextJourney ||
+      getJourneyArrivalTime(journey) < getJourneyArrivalTime(nextJourney)
+    ) {
+      selection.push(journey);
+    }
+  }
+  return removeDuplicates(selection.reverse(), journey =>
+    String(getJourneyDepartureTime(journey)),
+  ).slice(0, COMMUTE_JOURNEY_COUNT);
 }

@@ -1,22 +1,26 @@
-import { calculateJourneyMinutes, getJourneyDepartureTime } from './journey';
-import { isJourneyFeasible } from './journeyStatus';
-import { getLegDepartureTime, isTransitLeg } from './leg';
+import { groupItems } from '../collections';
 import { getExpiryTime } from '../time/time';
 import type { Journey } from '../types';
+import {
+  calculateJourneyMinutes,
+  getJourneyDepartureTime,
+  getTransitKey,
+  isSameJourney,
+} from './journey';
+import { isJourneyFeasible } from './journeyStatus';
+import { getLegDepartureTime, isTransitLeg } from './leg';
+import { omitNeedlessWalks, sortJourneys } from './sensibleJourneys';
 
 export type PageDirection = 'earlier' | 'later';
 
-/** A journey that is already listed keeps its index. */
-export function addJourneyPage(
-  journeys: Journey[],
-  page: Journey[],
-  direction: PageDirection,
-): Journey[] {
-  const listedIds = new Set(journeys.map(({ id }) => id));
-  const newJourneys = page.filter(({ id }) => !listedIds.has(id));
-  return direction === 'earlier'
-    ? [...newJourneys, ...journeys]
-    : [...journeys, ...newJourneys];
+/** Returns one sorted list. Of two duplicates, the one in `journeys` stays. */
+export function mergeJourneys(journeys: Journey[], page: Journey[]): Journey[] {
+  const groups = groupItems(
+    [...journeys, ...page],
+    getTransitKey,
+    isSameJourney,
+  );
+  return sortJourneys(omitNeedlessWalks(groups.map(([journey]) => journey)));
 }
 
 export function hasFirstVehicleDeparted(

@@ -36,6 +36,17 @@ function shiftTime(isoTime: string, offsetMs: number): string {
   return formatIsoTime(Date.parse(isoTime) + offsetMs);
 }
 
+/** Returns `leg` with the same duration, planned from `startTime`. */
+export function moveStreetLeg(leg: StreetLeg, startTime: number): StreetLeg {
+  return {
+    ...leg,
+    depPlanned: formatIsoTime(startTime),
+    depExpected: null,
+    arrPlanned: formatIsoTime(startTime + getPlannedDurationMs(leg)),
+    arrExpected: null,
+  };
+}
+
 function alignLegStart(leg: StreetLeg, previousLeg: Leg): StreetLeg {
   if (
     leg.hasFixedStart &&
@@ -76,10 +87,8 @@ function alignLegEnd(leg: StreetLeg, nextLeg: Leg): StreetLeg {
  * moves when the previous leg ends after it.
  */
 export function alignStreetLegs(legs: Leg[]): Leg[] {
-  const firstTransitIndex = legs.findIndex(isTransitLeg);
-  if (firstTransitIndex === -1) {
-    return legs;
-  }
+  // Without a vehicle, the first leg keeps its times.
+  const firstTransitIndex = Math.max(0, legs.findIndex(isTransitLeg));
   const alignedLegs = [legs[firstTransitIndex]];
   for (const leg of legs.slice(0, firstTransitIndex).reverse()) {
     alignedLegs.unshift(

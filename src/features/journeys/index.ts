@@ -1,11 +1,12 @@
 export { ActiveJourneyCard } from './components/ActiveJourneyCard';
-export { CommuteCard } from './components/CommuteCard';
+export { CardRow } from './components/CardRow';
 export {
   GuidanceCard,
   type GuidanceCardProps,
 } from './components/GuidanceCard';
-export { JourneyResults } from './components/JourneyResults';
+export { JourneyCard, JourneyCardSkeleton } from './components/JourneyCard';
+export { JourneyOutline } from './components/JourneyOutline';
 export { JourneyTimes } from './components/JourneyTimes';
 export { UpdateTime } from './components/UpdateTime';
 export { useRemoveJourneys } from './hooks/useRemoveJourneys';
-export { ResultsScreen } from './screens/ResultsScreen';
+export { listJourneyTags } from './journeyTags';

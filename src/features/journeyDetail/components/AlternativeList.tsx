@@ -1,13 +1,20 @@
+import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ScreenHeader, Text, type Action } from '../../../components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  ScreenHeader,
+  Skeleton,
+  Text,
+  type Action,
+} from '../../../components/ui';
 import { useJourneyPlan } from '../../../data/hooks/useJourneyPlan';
 import type { RecoveryPoint } from '../../../domain/journeys/recovery';
 import type { Journey, Location } from '../../../domain/types';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';
-import { JourneyResults } from '../../journeys';
+import { JourneyCard, JourneyCardSkeleton } from '../../journeys';
+import { ProviderContent } from '../../../components/states';
 
 interface AlternativeListProps {
   recoveryPoint: RecoveryPoint;
@@ -19,7 +26,7 @@ interface AlternativeListProps {
 
 /** Plans from `recoveryPoint` to `destination` and lists the result. */
 export function AlternativeList({
-  recoveryPoint: { location, time, retainedLegs },
+  recoveryPoint: { location, time },
   destination,
   now,
   exitAction,
@@ -40,26 +47,47 @@ export function AlternativeList({
         title={t('journeyDetail.alternatives.title')}
         subtitle={t('journeyDetail.alternatives.subtitle', {
           name: location.label,
-          time: formatDayAndTime(plan.search.time ?? now, now),
+          time: formatDayAndTime(time ?? now, now),
         })}
       />
-      <JourneyResults
-        plan={plan}
-        now={now}
-        precedingLegs={retainedLegs}
-        header={
+      <ProviderContent
+        loadState={plan.loadState}
+        skeleton={
+          <Skeleton repeatCount={5}>
+            <JourneyCardSkeleton />
+          </Skeleton>
+        }
+        emptyMessage={
+          plan.journeys.length > 0
+            ? null
+            : {
+                icon: RouteOff,
+                title: t('journeys.results.empty.title'),
+                text: t('journeyDetail.alternatives.empty'),
+                action: exitAction,
+              }
+        }
+      >
+        <ScrollView>
           <Text color="secondaryText" style={styles.instruction}>
             {t('journeyDetail.alternatives.instruction')}
           </Text>
-        }
-        emptyText={t('journeyDetail.alternatives.empty')}
-        exitAction={exitAction}
-        onJourneyPress={onSelect}
-      />
+          {plan.journeys.map(journey => (
+            <JourneyCard
+              key={journey.id}
+              journey={journey}
+              now={now}
+              extraTags={[]}
+              isOffline={plan.loadState.status === 'offline'}
+              onPress={onSelect}
+            />
+          ))}
+        </ScrollView>
+      </ProviderContent>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  instruction: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  instruction: { padding: spacing.lg },
 });

@@ -1,97 +1,77 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
-  Card,
   SkeletonBlock,
-  Tag,
   Text,
-  TouchableCard,
+  Touchable,
+  type TagProps,
 } from '../../../components/ui';
 import {
   calculateJourneyMinutes,
   getJourneyDepartureTime,
 } from '../../../domain/journeys/journey';
-import { hasFirstVehicleDeparted } from '../../../domain/journeys/journeyList';
 import {
   getJourneyStatus,
   isBlockingStatus,
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
-import type { Journey, Leg } from '../../../domain/types';
-import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
-import {
-  formatDistantDay,
-  formatDuration,
-  getCountdownMinutes,
-} from '../../../i18n/formatTime';
-import { i18n } from '../../../i18n/i18n';
-import { spacing } from '../../../theme';
+import type { Journey } from '../../../domain/types';
 import {
   formatJourneyTransfers,
-  formatSpokenLines,
+  formatSpokenBoarding,
+  formatSpokenLegs,
   formatSpokenPeriod,
-  formatTimeUntil,
 } from '../../../i18n/formatJourney';
-import { createStatusTag } from '../../../i18n/formatJourneyStatus';
+import { joinSpokenParts } from '../../../i18n/formatText';
+import { formatDistantDay, formatDuration } from '../../../i18n/formatTime';
+import { selectTravelOptions, useUserData } from '../../../store';
+import { createStylesHook, spacing } from '../../../theme';
+import { listJourneyTags } from '../journeyTags';
 import { CardRow } from './CardRow';
+import { JourneyOutline } from './JourneyOutline';
 import { JourneyTimes } from './JourneyTimes';
-import { LegBar } from './LegBar';
+import { LEG_BAR_HEIGHT } from './LegBar';
 
 interface JourneyCardProps {
   journey: Journey;
-  /** The legs before `journey`; the status then covers the transfer onto it. */
-  precedingLegs?: Leg[];
   now: number;
-  isNext: boolean;
-  isFastest: boolean;
+  /** Shown after the journey's own warnings. */
+  extraTags: TagProps[];
+  isOffline: boolean;
+  /** Greys the times of a journey that is no longer a choice. */
+  isDimmed?: boolean;
   onPress: (journey: Journey) => void;
 }
 
-function formatDepartureNote(
-  journey: Journey,
-  now: number,
-  isNext: boolean,
-): string | null {
-  const time = getJourneyDepartureTime(journey);
-  if (isNext && getCountdownMinutes(time, now) !== null) {
-    return i18n.t('journeys.results.departsIn', {
-      countdown: formatTimeUntil(time, now),
-    });
-  }
-  const day = formatDistantDay(time, now);
-  return day === null && hasFirstVehicleDeparted(journey, now)
-    ? i18n.t('journeys.results.departed')
-    : day;
-}
-
-export const JourneyCard = memo(function JourneyCard({
+/** A full-width row of a list of journeys. */
+export function JourneyCard({
   journey,
-  precedingLegs = [],
   now,
-  isNext,
-  isFastest,
+  extraTags,
+  isOffline,
+  isDimmed,
   onPress,
 }: JourneyCardProps): ReactElement {
   const { t } = useTranslation();
-  const status = getJourneyStatus([...precedingLegs, ...journey.legs], now);
-  const statusTag = status && createStatusTag(status);
-  const fastestLabel = isFastest && t('journeys.results.fastest');
+  const styles = useStyles();
+  const { walkingSpeed } = useUserData(selectTravelOptions);
+  const status = getJourneyStatus(journey.legs, now, walkingSpeed);
+  const tags = [...listJourneyTags(journey, status), ...extraTags];
   const minutes = calculateJourneyMinutes(journey);
-  const captionParts = [
-    formatJourneyTransfers(journey),
-    formatDepartureNote(journey, now, isNext),
-  ];
+  const transfers = formatJourneyTransfers(journey);
+  const color = isDimmed || isBlockingStatus(status) ? 'captionText' : 'text';
 
   return (
-    <TouchableCard
+    <Touchable
       accessibilityLabel={joinSpokenParts([
         formatSpokenPeriod(journey),
+        formatDistantDay(getJourneyDepartureTime(journey), now),
         t('time.spokenMinutes', { count: minutes }),
-        formatSpokenLines(journey),
-        ...captionParts,
-        statusTag?.label,
-        fastestLabel,
+        formatSpokenLegs(journey),
+        transfers,
+        formatSpokenBoarding(journey),
+        ...tags.map(tag => tag.label),
       ])}
       onPress={() => onPress(journey)}
       style={styles.card}
@@ -99,46 +79,49 @@ export const JourneyCard = memo(function JourneyCard({
       <CardRow>
         <JourneyTimes
           journey={journey}
+          color={color}
           isCancelled={isCancellationStatus(status)}
         />
-        <Text
-          weight="semiBold"
-          color={isBlockingStatus(status) ? 'captionText' : 'text'}
-        >
-          {formatDuration(minutes)}
+        <Text variant="caption" color="captionText">
+          {`${transfers} · `}
+          <Text weight="bold" color={color}>
+            {formatDuration(minutes)}
+          </Text>
         </Text>
       </CardRow>
-      <LegBar legs={journey.legs} />
-      <CardRow>
-        <Text variant="caption" color="captionText" style={styles.caption}>
-          {joinCaptionParts(captionParts)}
-        </Text>
-        <CardRow>
-          {statusTag && <Tag {...statusTag} />}
-          {fastestLabel && <Tag label={fastestLabel} severity="primary" />}
-        </CardRow>
-      </CardRow>
-    </TouchableCard>
-  );
-});
-
-/** The shape of a JourneyCard, for use inside a Skeleton. */
-export function JourneyCardSkeleton(): ReactElement {
-  return (
-    <Card style={[styles.card, styles.skeleton]}>
-      <CardRow>
-        <SkeletonBlock width={132} height={22} />
-        <SkeletonBlock width={60} height={16} />
-      </CardRow>
-      <SkeletonBlock width="100%" height={26} />
-      <SkeletonBlock width="45%" height={12} />
-    </Card>
+      <JourneyOutline journey={journey} tags={tags} isOffline={isOffline} />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginVertical: spacing.xs + 1 },
-  // Equals the height of a tag, so that a card keeps its height when its tag changes.
-  caption: { paddingVertical: 1 },
-  skeleton: { gap: spacing.md, padding: spacing.lg },
-});
+/** The shape of a JourneyCard, for use inside a Skeleton. */
+export function JourneyCardSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, styles.skeleton]}>
+      <CardRow>
+        <SkeletonBlock width="38%" height={20} />
+        <SkeletonBlock width="30%" height={14} />
+      </CardRow>
+      <SkeletonBlock width="100%" height={LEG_BAR_HEIGHT} />
+      <SkeletonBlock width="65%" height={12} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm + 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.cardBackground,
+  },
+  skeleton: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -5,6 +5,7 @@ import {
   getDisplayedTime,
 } from '../../../domain/time/time';
 import type { Journey } from '../../../domain/types';
+import { getPeriodTimes } from '../../../i18n/formatJourney';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay } from '../../../i18n/formatTransit';
 
@@ -23,12 +24,14 @@ interface JourneyTimesProps extends Pick<TextProps, 'color'> {
  * replaces its planned time, since an arrow inside a range is ambiguous.
  */
 export function JourneyTimes({
-  journey: { departure, arrival, legs },
+  journey,
   variant = 'headline',
   isCancelled,
   isPast,
   color,
 }: JourneyTimesProps): ReactElement {
+  const { departure, arrival } = getPeriodTimes(journey);
+
   function renderTime(
     plannedTime: string,
     expectedTime: string | null,
@@ -58,9 +61,9 @@ export function JourneyTimes({
       isTabular
       isStruckThrough={isCancelled}
     >
-      {renderTime(departure, legs[0].depExpected)}
+      {renderTime(...departure)}
       {' – '}
-      {renderTime(arrival, legs[legs.length - 1].arrExpected)}
+      {renderTime(...arrival)}
     </Text>
   );
 }

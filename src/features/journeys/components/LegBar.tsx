@@ -1,87 +1,126 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MODE_ICONS } from '../../../components/transit';
-import { Text } from '../../../components/ui';
+import { View } from 'react-native';
+import { MODE_ICONS, STREET_MODE_ICONS } from '../../../components/transit';
+import { Icon, Text } from '../../../components/ui';
 import {
   calculateLegMinutes,
   isTransitLeg,
 } from '../../../domain/journeys/leg';
-import { selectSummaryLegs } from '../../../domain/journeys/legSummary';
-import type { Leg } from '../../../domain/types';
 import {
-  getContrastingTextColor,
-  getLineColor,
-  getVisibleStrokeColor,
+  MAX_SUMMARY_LEG_COUNT,
+  selectSummaryLegs,
+} from '../../../domain/journeys/legSummary';
+import type { Leg, StreetLeg, TransitLeg } from '../../../domain/types';
+import { joinCaptionParts } from '../../../i18n/formatText';
+import { formatDuration } from '../../../i18n/formatTime';
+import { formatDistance } from '../../../i18n/formatTransit';
+import { i18n } from '../../../i18n/i18n';
+import {
+  createStylesHook,
+  getBadgeColors,
   radii,
   spacing,
   useTheme,
 } from '../../../theme';
 
 const ICON_SIZE = 12;
+export const LEG_BAR_HEIGHT = 24;
 
-interface LegSegmentProps {
-  leg: Leg;
+function getSegmentMinutes(leg: Leg): number {
+  return Math.max(1, calculateLegMinutes(leg));
 }
 
-function LegSegment({ leg }: LegSegmentProps): ReactElement {
-  const { colors } = useTheme();
-  const minutes = Math.max(1, calculateLegMinutes(leg));
-  const isTransit = isTransitLeg(leg);
-  const LegIcon = isTransit ? MODE_ICONS[leg.mode] : Footprints;
-  const backgroundColor = isTransit
-    ? getVisibleStrokeColor(getLineColor(leg), colors)
-    : colors.border;
-  const color = isTransit
-    ? getContrastingTextColor(backgroundColor)
-    : colors.secondaryText;
-
+function VehicleSegment({ leg }: { leg: TransitLeg }): ReactElement {
+  const styles = useStyles();
+  const { textColor, ...colors } = getBadgeColors(leg, useTheme().colors);
+  const ModeIcon = MODE_ICONS[leg.mode];
   return (
-    <View style={[styles.segment, { flexGrow: minutes, backgroundColor }]}>
-      <LegIcon size={ICON_SIZE} color={color} />
+    <View
+      style={[
+        styles.segment,
+        styles.vehicle,
+        colors,
+        { flexGrow: getSegmentMinutes(leg) },
+      ]}
+    >
+      <ModeIcon size={ICON_SIZE} color={textColor} />
       <Text
         variant="tag"
         numberOfLines={1}
-        isStruckThrough={isTransit && leg.cancelled}
-        style={[styles.label, { color }]}
+        isStruckThrough={leg.cancelled}
+        style={[styles.label, { color: textColor }]}
       >
-        {isTransit ? leg.line : minutes}
+        {leg.line}
       </Text>
     </View>
   );
 }
 
-/** Each segment has the width of its label plus a share by duration; the bar wraps when full. */
+/** The fewer segments share the bar, the longer the label. */
+function formatStreetLabel(leg: StreetLeg, segmentCount: number): string {
+  if (segmentCount === 1) {
+    return joinCaptionParts([
+      i18n.t(`journeys.wholeWay.${leg.mode}`),
+      leg.walkMeters !== null && formatDistance(leg.walkMeters),
+    ]);
+  }
+  const minutes = getSegmentMinutes(leg);
+  return segmentCount > MAX_SUMMARY_LEG_COUNT
+    ? String(minutes)
+    : formatDuration(minutes);
+}
+
+/** Each vehicle has the width of its label plus a share by duration; the bar wraps when full. */
 export const LegBar = memo(function LegBar({
   legs,
 }: {
   legs: Leg[];
 }): ReactElement {
+  const styles = useStyles();
+  const segments = selectSummaryLegs(legs);
   return (
     <View style={styles.bar}>
-      {selectSummaryLegs(legs).map((leg, index) => (
-        <LegSegment key={index} leg={leg} />
-      ))}
+      {segments.map((leg, index) =>
+        isTransitLeg(leg) ? (
+          <VehicleSegment key={index} leg={leg} />
+        ) : (
+          <View
+            key={index}
+            style={[styles.segment, segments.length === 1 && styles.wholeWay]}
+          >
+            <Icon icon={STREET_MODE_ICONS[leg.mode]} size="sm" />
+            <Text
+              variant="tag"
+              weight="medium"
+              color="secondaryText"
+              style={styles.label}
+            >
+              {formatStreetLabel(leg, segments.length)}
+            </Text>
+          </View>
+        ),
+      )}
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 2,
-    borderRadius: radii.input + 1,
-    overflow: 'hidden',
-  },
+const useStyles = createStylesHook(colors => ({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   segment: {
-    minHeight: 26,
+    minHeight: LEG_BAR_HEIGHT,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
-    paddingHorizontal: spacing.xs + 1,
+    gap: spacing.xs / 2,
+    borderRadius: radii.badge,
+  },
+  vehicle: { paddingHorizontal: spacing.xs / 2, borderWidth: 2 },
+  wholeWay: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.neutralBackground,
   },
   label: { flexShrink: 1 },
-});
+}));

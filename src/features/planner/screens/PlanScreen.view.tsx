@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, ScreenScrollView } from '../../../components/ui';
 import type { PlanErrorKind } from '../../../domain/journeys/planValidation';
-import { ActiveJourneyCard, CommuteCard } from '../../journeys';
+import { CommuteCard } from '../../commute';
+import { ActiveJourneyCard } from '../../journeys';
 import {
   PlanFormCard,
   type PlanFormCardProps,

@@ -1,0 +1,1 @@
+export { CommuteCard } from './components/CommuteCard';

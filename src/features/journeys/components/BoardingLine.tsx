@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LiveMark } from '../../../components/transit';
+import { Text } from '../../../components/ui';
+import { useExpiryTimer } from '../../../data/hooks/useExpiryTimer';
+import { hasPlatformChanged } from '../../../domain/places/stop';
+import {
+  calculateDelayMinutes,
+  getDisplayedTime,
+  isRecent,
+  MAX_LIVE_AGE_MS,
+} from '../../../domain/time/time';
+import type { TransitLeg } from '../../../domain/types';
+import { lowercaseFirstLetter } from '../../../i18n/formatText';
+import { formatClockTime } from '../../../i18n/formatTime';
+import { formatDelay, formatPlatform } from '../../../i18n/formatTransit';
+import { spacing } from '../../../theme';
+
+interface BoardingLineProps {
+  leg: TransitLeg;
+  /** True removes the live mark, however recent the leg's data is. */
+  isOffline: boolean;
+}
+
+/** "10:26 +4 vanaf Amsterdam Amstel · spoor 1 (was 4)" */
+export function BoardingLine({
+  leg,
+  isOffline,
+}: BoardingLineProps): ReactElement {
+  const { t } = useTranslation();
+  const { depPlanned, depExpected, refreshedAt } = leg;
+  const refreshTime = refreshedAt ? Date.parse(refreshedAt) : -Infinity;
+  const now = useExpiryTimer([refreshTime + MAX_LIVE_AGE_MS]);
+  const isCancelled = leg.cancelled || leg.isFromSkipped;
+  const isLive =
+    !isOffline &&
+    !isCancelled &&
+    depExpected !== null &&
+    isRecent(refreshTime, MAX_LIVE_AGE_MS, now);
+  const delay = formatDelay(calculateDelayMinutes(depPlanned, depExpected));
+  const platform = formatPlatform(leg);
+  const isNewPlatform = hasPlatformChanged(leg.platform, leg.plannedPlatform);
+
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="captionText" style={styles.text}>
+        <Text
+          variant="caption"
+          weight="bold"
+          isTabular
+          isStruckThrough={isCancelled}
+        >
+          {formatClockTime(getDisplayedTime(depPlanned, depExpected))}
+        </Text>
+        {delay && !isCancelled && (
+          <Text variant="caption" weight="bold" color="danger">
+            {` ${delay}`}
+          </Text>
+        )}
+        {` ${t('journeys.from', { name: leg.fromName })}`}
+        {platform && ' · '}
+        {platform && (
+          <Text
+            variant="caption"
+            weight={isNewPlatform ? 'bold' : 'medium'}
+            color={isNewPlatform ? 'danger' : 'captionText'}
+          >
+            {lowercaseFirstLetter(platform)}
+          </Text>
+        )}
+      </Text>
+      <LiveMark isLive={isLive} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,113 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { retryLoad } from '../../../components/states';
+import { List } from '../../../components/ui';
+import type { JourneyPlanState } from '../../../data/hooks/useJourneyPlan';
+import {
+  buildResultRows,
+  findBestRowIndex,
+  type ResultRow,
+} from '../../../domain/journeys/resultRows';
+import type { Journey, JourneySearch } from '../../../domain/types';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { spacing } from '../../../theme';
+import { UpdateTime } from '../../journeys';
+import { PageButton } from './PageButton';
+import { ResultListItem } from './ResultListItem';
+
+const CENTRE_VIEW_POSITION = 0.5;
+
+interface ResultListProps {
+  search: JourneySearch;
+  plan: JourneyPlanState;
+  onJourneyPress: (journey: Journey) => void;
+}
+
+export function ResultList({
+  search,
+  plan,
+  onJourneyPress,
+}: ResultListProps): ReactElement {
+  const now = useCurrentTime();
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const listRef = useRef<FlashListRef<ResultRow>>(null);
+  const [newJourney, setNewJourney] = useState<Journey | null>(null);
+  const { loadState, paging } = plan;
+  const rows = buildResultRows(plan.journeys, search, now);
+
+  function scrollToRow(index: number, animated: boolean): void {
+    listRef.current?.scrollToIndex({
+      index,
+      animated,
+      viewPosition: CENTRE_VIEW_POSITION,
+    });
+  }
+
+  // The list keeps its position when a page is added, which can leave that page out of view.
+  const newRowIndex = rows.findIndex(row => row.journey.id === newJourney?.id);
+  const revealNewRow = useEffectEvent(() => {
+    scrollToRow(newRowIndex, true);
+    setNewJourney(null);
+  });
+  useEffect(() => {
+    if (newRowIndex !== -1) {
+      revealNewRow();
+    }
+  }, [newRowIndex]);
+
+  function revealBestRow(): void {
+    const index = findBestRowIndex(rows, search);
+    if (index > 0) {
+      scrollToRow(index, false);
+    }
+  }
+
+  return (
+    <List
+      ref={listRef}
+      testID="journey-list"
+      data={rows}
+      keyExtractor={row => row.journey.id}
+      renderItem={({ item, index }) => (
+        <ResultListItem
+          {...item}
+          now={now}
+          isOffline={loadState.status === 'offline'}
+          onPress={onJourneyPress}
+        />
+      )}
+      ListHeaderComponent={
+        <PageButton
+          direction="earlier"
+          paging={paging.earlier}
+          onLoad={setNewJourney}
+        />
+      }
+      ListFooterComponent={
+        <>
+          <PageButton
+            direction="later"
+            paging={paging.later}
+            onLoad={setNewJourney}
+          />
+          <View style={[styles.updateTime, { paddingBottom }]}>
+            <UpdateTime dataState={loadState} now={now} />
+          </View>
+        </>
+      }
+      refreshing={loadState.isRefreshing}
+      onRefresh={() => retryLoad(loadState)}
+      onLoad={revealBestRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ updateTime: { paddingTop: spacing.md } });

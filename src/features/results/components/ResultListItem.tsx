@@ -1,0 +1,138 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Text, type TagProps } from '../../../components/ui';
+import { getJourneyDepartureTime } from '../../../domain/journeys/journey';
+import { hasFirstVehicleDeparted } from '../../../domain/journeys/journeyList';
+import { getNightEndTime } from '../../../domain/journeys/night';
+import type { ResultRow } from '../../../domain/journeys/resultRows';
+import { capitalizeFirstLetter } from '../../../domain/search/text';
+import type { Journey } from '../../../domain/types';
+import { formatTimeUntil } from '../../../i18n/formatJourney';
+import { joinSpokenParts } from '../../../i18n/formatText';
+import {
+  formatDate,
+  formatDuration,
+  formatRelativeDay,
+  getCountdownMinutes,
+} from '../../../i18n/formatTime';
+import { i18n } from '../../../i18n/i18n';
+import { createStylesHook, spacing } from '../../../theme';
+import { JourneyCard } from '../../journeys';
+
+function listRowTags(row: ResultRow, now: number): TagProps[] {
+  const time = getJourneyDepartureTime(row.journey);
+  const tags: (TagProps | false)[] = [
+    row.lateMinutes > 0 && {
+      label: i18n.t('journeys.results.late', {
+        duration: formatDuration(row.lateMinutes),
+      }),
+      severity: 'danger',
+    },
+    row.isLastOfNight && {
+      label: i18n.t(
+        getNightEndTime(time) === getNightEndTime(now)
+          ? 'journeys.results.lastTonight'
+          : 'journeys.results.lastThatNight',
+      ),
+      severity: 'warning',
+      icon: Moon,
+    },
+    row.isLatestInTime && {
+      label: i18n.t('journeys.results.latestInTime'),
+      severity: 'success',
+    },
+    row.isFastest && {
+      label: i18n.t('journeys.results.fastest'),
+      severity: 'primary',
+    },
+    row.isNext &&
+      getCountdownMinutes(time, now) !== null && {
+        label: i18n.t('journeys.depart', { time: formatTimeUntil(time, now) }),
+      },
+    hasFirstVehicleDeparted(row.journey, now) && {
+      label: i18n.t('journeys.results.departed'),
+    },
+  ];
+  return tags.filter(tag => tag !== false);
+}
+
+function NightDivider({
+  row,
+  now,
+}: {
+  row: ResultRow;
+  now: number;
+}): ReactElement {
+  const styles = useStyles();
+  const time = getJourneyDepartureTime(row.journey);
+  const dayNames = new Set([formatRelativeDay(time, now), formatDate(time)]);
+  const day = capitalizeFirstLetter([...dayNames].join(', '));
+  const gap = i18n.t('journeys.results.nightGap', {
+    duration: formatDuration(row.nightGapMinutes),
+  });
+  return (
+    <View
+      accessible
+      accessibilityRole="header"
+      accessibilityLabel={joinSpokenParts([day, gap])}
+      style={styles.divider}
+    >
+      <Icon icon={Sunrise} />
+      <Text
+        variant="caption"
+        weight="semiBold"
+        color="secondaryText"
+        style={styles.day}
+      >
+        {day}
+      </Text>
+      <Text variant="caption" weight="semiBold" color="secondaryText">
+        {gap}
+      </Text>
+    </View>
+  );
+}
+
+interface ResultListItemProps extends ResultRow {
+  now: number;
+  isOffline: boolean;
+  onPress: (journey: Journey) => void;
+}
+
+export const ResultListItem = memo(function ResultListItem({
+  now,
+  isOffline,
+  onPress,
+  ...row
+}: ResultListItemProps): ReactElement {
+  return (
+    <>
+      {row.nightGapMinutes > 0 && <NightDivider row={row} now={now} />}
+      <JourneyCard
+        journey={row.journey}
+        now={now}
+        extraTags={listRowTags(row, now)}
+        isOffline={isOffline}
+        isDimmed={
+          row.lateMinutes > 0 || hasFirstVehicleDeparted(row.journey, now)
+        }
+        onPress={onPress}
+      />
+    </>
+  );
+});
+
+const useStyles = createStylesHook(colors => ({
+  divider: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.screenBackground,
+  },
+  day: { flexGrow: 1 },
+}));

@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { showToast } from '../../../components/ui';
+import { applyFormChanges } from '../../../domain/journeys/planForm';
+import { validatePlan } from '../../../domain/journeys/planValidation';
+import type { PlanForm } from '../../../domain/types';
+import { i18n } from '../../../i18n/i18n';
+import { useServices } from '../../../services';
+import { usePlanFormStore } from '../../../store';
+import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
+
+interface EditableSearch {
+  changeSearch: (changes: Partial<PlanForm>) => void;
+  editEnd: (field: JourneyEndField) => void;
+}
+
+/** Changes the search of Results in place. The plan form follows, for the way back. */
+export function useEditableSearch({
+  navigation,
+  route: { params: search },
+}: ScreenProps<'Results'>): EditableSearch {
+  const { clock } = useServices();
+  const planFormStore = usePlanFormStore();
+  const { updateForm } = planFormStore.getState();
+  const editedFieldRef = useRef<JourneyEndField | null>(null);
+
+  function changeSearch(changes: Partial<PlanForm>): void {
+    const validation = validatePlan(
+      applyFormChanges<PlanForm>(search, changes),
+      clock.getCurrentTime(),
+    );
+    if (validation.search) {
+      navigation.replaceParams(validation.search);
+    } else {
+      showToast({
+        message: i18n.t(`planner.error.${validation.errorKind}`),
+        severity: 'warning',
+      });
+    }
+    updateForm(validation.search ?? search);
+  }
+
+  // The location search returns its result through the plan form.
+  const applyEditedEnd = useEffectEvent((form: PlanForm) => {
+    const field = editedFieldRef.current;
+    editedFieldRef.current = null;
+    if (field !== null) {
+      changeSearch({ [field]: form[field] });
+    }
+  });
+  useEffect(
+    () => planFormStore.subscribe(({ form }) => applyEditedEnd(form)),
+    [planFormStore],
+  );
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        editedFieldRef.current = null;
+      }),
+    [navigation],
+  );
+
+  return {
+    changeSearch,
+    editEnd(field) {
+      editedFieldRef.current = null;
+      updateForm(search);
+      editedFieldRef.current = field;
+      navigation.navigate('LocationSearch', { field });
+    },
+  };
+}
