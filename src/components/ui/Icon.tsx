@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { iconSizes, useTheme, type ColorName } from '../../theme';
 
@@ -10,7 +10,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: IconComponent,
   size = 'md',
   color = 'secondaryText',
@@ -25,6 +25,6 @@ export function Icon({
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
