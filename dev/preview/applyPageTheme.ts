@@ -5,7 +5,7 @@ import {
   type ColorName,
 } from '../../src/theme';
 
-/** Resolves when Pretendard has loaded, so that no layout uses a fallback font. */
+/** Resolves when the fonts have loaded, so that no layout uses a fallback font. */
 async function loadFonts(): Promise<void> {
   await Promise.all(
     Object.values(fontFamilies).map(async family => {

@@ -13,7 +13,7 @@ body {
   overflow: hidden;
   background: var(--cardBackground);
   color: var(--text);
-  font: 14px/20px PretendardStd-Medium;
+  font: 14px/20px ZometeenLatin-Medium;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -48,13 +48,13 @@ body {
   justify-content: space-between;
   height: max(20px, env(safe-area-inset-top));
   padding: 0 max(16px, env(safe-area-inset-top) * 0.6);
-  font: clamp(12px, env(safe-area-inset-top) / 3, 16px) PretendardStd-SemiBold;
+  font: clamp(12px, env(safe-area-inset-top) / 3, 16px) ZometeenLatin-SemiBold;
   pointer-events: none;
 }
 
 .status-bar small {
   color: var(--captionText);
-  font: 11px PretendardStd-Medium;
+  font: 11px ZometeenLatin-Medium;
 }
 
 .error-message {
@@ -114,12 +114,12 @@ body {
   h1 {
     margin: 0 12px;
     color: var(--primaryText);
-    font: 24px PretendardStd-Bold;
+    font: 24px ZometeenLatin-Bold;
   }
 
   h2 {
     margin: 24px 12px 6px;
-    font: 16px PretendardStd-Bold;
+    font: 16px ZometeenLatin-Bold;
   }
 
   p {
@@ -147,6 +147,6 @@ body {
   small {
     display: block;
     color: var(--captionText);
-    font: 13px/18px PretendardStd-Regular;
+    font: 13px/18px ZometeenLatin-Regular;
   }
 }

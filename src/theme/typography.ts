@@ -1,9 +1,9 @@
 /** PostScript names, which equal the file names that Android resolves. */
 export const fontFamilies = {
-  regular: 'PretendardStd-Regular',
-  medium: 'PretendardStd-Medium',
-  semiBold: 'PretendardStd-SemiBold',
-  bold: 'PretendardStd-Bold',
+  regular: 'ZometeenLatin-Regular',
+  medium: 'ZometeenLatin-Medium',
+  semiBold: 'ZometeenLatin-SemiBold',
+  bold: 'ZometeenLatin-Bold',
 };
 
 export type FontWeight = keyof typeof fontFamilies;

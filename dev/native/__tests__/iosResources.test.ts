@@ -76,7 +76,7 @@ test.each(['ZometeenWidgets', 'ZometeenWatch', 'ZometeenComplication'])(
   targetName => {
     const expectedFontNames = findCaptures(
       readSources(targetName),
-      /"(PretendardStd-\w+)"/g,
+      /"(ZometeenLatin-\w+)"/g,
     ).map(name => `${name}.otf`);
 
     expect(readInfoPlist(targetName).UIAppFonts).toEqual(
