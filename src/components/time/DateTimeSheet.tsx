@@ -31,6 +31,8 @@ interface DateTimeSheetProps {
   /** Shown above the days. */
   header?: ReactNode;
   extraPresets?: Action[];
+  /** True omits the days before today. */
+  isFutureOnly?: boolean;
   applyLabel: string;
   /** Takes an updater, as a state setter does. */
   onChange: Dispatch<(previousTime: PickedTime) => PickedTime>;
@@ -43,6 +45,7 @@ export function DateTimeSheet({
   time,
   header,
   extraPresets = [],
+  isFutureOnly = false,
   applyLabel,
   onChange,
   onApply,
@@ -97,6 +100,7 @@ export function DateTimeSheet({
         {header}
         <DayPicker
           now={now}
+          isFutureOnly={isFutureOnly}
           selectedDayOffset={dayOffset}
           onChange={selectDay}
         />

@@ -26,12 +26,14 @@ function formatDayLabel(dayOffset: number, now: number): string {
 
 interface DayPickerProps {
   now: number;
+  isFutureOnly: boolean;
   selectedDayOffset: number;
   onChange: (dayOffset: number) => void;
 }
 
 export const DayPicker = memo(function DayPicker({
   now,
+  isFutureOnly,
   selectedDayOffset,
   onChange,
 }: DayPickerProps): ReactElement {
@@ -59,17 +61,19 @@ export const DayPicker = memo(function DayPicker({
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {DAY_OFFSETS.map(dayOffset => (
-        <Chip
-          key={dayOffset}
-          label={formatDayLabel(dayOffset, now)}
-          isSelected={dayOffset === selectedDayOffset}
-          onLayout={event =>
-            recordDayPosition(dayOffset, event.nativeEvent.layout.x)
-          }
-          onPress={() => onChange(dayOffset)}
-        />
-      ))}
+      {DAY_OFFSETS.filter(dayOffset => dayOffset >= 0 || !isFutureOnly).map(
+        dayOffset => (
+          <Chip
+            key={dayOffset}
+            label={formatDayLabel(dayOffset, now)}
+            isSelected={dayOffset === selectedDayOffset}
+            onLayout={event =>
+              recordDayPosition(dayOffset, event.nativeEvent.layout.x)
+            }
+            onPress={() => onChange(dayOffset)}
+          />
+        ),
+      )}
     </ScrollView>
   );
 });

@@ -11,6 +11,9 @@ import { recordKeySchema, stopResponsesSchema } from './boardSchema';
 /** Not counting those of favourites. */
 const MAX_STORED_BOARD_COUNT = 30;
 
+/** Android cannot read a record of more than 2 MB. */
+const MAX_STORED_ROW_COUNT = 600;
+
 /** One record for each stop and direction. */
 const BOARD_GROUP = 'stopBoard';
 /** One record for all stops of the latest request around a position. */
@@ -53,6 +56,18 @@ function getLatestTime({ responses }: StopResponses): number {
   return responses.at(-1)?.receivedAt ?? 0;
 }
 
+/** Omits the responses that start after the first MAX_STORED_ROW_COUNT rows. */
+function limitRowCount(board: StopResponses): StopResponses {
+  const countEarlierRows = ({ startTime }: BoardResponse): number =>
+    board.responses
+      .filter(other => other.startTime < startTime)
+      .reduce((count, { departures }) => count + departures.length, 0);
+  const responses = board.responses.filter(
+    response => countEarlierRows(response) < MAX_STORED_ROW_COUNT,
+  );
+  return { ...board, responses };
+}
+
 export function createBoardCache(
   responseCache: ResponseCache,
   userDataStore: UserDataStore,
@@ -92,7 +107,7 @@ export function createBoardCache(
     writeBoard: board =>
       responseCache.writeResponse(
         createRecordKey(board),
-        { value: board, receivedAt: clock.getCurrentTime() },
+        { value: limitRowCount(board), receivedAt: clock.getCurrentTime() },
         {
           schema: stopResponsesSchema,
           maxCount: MAX_STORED_BOARD_COUNT,

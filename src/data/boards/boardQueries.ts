@@ -137,7 +137,11 @@ export function createTrainCallsQuery(
   selection: BoardSelection,
 ): BoardQuery {
   return {
-    key: [...getQueryKey('trainCalls', selection), selection.rowCount],
+    key: [
+      ...getQueryKey('trainCalls', selection),
+      selection.rowCount,
+      selection.periodMs,
+    ],
     async loadValue() {
       await requestRows(dataLayer, selection, createTrainCallsRequest);
       return null;

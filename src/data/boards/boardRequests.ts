@@ -156,8 +156,9 @@ export const createTrainCallsRequest: BoardRequestFactory = (
     .rows.slice(0, selection.rowCount)
     .filter(({ departure }) => departure.mode === 'train');
   return {
-    ...createFirstPageRequest([], { ...selection, periodMs: 0 }, now),
+    ...createFirstPageRequest(responses, selection, now),
     mode: 'train',
     rowCount: trainRows.length + EXTRA_TRAIN_COUNT,
+    periodMs: selection.periodMs ?? 0,
   };
 };

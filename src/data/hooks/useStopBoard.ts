@@ -3,6 +3,7 @@ import type { BoardSelection } from '../../domain/boards/boardSelection';
 import { findFavourite } from '../../domain/boards/favourites';
 import { isCompleteStop } from '../../domain/boards/stopBoard';
 import { restoreStop } from '../../domain/places/stop';
+import { HOUR_MS } from '../../domain/time/time';
 import type { Line, Stop } from '../../domain/types';
 import { useUserData, useUserDataActions } from '../../store';
 import {
@@ -62,4 +63,11 @@ export function useStopBoard(selection: BoardSelection): StopBoard {
   }, [addRecentStop, stop]);
 
   return { stop, lines, board, loadState };
+}
+
+/** Adds the later calls to the stop's trains of the first hour of `selection`. */
+export function useTrainCalls(selection: BoardSelection): LoadState {
+  return useProviderQuery(
+    createTrainCallsQuery(useDataLayer(), { ...selection, periodMs: HOUR_MS }),
+  ).loadState;
 }

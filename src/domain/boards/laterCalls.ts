@@ -1,4 +1,4 @@
-import { removeDuplicates } from '../collections';
+import { expandPlaceNameAliases } from '../search/placeNameAliases';
 import { matchesQuery, normalizeText } from '../search/text';
 import type { Departure } from '../types';
 
@@ -30,9 +30,13 @@ export function searchCallNames(
   const names = departures
     .filter(({ mode, laterCalls }) => mode === 'train' && laterCalls !== null)
     .flatMap(getCallNames);
-  return removeDuplicates(names, name => name)
+  const queryKey = normalizeText(expandPlaceNameAliases(query)).replace(
+    /\bstation\b/,
+    '',
+  );
+  return [...new Set(names)]
     .map(name => ({ name, key: normalizeText(name) }))
-    .filter(({ key }) => matchesQuery(key, normalizeText(query)))
+    .filter(({ key }) => matchesQuery(key, queryKey))
     .sort((first, second) => first.key.localeCompare(second.key))
     .map(({ name }) => name);
 }

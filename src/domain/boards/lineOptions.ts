@@ -13,6 +13,7 @@ export interface LineOption {
   /** What a filter stores for this option. */
   lineDirection: LineDirection;
   line: Line;
+  isRunning: boolean;
 }
 
 /** Comparing lengths first sorts line "2" before line "12". */
@@ -35,7 +36,7 @@ export function getMainDestination(departures: Departure[]): string {
 function createOption(
   line: Line,
   direction: Pick<LineDirection, 'destination' | 'directionId'>,
-): LineOption {
+): Omit<LineOption, 'isRunning'> {
   const lineDirection = { mode: line.mode, line: line.line, ...direction };
   return { key: getLineDirectionKey(lineDirection), lineDirection, line };
 }
@@ -93,11 +94,19 @@ export function listLineOptions(
   return removeDuplicates(
     [...runningOptions, ...filterOptions, ...otherOptions],
     ({ key }) => key,
-  ).sort(
-    (first, second) =>
-      compareLines(first.line, second.line) ||
-      getDestination(first).localeCompare(getDestination(second)),
-  );
+  )
+    .map(option => ({
+      ...option,
+      isRunning:
+        option.lineDirection.destination === null
+          ? runningLineKeys.has(getLineKey(option.line))
+          : runningKeys.has(option.key),
+    }))
+    .sort(
+      (first, second) =>
+        compareLines(first.line, second.line) ||
+        getDestination(first).localeCompare(getDestination(second)),
+    );
 }
 
 /** Returns the keys of the options that `lineFilter` selects. */

@@ -15,13 +15,13 @@ export function isCompleteStop(stop: Stop | StopReference): stop is Stop {
   return 'modes' in stop;
 }
 
-/** Returns the modes that a board can be filtered by, in display order. */
+/** Returns the modes that a board can be filtered by. At a station, trains come first. */
 export function listBoardModes(
   stopModes: Mode[],
   departures: Departure[],
   selectedMode: Mode | null,
 ): Mode[] {
-  return MODES.filter(
+  return [...new Set<Mode>(['train', ...MODES])].filter(
     mode =>
       mode === selectedMode ||
       stopModes.includes(mode) ||

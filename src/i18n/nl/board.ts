@@ -44,6 +44,7 @@ export const board = {
   startTime: {
     title: { departures: 'Vertrek vanaf', arrivals: 'Aankomst vanaf' },
     spokenChip: 'Tijdstip, {{time}}',
+    apply: 'Toon ritten vanaf {{time}}',
   },
   lineFilter: {
     title: 'Lijnen en richtingen',
@@ -52,10 +53,10 @@ export const board = {
     clear: 'Lijnfilter wissen',
     allLines: 'Alle lijnen',
     allDirections: 'Alle richtingen',
-    notRunning: 'Rijdt nu niet',
+    notRunning: 'Geen rit binnen een uur',
     keep: 'Alleen mijn lijnen',
     keepText: 'Onthoud je keuze, ook voor je widgets en horloge',
-    done: 'Klaar',
+    keepAsFavouriteText: 'Maak een favoriet die je keuze onthoudt',
   },
   callFilter: {
     title: 'Stopt in…',
@@ -63,7 +64,9 @@ export const board = {
     clear: 'Stationsfilter wissen',
     searchLabel: 'Zoek een station',
     noResults:
-      'Geen van de eerstvolgende treinen stopt daar. Plan een reis om te zien waar je overstapt.',
+      'Het komende uur stopt daar geen trein vanaf dit station. Plan een reis om te zien waar je overstapt.',
+    incomplete:
+      'Niet gevonden, maar nog niet alle treinen zijn geladen. Controleer je verbinding.',
   },
   notices: {
     title: 'Meldingen',

@@ -18,9 +18,9 @@ test('getStopKey distinguishes stops with one id at different coordinates', () =
 
 test('listBoardModes returns the union of stopModes and row modes in display order', () => {
   expect(listBoardModes(['train'], [tram, bus], null)).toEqual([
+    'train',
     'bus',
     'tram',
-    'train',
   ]);
 });
 

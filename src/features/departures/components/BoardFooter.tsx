@@ -3,45 +3,81 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
-import { spacing } from '../../../theme';
 import type { LaterRowsStatus } from '../../../data/hooks/useBoards';
+import { formatDayAndTime } from '../../../i18n/formatTime';
+import { spacing } from '../../../theme';
 
 interface BoardFooterProps {
   status: LaterRowsStatus;
-  onLoadNextPage: () => void;
+  /** Infinity when the timetable has no later rows. */
+  endTime: number;
+  now: number;
+  onLoadLaterRows: () => void;
+  onRetry: () => void;
+  onStartAtEndTime: () => void;
 }
 
-export function BoardFooter({
-  status,
-  onLoadNextPage,
-}: BoardFooterProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (status === 'ended') {
-    return null;
-  }
-
+function Message({ text }: { text: string }): ReactElement {
   return (
-    <View style={styles.footer}>
-      {status === 'idle' || status === 'loading' ? (
+    <Text variant="caption" color="captionText" style={styles.message}>
+      {text}
+    </Text>
+  );
+}
+
+function FooterContent({
+  status,
+  endTime,
+  now,
+  onLoadLaterRows,
+  onRetry,
+  onStartAtEndTime,
+}: BoardFooterProps): ReactElement {
+  const { t } = useTranslation();
+  switch (status) {
+    case 'idle':
+    case 'loading':
+      return (
         <Button
           variant="text"
           icon={ChevronDown}
-          label={t('departures.board.loadLater')}
+          label={t('board.footer.loadLater')}
           isLoading={status === 'loading'}
-          onPress={onLoadNextPage}
+          onPress={onLoadLaterRows}
         />
-      ) : (
-        <Text variant="caption" color="captionText" style={styles.message}>
-          {t(`departures.board.pagingError.${status}`)}
-        </Text>
-      )}
-      {status === 'failed' && (
-        <Button
-          variant="text"
-          label={t('common.retry')}
-          onPress={onLoadNextPage}
-        />
-      )}
+      );
+    case 'offline':
+      return <Message text={t('board.footer.offline')} />;
+    case 'failed':
+      return (
+        <>
+          <Message text={t('board.footer.failed')} />
+          <Button variant="text" label={t('common.retry')} onPress={onRetry} />
+        </>
+      );
+    case 'ended': {
+      if (endTime === Infinity) {
+        return <Message text={t('board.footer.timetableEnded')} />;
+      }
+      const time = formatDayAndTime(endTime, now);
+      return (
+        <>
+          <Message text={t('board.footer.ended', { time })} />
+          <Button
+            variant="text"
+            label={t('board.footer.continue', { time })}
+            onPress={onStartAtEndTime}
+          />
+        </>
+      );
+    }
+  }
+}
+
+export function BoardFooter(props: BoardFooterProps): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <FooterContent {...props} />
     </View>
   );
 }

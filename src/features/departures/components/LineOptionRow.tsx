@@ -5,34 +5,59 @@ import { View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
 import { Icon, ListRow } from '../../../components/ui';
 import type { LineOption } from '../../../domain/boards/lineOptions';
+import type { BoardDirection } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { formatLineDestination } from '../../../i18n/formatTransit';
+import { joinSpokenParts } from '../../../i18n/formatText';
+import { formatLineHeading, formatLineName } from '../../../i18n/formatTransit';
+import { i18n } from '../../../i18n/i18n';
 import { createStylesHook, radii, spacing } from '../../../theme';
 
 interface LineOptionRowProps {
   /** Null is the row for all lines. */
   option: LineOption | null;
+  direction: BoardDirection;
+  isOutOfService?: boolean;
   isChecked: boolean;
   onPress: () => void;
 }
 
+/** `title` follows the line's badge, and `label` names the line itself. */
+function formatOption(
+  { line, lineDirection: { destination } }: LineOption,
+  direction: BoardDirection,
+): { title: string; label: string } {
+  if (destination === null) {
+    const title = i18n.t('board.lineFilter.allDirections');
+    return { title, label: joinSpokenParts([formatLineName(line), title]) };
+  }
+  return {
+    title:
+      direction === 'arrivals'
+        ? i18n.t('transit.origin', { origin: destination })
+        : destination,
+    label: formatLineHeading(line, destination, direction),
+  };
+}
+
 export function LineOptionRow({
   option,
+  direction,
+  isOutOfService,
   isChecked,
   onPress,
 }: LineOptionRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasBadge = !useHasLargeText() && option !== null;
-  const destination = option?.lineDirection.destination ?? '';
-  const label = option
-    ? formatLineDestination(option.line, destination)
-    : t('departures.lineFilter.allLines');
+  const { title, label } = option
+    ? formatOption(option, direction)
+    : { title: null, label: t('board.lineFilter.allLines') };
 
   return (
     <ListRow
       leading={hasBadge && <LineBadge {...option.line} />}
-      title={hasBadge ? destination : label}
+      title={(hasBadge && title) || label}
+      subtitle={isOutOfService ? t('board.lineFilter.notRunning') : undefined}
       accessibilityLabel={label}
       accessibilityRole="checkbox"
       aria-checked={isChecked}

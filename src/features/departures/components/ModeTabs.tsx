@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { MODE_ICONS } from '../../../components/transit';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Text, Touchable } from '../../../components/ui';
 import type { Mode } from '../../../domain/types';
 import { createStylesHook, sizes, spacing } from '../../../theme';
 
@@ -32,9 +31,7 @@ export function ModeTabs({
         {[null, ...modes].map(mode => {
           const isSelected = mode === selectedMode;
           const color = isSelected ? 'primaryText' : 'captionText';
-          const label = mode
-            ? t(`transit.mode.${mode}`)
-            : t('departures.board.allModes');
+          const label = mode ? t(`transit.mode.${mode}`) : t('board.allModes');
           return (
             <Touchable
               key={label}
@@ -44,7 +41,6 @@ export function ModeTabs({
               onPress={() => onChange(mode)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              {mode && <Icon icon={MODE_ICONS[mode]} size="sm" color={color} />}
               <Text variant="label" color={color}>
                 {label}
               </Text>
@@ -61,12 +57,10 @@ const useStyles = createStylesHook(colors => ({
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',

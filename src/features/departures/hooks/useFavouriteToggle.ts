@@ -15,7 +15,7 @@ import {
 
 interface FavouriteToggle {
   favourite: Favourite | undefined;
-  toggleFavourite: () => void;
+  toggleFavourite: () => Promise<void>;
 }
 
 export function useFavouriteToggle(stop: Stop | undefined): FavouriteToggle {

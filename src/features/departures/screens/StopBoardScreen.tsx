@@ -1,41 +1,36 @@
-import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { IconButton, ScreenHeader } from '../../../components/ui';
-import {
-  createStopLocation,
-  getDistinctTown,
-} from '../../../domain/places/stop';
-import type { BoardDirection, Mode } from '../../../domain/types';
+import { useStopBoard } from '../../../data/hooks/useStopBoard';
+import { listBoardModes } from '../../../domain/boards/stopBoard';
+import { createStopLocation } from '../../../domain/places/stop';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUpdatePlanForm } from '../../../store';
 import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
-import { StopOptionsSheet } from '../components/StopOptionsSheet';
-import { useStopBoard } from '../../../data/hooks/useStopBoard';
-import { listBoardModes } from '../../../domain/boards/stopBoard';
+import { BoardHeader } from '../components/BoardHeader';
+import { BoardSheet, type BoardSheetName } from '../components/BoardSheet';
+import { useBoardControls } from '../hooks/useBoardControls';
+import { useFavouriteLines } from '../hooks/useFavouriteLines';
 import { useFavouriteToggle } from '../hooks/useFavouriteToggle';
 import { StopBoardScreenView } from './StopBoardScreen.view';
 
-const PAGE_ROW_COUNT = 20;
-
-export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
-  const { navigation, route } = props;
-  const { t } = useTranslation();
+export function StopBoardScreen({
+  navigation,
+  route,
+}: ScreenProps<'StopBoard'>): ReactElement {
   const updatePlanForm = useUpdatePlanForm();
   const now = useCurrentTime();
-  const [direction, setDirection] = useState<BoardDirection>('departures');
-  const [mode, setMode] = useState<Mode | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetName, setSheetName] = useState<BoardSheetName | null>(null);
 
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
-  const { stop, lines, board, loadState } = useStopBoard({
-    stop: route.params.stop,
-    direction,
-    mode,
-    rowCount,
-  });
+  const controls = useBoardControls(route.params.stop, now);
+  const { direction, mode } = controls.selection;
+  const { stop, lines, board, loadState } = useStopBoard(controls.selection);
   const { favourite, toggleFavourite } = useFavouriteToggle(stop);
-  const { name } = stop ?? route.params.stop;
+  const favouriteLines = useFavouriteLines(
+    controls,
+    favourite,
+    toggleFavourite,
+  );
+  const stopModes = lines?.map(line => line.mode) ?? stop?.modes ?? [];
+  const modes = listBoardModes(stopModes, board.allDepartures, mode);
 
   const openTrip = useCallback(
     (tripId: string, stopId: string, plannedTime: string) =>
@@ -50,7 +45,7 @@ export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
     if (stop === undefined) {
       return;
     }
-    setIsSheetOpen(false);
+    setSheetName(null);
     updatePlanForm({ [field]: createStopLocation(stop) });
     navigation.popTo('Tabs', {
       screen: 'PlanTab',
@@ -60,50 +55,36 @@ export function StopBoardScreen(props: ScreenProps<'StopBoard'>): ReactElement {
 
   return (
     <>
-      <ScreenHeader
-        title={name}
-        subtitle={stop && getDistinctTown(name, stop.town)}
-        rightButton={
-          stop && (
-            <IconButton
-              icon={Star}
-              color={favourite ? 'favourite' : 'text'}
-              isFilled={favourite !== undefined}
-              accessibilityLabel={
-                favourite
-                  ? t('departures.favourite.remove')
-                  : t('departures.favourite.add')
-              }
-              onPress={toggleFavourite}
-            />
-          )
-        }
+      <BoardHeader
+        name={(stop ?? route.params.stop).name}
+        stop={stop}
+        dataState={loadState}
+        isFavourite={favourite !== undefined}
+        onToggleFavourite={toggleFavourite}
+        onOpenOptions={() => setSheetName('options')}
       />
       <StopBoardScreenView
         board={board}
         loadState={loadState}
-        modes={listBoardModes(
-          lines?.map(line => line.mode) ?? stop?.modes ?? [],
-          board.allDepartures,
-          mode,
-        )}
-        onLoadNextPage={() => setRowCount(board.rows.length + PAGE_ROW_COUNT)}
-        direction={direction}
-        mode={mode}
+        controls={controls}
+        modes={modes}
         now={now}
-        onChangeDirection={setDirection}
-        onChangeMode={setMode}
-        onOpenOptions={stop && (() => setIsSheetOpen(true))}
+        onClearLineFilter={favouriteLines.clearLineFilter}
+        onOpenSheet={setSheetName}
         onOpenTrip={openTrip}
         onPlanFromStop={() => planJourney('from')}
       />
-      {stop && isSheetOpen && (
-        <StopOptionsSheet
-          stop={stop}
-          favourite={favourite}
-          onAddFavourite={toggleFavourite}
+      {sheetName && (
+        <BoardSheet
+          name={sheetName}
+          stop={stop ?? route.params.stop}
+          board={board}
+          stopLines={lines ?? []}
+          controls={controls}
+          favouriteLines={favouriteLines}
+          isFavourite={favourite !== undefined}
+          onChangeSheet={setSheetName}
           onPlanJourney={planJourney}
-          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

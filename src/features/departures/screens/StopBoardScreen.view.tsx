@@ -1,31 +1,29 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProviderContent } from '../../../components/states';
-import { DepartureRowSkeleton, MODE_ICONS } from '../../../components/transit';
-import { Skeleton, type StateMessageProps } from '../../../components/ui';
-import type { BoardDirection, Mode } from '../../../domain/types';
-import { BoardList } from '../components/BoardList';
-import { BoardToolbar } from '../components/BoardToolbar';
-import { ModeTabs } from '../components/ModeTabs';
+import { DepartureRowSkeleton } from '../../../components/transit';
+import { Skeleton } from '../../../components/ui';
 import type { LiveBoard } from '../../../data/hooks/useBoards';
 import type { LoadState } from '../../../data/hooks/useLoadState';
-import { useStyles } from './StopBoardScreen.styles';
+import type { Mode } from '../../../domain/types';
+import { createStylesHook } from '../../../theme';
+import { BoardList } from '../components/BoardList';
+import type { BoardSheetName } from '../components/BoardSheet';
+import { BoardToolbar } from '../components/BoardToolbar';
+import { EmptyBoardMessage } from '../components/EmptyBoardMessage';
+import { ModeTabs } from '../components/ModeTabs';
+import type { BoardControls } from '../hooks/useBoardControls';
 
 const SKELETON_ROW_COUNT = 10;
 
 interface StopBoardScreenViewProps {
   board: LiveBoard;
   loadState: LoadState;
+  controls: BoardControls;
   modes: Mode[];
-  onLoadNextPage: () => void;
-  direction: BoardDirection;
-  mode: Mode | null;
   now: number;
-  onChangeDirection: (direction: BoardDirection) => void;
-  onChangeMode: (mode: Mode | null) => void;
-  onOpenOptions: (() => void) | undefined;
+  onClearLineFilter: () => void;
+  onOpenSheet: (name: BoardSheetName) => void;
   onOpenTrip: (tripId: string, stopId: string, plannedTime: string) => void;
   onPlanFromStop: () => void;
 }
@@ -33,52 +31,35 @@ interface StopBoardScreenViewProps {
 export function StopBoardScreenView({
   board,
   loadState,
+  controls,
   modes,
-  onLoadNextPage,
-  direction,
-  mode,
   now,
-  onChangeDirection,
-  onChangeMode,
-  onOpenOptions,
+  onClearLineFilter,
+  onOpenSheet,
   onOpenTrip,
   onPlanFromStop,
 }: StopBoardScreenViewProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-
-  const emptyMessage: StateMessageProps =
-    mode === null
-      ? {
-          icon: CalendarClock,
-          title: t(`departures.board.emptyTitle.${direction}`),
-          text: t('departures.board.emptyText'),
-          action: {
-            label: t('departures.board.planJourney'),
-            onPress: onPlanFromStop,
-          },
-        }
-      : {
-          icon: MODE_ICONS[mode],
-          title: t(`departures.board.emptyModeTitle.${direction}`),
-          text: t('departures.board.emptyModeText'),
-          action: {
-            label: t('departures.board.showAllModes'),
-            onPress: () => onChangeMode(null),
-          },
-        };
+  const { direction, mode, startTime, lineFilter, callName } =
+    controls.selection;
 
   return (
     <View style={styles.screen}>
-      {(modes.length > 1 || mode !== null) && (
-        <ModeTabs modes={modes} selectedMode={mode} onChange={onChangeMode} />
+      {modes.length > 1 && (
+        <ModeTabs
+          modes={modes}
+          selectedMode={mode}
+          onChange={value =>
+            controls.updateFilters({ mode: value, callName: null })
+          }
+        />
       )}
       <BoardToolbar
-        direction={direction}
-        loadState={loadState}
+        board={board}
+        controls={controls}
         now={now}
-        onChangeDirection={onChangeDirection}
-        onOpenOptions={onOpenOptions}
+        onClearLineFilter={onClearLineFilter}
+        onOpenSheet={onOpenSheet}
       />
       <ProviderContent
         loadState={loadState}
@@ -90,16 +71,35 @@ export function StopBoardScreenView({
       >
         {/* The key makes each selection start at its first row. */}
         <BoardList
-          key={`${direction}|${mode}`}
+          key={JSON.stringify([
+            direction,
+            mode,
+            startTime,
+            lineFilter,
+            callName,
+          ])}
           board={board}
           loadState={loadState}
-          onLoadNextPage={onLoadNextPage}
-          direction={direction}
+          controls={controls}
           now={now}
-          emptyMessage={emptyMessage}
+          hasStationLayout={mode ? mode === 'train' : modes.includes('train')}
+          header={null}
+          emptyMessage={
+            <EmptyBoardMessage
+              controls={controls}
+              endTime={board.endTime}
+              now={now}
+              onClearLineFilter={onClearLineFilter}
+              onPlanFromStop={onPlanFromStop}
+            />
+          }
           onOpenTrip={onOpenTrip}
         />
       </ProviderContent>
     </View>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.cardBackground },
+}));

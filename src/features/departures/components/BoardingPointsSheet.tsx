@@ -1,0 +1,132 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ProviderContent } from '../../../components/states';
+import {
+  DepartureRowSkeleton,
+  TransitMap,
+  useIsMapAvailable,
+} from '../../../components/transit';
+import { DialogSheet, ListCard, Skeleton } from '../../../components/ui';
+import {
+  listBoardingPoints,
+  type BoardingPointLines,
+} from '../../../domain/boards/boardingPoints';
+import type { MapMarker } from '../../../services';
+import { getLineColor, radii } from '../../../theme';
+import type { ScreenSelection } from '../hooks/useBoardControls';
+import { useStopDepartures } from '../hooks/useStopDepartures';
+import { BoardingPointRow, formatBoardingPoint } from './BoardingPointRow';
+
+const MAP_HEIGHT_RATIO = 0.33;
+const MAP_PADDING = { top: 0, bottom: 0 };
+/** The labels of more points would cover each other. */
+const MAX_LABEL_COUNT = 6;
+
+interface BoardingPointsSheetProps {
+  selection: ScreenSelection;
+  onClose: () => void;
+}
+
+export function BoardingPointsSheet({
+  selection,
+  onClose,
+}: BoardingPointsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const height = useWindowDimensions().height * MAP_HEIGHT_RATIO;
+  const isMapAvailable = useIsMapAvailable();
+  const { departures, loadState } = useStopDepartures({
+    ...selection,
+    direction: 'departures',
+  });
+  const [pressedKey, setPressedKey] = useState<string>();
+  // The point of a pressed marker moves to the top, so that its lines are in view.
+  const [firstKey, setFirstKey] = useState<string>();
+  const points = listBoardingPoints(departures).sort(
+    (first, second) =>
+      Number(second.key === firstKey) - Number(first.key === firstKey),
+  );
+  const selectedKey = pressedKey ?? points.at(0)?.key;
+
+  function createMarker(point: BoardingPointLines): MapMarker {
+    const { key, mode, platform } = point;
+    const isSelected = key === selectedKey;
+    const title = formatBoardingPoint(point);
+    const shortLabel = points.length <= MAX_LABEL_COUNT ? platform : null;
+    return {
+      id: key,
+      coordinates: point.point,
+      accessibilityLabel: title,
+      symbol: {
+        ...(isSelected ? { kind: 'stop', mode } : { kind: 'routeStop' }),
+        color: getLineColor({ mode, lineColor: null }),
+        label: isSelected ? title : (shortLabel ?? undefined),
+        isLabelProminent: isSelected,
+      },
+    };
+  }
+
+  const map = isMapAvailable && points.length > 0 && (
+    <View style={[styles.map, { height }]}>
+      <TransitMap
+        camera={{
+          key: String(points.length),
+          coordinates: points.map(({ point }) => point),
+        }}
+        polylines={[]}
+        markers={points.map(createMarker)}
+        padding={MAP_PADDING}
+        onMarkerPress={key => {
+          setPressedKey(key);
+          setFirstKey(key);
+        }}
+      />
+    </View>
+  );
+
+  return (
+    <DialogSheet
+      title={t('board.boardingPoints.title')}
+      fixedContent={map}
+      onClose={onClose}
+    >
+      <ProviderContent
+        isInline
+        loadState={loadState}
+        skeleton={
+          <Skeleton>
+            <DepartureRowSkeleton />
+          </Skeleton>
+        }
+        emptyMessage={
+          points.length > 0
+            ? null
+            : {
+                icon: MapIcon,
+                title: t('board.empty.title.departures'),
+                text: t('board.boardingPoints.empty'),
+              }
+        }
+      >
+        <ListCard>
+          {points.map(point => (
+            <BoardingPointRow
+              key={point.key}
+              point={point}
+              stopName={selection.stop.name}
+              isSelected={isMapAvailable && point.key === selectedKey}
+              onPress={
+                isMapAvailable ? () => setPressedKey(point.key) : undefined
+              }
+            />
+          ))}
+        </ListCard>
+      </ProviderContent>
+    </DialogSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { borderRadius: radii.card, overflow: 'hidden' },
+});

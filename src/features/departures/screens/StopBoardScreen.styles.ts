@@ -1,5 +1,0 @@
-import { createStylesHook } from '../../../theme';
-
-export const useStyles = createStylesHook(colors => ({
-  screen: { flex: 1, backgroundColor: colors.cardBackground },
-}));
