@@ -1,3 +1,4 @@
+import { boardScenarios } from './boards';
 import { departuresScenarios } from './departures';
 import { disruptionsScenarios } from './disruptions';
 import { extremeScenarios } from './extremes';
@@ -16,6 +17,7 @@ export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
   Places: placesScenarios,
   Journeys: journeysScenarios,
   Departures: departuresScenarios,
+  Boards: boardScenarios,
   Trips: tripsScenarios,
   Nearby: nearbyScenarios,
   Disruptions: disruptionsScenarios,

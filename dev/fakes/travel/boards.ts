@@ -1,5 +1,10 @@
+import { computeDestinationPoint, getRhumbLineBearing } from 'geolib';
 import { getLineKey } from '../../../src/domain/boards/lineFilter';
 import { removeDuplicates } from '../../../src/domain/collections';
+import {
+  isPartOfStation,
+  STATION_RADIUS_METERS,
+} from '../../../src/domain/places/stationArea';
 import type { BoardRequest } from '../../../src/services/TravelProvider';
 import { MINUTE_MS } from '../../../src/domain/time/time';
 import type {
@@ -12,7 +17,7 @@ import type {
   StopReference,
 } from '../../../src/domain/types';
 import { NOTICES_BY_STOP_ID } from './data/realtime';
-import { resolveStop } from './network';
+import { findNearbyStops, resolveStop } from './network';
 import {
   getDestination,
   getLine,
@@ -30,7 +35,14 @@ import {
 } from './runs';
 import { createTripStop } from './trips';
 
-const ROADSIDE_OFFSET_DEGREES = 0.00015;
+const ROADSIDE_ANGLE_DEGREES = 20;
+const BOARDING_POINT_OFFSETS_METERS = {
+  bus: 110,
+  tram: 55,
+  metro: 20,
+  train: 20,
+  ferry: 0,
+};
 
 interface StopEvent {
   run: Run;
@@ -63,18 +75,33 @@ function listStopEvents(
   return events;
 }
 
-/** The two directions of a line board on opposite sides of the road. */
-function createBoardingPoint(stop: Stop, isOutbound: boolean): BoardingPoint {
-  const offset = isOutbound
-    ? ROADSIDE_OFFSET_DEGREES
-    : -ROADSIDE_OFFSET_DEGREES;
+/** A vehicle stops past the centre of the stop, on the right of its direction of travel. */
+function createBoardingPoint({ route, stopIndex }: RouteStop): BoardingPoint {
+  const { stopTimes } = route;
+  const { stop, platform } = stopTimes[stopIndex];
+  const previousStop = stopTimes[stopIndex - 1]?.stop ?? stop;
+  const nextStop = stopTimes[stopIndex + 1]?.stop ?? stop;
+  const { latitude, longitude } = computeDestinationPoint(
+    stop,
+    BOARDING_POINT_OFFSETS_METERS[route.definition.mode],
+    getRhumbLineBearing(previousStop, nextStop) + ROADSIDE_ANGLE_DEGREES,
+  );
   return {
-    id: `${stop.id}-${isOutbound ? 'outbound' : 'inbound'}`,
+    id: `${stop.id}-${platform ?? nextStop.id}`,
     name: stop.name,
     town: stop.town,
-    lat: stop.lat + offset,
-    lon: stop.lon + offset,
+    lat: latitude,
+    lon: longitude,
   };
+}
+
+/** A station includes the stops of its buses, trams and metros. */
+function listBoardRouteStops(stop: Stop): RouteStop[] {
+  return stop.kind === 'station'
+    ? findNearbyStops(stop, STATION_RADIUS_METERS)
+        .filter(otherStop => isPartOfStation(otherStop, stop))
+        .flatMap(getRouteStops)
+    : getRouteStops(stop);
 }
 
 function listLaterCalls({ route, stopIndex }: RouteStop): LaterCall[] {
@@ -96,7 +123,7 @@ function createDeparture(
   return {
     ...getLine(route),
     stopId: stop.id,
-    boardingPoint: createBoardingPoint(stop, isOutbound),
+    boardingPoint: createBoardingPoint({ route, stopIndex }),
     directionId: isOutbound ? '0' : '1',
     tripId: formatTripId(run),
     destination: isArrival
@@ -130,7 +157,7 @@ export function getBoard(request: BoardRequest, now: number): Board {
   const stop = resolveStop(request.stop);
   const startTime = request.startTime ?? now;
   const minutes = [startTime, startTime + periodMs].map(getEpochMinute);
-  const routeStops = getRouteStops(stop).filter(
+  const routeStops = listBoardRouteStops(stop).filter(
     ({ route }) => mode === null || route.definition.mode === mode,
   );
   const events = routeStops
@@ -153,7 +180,7 @@ export function getBoard(request: BoardRequest, now: number): Board {
 }
 
 export function getStopLines(stop: StopReference): Line[] {
-  const routeStops = getRouteStops(resolveStop(stop));
+  const routeStops = listBoardRouteStops(resolveStop(stop));
   return removeDuplicates(
     routeStops.map(({ route }) => getLine(route)),
     getLineKey,

@@ -13,6 +13,10 @@ export const AMSTERDAM_LINES: LineDefinition[] = [
       frederiksplein weesperplein beukenweg dapperstraat
       muiderpoortstation`,
     platforms: { leidseplein: ['C', 'D'] },
+    notice: {
+      title: 'Halte Beukenweg is verplaatst',
+      text: 'Door werkzaamheden stopt tram 1 bij een tijdelijke halte, 100 meter verderop.',
+    },
   },
   {
     id: 'tram-2',
