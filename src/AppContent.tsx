@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashScreen } from './components/states';
 import { showToast, ToastHost } from './components/ui';
 import { useDataLayer } from './data/hooks/DataLayerContext';
+import { useAlightingVibration } from './features/journeyDetail';
 import { AppNavigation } from './navigation/AppNavigation';
 import { useUserData } from './store';
 import { createStylesHook, useTheme } from './theme';
@@ -29,6 +30,7 @@ export function AppContent(): ReactElement {
   const { isDark } = useTheme();
   const { queryClient, responseCache } = useDataLayer();
   useStorageErrorToast();
+  useAlightingVibration();
 
   function clearCache(): void {
     responseCache.removeAll();

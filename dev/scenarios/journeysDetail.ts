@@ -35,21 +35,14 @@ export const detailScenarios: Scenario[] = [
     description: 'An unsaved journey over its route map',
     link: RESULTS_LINK,
     steps: [OPEN_RESULT],
-    expectedText: 'Bewaar',
+    expectedText: 'Bewaar en volg',
   },
   {
     name: 'journeyJustSaved',
     description: 'The confirmation after saving',
     link: RESULTS_LINK,
-    steps: [OPEN_RESULT, { press: 'Bewaar' }],
+    steps: [OPEN_RESULT, { press: 'Bewaar en volg' }],
     expectedText: /^Reis bewaard/,
-  },
-  {
-    ...createDetailOptions(imminent),
-    name: 'journeyUnderWay',
-    description: 'Guidance and progress in the tram',
-    clockStartTime: '2027-01-08T10:10:00+01:00',
-    expectedText: /^Uitstappen over/,
   },
   {
     ...createDetailOptions(imminent),
@@ -116,7 +109,7 @@ export const detailScenarios: Scenario[] = [
     description: 'Saving a 51st journey',
     link: RESULTS_LINK,
     userData: { savedJourneys: MAX_SAVED_JOURNEYS },
-    steps: [OPEN_RESULT, { press: 'Bewaar' }],
+    steps: [OPEN_RESULT, { press: 'Bewaar en volg' }],
     expectedText: 'Je hebt al 50 reizen bewaard',
   },
   {
@@ -147,7 +140,7 @@ export const detailScenarios: Scenario[] = [
     ...createDetailOptions(missedTransfer),
     name: 'alternativeApplied',
     description: 'The recovered journey, with undo',
-    steps: [OPEN_ALTERNATIVES, { press: /^Vertrek 10:36/ }],
+    steps: [OPEN_ALTERNATIVES, { press: /^Vertrek 10:46/ }],
     expectedText: 'Je reis is aangepast',
   },
 ];

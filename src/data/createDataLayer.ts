@@ -10,6 +10,8 @@ import { createBoardStore } from './boards/boardStore';
 import type { DataLayer } from './DataLayer';
 import { createLegUpdateStore } from './journeys/legUpdateStore';
 import { storeCommuteUpdates } from './plans/commuteQuery';
+import { MAX_FALLBACK_REQUESTS_PER_MINUTE } from './recovery/fallbackQuery';
+import { createRateLimiter } from './recovery/rateLimiter';
 import { createResponseCache } from './responseCache';
 import { createStopIdRepair } from './stopIdRepair';
 
@@ -52,6 +54,10 @@ export function createDataLayer(services: Services): DataLayer {
     ),
     legUpdateStore,
     stopIdRepair: createStopIdRepair(actions),
+    fallbackRateLimiter: createRateLimiter(
+      services.clock,
+      MAX_FALLBACK_REQUESTS_PER_MINUTE,
+    ),
     hydration: responseCache.loadRecords().then(actions.waitForUpdates),
   };
   legUpdateStore.subscribe(({ updates }) => {

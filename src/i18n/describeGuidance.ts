@@ -1,6 +1,7 @@
 import { getFallback } from '../domain/journeys/fallbacks';
 import { countRemainingStops } from '../domain/journeys/guidance';
 import {
+  getJourneyStatus,
   listJourneyStatuses,
   type JourneyStatus,
 } from '../domain/journeys/journeyStatus';
@@ -187,6 +188,25 @@ export function listStepWarnings(
   return step.kind === 'board' || step.kind === 'staySeated'
     ? [...statusTags, ...createConditionTags(step.leg)]
     : statusTags;
+}
+
+/** Returns the warnings about `step`, then the most serious one about a later leg. */
+export function listInstructionWarnings(
+  journey: Journey,
+  step: JourneyStep,
+  walkingSpeed: WalkingSpeed,
+  now: number,
+): StatusTag[] {
+  const status = getJourneyStatus(journey.legs, now, walkingSpeed);
+  // A reservation cannot wait until the traveller is at the stop.
+  const firstLeg = step.kind === 'depart' && journey.legs.find(isTransitLeg);
+  return [
+    ...listStepWarnings(journey, step, walkingSpeed),
+    ...(firstLeg ? createConditionTags(firstLeg) : []),
+    ...(status && status.legIndex > step.legIndex
+      ? [createStatusTag(status)]
+      : []),
+  ];
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
+  Journey,
   JourneyReference,
   JourneySearch,
   PlaceSlot,
@@ -30,7 +31,8 @@ export type StackParamList = {
   Places: { slot: PlaceSlot; field?: JourneyEndField };
   Results: JourneySearch;
   JourneyDetail: { journey: JourneyReference };
-  Alternatives: { journey: JourneyReference };
+  /** `isFromHere` plans from the current step instead of from what blocks the journey. */
+  Alternatives: { journey: Journey; isFromHere?: boolean };
   /** A link supplies only a StopReference. */
   StopBoard: { stop: Stop | StopReference };
   TripDetail: TripParams;

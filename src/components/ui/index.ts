@@ -22,6 +22,7 @@ export * from './SegmentedControl';
 export * from './Skeleton';
 export * from './StateMessage';
 export * from './Tag';
+export * from './TagList';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';

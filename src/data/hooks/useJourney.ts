@@ -19,12 +19,14 @@ export function useJourney(reference: JourneyReference): JourneyState {
   const savedJourneys = useUserData(state => state.savedJourneys);
   const referencedJourney = savedJourneys.find(({ id }) => id === reference.id);
   // A journey stays on screen after its removal from Saved.
-  const [lastSavedJourney, setLastSavedJourney] = useState(referencedJourney);
-  if (referencedJourney && referencedJourney !== lastSavedJourney) {
-    setLastSavedJourney(referencedJourney);
+  const [lastMatch, setLastMatch] = useState({ reference, referencedJourney });
+  if (
+    reference !== lastMatch.reference ||
+    (referencedJourney && referencedJourney !== lastMatch.referencedJourney)
+  ) {
+    setLastMatch({ reference, referencedJourney });
   }
-  const plannedJourney =
-    lastSavedJourney?.id === reference.id ? lastSavedJourney : reference;
+  const plannedJourney = lastMatch.referencedJourney ?? reference;
 
   const { journeys, loadState } = useRefreshedJourneys(
     'legs' in plannedJourney ? [plannedJourney] : [],

@@ -129,6 +129,24 @@ export function isJourneyPolled(journey: Journey, now: number): boolean {
   );
 }
 
+/**
+ * Returns the journeys to refresh for guidance: the active one, and earlier
+ * ones that lead again when their passed arrival turns out to be delayed.
+ */
+export function listGuidanceCandidates(
+  journeys: Journey[],
+  now: number,
+): Journey[] {
+  const activeJourney = findActiveJourney(journeys, now);
+  return journeys
+    .slice(0, activeJourney ? journeys.indexOf(activeJourney) + 1 : undefined)
+    .filter(
+      journey =>
+        isJourneyPolled(journey, now) &&
+        getJourneyPhase(journey, now) !== 'upcoming',
+    );
+}
+
 /** Counts the calls that the vehicle still makes, including the alighting stop. */
 export function countRemainingStops(leg: TransitLeg, now: number): number {
   const stopsAhead = leg.stops.filter(

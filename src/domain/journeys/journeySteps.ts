@@ -85,16 +85,20 @@ export function findNextStep(
   return buildJourneySteps(journey).find(step => now < step.endTime) ?? null;
 }
 
+/** A step at or after a blocked leg does not take place. */
+export function isStepReachable({ legs }: Journey, step: JourneyStep): boolean {
+  return step.legIndex < (findBlockingStatus(legs)?.legIndex ?? legs.length);
+}
+
 /**
  * Returns when to warn before getting off: as the vehicle leaves the previous stop,
  * within the lead times. Null for other steps, and for a stop that cannot be reached.
  */
 export function getAlightingAlertTime(
-  { legs }: Journey,
+  journey: Journey,
   step: JourneyStep,
 ): number | null {
-  const blockedLegIndex = findBlockingStatus(legs)?.legIndex ?? Infinity;
-  if (step.kind !== 'alight' || step.legIndex >= blockedLegIndex) {
+  if (step.kind !== 'alight' || !isStepReachable(journey, step)) {
     return null;
   }
   const stop = step.leg.stops.filter(({ cancelled }) => !cancelled).at(-1);

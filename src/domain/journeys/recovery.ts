@@ -1,103 +1,141 @@
-import { isJourneyExpired } from './guidance';
-import { createJourney, getJourneyDepartureTime } from './journey';
-import { isBlockingStatus, listJourneyStatuses } from './journeyStatus';
-import { getLegArrivalTime, getLegDepartureTime, isTransitLeg } from './leg';
-import type { Journey, Leg, LegEnd, Location, TransitLeg } from '../types';
+import { calculateDistanceMeters } from '../places/geometry';
+import { MINUTE_MS } from '../time/time';
+import type { Coordinates, Journey, Leg } from '../types';
+import {
+  createJourney,
+  getJourneyDepartureTime,
+  getTransitLegKey,
+} from './journey';
+import { isJourneyFeasible } from './journeyStatus';
+import {
+  calculateLegMinutes,
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isStreetLeg,
+  isTransitLeg,
+  moveStreetLeg,
+} from './leg';
+import type { RecoveryPoint } from './recoveryPoints';
 
-/** Where and when the traveller can leave a journey that cannot be completed. */
-export interface RecoveryPoint {
-  /** The legs that bring the traveller to `location`. */
-  retainedLegs: Leg[];
-  location: Location;
-  /** Null when the traveller is already there. */
-  time: number | null;
-}
+const MIN_TRANSFER_MS = 2 * MINUTE_MS;
+const MAX_SAME_PLATFORM_METERS = 5;
 
-function createLegEndLocation(label: string, end: LegEnd): Location {
-  return { ...end, label, type: 'stop' };
-}
-
-/** Ends `leg` at its last served intermediate stop; null when it has none. */
-function truncateLeg(leg: TransitLeg): TransitLeg | null {
-  const stop = leg.stops
-    .filter(({ cancelled, coordinates }) => !cancelled && coordinates)
-    .at(-1);
-  if (!stop?.coordinates) {
-    return null;
-  }
-  return {
-    ...leg,
-    toName: stop.name,
-    to: { ...stop.coordinates, stopId: stop.stopId },
-    arrPlanned: stop.time,
-    arrExpected: stop.expectedTime,
-    arrivalPlatform: stop.platform,
-    plannedArrivalPlatform: stop.plannedPlatform,
-    stops: leg.stops.slice(0, leg.stops.indexOf(stop)),
-    geometry: null,
-    isToSkipped: false,
-    itineraryId: null,
-  };
-}
-
-/** Returns `legs` up to and including the last vehicle. */
-function removeTrailingWalks(legs: Leg[]): Leg[] {
-  return legs.slice(0, legs.map(isTransitLeg).lastIndexOf(true) + 1);
-}
-
-/** Returns null when `journey` is feasible or expired. */
-export function findRecoveryPoint(
-  journey: Journey,
-  now: number,
-): RecoveryPoint | null {
-  const status = listJourneyStatuses(journey.legs).find(isBlockingStatus);
-  if (!status || isJourneyExpired(journey, now)) {
-    return null;
-  }
-
-  const { kind, leg, legIndex } = status;
-  const isOnBoard =
-    kind === 'alightingSkipped' && now >= getLegDepartureTime(leg);
-  const truncatedLeg = isOnBoard ? truncateLeg(leg) : null;
-  const previousLegs = journey.legs.slice(0, legIndex);
-  const retainedLegs = truncatedLeg
-    ? [...previousLegs, truncatedLeg]
-    : removeTrailingWalks(previousLegs);
-
-  function createPoint(location: Location, time: number): RecoveryPoint {
-    return { retainedLegs, location, time: time > now ? time : null };
-  }
-
-  const lastLeg = retainedLegs.at(-1);
-  if (lastLeg) {
-    return createPoint(
-      createLegEndLocation(lastLeg.toName, lastLeg.to),
-      getLegArrivalTime(lastLeg),
-    );
-  }
-  // Before the departure, any stop near the origin is still reachable.
-  const departureTime = getJourneyDepartureTime(journey);
-  return now <= departureTime
-    ? createPoint(journey.from, departureTime)
-    : createPoint(
-        createLegEndLocation(leg.fromName, leg.from),
-        getLegDepartureTime(leg),
-      );
-}
-
-/** Returns `journey` with everything after the recovery point replaced. */
-export function applyAlternative(
-  journey: Journey,
+/** Returns when the traveller can leave `point`. */
+export function getEarliestStartTime(
   { retainedLegs }: RecoveryPoint,
-  alternative: Journey,
-): Journey {
-  if (retainedLegs.length === 0) {
-    return alternative;
+  extraTransferMinutes: number,
+  now: number,
+): number {
+  const previousLeg = retainedLegs.at(-1);
+  if (!previousLeg) {
+    return now;
   }
-  return createJourney({
-    from: journey.from,
-    to: alternative.to,
-    legs: [...retainedLegs, ...alternative.legs],
-    lastRefreshedAt: alternative.lastRefreshedAt,
+  const extraMs = isTransitLeg(previousLeg)
+    ? extraTransferMinutes * MINUTE_MS
+    : 0;
+  return Math.max(now, getLegArrivalTime(previousLeg) + extraMs);
+}
+
+function isSamePlatform(first: Coordinates, second: Coordinates): boolean {
+  return calculateDistanceMeters(first, second) <= MAX_SAME_PLATFORM_METERS;
+}
+
+/** A plan from the coordinates of a platform starts with a walk, also to that same platform. */
+export function removeEmptyWalk(legs: Leg[]): Leg[] {
+  const [firstLeg, ...laterLegs] = legs;
+  const isEmpty =
+    isStreetLeg(firstLeg) && isSamePlatform(firstLeg.from, firstLeg.to);
+  return isEmpty && laterLegs.length > 0 ? laterLegs : legs;
+}
+
+/** A street route can be shorter than the timetable's transfer between the same platforms. */
+function applyPlannedWalk(
+  legs: Leg[],
+  plannedLeg: Leg | undefined,
+  point: RecoveryPoint,
+): Leg[] {
+  const vehicleIndex = legs.findIndex(isTransitLeg);
+  const walkMinutes = vehicleIndex === 0 ? 0 : calculateLegMinutes(legs[0]);
+  const isSameWalk =
+    plannedLeg?.mode === 'walk' &&
+    isSamePlatform(plannedLeg.from, point.location) &&
+    isSamePlatform(plannedLeg.to, legs[vehicleIndex].from);
+  return isSameWalk && calculateLegMinutes(plannedLeg) > walkMinutes
+    ? [{ ...plannedLeg, hasFixedStart: false }, ...legs.slice(vehicleIndex)]
+    : legs;
+}
+
+/**
+ * Turns `result`, a journey planned from `point`, into a way to go on with `journey`.
+ * Returns null when the traveller cannot catch it.
+ */
+export function createAlternative(
+  journey: Journey,
+  point: RecoveryPoint,
+  result: Journey,
+  extraTransferMinutes: number,
+  now: number,
+): Journey | null {
+  const { retainedLegs } = point;
+  const legs = removeEmptyWalk(result.legs);
+  const vehicleLeg = legs.find(isTransitLeg);
+  if (!vehicleLeg) {
+    const [firstLeg, ...laterLegs] = legs.filter(isStreetLeg);
+    const startTime =
+      retainedLegs.length > 0
+        ? getEarliestStartTime(point, 0, now)
+        : Math.max(now, getJourneyDepartureTime(result));
+    return createJourney({
+      ...result,
+      legs: [moveStreetLeg(firstLeg, startTime), ...laterLegs],
+    });
+  }
+
+  const alternative = createJourney({
+    ...result,
+    legs: applyPlannedWalk(legs, journey.legs[retainedLegs.length], point),
   });
+  const previousVehicleLeg = retainedLegs.filter(isTransitLeg).at(-1);
+  const canChangeVehicles =
+    !previousVehicleLeg ||
+    (vehicleLeg.tripId !== previousVehicleLeg.tripId &&
+      getLegDepartureTime(vehicleLeg) >=
+        getLegArrivalTime(previousVehicleLeg) + MIN_TRANSFER_MS);
+  const isInTime =
+    getJourneyDepartureTime(alternative) >=
+    getEarliestStartTime(point, extraTransferMinutes, now);
+  return canChangeVehicles && isInTime && isJourneyFeasible(alternative.legs)
+    ? alternative
+    : null;
+}
+
+/** Returns `journey`, between the same ends, with `nextLegs` after `retainedLegs`. */
+export function replaceRemainingLegs(
+  journey: Journey,
+  retainedLegs: Leg[],
+  nextLegs: Leg[],
+  now: number,
+): Journey {
+  const previousLeg = retainedLegs.at(-1);
+  const [nextLeg, ...laterLegs] = nextLegs;
+  const isWaiting = previousLeg && now > getLegArrivalTime(previousLeg);
+  const legs = [
+    // A later first vehicle must not postpone a walk or a bike ride that has begun.
+    ...retainedLegs.map(leg =>
+      isStreetLeg(leg) && now > getLegDepartureTime(leg)
+        ? { ...leg, hasFixedStart: true }
+        : leg,
+    ),
+    isStreetLeg(nextLeg) && isWaiting
+      ? { ...moveStreetLeg(nextLeg, now), hasFixedStart: true }
+      : nextLeg,
+    ...laterLegs,
+  ];
+  const legKeys = legs.filter(isTransitLeg).map(getTransitLegKey);
+  return {
+    ...createJourney({ ...journey, legs }),
+    fallbacks: journey.fallbacks.filter(({ legKey }) =>
+      legKeys.includes(legKey),
+    ),
+  };
 }

@@ -22,7 +22,9 @@ export function groupSavedJourneys(
   const getAgeMs = (journey: Journey): number =>
     now - getJourneyEndTime(journey);
   const active = findActiveJourney(journeys, now);
-  const past = journeys.filter(journey => getAgeMs(journey) >= 0).reverse();
+  const past = journeys
+    .filter(journey => journey !== active && getAgeMs(journey) >= 0)
+    .reverse();
   return {
     active,
     upcoming: journeys.filter(

@@ -1,2 +1,3 @@
-export { JourneyDetailScreen } from './screens/JourneyDetailScreen';
+export { useAlightingVibration } from './hooks/useAlightingVibration';
 export { AlternativesScreen } from './screens/AlternativesScreen';
+export { JourneyDetailScreen } from './screens/JourneyDetailScreen';

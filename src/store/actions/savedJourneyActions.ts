@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { addFallbacks } from '../../domain/journeys/fallbacks';
 import { createSavedCopy, isSameJourney } from '../../domain/journeys/journey';
 import {
   applyLegUpdates,
@@ -109,9 +110,7 @@ export function createSavedJourneyActions(
     storeFallbacks: (journeyId, fallbacks) =>
       updateSilently('savedJourneys', journeys =>
         journeys.map(journey =>
-          journey.id === journeyId
-            ? replaceEqualDeep(journey, { ...journey, fallbacks })
-            : journey,
+          journey.id === journeyId ? addFallbacks(journey, fallbacks) : journey,
         ),
       ),
   };

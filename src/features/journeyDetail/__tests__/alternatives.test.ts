@@ -6,17 +6,22 @@ import {
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
 import { OPEN_ALTERNATIVES } from '../../../../dev/scenarios/journeysDetail';
+import {
+  createUnderWayOptions,
+  deviateVehicle,
+  VEHICLE_INDEXES,
+} from '../../../../dev/scenarios/underWayData';
 import { createIsoTime } from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { loadUserData } from '../../../store';
 
-const { missedTransfer, cancelled } = SAMPLE_JOURNEYS;
+const { missedTransfer, cancelled, imminent } = SAMPLE_JOURNEYS;
 const DETAIL = createDetailOptions(missedTransfer);
 const CHOOSE_ALTERNATIVE = [OPEN_ALTERNATIVES, { press: /^Vertrek 10:46/ }];
 const UNDO = { press: 'Ongedaan maken' };
-const ORIGINAL_TIMES = '09:48 +12 – 10:40 +1';
-const RECOVERED_TIMES = '09:48 +12 – 11:00';
+const ORIGINAL_ARRIVAL = 'Wilhelminakade 179, Rotterdam, 10:41';
+const RECOVERED_ARRIVAL = 'Wilhelminakade 179, Rotterdam, 11:00';
 
 async function readStoredArrivals({ storage }: FakeServices) {
   const { savedJourneys } = await loadUserData(storage);
@@ -33,7 +38,7 @@ test('alternatives start at the transfer stop at the expected arrival time', asy
 
   expect(planJourney.mock.calls.map(([request]) => request)).toMatchObject([
     {
-      from: { stopId: 'rotterdam-centraal' },
+      from: { label: 'Rotterdam Centraal', stopId: null },
       to: missedTransfer.to,
       dateTime: createIsoTime('10:35'),
     },
@@ -43,7 +48,7 @@ test('alternatives start at the transfer stop at the expected arrival time', asy
 test('choosing an alternative replaces the rest of the saved journey', async () => {
   const { services, runSteps } = await renderApp(DETAIL);
 
-  await runSteps([...CHOOSE_ALTERNATIVE, { waitFor: RECOVERED_TIMES }]);
+  await runSteps([...CHOOSE_ALTERNATIVE, { waitFor: RECOVERED_ARRIVAL }]);
 
   expect(await readStoredArrivals(services)).toEqual(['11:00']);
 });
@@ -51,7 +56,7 @@ test('choosing an alternative replaces the rest of the saved journey', async () 
 test('undo restores the journey on the screen and in storage', async () => {
   const { services, runSteps } = await renderApp(DETAIL);
 
-  await runSteps([...CHOOSE_ALTERNATIVE, UNDO, { waitFor: ORIGINAL_TIMES }]);
+  await runSteps([...CHOOSE_ALTERNATIVE, UNDO, { waitFor: ORIGINAL_ARRIVAL }]);
 
   expect(await readStoredArrivals(services)).toEqual(['10:40']);
 });
@@ -92,7 +97,7 @@ test('an unsaved journey is recovered without being saved', async () => {
   await runSteps([
     { press: 'Verwijder uit Bewaard' },
     ...CHOOSE_ALTERNATIVE,
-    { waitFor: RECOVERED_TIMES },
+    { waitFor: RECOVERED_ARRIVAL },
   ]);
 
   expect(await readStoredArrivals(services)).toEqual([]);
@@ -107,5 +112,56 @@ test('a failed write keeps the original journey', async () => {
     { waitFor: /^Opslaan is niet gelukt/ },
   ]);
 
-  expect(screen.getByText(ORIGINAL_TIMES)).toBeOnTheScreen();
+  expect(screen.getByLabelText(ORIGINAL_ARRIVAL)).toBeOnTheScreen();
+});
+
+test('"Snelste" marks the earliest arrival', async () => {
+  const { runSteps } = await renderApp(DETAIL);
+
+  await runSteps([OPEN_ALTERNATIVES]);
+
+  expect(await screen.findByLabelText(/Snelste$/)).toHaveAccessibleName(
+    /^Vertrek 10:46/,
+  );
+});
+
+test('a cancellation an hour ahead offers earlier and later journeys', async () => {
+  const { runSteps } = await renderApp(
+    createUnderWayOptions('09:25', cancelled),
+  );
+
+  await runSteps([OPEN_ALTERNATIVES]);
+
+  expect(await screen.findAllByLabelText(/^Vertrek (09|10):53/)).toHaveLength(
+    2,
+  );
+});
+
+test('"Later" requests the journeys after the last alternative', async () => {
+  const { services, runSteps } = await renderApp(DETAIL);
+  await runSteps([OPEN_ALTERNATIVES, { waitFor: /^Vertrek 10:46/ }]);
+  const planJourney = jest.spyOn(services.travelProvider, 'planJourney');
+
+  await runSteps([{ press: 'Later' }]);
+
+  expect(planJourney.mock.lastCall?.[0].dateTime).toBe(createIsoTime('11:28'));
+});
+
+test('the return after a recovery on the first leg ends at the origin', async () => {
+  const { services, runSteps } = await renderApp({
+    ...createUnderWayOptions('10:05'),
+    configure: deviateVehicle(VEHICLE_INDEXES.tram, { isCancelled: true }),
+  });
+  await runSteps([
+    OPEN_ALTERNATIVES,
+    { press: /^Vertrek 10/ },
+    { waitFor: 'Je reis is aangepast' },
+  ]);
+  const planJourney = jest.spyOn(services.travelProvider, 'planJourney');
+
+  await runSteps([{ press: 'Plan de terugreis' }, { waitFor: 'Later' }]);
+
+  expect(planJourney.mock.calls.map(([request]) => request.to)).toContainEqual(
+    imminent.from,
+  );
 });

@@ -18,18 +18,17 @@ test('sharing passes the journey as plain Dutch text', async () => {
 
   expect(services.shareService.getSharedTexts()).toEqual([
     `Van Utrecht Centraal naar Wilhelminakade 179, Rotterdam
-vr 8 jan · 09:48 +12 – 10:40 +1 · 41 min · 1 overstap
-Overstap waarschijnlijk niet haalbaar
+vr 8 jan · 09:48 +12 – 10:41 · 41 min · 1 overstap
 
 Intercity richting Rotterdam Centraal
 09:48 +12 Utrecht Centraal · Spoor 8
 10:23 +12 Rotterdam Centraal · Spoor 14
 
-Metro D richting Slinge
+Metro D richting Slinge · Overstap waarschijnlijk niet haalbaar
 10:26 +1 Rotterdam Centraal · Perron 1
 10:33 +1 Wilhelminaplein · Perron 1
 
-7 min lopen naar Wilhelminakade 179, Rotterdam`,
+7 min lopen naar Wilhelminakade 179, Rotterdam · 450 m`,
   ]);
 });
 

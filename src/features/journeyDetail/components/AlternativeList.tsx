@@ -1,93 +1,168 @@
-import RouteOff from 'lucide-react-native/icons/route-off';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { retryLoad } from '../../../components/states';
+import { Button, List, Text, type TagProps } from '../../../components/ui';
+import type { AlternativesState } from '../../../data/hooks/useAlternatives';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
-  ScreenHeader,
-  Skeleton,
-  Text,
-  type Action,
-} from '../../../components/ui';
-import { useJourneyPlan } from '../../../data/hooks/useJourneyPlan';
-import type { RecoveryPoint } from '../../../domain/journeys/recovery';
-import type { Journey, Location } from '../../../domain/types';
-import { formatDayAndTime } from '../../../i18n/formatTime';
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
+} from '../../../domain/journeys/journey';
+import { getLegArrivalTime, isTransitLeg } from '../../../domain/journeys/leg';
+import type { RecoveryPoint } from '../../../domain/journeys/recoveryPoints';
+import { capitalizeFirstLetter } from '../../../domain/search/text';
+import type { Journey } from '../../../domain/types';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { formatClockTime, formatDistantDay } from '../../../i18n/formatTime';
+import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';
-import { JourneyCard, JourneyCardSkeleton } from '../../journeys';
-import { ProviderContent } from '../../../components/states';
+import { JourneyCard, UpdateTime } from '../../journeys';
 
-interface AlternativeListProps {
-  recoveryPoint: RecoveryPoint;
-  destination: Location;
+interface AlternativeListProps extends AlternativesState {
+  loadState: LoadState;
   now: number;
-  exitAction: Action;
-  onSelect: (alternative: Journey) => void;
+  onSelect: (point: RecoveryPoint, alternative: Journey) => void;
 }
 
-/** Plans from `recoveryPoint` to `destination` and lists the result. */
+interface ListItem {
+  point: RecoveryPoint;
+  /** Null for the heading of `point`. */
+  journey: Journey | null;
+}
+
+function formatPointHeading(
+  { retainedLegs, location }: RecoveryPoint,
+  now: number,
+): string {
+  if (location.type === 'gps') {
+    return i18n.t('journeyDetail.alternatives.fromDevice');
+  }
+  const leg = retainedLegs.at(-1);
+  const name = location.label;
+  return leg && isTransitLeg(leg) && getLegArrivalTime(leg) >= now
+    ? i18n.t('journeyDetail.alternatives.alightAt', {
+        name,
+        time: formatClockTime(getLegArrivalTime(leg)),
+      })
+    : i18n.t('journeyDetail.alternatives.fromPoint', { name });
+}
+
+/** The wait counts for a traveller who is under way, so the earliest arrival is the fastest. */
+function findFastestAlternative(journeys: Journey[]): Journey | undefined {
+  const arrivalTimes = journeys.map(getJourneyArrivalTime);
+  return journeys.length > 1
+    ? journeys[arrivalTimes.lastIndexOf(Math.min(...arrivalTimes))]
+    : undefined;
+}
+
+function listTags(
+  journey: Journey,
+  isFastest: boolean,
+  now: number,
+): TagProps[] {
+  const day = formatDistantDay(getJourneyDepartureTime(journey), now);
+  const tags: (TagProps | false)[] = [
+    day !== null && { label: capitalizeFirstLetter(day), severity: 'warning' },
+    isFastest && {
+      label: i18n.t('journeys.results.fastest'),
+      severity: 'primary',
+    },
+  ];
+  return tags.filter(tag => tag !== false);
+}
+
 export function AlternativeList({
-  recoveryPoint: { location, time },
-  destination,
+  groups,
+  loadState,
+  completeness,
+  loadLater,
   now,
-  exitAction,
   onSelect,
 }: AlternativeListProps): ReactElement {
   const { t } = useTranslation();
-  const plan = useJourneyPlan({
-    from: location,
-    to: destination,
-    time,
-    arriveBy: false,
-    via: null,
-  });
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const fastestJourney = findFastestAlternative(
+    groups.flatMap(({ alternatives }) => alternatives),
+  );
+  const items = groups
+    .filter(({ alternatives }) => alternatives.length > 0)
+    .flatMap(({ point, alternatives }) =>
+      [null, ...alternatives].map(journey => ({ point, journey })),
+    );
+
+  function renderItem({ point, journey }: ListItem): ReactElement {
+    return journey === null ? (
+      <Text
+        variant="rowTitle"
+        weight="bold"
+        accessibilityRole="header"
+        style={styles.heading}
+      >
+        {formatPointHeading(point, now)}
+      </Text>
+    ) : (
+      <JourneyCard
+        journey={journey}
+        now={now}
+        isOffline={loadState.status !== 'fresh'}
+        extraTags={listTags(journey, journey === fastestJourney, now)}
+        onPress={() => onSelect(point, journey)}
+      />
+    );
+  }
 
   return (
-    <>
-      <ScreenHeader
-        title={t('journeyDetail.alternatives.title')}
-        subtitle={t('journeyDetail.alternatives.subtitle', {
-          name: location.label,
-          time: formatDayAndTime(time ?? now, now),
-        })}
-      />
-      <ProviderContent
-        loadState={plan.loadState}
-        skeleton={
-          <Skeleton repeatCount={5}>
-            <JourneyCardSkeleton />
-          </Skeleton>
-        }
-        emptyMessage={
-          plan.journeys.length > 0
-            ? null
-            : {
-                icon: RouteOff,
-                title: t('journeys.results.empty.title'),
-                text: t('journeyDetail.alternatives.empty'),
-                action: exitAction,
-              }
-        }
-      >
-        <ScrollView>
-          <Text color="secondaryText" style={styles.instruction}>
-            {t('journeyDetail.alternatives.instruction')}
-          </Text>
-          {plan.journeys.map(journey => (
-            <JourneyCard
-              key={journey.id}
-              journey={journey}
-              now={now}
-              extraTags={[]}
-              isOffline={plan.loadState.status === 'offline'}
-              onPress={onSelect}
+    <List
+      data={items}
+      keyExtractor={({ point, journey }) =>
+        `${point.location.lat}-${journey?.id}`
+      }
+      getItemType={({ journey }) => (journey ? 'journey' : 'heading')}
+      renderItem={({ item }) => renderItem(item)}
+      // The alternatives of a nearer stop can arrive last, and belong at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Text variant="caption" color="captionText" style={styles.instruction}>
+          {t('journeyDetail.alternatives.instruction')}
+        </Text>
+      }
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom }]}>
+          {completeness === 'error' && (
+            <>
+              <Text color="warning">
+                {t('journeyDetail.alternatives.incomplete')}
+              </Text>
+              <Button
+                variant="text"
+                label={t('common.retry')}
+                isLoading={loadState.isRefreshing}
+                onPress={() => retryLoad(loadState)}
+              />
+            </>
+          )}
+          {(loadLater || completeness === 'loading') && (
+            <Button
+              variant="text"
+              icon={ChevronDown}
+              label={t('journeys.results.later')}
+              isLoading={completeness === 'loading'}
+              onPress={() => loadLater?.()}
             />
-          ))}
-        </ScrollView>
-      </ProviderContent>
-    </>
+          )}
+          <UpdateTime dataState={loadState} now={now} />
+        </View>
+      }
+      refreshing={loadState.isRefreshing}
+      onRefresh={() => retryLoad(loadState)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  instruction: { padding: spacing.lg },
+  instruction: { paddingHorizontal: spacing.lg },
+  heading: { padding: spacing.lg, paddingBottom: spacing.sm },
+  footer: { alignItems: 'center', paddingTop: spacing.sm },
 });

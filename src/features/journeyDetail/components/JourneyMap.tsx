@@ -1,78 +1,79 @@
-import { memo, type ReactElement } from 'react';
-import { TransitMap } from '../../../components/transit';
-import { getRouteCoordinates } from '../../../domain/places/geometry';
-import { isTransitLeg } from '../../../domain/journeys/leg';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TransitMap, useIsMapAvailable } from '../../../components/transit';
+import { IconButton } from '../../../components/ui';
 import type { Leg } from '../../../domain/types';
-import type { MapMarker, MapPolyline } from '../../../services';
-import {
-  getLineColor,
-  getVisibleStrokeColor,
-  useTheme,
-  type Colors,
-} from '../../../theme';
+import type { MapMarker, MapViewProps } from '../../../services';
+import { spacing, useTheme } from '../../../theme';
+import { useDevicePosition } from '../hooks/useDevicePosition';
+import type { MapFraming } from '../hooks/useMapFraming';
+import { buildJourneyMapModel } from '../journeyMapModel';
 
 interface JourneyMapProps {
-  journeyId: string;
   legs: Leg[];
-  topPadding: number;
-  bottomPadding: number;
+  framing: MapFraming;
+  passedLegCount: number;
+  hasDevicePosition: boolean;
+  padding: MapViewProps['padding'];
 }
 
-function getLegColor(leg: Leg, colors: Colors): string {
-  return isTransitLeg(leg)
-    ? getVisibleStrokeColor(getLineColor(leg), colors)
-    : colors.captionText;
-}
-
-function createPolylines(legs: Leg[], colors: Colors): MapPolyline[] {
-  return legs.map((leg, index) => {
-    const stops = isTransitLeg(leg) ? leg.stops : [];
-    return {
-      id: `leg-${index}`,
-      coordinates: getRouteCoordinates(leg.geometry, [
-        leg.from,
-        ...stops.map(stop => stop.coordinates),
-        leg.to,
-      ]),
-      color: getLegColor(leg, colors),
-      isDotted: !isTransitLeg(leg),
-    };
-  });
-}
-
-/** Marks both ends of the journey and of each vehicle leg. */
-function createMarkers(legs: Leg[], colors: Colors): MapMarker[] {
-  return legs.flatMap((leg, index) =>
-    (['from', 'to'] as const)
-      .filter(
-        end => isTransitLeg(leg) || leg === legs.at(end === 'from' ? 0 : -1),
-      )
-      .map(end => ({
-        id: `${end}-${index}`,
-        coordinates: leg[end],
-        symbol: { kind: 'routeStop', color: getLegColor(leg, colors) },
-        accessibilityLabel: leg[`${end}Name`],
-      })),
-  );
-}
-
-export const JourneyMap = memo(function JourneyMap({
-  journeyId,
+export function JourneyMap({
   legs,
-  topPadding,
-  bottomPadding,
+  framing,
+  passedLegCount,
+  hasDevicePosition,
+  padding,
 }: JourneyMapProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const polylines = createPolylines(legs, colors);
+  const position = useDevicePosition(useIsMapAvailable() && hasDevicePosition);
+  const { focus, cameraKey, resetTarget } = framing;
+  const { framedCoordinates, polylines, markers } = useMemo(
+    () => buildJourneyMapModel(legs, focus, passedLegCount, colors),
+    [legs, focus, passedLegCount, colors],
+  );
+  const deviceMarkers: MapMarker[] = position
+    ? [
+        {
+          id: 'devicePosition',
+          coordinates: position,
+          symbol: { kind: 'devicePosition' },
+          accessibilityLabel: t('journeyDetail.map.devicePosition'),
+        },
+      ]
+    : [];
+
   return (
     <TransitMap
       camera={{
-        key: `${journeyId}-${bottomPadding}`,
-        coordinates: polylines.flatMap(polyline => polyline.coordinates),
+        key: `${cameraKey}-${padding.bottom}`,
+        coordinates: framedCoordinates,
       }}
       polylines={polylines}
-      markers={createMarkers(legs, colors)}
-      padding={{ top: topPadding, bottom: bottomPadding }}
-    />
+      markers={[...markers, ...deviceMarkers]}
+      padding={padding}
+      onGestureStart={framing.markAsMoved}
+    >
+      {resetTarget && (
+        <IconButton
+          icon={resetTarget === 'journey' ? Maximize2 : LocateFixed}
+          isFloating
+          accessibilityLabel={t(
+            resetTarget === 'journey'
+              ? 'journeyDetail.map.showJourney'
+              : 'journeyDetail.map.showStep',
+          )}
+          onPress={() => framing.selectTarget(resetTarget)}
+          style={[styles.button, { bottom: padding.bottom + spacing.md }]}
+        />
+      )}
+    </TransitMap>
   );
+}
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', right: spacing.lg },
 });

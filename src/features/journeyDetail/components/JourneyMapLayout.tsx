@@ -1,5 +1,11 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -7,46 +13,69 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { IconButton, MapBackButton, MapSheet } from '../../../components/ui';
-import type { Journey } from '../../../domain/types';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import type { MapViewProps } from '../../../services';
 import { sizes, spacing } from '../../../theme';
-import { JourneyMap } from './JourneyMap';
 
-/** The height of the handle and the summary. */
-const COLLAPSED_SHEET_HEIGHT = 84;
-const INITIAL_SHEET_FRACTION = 0.68;
+const HANDLE_HEIGHT = 22;
+const ESTIMATED_HEADER_HEIGHT = 62;
 const BUTTON_AREA_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface JourneyMapLayoutProps extends PropsWithChildren {
-  journey: Journey;
+  renderMap: (padding: MapViewProps['padding']) => ReactNode;
+  /** Stays visible when the sheet is collapsed, above `bottomBanner`. */
+  header: ReactNode;
+  bottomBanner: ReactNode;
+  /** The part of the screen that the sheet covers at first. */
+  sheetFraction: number;
   onBack: () => void;
   onShare: () => void;
 }
 
-/** The route map with its buttons, under a sheet that holds `children`. */
+/** A map with its buttons, under a sheet that scrolls `children`. */
 export function JourneyMapLayout({
-  journey,
+  renderMap,
+  header,
+  bottomBanner,
+  sheetFraction,
   onBack,
   onShare,
   children,
 }: JourneyMapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const [height, setHeight] = useState(useSafeAreaFrame().height);
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const collapsedHeight = COLLAPSED_SHEET_HEIGHT + insets.bottom;
-  const initialHeight = Math.round(height * INITIAL_SHEET_FRACTION);
+  const bottomInset = Math.max(insets.bottom, bannerHeight);
+  const topInset = insets.top + BUTTON_AREA_HEIGHT;
+  // The snap points must ascend, also when the header is taller than the screen allows.
+  const maxInitialHeight = height - topInset - 1;
+  const collapsedHeight = Math.min(
+    Math.round(HANDLE_HEIGHT + headerHeight + bottomInset),
+    maxInitialHeight - 1,
+  );
+  const initialHeight = Math.max(
+    Math.round(height * sheetFraction),
+    collapsedHeight + 1,
+  );
+  const measuredHeader = (
+    <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+      {header}
+    </View>
+  );
 
   return (
     <View
       style={styles.screen}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
-      <JourneyMap
-        journeyId={journey.id}
-        legs={journey.legs}
-        topPadding={insets.top + spacing.lg}
-        bottomPadding={isCollapsed ? collapsedHeight : initialHeight}
-      />
+      {renderMap({
+        top: insets.top + spacing.lg,
+        bottom: isCollapsed ? collapsedHeight : initialHeight,
+      })}
       <MapBackButton onPress={onBack} />
       <IconButton
         icon={Share}
@@ -59,12 +88,25 @@ export function JourneyMapLayout({
       {height > 0 && (
         <MapSheet
           snapPoints={[collapsedHeight, initialHeight, '100%']}
-          topInset={insets.top + BUTTON_AREA_HEIGHT}
+          topInset={topInset}
           onChange={snapIndex => setIsCollapsed(snapIndex === 0)}
         >
-          {children}
+          {/* With large text, a fixed header would fill most of the sheet. */}
+          {!hasLargeText && measuredHeader}
+          <BottomSheetScrollView
+            contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}
+          >
+            {hasLargeText && measuredHeader}
+            {children}
+          </BottomSheetScrollView>
         </MapSheet>
       )}
+      <View
+        style={styles.bottomBanner}
+        onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+      >
+        {bottomBanner}
+      </View>
     </View>
   );
 }
@@ -72,4 +114,5 @@ export function JourneyMapLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   shareButton: { position: 'absolute', right: spacing.lg },
+  bottomBanner: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });

@@ -1,68 +1,68 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { isSameJourney } from '../../../domain/journeys/journey';
 import type { Journey } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';
-import type { ScreenProps } from '../../../types/navigation';
 
 /**
- * Returns a function that replaces `journey` in Saved and on the Journey detail
- * screen below this one, returns to that screen, and offers to undo it.
+ * Returns a function that replaces `journey` in Saved and on the topmost Journey
+ * detail screen, and confirms it with `message` and an undo.
  */
 export function useReplaceJourney(
-  navigation: ScreenProps<'Alternatives'>['navigation'],
+  journey: Journey,
   savedJourney: Journey | null,
-): (journey: Journey, replacement: Journey) => Promise<void> {
+): (replacement: Journey, message: string) => Promise<void> {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const savedJourneys = useUserData(state => state.savedJourneys);
   const { saveJourney, updateSavedJourney } = useUserDataActions();
 
-  return async function replaceJourney(journey, replacement) {
-    // A second tap can arrive during the closing transition.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    const detailRouteKey = navigation.getState().routes.at(-2)?.key;
-    const duplicate = savedJourneys.find(entry =>
-      isSameJourney(entry, replacement),
+  function listDetailRouteKeys(): string[] {
+    const routes = navigation.getState()?.routes ?? [];
+    return routes
+      .filter(({ name }) => name === 'JourneyDetail')
+      .map(({ key }) => key);
+  }
+
+  return async function replaceJourney(replacement, message) {
+    const [detailRouteKey] = listDetailRouteKeys().slice(-1);
+    const duplicate = savedJourneys.find(
+      entry => entry !== savedJourney && isSameJourney(entry, replacement),
     );
 
-    function showJourney(shownJourney: Journey): void {
-      // The toast outlives Journey detail, and a closed route takes no params.
+    async function applyJourney(nextJourney: Journey): Promise<boolean> {
       if (
-        navigation.getState().routes.some(({ key }) => key === detailRouteKey)
+        savedJourney &&
+        (await updateSavedJourney(savedJourney.id, () => nextJourney)) !==
+          'stored'
       ) {
+        return false;
+      }
+      const { id, savedAt } = savedJourney ?? nextJourney;
+      // The toast outlives Journey detail, and a closed route takes no params.
+      if (listDetailRouteKeys().includes(detailRouteKey)) {
         navigation.dispatch({
-          ...CommonActions.setParams({ journey: shownJourney }),
+          ...CommonActions.setParams({
+            journey: { ...nextJourney, id, savedAt },
+          }),
           source: detailRouteKey,
         });
       }
+      return true;
     }
 
     async function undoReplacement(): Promise<void> {
-      showJourney(journey);
-      if (savedJourney) {
-        await updateSavedJourney(savedJourney.id, () => savedJourney);
-      }
-      if (duplicate) {
+      if ((await applyJourney(journey)) && duplicate) {
         await saveJourney(duplicate);
       }
     }
 
-    showJourney(replacement);
-    navigation.goBack();
-
-    const result = savedJourney
-      ? await updateSavedJourney(savedJourney.id, () => replacement)
-      : 'stored';
-    if (result === 'stored') {
+    if (await applyJourney(replacement)) {
       showToast({
-        message: t('journeyDetail.alternatives.applied'),
+        message,
         action: { label: t('common.undo'), onPress: undoReplacement },
       });
-    } else {
-      showJourney(journey);
     }
   };
 }

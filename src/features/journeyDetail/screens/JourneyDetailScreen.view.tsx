@@ -1,59 +1,104 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DataAgeBanner } from '../../../components/states';
-import { Button } from '../../../components/ui';
+import type { LoadState } from '../../../data/hooks/useLoadState';
+import {
+  getJourneyPhase,
+  isJourneyActive,
+} from '../../../domain/journeys/guidance';
+import { getJourneyProgress } from '../../../domain/journeys/journeyProgress';
 import {
   getJourneyStatus,
+  isBlockingStatus,
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
-import type { Journey, TransitLeg } from '../../../domain/types';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import type { LoadState } from '../../../data/hooks/useLoadState';
-import { sizes } from '../../../theme';
+import {
+  findNextStep,
+  isStepReachable,
+} from '../../../domain/journeys/journeySteps';
+import type { Journey, Place, WalkingSpeed } from '../../../domain/types';
+import { spacing } from '../../../theme';
 import { JourneyDisruptions } from '../../disruptions';
 import { UpdateTime } from '../../journeys';
-import { JourneyGuidance } from '../components/JourneyGuidance';
+import { BlockedBanner } from '../components/BlockedBanner';
+import { InstructionBanner } from '../components/InstructionBanner';
+import {
+  JourneyActions,
+  type JourneyActionHandlers,
+} from '../components/JourneyActions';
+import { JourneyMap } from '../components/JourneyMap';
 import { JourneyMapLayout } from '../components/JourneyMapLayout';
 import { JourneySummary } from '../components/JourneySummary';
-import { JourneyTimeline } from '../components/timeline/JourneyTimeline';
-import { useStyles } from './JourneyDetailScreen.styles';
+import {
+  JourneyTimeline,
+  type TimelineHandlers,
+} from '../components/timeline/JourneyTimeline';
+import { useMapFraming } from '../hooks/useMapFraming';
 
-interface JourneyDetailScreenViewProps {
+const SHEET_FRACTIONS = { overview: 0.7, underWay: 0.58 };
+
+interface JourneyDetailScreenViewProps
+  extends TimelineHandlers, JourneyActionHandlers {
   journey: Journey;
   isSaved: boolean;
+  places: Place[];
+  walkingSpeed: WalkingSpeed;
   loadState: LoadState;
   now: number;
   onBack: () => void;
   onSave: () => void;
-  onRemove: () => void;
   onShare: () => void;
-  onPlanReturn: () => void;
-  onLegPress: (leg: TransitLeg) => void;
   onOpenAlternatives: () => void;
+  onConfirmTransfer: (legIndex: number) => void;
 }
 
 export function JourneyDetailScreenView({
   journey,
   isSaved,
+  places,
+  walkingSpeed,
   loadState,
   now,
   onBack,
   onSave,
-  onRemove,
   onShare,
-  onPlanReturn,
-  onLegPress,
   onOpenAlternatives,
+  onConfirmTransfer,
+  ...handlers
 }: JourneyDetailScreenViewProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const hasLargeText = useHasLargeText();
-  const status = getJourneyStatus(journey.legs, now);
+  const isActive = isJourneyActive(journey, now);
+  const isGuided = isSaved && isActive;
+  const isUnderWay = isSaved && getJourneyPhase(journey, now) === 'underWay';
+  const progress = useMemo(
+    () => (isUnderWay ? getJourneyProgress(journey, now) : null),
+    [isUnderWay, journey, now],
+  );
+  const framing = useMapFraming(journey, progress);
+  const status = getJourneyStatus(journey.legs, now, walkingSpeed);
+  const isBlocked = status !== null && isBlockingStatus(status);
+  const step = findNextStep(journey, now);
+
+  // Under way, the steps before a blocked leg still have to be taken.
+  const instruction = step &&
+    (isBlocked ? isUnderWay : isGuided) &&
+    isStepReachable(journey, step) && (
+      <InstructionBanner
+        journey={journey}
+        step={step}
+        walkingSpeed={walkingSpeed}
+        now={now}
+      />
+    );
+  const warning = isBlocked && (
+    <BlockedBanner
+      journey={journey}
+      status={status}
+      now={now}
+      onOpenAlternatives={onOpenAlternatives}
+      onConfirmTransfer={onConfirmTransfer}
+    />
+  );
+  const headerBanner = instruction || (isGuided && warning);
   const summary = (
     <JourneySummary
       journey={journey}
@@ -65,51 +110,68 @@ export function JourneyDetailScreenView({
   );
 
   return (
-    <>
-      <JourneyMapLayout journey={journey} onBack={onBack} onShare={onShare}>
-        {/* With large text, a fixed summary would fill most of the sheet. */}
-        {!hasLargeText && summary}
-        <BottomSheetScrollView
-          contentContainerStyle={{
-            paddingBottom: insets.bottom + sizes.touchTarget,
-          }}
-        >
-          {hasLargeText && summary}
-          <View style={styles.alerts}>
-            <JourneyGuidance
-              journey={journey}
-              status={status}
-              isSaved={isSaved}
-              now={now}
-              onOpenAlternatives={onOpenAlternatives}
-            />
-            <JourneyDisruptions journey={journey} />
-          </View>
-          <JourneyTimeline
-            key={journey.id}
-            journey={journey}
-            now={now}
-            onLegPress={onLegPress}
-          />
-          <View style={styles.footer}>
-            <Button
-              variant="secondary"
-              icon={Undo2}
-              label={t('journeyDetail.planReturn')}
-              onPress={onPlanReturn}
-            />
-            {isSaved && (
-              <Button
-                variant="text"
-                label={t('journeyDetail.remove')}
-                onPress={onRemove}
-              />
-            )}
-            <UpdateTime dataState={loadState} now={now} />
-          </View>
-        </BottomSheetScrollView>
-      </JourneyMapLayout>
-      <DataAgeBanner loadState={loadState} position="overlay" />
-    </>
+    <JourneyMapLayout
+      renderMap={padding => (
+        <JourneyMap
+          legs={journey.legs}
+          framing={framing}
+          passedLegCount={progress?.legIndex ?? 0}
+          hasDevicePosition={isActive}
+          padding={padding}
+        />
+      )}
+      header={
+        headerBanner ? (
+          <View style={styles.header}>{headerBanner}</View>
+        ) : (
+          summary
+        )
+      }
+      bottomBanner={<DataAgeBanner loadState={loadState} />}
+      sheetFraction={
+        SHEET_FRACTIONS[isUnderWay && !isBlocked ? 'underWay' : 'overview']
+      }
+      onBack={onBack}
+      onShare={onShare}
+    >
+      {headerBanner && !isUnderWay && summary}
+      <View style={styles.alerts}>
+        {warning !== headerBanner && warning}
+        <JourneyDisruptions journey={journey} />
+      </View>
+      <JourneyTimeline
+        {...handlers}
+        journey={journey}
+        progress={progress}
+        places={places}
+        walkingSpeed={walkingSpeed}
+        now={now}
+        selectedLegIndex={framing.focus?.startIndex}
+        onSelectLeg={framing.selectTarget}
+      />
+      <View style={styles.footer}>
+        <JourneyActions
+          {...handlers}
+          isSaved={isSaved}
+          isGuided={isGuided}
+          isBlocked={isBlocked}
+        />
+        <UpdateTime dataState={loadState} now={now} />
+      </View>
+    </JourneyMapLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  alerts: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs + 2,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+});

@@ -3,6 +3,10 @@ import {
   createStaySeatedJourney,
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
+import {
+  deviateVehicle,
+  VEHICLE_INDEXES,
+} from '../../../../dev/scenarios/underWayData';
 import { createIsoTime } from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
@@ -61,4 +65,27 @@ test('pressing the card opens the journey', async () => {
   await runSteps([{ press: CARD_LABEL }]);
 
   expect(await screen.findByText('10:03 – 11:02')).toBeOnTheScreen();
+});
+
+test('the platform change of a later train names that train and its station', async () => {
+  await renderApp({
+    userData: { savedJourneys: [imminent] },
+    clockStartTime: createIsoTime('10:10'),
+  });
+
+  expect(
+    screen.getByText('Intercity in Amsterdam Centraal: spoor 5b (was 4)'),
+  ).toBeOnTheScreen();
+});
+
+test('a delayed journey leads although its stored arrival passed while the app was closed', async () => {
+  await renderApp({
+    userData: { savedJourneys: [imminent, SAMPLE_JOURNEYS.tightTransfer] },
+    clockStartTime: createIsoTime('11:10'),
+    configure: deviateVehicle(VEHICLE_INDEXES.bus, { delayMinutes: 20 }),
+  });
+
+  expect(screen.getByLabelText(CARD_LABEL)).toHaveAccessibleName(
+    /^Nu onderweg.*aankomst 11:22$/,
+  );
 });

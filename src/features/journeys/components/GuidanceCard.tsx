@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps } from 'react-native';
 import {
   Tag,
+  TagList,
   Text,
   TouchableCard,
   type TagProps,
@@ -15,14 +16,15 @@ import {
 } from '../../../domain/journeys/journeyStatus';
 import { findNextStep } from '../../../domain/journeys/journeySteps';
 import type { Journey, Place } from '../../../domain/types';
-import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
-import { formatClockTime } from '../../../i18n/formatTime';
 import {
   describeBlockingStatus,
   describeInstruction,
+  listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
 import { formatEndName } from '../../../i18n/formatJourney';
-import { createStatusTag } from '../../../i18n/formatJourneyStatus';
+import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
+import { formatClockTime } from '../../../i18n/formatTime';
+import { selectTravelOptions, useUserData } from '../../../store';
 import { CardRow } from './CardRow';
 import { LegBar } from './LegBar';
 
@@ -30,12 +32,12 @@ export interface GuidanceCardProps extends AccessibilityProps {
   journey: Journey;
   places: Place[];
   now: number;
-  /** Shown when the journey has no status of its own. */
+  /** Shown after the warnings of the journey itself. */
   fallbackTag: TagProps | null;
   onPress: () => void;
 }
 
-/** The next step of a journey that is under way or imminent. */
+/** The next step of a journey that is under way or imminent, or what blocks it. */
 export function GuidanceCard({
   journey,
   places,
@@ -44,24 +46,26 @@ export function GuidanceCard({
   ...touchableProps
 }: GuidanceCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const step = findNextStep(journey, now);
-  if (step === null) {
+  const { walkingSpeed } = useUserData(selectTravelOptions);
+  const status = getJourneyStatus(journey.legs, now, walkingSpeed);
+  const isBlocked = status !== null && isBlockingStatus(status);
+  const step = isBlocked ? null : findNextStep(journey, now);
+  const text = isBlocked
+    ? describeBlockingStatus(status)
+    : step && describeInstruction(step, now);
+  if (text === null) {
     return null;
   }
 
-  const status = getJourneyStatus(journey.legs, now);
-  const isBlocked = status !== null && isBlockingStatus(status);
-  const { title, caption } = isBlocked
-    ? describeBlockingStatus(status)
-    : describeInstruction(step, now);
-  const isStatusInTitle =
-    status?.kind === 'platformChange' && status.leg === step.leg;
-  const statusTag = status && !isStatusInTitle ? createStatusTag(status) : null;
-  const tag = isBlocked ? null : (statusTag ?? fallbackTag);
-  const phase =
+  const warnings = step
+    ? listInstructionWarnings(journey, step, walkingSpeed, now)
+    : [];
+  const tags = fallbackTag ? [...warnings, fallbackTag] : warnings;
+  const phase = t(
     getJourneyPhase(journey, now) === 'underWay'
-      ? t('guidance.underWay')
-      : t('guidance.imminent');
+      ? 'guidance.underWay'
+      : 'guidance.imminent',
+  );
   const destinationParts = [
     formatEndName(journey, 'to', places),
     !isBlocked &&
@@ -76,9 +80,9 @@ export function GuidanceCard({
       isHighlighted
       accessibilityLabel={joinSpokenParts([
         phase,
-        title,
-        caption,
-        tag?.label,
+        text.title,
+        text.caption,
+        ...tags.map(({ label }) => label),
         ...destinationParts,
       ])}
     >
@@ -90,10 +94,10 @@ export function GuidanceCard({
       </CardRow>
       <View>
         <Text variant="headline" color={isBlocked ? 'danger' : 'text'}>
-          {title}
+          {text.title}
         </Text>
         <Text variant="caption" color="captionText">
-          {caption}
+          {text.caption}
         </Text>
       </View>
       <LegBar legs={journey.legs} />
@@ -102,11 +106,7 @@ export function GuidanceCard({
           {t('guidance.showAlternatives')}
         </Text>
       )}
-      {tag && (
-        <CardRow>
-          <Tag {...tag} />
-        </CardRow>
-      )}
+      <TagList tags={tags} />
     </TouchableCard>
   );
 }

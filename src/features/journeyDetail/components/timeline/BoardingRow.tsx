@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineBadge } from '../../../../components/transit';
-import { Icon, Text, Touchable } from '../../../../components/ui';
+import { Icon, TagList, Text, Touchable } from '../../../../components/ui';
 import type { TransitLeg } from '../../../../domain/types';
+import { createConditionTags } from '../../../../i18n/describeGuidance';
+import {
+  formatDirection,
+  formatLineDirection,
+} from '../../../../i18n/formatLeg';
 import { joinSpokenParts } from '../../../../i18n/formatText';
 import { spacing } from '../../../../theme';
-import { formatDirection, formatLineDirection } from '../../formatLeg';
 import { formatSpokenStop, StopRowContent, type StopRowProps } from './StopRow';
 
 /** With less space beside the badge, the direction moves below it. */
@@ -15,26 +19,26 @@ const MIN_DIRECTION_WIDTH = 120;
 
 interface BoardingRowProps extends StopRowProps {
   leg: TransitLeg;
-  isLegPassed: boolean;
   onPress: () => void;
 }
 
 /** The first stop of a leg with its line, as one control. */
 export function BoardingRow({
   leg,
-  isLegPassed,
   onPress,
   ...stop
 }: BoardingRowProps): ReactElement {
   const { t } = useTranslation();
   const flexBasis = MIN_DIRECTION_WIDTH * useWindowDimensions().fontScale;
   const isTrain = leg.mode === 'train';
+  const conditions = createConditionTags(leg);
   return (
     <Touchable
       accessibilityLabel={joinSpokenParts([
         leg.isStaySeated && t('transit.staySeated'),
         formatLineDirection(leg),
         formatSpokenStop(stop),
+        ...conditions.map(({ label }) => label),
       ])}
       accessibilityHint={t(
         `journeyDetail.timeline.${isTrain ? 'tripHint' : 'mapHint'}`,
@@ -53,18 +57,19 @@ export function BoardingRow({
               mode={leg.mode}
               line={leg.line}
               lineColor={leg.lineColor}
-              isMuted={leg.cancelled || isLegPassed}
+              isMuted={leg.cancelled || stop.isPassed}
             />
             <Text
               variant="label"
               weight="medium"
               style={[styles.direction, { flexBasis }]}
             >
-              {isTrain ? formatLineDirection(leg) : formatDirection(leg)}
+              {formatDirection(leg)}
             </Text>
           </View>
           <Icon icon={ChevronRight} color="captionText" />
         </View>
+        <TagList tags={conditions} style={styles.conditions} />
       </StopRowContent>
     </Touchable>
   );
@@ -75,9 +80,9 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: spacing.sm,
-    marginBottom: -spacing.xs,
+    marginTop: spacing.xs + 2,
   },
+  conditions: { marginTop: spacing.sm },
   lineName: {
     flex: 1,
     flexDirection: 'row',

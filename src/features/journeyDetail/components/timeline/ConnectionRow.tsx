@@ -1,67 +1,142 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Footprints from 'lucide-react-native/icons/footprints';
+import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Tag, Text } from '../../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { STREET_MODE_ICONS, TimelineRow } from '../../../../components/transit';
+import { Icon, TagList, Text, Touchable } from '../../../../components/ui';
 import type { Transfer } from '../../../../domain/journeys/transfers';
 import type { StreetLeg } from '../../../../domain/types';
+import { createTransferTag } from '../../../../i18n/formatJourneyStatus';
+import {
+  formatLegEndName,
+  formatStreetLegParts,
+  formatTransfer,
+} from '../../../../i18n/formatLeg';
 import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
 import { formatDistance } from '../../../../i18n/formatTransit';
-import { spacing, useTheme } from '../../../../theme';
-import { createTransferTag } from '../../../../i18n/formatJourneyStatus';
-import { formatWalkDuration } from '../../formatLeg';
+import { i18n } from '../../../../i18n/i18n';
+import { sizes, spacing, useTheme } from '../../../../theme';
 import { getWalkStroke } from './getLegStroke';
-import { SegmentRow } from './SegmentRow';
+
+const COLLAPSED_STREET_COUNT = 2;
 
 interface ConnectionRowProps {
   /** Null for a transfer at one stop. */
-  walk: StreetLeg | null;
+  leg: StreetLeg | null;
   transfer: Transfer | null;
-  isCurrent: boolean;
+  /** Lists every street. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onOpenDirections: (leg: StreetLeg) => void;
 }
 
-/** A walk, a transfer, or both. */
+function listCaptionParts(
+  leg: StreetLeg | null,
+  transfer: Transfer | null,
+): string[] {
+  if (transfer && transfer.risk !== 'missed') {
+    const distance =
+      transfer.walkMeters > 0 ? [formatDistance(transfer.walkMeters)] : [];
+    return [formatTransfer(transfer), ...distance];
+  }
+  return leg
+    ? formatStreetLegParts(leg)
+    : [i18n.t('journeyDetail.timeline.transfer')];
+}
+
+function formatStreetNames(streetNames: string[], maxCount: number): string {
+  const names = streetNames.slice(0, maxCount).join(', ');
+  const streetCount = streetNames.length - maxCount;
+  return streetCount > 0
+    ? i18n.t('journeyDetail.timeline.moreStreets', { names, streetCount })
+    : i18n.t('journeyDetail.timeline.streets', { names });
+}
+
+/** A walk or a bike ride, a transfer, or both. */
 export function ConnectionRow({
-  walk,
+  leg,
   transfer,
-  isCurrent,
+  isSelected,
+  onPress,
+  onOpenDirections,
 }: ConnectionRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const tag =
-    transfer && transfer.risk !== 'safe' ? createTransferTag(transfer) : null;
-  const captionParts = walk
-    ? [
-        formatWalkDuration(walk),
-        walk.walkMeters !== null && formatDistance(walk.walkMeters),
-      ]
-    : [t('journeyDetail.timeline.transfer')];
+  const captionParts = listCaptionParts(leg, transfer);
+  const tags =
+    transfer && transfer.risk !== 'safe' ? [createTransferTag(transfer)] : [];
+  const streets = leg?.streetNames.length
+    ? formatStreetNames(
+        leg.streetNames,
+        isSelected ? Infinity : COLLAPSED_STREET_COUNT,
+      )
+    : null;
 
   return (
-    <View
-      accessible
-      accessibilityLabel={joinSpokenParts([
-        isCurrent && t('time.now'),
-        ...captionParts,
-        tag?.label,
-      ])}
-    >
-      <SegmentRow
-        stroke={getWalkStroke(colors)}
-        isCurrent={isCurrent}
-        verticalPadding={spacing.sm}
-      >
-        <Icon
-          icon={walk ? Footprints : ArrowRightLeft}
-          size="sm"
-          color="captionText"
-        />
-        <Text variant="caption" color="captionText">
-          {joinCaptionParts(captionParts)}
-        </Text>
-        {tag && <Tag {...tag} />}
-      </SegmentRow>
-    </View>
+    <TimelineRow strokeBelow={getWalkStroke(colors)} verticalPadding={0}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityLabel={joinSpokenParts([
+            ...captionParts,
+            streets,
+            tags.at(0)?.label,
+          ])}
+          accessibilityHint={t('journeyDetail.timeline.stepHint')}
+          onPress={onPress}
+          style={styles.summary}
+        >
+          <Icon
+            icon={leg ? STREET_MODE_ICONS[leg.mode] : ArrowRightLeft}
+            size="sm"
+            color="captionText"
+          />
+          <View style={styles.texts}>
+            <Text variant="caption" color="secondaryText">
+              {joinCaptionParts(captionParts)}
+            </Text>
+            {streets && (
+              <Text variant="caption" weight="regular" color="captionText">
+                {streets}
+              </Text>
+            )}
+            <TagList tags={tags} style={styles.tags} />
+          </View>
+        </Touchable>
+        {leg && (
+          <Touchable
+            accessibilityLabel={t('journeyDetail.timeline.openDirections', {
+              name: formatLegEndName(leg, 'to'),
+            })}
+            onPress={() => onOpenDirections(leg)}
+            style={styles.directionsButton}
+          >
+            <Icon icon={MapIcon} color="primaryText" />
+          </Touchable>
+        )}
+      </View>
+    </TimelineRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flex: 1 },
+  tags: { marginTop: spacing.xs },
+  directionsButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.md - 2,
+  },
+});

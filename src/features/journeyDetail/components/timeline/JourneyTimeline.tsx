@@ -1,133 +1,196 @@
-import { Fragment, type ReactElement } from 'react';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { RailStroke } from '../../../../components/transit';
-import { getJourneyPhase } from '../../../../domain/journeys/guidance';
-import {
-  isJourneyFeasible,
-  isLegContinued,
-} from '../../../../domain/journeys/journeyStatus';
+import { StyleSheet, View } from 'react-native';
+import { getAvailableFallbacks } from '../../../../domain/journeys/fallbacks';
+import type { JourneyProgress } from '../../../../domain/journeys/journeyProgress';
+import { isLegContinued } from '../../../../domain/journeys/journeyStatus';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
+  isStreetLeg,
   isTransitLeg,
 } from '../../../../domain/journeys/leg';
 import { getTransfer } from '../../../../domain/journeys/transfers';
-import type { Journey, TransitLeg, StreetLeg } from '../../../../domain/types';
-import { useTheme } from '../../../../theme';
+import { formatIsoTime } from '../../../../domain/time/time';
+import type {
+  Fallback,
+  Journey,
+  Place,
+  StreetLeg,
+  TransitLeg,
+  WalkingSpeed,
+} from '../../../../domain/types';
+import { formatEndName } from '../../../../i18n/formatJourney';
+import { formatLegEndName } from '../../../../i18n/formatLeg';
+import { spacing, useTheme } from '../../../../theme';
+import { getStepFocus } from '../../journeyMapModel';
 import { ConnectionRow } from './ConnectionRow';
+import { DisclosureRow } from './DisclosureRow';
+import { FallbackRow } from './FallbackRow';
 import { getLegStroke, getWalkStroke } from './getLegStroke';
 import { StopRow } from './StopRow';
 import { TransitLegRows } from './TransitLegRows';
 
-interface JourneyTimelineProps {
+export interface TimelineHandlers {
+  onOpenLeg: (leg: TransitLeg) => void;
+  onOpenDirections: (leg: StreetLeg) => void;
+  onTakeFallback: (legIndex: number, fallback: Fallback) => void;
+}
+
+interface JourneyTimelineProps extends TimelineHandlers {
   journey: Journey;
+  /** Null unless the traveller is under way. */
+  progress: JourneyProgress | null;
+  places: Place[];
+  walkingSpeed: WalkingSpeed;
   now: number;
-  onLegPress: (leg: TransitLeg) => void;
+  selectedLegIndex: number | undefined;
+  onSelectLeg: (legIndex: number) => void;
 }
 
 export function JourneyTimeline({
   journey,
+  progress,
+  places,
+  walkingSpeed,
   now,
-  onLegPress,
+  selectedLegIndex,
+  onSelectLeg,
+  onOpenLeg,
+  onOpenDirections,
+  onTakeFallback,
 }: JourneyTimelineProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [hasEarlierSteps, setHasEarlierSteps] = useState(false);
   const { legs } = journey;
   const walkStroke = getWalkStroke(colors);
-  // The rows before progressTime are drawn as passed.
-  const progressTime =
-    getJourneyPhase(journey, now) === 'underWay' && isJourneyFeasible(legs)
-      ? now
-      : 0;
+  const fallbacks = getAvailableFallbacks(journey, now);
+  const currentIndex = progress?.legIndex ?? 0;
+  const earlierLegCount = progress
+    ? getStepFocus(legs, progress).startIndex
+    : 0;
+  const firstIndex = hasEarlierSteps ? 0 : earlierLegCount;
 
   /** A saved journey can be opened far from where it was planned. */
-  function formatEndName(name: string, neutralName: string): string {
-    const isFormerLocation =
-      journey.savedAt !== null && name === t('common.currentLocation');
-    return isFormerLocation ? neutralName : name;
+  function formatName(leg: StreetLeg, end: 'from' | 'to'): string {
+    if (
+      leg === legs.at(end === 'from' ? 0 : -1) &&
+      journey[end].type !== 'gps'
+    ) {
+      return formatEndName(journey, end, places);
+    }
+    return journey.savedAt ? formatLegEndName(leg, end) : leg[`${end}Name`];
   }
 
-  function renderConnection(
-    index: number,
-    walk: StreetLeg | null,
-  ): ReactElement {
-    const leg = legs[index];
+  function renderStreetLeg(leg: StreetLeg, index: number): ReactElement {
     const nextLeg = legs.at(index + 1);
-    const startTime = walk ? getLegDepartureTime(walk) : getLegArrivalTime(leg);
-    const endTime = nextLeg ? getLegDepartureTime(nextLeg) : Infinity;
-    return (
-      <ConnectionRow
-        walk={walk}
-        transfer={getTransfer(legs, index + 1)}
-        isCurrent={progressTime >= startTime && progressTime < endTime}
-      />
-    );
-  }
-
-  function renderWalkLeg(leg: StreetLeg, index: number): ReactElement {
     return (
       <>
         {index === 0 && (
           <StopRow
-            name={formatEndName(leg.fromName, t('common.unnamedOrigin'))}
-            plannedTime={leg.depPlanned}
-            expectedTime={leg.depExpected}
-            isPassed={progressTime >= getLegDepartureTime(leg)}
+            name={formatName(leg, 'from')}
+            plannedTime={formatIsoTime(getLegDepartureTime(leg))}
+            expectedTime={null}
+            isPassed={progress !== null}
             nodeColor={colors.inactive}
             strokeBelow={walkStroke}
           />
         )}
-        {renderConnection(index, leg)}
-        {index === legs.length - 1 && (
+        <ConnectionRow
+          leg={leg}
+          transfer={getTransfer(legs, index + 1, walkingSpeed)}
+          isSelected={index === selectedLegIndex}
+          onPress={() => onSelectLeg(index)}
+          onOpenDirections={onOpenDirections}
+        />
+        {(!nextLeg || isStreetLeg(nextLeg)) && (
           <StopRow
-            name={formatEndName(leg.toName, t('common.unnamedDestination'))}
-            plannedTime={leg.arrPlanned}
-            expectedTime={leg.arrExpected}
-            isPassed={false}
-            nodeColor={colors.text}
+            name={formatName(leg, 'to')}
+            plannedTime={formatIsoTime(getLegArrivalTime(leg))}
+            expectedTime={null}
+            isPassed={index < currentIndex}
+            nodeColor={nextLeg ? colors.inactive : colors.text}
             strokeAbove={walkStroke}
+            strokeBelow={nextLeg && walkStroke}
           />
         )}
       </>
     );
   }
 
-  function getApproachStroke(leg: TransitLeg, index: number): RailStroke {
-    const hasDeparted = progressTime >= getLegDepartureTime(leg);
-    return leg.isStaySeated
-      ? getLegStroke(legs[index - 1], hasDeparted, colors)
-      : walkStroke;
-  }
-
   function renderTransitLeg(leg: TransitLeg, index: number): ReactElement {
     const nextLeg = legs.at(index + 1);
     const isContinued = isLegContinued(legs, index);
-    const hasDirectTransfer = nextLeg && isTransitLeg(nextLeg) && !isContinued;
+    const isOnBoard =
+      index === currentIndex && progress?.isOnBoard && !hasEarlierSteps;
+    const state = index < currentIndex ? 'passed' : 'ahead';
+    const approachStroke = leg.isStaySeated
+      ? getLegStroke(legs[index - 1], index <= currentIndex, colors)
+      : walkStroke;
+    const fallback = fallbacks.get(index);
     return (
       <>
         <TransitLegRows
           leg={leg}
-          progressTime={progressTime}
+          state={isOnBoard ? 'onBoard' : state}
+          now={now}
           isContinued={isContinued}
-          strokeAbove={index > 0 ? getApproachStroke(leg, index) : undefined}
+          strokeAbove={index > firstIndex ? approachStroke : undefined}
           strokeBelow={nextLeg && walkStroke}
-          onPress={() => onLegPress(leg)}
-        />
-        {hasDirectTransfer && renderConnection(index, null)}
+          onOpen={() => onOpenLeg(leg)}
+          onSelect={() => onSelectLeg(index)}
+        >
+          {fallback && (
+            <FallbackRow
+              leg={leg}
+              fallback={fallback}
+              onPress={() => onTakeFallback(index, fallback)}
+            />
+          )}
+        </TransitLegRows>
+        {nextLeg && isTransitLeg(nextLeg) && !isContinued && (
+          <ConnectionRow
+            leg={null}
+            transfer={getTransfer(legs, index + 1, walkingSpeed)}
+            onPress={() => onSelectLeg(index + 1)}
+            onOpenDirections={onOpenDirections}
+          />
+        )}
       </>
     );
   }
 
   return (
     <View>
-      {legs.map((leg, index) => (
-        <Fragment key={index}>
-          {isTransitLeg(leg)
-            ? renderTransitLeg(leg, index)
-            : renderWalkLeg(leg, index)}
-        </Fragment>
-      ))}
+      {(earlierLegCount > 0 || progress?.isOnBoard) && (
+        <DisclosureRow
+          icon={CircleCheck}
+          captionParts={[
+            t('journeyDetail.timeline.earlierSteps', {
+              count: earlierLegCount,
+            }),
+          ]}
+          isExpanded={hasEarlierSteps}
+          onPress={() => setHasEarlierSteps(!hasEarlierSteps)}
+          style={styles.earlierSteps}
+        />
+      )}
+      {legs.map(
+        (leg, index) =>
+          index >= firstIndex && (
+            <Fragment key={index}>
+              {isTransitLeg(leg)
+                ? renderTransitLeg(leg, index)
+                : renderStreetLeg(leg, index)}
+            </Fragment>
+          ),
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  earlierSteps: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
+});

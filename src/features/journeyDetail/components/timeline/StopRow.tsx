@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   PlatformTag,
@@ -6,7 +7,7 @@ import {
   TimelineTime,
   type RailStroke,
 } from '../../../../components/transit';
-import { Tag, Text } from '../../../../components/ui';
+import { Tag, Text, Touchable, type TagProps } from '../../../../components/ui';
 import { joinSpokenParts } from '../../../../i18n/formatText';
 import {
   formatPlatform,
@@ -22,6 +23,7 @@ export interface StopRowProps extends PropsWithChildren {
   platform?: PlatformFields;
   /** Why the vehicle does not call here. */
   cancellationText?: string | null;
+  tag?: TagProps;
   isPassed: boolean;
   isIntermediate?: boolean;
   nodeColor: string;
@@ -35,6 +37,7 @@ export function formatSpokenStop(stop: StopRowProps): string {
     stop.name,
     formatSpokenTime(stop.plannedTime, stop.expectedTime),
     stop.cancellationText ?? (stop.platform && formatPlatform(stop.platform)),
+    stop.tag?.label,
   ]);
 }
 
@@ -45,6 +48,7 @@ export function StopRowContent({
   expectedTime,
   platform,
   cancellationText,
+  tag,
   isPassed,
   isIntermediate,
   nodeColor,
@@ -73,21 +77,40 @@ export function StopRowContent({
         >
           {name}
         </Text>
-        {cancellationText ? (
-          <Tag label={cancellationText} severity="danger" />
-        ) : (
-          platform && <PlatformTag {...platform} />
-        )}
+        <View style={styles.tags}>
+          {tag && <Tag {...tag} />}
+          {cancellationText ? (
+            <Tag label={cancellationText} severity="danger" />
+          ) : (
+            platform && <PlatformTag {...platform} />
+          )}
+        </View>
       </View>
       {children}
     </TimelineRow>
   );
 }
 
-export function StopRow(stop: StopRowProps): ReactElement {
-  return (
-    <View accessible accessibilityLabel={formatSpokenStop(stop)}>
-      <StopRowContent {...stop} />
+/** `onPress` shows the stop's leg on the map. */
+export function StopRow({
+  onPress,
+  ...stop
+}: StopRowProps & { onPress?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const label = formatSpokenStop(stop);
+  const content = <StopRowContent {...stop} />;
+  return onPress ? (
+    <Touchable
+      accessibilityLabel={label}
+      accessibilityHint={t('journeyDetail.timeline.stepHint')}
+      hitSlop={spacing.sm + 1}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible accessibilityLabel={label}>
+      {content}
     </View>
   );
 }
@@ -100,5 +123,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
     rowGap: 2,
+  },
+  tags: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
   },
 });

@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent } from 'react';
+import {
+  addFallbacks,
+  listComingBoardings,
+  shouldPlanFallback,
+} from '../../domain/journeys/fallbacks';
+import type { Journey } from '../../domain/types';
+import {
+  selectTravelOptions,
+  useUserData,
+  useUserDataActions,
+} from '../../store';
+import { getCachedResponse } from '../providerQuery';
+import { createFallbackQuery } from '../recovery/fallbackQuery';
+import { useDataLayer } from './DataLayerContext';
+import { useLiveJourneys } from './useLiveJourneys';
+import { useProviderQueries } from './useProviderQuery';
+
+/** Returns `journey` with a fallback for each coming boarding, and stores them under `savedId`. */
+export function useFallbacks(
+  journey: Journey,
+  savedId: string | null,
+  now: number,
+): Journey {
+  const dataLayer = useDataLayer();
+  const options = useUserData(selectTravelOptions);
+  const { storeFallbacks } = useUserDataActions();
+  const boardings = listComingBoardings(journey, now);
+  const queries = boardings.map(boarding =>
+    createFallbackQuery(dataLayer, journey, boarding, options),
+  );
+  const fallbacks = queries.flatMap(
+    query => getCachedResponse(dataLayer, query)?.value ?? [],
+  );
+  const [liveJourney] = useLiveJourneys([addFallbacks(journey, fallbacks)]);
+
+  useProviderQueries(
+    queries.map((query, index) => ({
+      ...query,
+      isEnabled: shouldPlanFallback(liveJourney, boardings[index], now),
+      isAbortable: savedId === null,
+    })),
+  );
+
+  const storeResponses = useEffectEvent((journeyId: string) =>
+    storeFallbacks(journeyId, fallbacks),
+  );
+  const responseKey = fallbacks.map(({ plannedAt }) => plannedAt).join();
+  useEffect(() => {
+    if (savedId !== null && responseKey !== '') {
+      void storeResponses(savedId);
+    }
+  }, [savedId, responseKey]);
+
+  return liveJourney;
+}

@@ -1,0 +1,180 @@
+import { getBounds } from 'geolib';
+import type { JourneyProgress } from '../../domain/journeys/journeyProgress';
+import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
+import {
+  calculateDistanceMeters,
+  getRouteCoordinates,
+} from '../../domain/places/geometry';
+import type { Coordinates, Leg } from '../../domain/types';
+import { formatLegEndName } from '../../i18n/formatLeg';
+import type { MapMarker, MapMarkerSymbol, MapPolyline } from '../../services';
+import { getLineColor, getVisibleStrokeColor, type Colors } from '../../theme';
+
+/** Two labels on one side overlap within this part of the framed area's diagonal. */
+const LABEL_OVERLAP_FRACTION = 0.45;
+
+/** The legs from `startIndex` up to `endIndex`. Without a leg, it is the start of `legs[startIndex]`. */
+export interface MapFocus {
+  startIndex: number;
+  endIndex: number;
+}
+
+interface JourneyMapModel {
+  framedCoordinates: Coordinates[];
+  polylines: MapPolyline[];
+  markers: MapMarker[];
+}
+
+type Label = Pick<
+  MapMarkerSymbol,
+  'label' | 'isLabelBelow' | 'isLabelProminent'
+>;
+
+/** A traveller who waits for a vehicle needs the way to its stop, not its route. */
+export function getStepFocus(
+  legs: Leg[],
+  { legIndex, isOnBoard }: JourneyProgress,
+): MapFocus {
+  if (isOnBoard || isStreetLeg(legs[legIndex])) {
+    return { startIndex: legIndex, endIndex: legIndex + 1 };
+  }
+  const hasApproach = legIndex > 0 && isStreetLeg(legs[legIndex - 1]);
+  return {
+    startIndex: hasApproach ? legIndex - 1 : legIndex,
+    endIndex: legIndex,
+  };
+}
+
+/** Returns the start of `legs[index]`; after the last leg, the destination. */
+function getJunction(
+  legs: Leg[],
+  index: number,
+): { name: string; coordinates: Coordinates } {
+  const leg = legs[Math.min(index, legs.length - 1)];
+  const end = index < legs.length ? 'from' : 'to';
+  return { name: formatLegEndName(leg, end), coordinates: leg[end] };
+}
+
+/** Labels junctions on the side away from the route. One that would cover an earlier label is omitted. */
+function createLabels(
+  legs: Leg[],
+  focus: MapFocus | null,
+  framedCoordinates: Coordinates[],
+): Map<number, Label> {
+  const { minLat, minLng, maxLat, maxLng } = getBounds(framedCoordinates);
+  const overlapMeters =
+    LABEL_OVERLAP_FRACTION *
+    calculateDistanceMeters(
+      { lat: minLat, lon: minLng },
+      { lat: maxLat, lon: maxLng },
+    );
+  const indexes = focus
+    ? new Set([focus.endIndex, focus.startIndex])
+    : legs.flatMap((leg, index) =>
+        isTransitLeg(leg) && !leg.isStaySeated ? index : [],
+      );
+  const labels = new Map<number, Label>();
+  const labelledPoints = {
+    above: [] as Coordinates[],
+    below: [] as Coordinates[],
+  };
+
+  for (const index of indexes) {
+    const { name, coordinates } = getJunction(legs, index);
+    const sides =
+      coordinates.lat < (minLat + maxLat) / 2
+        ? (['below', 'above'] as const)
+        : (['above', 'below'] as const);
+    const side = sides.find(candidate =>
+      labelledPoints[candidate].every(
+        point => calculateDistanceMeters(point, coordinates) > overlapMeters,
+      ),
+    );
+    if (side) {
+      labelledPoints[side].push(coordinates);
+      labels.set(index, {
+        label: name,
+        isLabelBelow: side === 'below',
+        isLabelProminent: index === focus?.endIndex,
+      });
+    }
+  }
+  return labels;
+}
+
+/** Without `focus` the map shows the whole journey. The first `passedLegCount` legs are grey. */
+export function buildJourneyMapModel(
+  legs: Leg[],
+  focus: MapFocus | null,
+  passedLegCount: number,
+  colors: Colors,
+): JourneyMapModel {
+  const polylines = legs.map((leg, index) => ({
+    id: `leg-${index}`,
+    coordinates: getRouteCoordinates(leg.geometry, [
+      leg.from,
+      ...(isTransitLeg(leg) ? leg.stops.map(stop => stop.coordinates) : []),
+      leg.to,
+    ]),
+    color:
+      isTransitLeg(leg) && !leg.cancelled && index >= passedLegCount
+        ? getVisibleStrokeColor(getLineColor(leg), colors)
+        : colors.captionText,
+    isDotted: isStreetLeg(leg),
+  }));
+  const { startIndex = 0, endIndex = legs.length } = focus ?? {};
+  const framedCoordinates = [
+    getJunction(legs, endIndex).coordinates,
+    ...polylines
+      .slice(startIndex, endIndex)
+      .flatMap(({ coordinates }) => coordinates),
+  ];
+  const labels = createLabels(legs, focus, framedCoordinates);
+
+  function createJunctionMarker(
+    index: number,
+    symbol: MapMarkerSymbol,
+  ): MapMarker {
+    const { name, coordinates } = getJunction(legs, index);
+    return {
+      id: `junction-${index}`,
+      coordinates,
+      symbol: { ...symbol, ...labels.get(index) },
+      accessibilityLabel: name,
+    };
+  }
+
+  const junctionMarkers = legs.map((leg, index) => {
+    const { color } =
+      polylines[isStreetLeg(leg) ? Math.max(0, index - 1) : index];
+    return createJunctionMarker(index, { kind: 'routeStop', color });
+  });
+  const focusedStops = focus
+    ? legs
+        .slice(startIndex, endIndex)
+        .filter(isTransitLeg)
+        .flatMap(leg => leg.stops)
+    : [];
+  const stopMarkers = focusedStops.flatMap(
+    ({ name, coordinates, cancelled }, index): MapMarker[] =>
+      coordinates && !cancelled
+        ? [
+            {
+              id: `stop-${index}`,
+              coordinates,
+              symbol: { kind: 'routeStop', color: polylines[startIndex].color },
+              accessibilityLabel: name,
+            },
+          ]
+        : [],
+  );
+  return {
+    framedCoordinates,
+    polylines,
+    markers: [
+      ...stopMarkers,
+      ...junctionMarkers,
+      createJunctionMarker(legs.length, { kind: 'destination' }),
+    ],
+  };
+}
