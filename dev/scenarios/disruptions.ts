@@ -1,13 +1,23 @@
-import { ProviderError } from '../../src/services/ProviderError';
+import { parseDisruptionsResponse } from '../../src/api/disruptions/parseDisruptionsResponse';
 import { createTabLink } from '../../src/domain/links';
 import type { Disruption } from '../../src/domain/types';
+import { ProviderError } from '../../src/services/ProviderError';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { SAMPLE_STOPS } from '../fakes/travel/sampleData';
-import { createDisruption } from '../testing/factories';
+import {
+  createTrainLeg,
+  createWireEntry,
+  createWireTransport,
+  createWireWorks,
+} from '../testing/disruptionFactories';
+import { createDisruption, createTestJourney } from '../testing/factories';
 import { COMMUTER } from './commuter';
-import type { Scenario } from './Scenario';
+import type { Scenario, ScenarioStep } from './Scenario';
 
 const link = createTabLink('disruptions');
+const DISCONNECT: ScenarioStep = {
+  run: services => services.networkMonitor.setOnline(false),
+};
 
 /** Returns a `configure` callback that passes the active list through `transformList`. */
 export function overrideActiveDisruptions(
@@ -16,9 +26,21 @@ export function overrideActiveDisruptions(
   return ({ travelProvider }) => {
     const { getDisruptions } = travelProvider;
     travelProvider.getDisruptions = async scope => {
-      const disruptions = await getDisruptions(scope);
-      return scope === 'active' ? transformList(disruptions) : disruptions;
+      const list = await getDisruptions(scope);
+      return scope === 'active'
+        ? { ...list, disruptions: transformList(list.disruptions) }
+        : list;
     };
+  };
+}
+
+/** Returns a `configure` callback that answers both scopes with entries in the wire format. */
+export function serveWireEntries(
+  ...entries: object[]
+): (services: FakeServices) => void {
+  return ({ travelProvider, clock }) => {
+    travelProvider.getDisruptions = async scope =>
+      parseDisruptionsResponse(entries, clock.getCurrentTime(), scope);
   };
 }
 
@@ -66,6 +88,32 @@ const ANNOUNCEMENT = createDisruption({
   isAnnouncement: true,
 });
 
+export const PHASED_WORKS = createWireWorks({
+  stationNames: ['Zwolle', 'Meppel', 'Assen', 'Groningen'],
+  periods: [
+    [
+      '2027-01-12T04:00:00+0100',
+      '2027-01-16T02:00:00+0100',
+      'Door werkzaamheden: tussen Zwolle en Meppel rijden er bussen.',
+    ],
+    [
+      '2027-01-16T04:00:00+0100',
+      '2027-01-24T02:00:00+0100',
+      'Door werkzaamheden: tussen Assen en Groningen rijden er bussen.',
+    ],
+  ],
+  alternativeTransportTimespans: createWireTransport('er rijden stopbussen', {
+    Assen: 'vanaf het busstation',
+  }),
+});
+
+export const JOURNEY_DURING_WORKS = createTestJourney([
+  createTrainLeg(['Leiden Centraal', 'Haarlem'], {
+    depPlanned: '2027-01-09T09:12:00.000Z',
+    arrPlanned: '2027-01-09T09:32:00.000Z',
+  }),
+]);
+
 export const disruptionsScenarios: Scenario[] = [
   {
     name: 'disruptions',
@@ -79,6 +127,50 @@ export const disruptionsScenarios: Scenario[] = [
     description: 'A disruption at a favourite station',
     link,
     expectedText: 'Favoriet · Utrecht Centraal',
+  },
+  {
+    name: 'disruptionsOnJourney',
+    description: 'Works on a saved journey come first',
+    link,
+    userData: { savedJourneys: [JOURNEY_DURING_WORKS] },
+    expectedText: 'Op je reis van morgen 10:12',
+  },
+  {
+    name: 'disruptionPhases',
+    description: 'The detail of works in two phases',
+    link,
+    configure: serveWireEntries(PHASED_WORKS),
+    steps: [{ press: /Zwolle – Groningen/ }],
+    expectedText: 'Za 16 jan 04:00 tot zo 24 jan 02:00',
+  },
+  {
+    name: 'disruptionsResolved',
+    description: 'The only disruption is over',
+    link,
+    configure: serveWireEntries(
+      createWireEntry({
+        phase: { id: '4' },
+        situation:
+          'Tussen Utrecht Centraal en Gouda zijn de beperkingen voorbij.',
+        periods: [['2027-01-08T09:12:00+0100', '2027-01-08T10:15:00+0100']],
+      }),
+    ),
+    expectedText: 'Geen treinstoringen',
+  },
+  {
+    name: 'disruptionsIncomplete',
+    description: 'A row of the active list is invalid',
+    link,
+    configure: serveWireEntries(createWireEntry({ id: null }), PHASED_WORKS),
+    expectedText: /Er kan een storing ontbreken/,
+  },
+  {
+    name: 'disruptionsEmptyOffline',
+    description: 'An empty list that can no longer be refreshed',
+    link,
+    configure: serveWireEntries(),
+    steps: [{ waitFor: 'Geen treinstoringen' }, DISCONNECT],
+    expectedText: /waren er geen storingen gemeld/,
   },
   {
     name: 'disruptionDetail',
@@ -132,10 +224,7 @@ export const disruptionsScenarios: Scenario[] = [
     name: 'disruptionsOffline',
     description: 'The cached list, offline',
     link,
-    steps: [
-      { waitFor: 'Zwolle – Meppel' },
-      { run: services => services.networkMonitor.setOnline(false) },
-    ],
+    steps: [{ waitFor: 'Zwolle – Meppel' }, DISCONNECT],
     expectedText: /^Offline/,
   },
   {

@@ -7,8 +7,10 @@ async function renderCrashedApp() {
   return renderApp({
     link: 'zometeen://disruptions',
     configure: ({ travelProvider }) => {
-      travelProvider.getDisruptions = async scope =>
-        scope === 'planned' ? [null] : [];
+      travelProvider.getDisruptions = async scope => ({
+        disruptions: scope === 'planned' ? [null] : [],
+        isComplete: true,
+      });
     },
   });
 }
@@ -20,7 +22,10 @@ test('a render error shows the crash screen', async () => {
 
 test('the retry button discards the cached data that caused the error', async () => {
   const { services, runSteps } = await renderCrashedApp();
-  services.travelProvider.getDisruptions = async () => [];
+  services.travelProvider.getDisruptions = async () => ({
+    disruptions: [],
+    isComplete: true,
+  });
   await runSteps([{ press: 'Opnieuw proberen' }]);
   expect(await screen.findByText('Geen treinstoringen')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type {
   BoardDirection,
   BoardStop,
   Coordinates,
-  Disruption,
+  DisruptionList,
   Journey,
   Line,
   Location,
@@ -120,5 +120,5 @@ export interface TravelProvider extends RequestFactory {
   getDisruptions(
     scope: DisruptionScope,
     signal?: AbortSignal,
-  ): Promise<Disruption[]>;
+  ): Promise<DisruptionList>;
 }

@@ -16,7 +16,9 @@ test('the provider responds again after setOnline(true)', async () => {
 
   networkMonitor.setOnline(true);
 
-  expect(await travelProvider.getDisruptions('active')).not.toHaveLength(0);
+  expect(
+    (await travelProvider.getDisruptions('active')).disruptions,
+  ).not.toHaveLength(0);
 });
 
 test('requestPermission prompts only while the status is requestable', async () => {

@@ -109,7 +109,7 @@ export function createFakeTravelProvider(clock: Clock): FakeTravelProvider {
     getDisruptions: scope =>
       sendResponse(
         now => getDisruptions(scope, now),
-        () => [],
+        () => ({ disruptions: [], isComplete: true }),
       ),
     prepareBoardRequest: () => null,
     prepareNearbyStopsRequest: () => null,

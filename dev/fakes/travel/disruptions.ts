@@ -1,120 +1,144 @@
-import type { DisruptionScope } from '../../../src/services/TravelProvider';
+import { parseDisruptionsResponse } from '../../../src/api/disruptions/parseDisruptionsResponse';
 import {
   createLocalTime,
   formatIsoTime,
   HOUR_MS,
   MINUTE_MS,
 } from '../../../src/domain/time/time';
-import type { Disruption } from '../../../src/domain/types';
+import { getLocalMoment } from '../../../src/domain/time/timeZone';
+import type { DisruptionList } from '../../../src/domain/types';
+import { formatClockTime } from '../../../src/i18n/formatTime';
+import type { DisruptionScope } from '../../../src/services/TravelProvider';
+import {
+  createWireEntry,
+  createWireTransport,
+  createWireWorks,
+  type WireEntryOptions,
+} from '../../testing/disruptionFactories';
 
-type Period = Pick<Disruption, 'start' | 'end'>;
+const SATURDAY = 6;
 
-/** Counts from the last full hour that is 15 minutes past, so refreshes within an hour agree. */
-function formatRelativeTime(now: number, offsetMinutes: number): string {
+/** Hours since the start of today; 26 is tomorrow at 02:00. */
+type HourRange = [startHour: number, endHour: number];
+
+function listDisruptionEntries(now: number): object[] {
+  // The last full hour that is 15 minutes past, so that refreshes within an hour agree.
   const baseTime = Math.floor((now - 15 * MINUTE_MS) / HOUR_MS) * HOUR_MS;
-  return formatIsoTime(baseTime + offsetMinutes * MINUTE_MS);
-}
-
-function createWorksPeriod(
-  now: number,
-  firstDayOffset: number,
-  lastDayOffset: number,
-): Period {
-  return {
-    start: formatIsoTime(
-      createLocalTime(now, firstDayOffset, { hour: 1, minute: 0 }),
-    ),
-    end: formatIsoTime(
-      createLocalTime(now, lastDayOffset, { hour: 23, minute: 30 }),
-    ),
-  };
-}
-
-function listActiveDisruptions(now: number): Disruption[] {
+  const formatOffset = (minutes: number): string =>
+    formatIsoTime(baseTime + minutes * MINUTE_MS);
+  const endTime = formatOffset(150);
   return [
-    {
+    createWireEntry({
       id: 'utrecht-gouda',
-      type: 'disruption',
-      title: 'Minder treinen door een seinstoring',
-      section: 'Utrecht Centraal – Gouda',
-      start: formatRelativeTime(now, 12),
-      end: formatRelativeTime(now, 150),
-      text: 'Tussen Utrecht Centraal en Gouda rijden minder treinen. Je reis kan een half uur langer duren.\n\nMonteurs werken bij Woerden aan het herstel.',
-      isAnnouncement: false,
       stationNames: ['Utrecht Centraal', 'Woerden', 'Gouda'],
-      alternativeTransport: 'Tussen Woerden en Gouda rijden extra bussen.',
-      additionalTravelTime: 'Tot 30 minuten',
-      advices: [
-        'Neem tussen Utrecht Centraal en Gouda de Intercity.',
-        'Plan je reis kort voor vertrek opnieuw.',
-      ],
-    },
-    {
+      periods: [[formatOffset(12), endTime]],
+      expectedDuration: {
+        description: `Dit duurt ten minste tot ${formatClockTime(Date.parse(endTime))} uur.`,
+        endTime,
+      },
+      summaryAdditionalTravelTime: {
+        label: 'De extra reistijd kan oplopen tot 30 minuten.',
+      },
+      advices: ['Plan je reis kort voor vertrek opnieuw.'],
+    }),
+    createWireEntry({
       id: 'zwolle-meppel',
-      type: 'disruption',
-      title: 'Geen treinen door een defecte bovenleiding',
-      section: 'Zwolle – Meppel',
-      start: formatRelativeTime(now, -20),
-      end: null,
-      text: 'Tussen Zwolle en Meppel rijden geen treinen. Het is nog niet bekend hoelang het herstel duurt.',
-      isAnnouncement: false,
       stationNames: ['Zwolle', 'Meppel'],
-      alternativeTransport: 'Er rijden snelbussen tussen Zwolle en Meppel.',
-      additionalTravelTime: 'Ongeveer 60 minuten',
+      situation:
+        'Tussen Zwolle en Meppel rijden er geen treinen door een defecte bovenleiding.',
+      periods: [[formatOffset(-20)]],
+      expectedDuration: {
+        description: 'Het is nog niet bekend hoe lang dit zal duren.',
+      },
+      summaryAdditionalTravelTime: {
+        label: 'De extra reistijd kan oplopen tot 60 minuten.',
+      },
+      alternativeTransportTimespans: createWireTransport(
+        'Er rijden snelbussen tussen Zwolle en Meppel.',
+        {
+          Zwolle: 'vanaf de zuidzijde van het station',
+          Meppel: 'vanaf het busstation',
+        },
+      ),
       advices: ['Stel je reis naar Groningen of Leeuwarden uit als dat kan.'],
-    },
-    {
-      id: 'alkmaar-den-helder',
-      type: 'works',
-      title: 'Minder treinen door werk aan het spoor',
-      section: 'Alkmaar – Den Helder',
-      ...createWorksPeriod(now, -2, 2),
-      text: 'Tussen Alkmaar en Den Helder rijdt één trein per uur.',
-      isAnnouncement: false,
-      stationNames: ['Alkmaar', 'Heerhugowaard', 'Schagen', 'Den Helder'],
-      alternativeTransport: null,
-      additionalTravelTime: 'Tot 30 minuten',
-      advices: [],
-    },
+    }),
   ];
 }
 
-function listPlannedWorks(now: number): Disruption[] {
+function listWorksEntries(now: number): object[] {
+  const getTime = (hours: number): number =>
+    createLocalTime(now, Math.floor(hours / 24), {
+      hour: ((hours % 24) + 24) % 24,
+      minute: 0,
+    });
+  const createWorks = (
+    ranges: HourRange[],
+    options: WireEntryOptions,
+  ): object =>
+    createWireWorks({
+      isActive: ranges.some(
+        ([start, end]) => getTime(start) <= now && now < getTime(end),
+      ),
+      periods: ranges.map(([start, end]) => [
+        formatIsoTime(getTime(start)),
+        formatIsoTime(getTime(end)),
+      ]),
+      ...options,
+    });
+  // The first Saturday after today, since the fake trains keep running during works.
+  const saturday = 24 * (SATURDAY - getLocalMoment(now).day() || 7);
+
   return [
-    {
+    createWorks([[-44, 74]], {
+      id: 'alkmaar-den-helder',
+      stationNames: ['Alkmaar', 'Heerhugowaard', 'Schagen', 'Den Helder'],
+      situation:
+        'Door werkzaamheden: tussen Schagen en Den Helder rijden er minder treinen.',
+    }),
+    createWorks([[saturday + 1, saturday + 50]], {
       id: 'leiden-haarlem',
-      type: 'works',
-      title: 'Bussen in plaats van treinen',
-      section: 'Leiden Centraal – Haarlem',
-      ...createWorksPeriod(now, 1, 2),
-      text: 'Tussen Leiden Centraal en Haarlem worden de perrons vernieuwd. Bussen vervangen de Sprinters.',
-      isAnnouncement: false,
       stationNames: ['Leiden Centraal', 'Voorhout', 'Hillegom', 'Haarlem'],
-      alternativeTransport: 'Er rijden stopbussen langs alle stations.',
-      additionalTravelTime: '15 tot 30 minuten',
+      summaryAdditionalTravelTime: {
+        label: 'De extra reistijd is 15 tot 30 minuten.',
+      },
+      alternativeTransportTimespans: createWireTransport(
+        'Er rijden stopbussen tussen Leiden Centraal, Voorhout, Hillegom en Haarlem.',
+        {
+          'Leiden Centraal': 'vanaf de achterzijde van het station',
+          Haarlem: 'vanaf het Kennemerplein',
+        },
+      ),
       advices: ['Je fiets kan niet mee in de bus.'],
-    },
-    {
-      id: 'eindhoven-weert',
-      type: 'works',
-      title: 'Aangepaste dienstregeling in de avond',
-      section: 'Eindhoven Centraal – Weert',
-      ...createWorksPeriod(now, 10, 13),
-      text: 'Na 21:00 vertrekken de treinen tussen Eindhoven Centraal en Weert op andere tijden.',
-      isAnnouncement: false,
-      stationNames: ['Eindhoven Centraal', 'Geldrop', 'Weert'],
-      alternativeTransport: null,
-      additionalTravelTime: null,
-      advices: [],
-    },
+    }),
+    createWorks(
+      [-2, 22, 46].map(hour => [hour, hour + 4]),
+      {
+        id: 'leeuwarden-harlingen',
+        stationNames: ['Leeuwarden', 'Franeker', 'Harlingen Haven'],
+      },
+    ),
+    createWorks(
+      [8, 15, 22, 29, 36].map(dayCount => [
+        saturday + 24 * dayCount + 1,
+        saturday + 24 * dayCount + 26,
+      ]),
+      {
+        id: 'eindhoven-weert',
+        stationNames: ['Eindhoven Centraal', 'Geldrop', 'Weert'],
+        situation:
+          'Door werkzaamheden: tussen Eindhoven Centraal en Weert is de dienstregeling aangepast.',
+      },
+    ),
   ];
 }
 
 export function getDisruptions(
   scope: DisruptionScope,
   now: number,
-): Disruption[] {
-  return scope === 'active'
-    ? listActiveDisruptions(now)
-    : listPlannedWorks(now);
+): DisruptionList {
+  return parseDisruptionsResponse(
+    [...listDisruptionEntries(now), ...listWorksEntries(now)],
+    now,
+    scope,
+  );
 }

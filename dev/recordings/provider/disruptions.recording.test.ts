@@ -9,7 +9,7 @@ function replayDisruptions(date) {
   return replayRecording(
     'disruptions',
     `disruptions/${date}.json`,
-    provider => provider.getDisruptions('active'),
+    async provider => (await provider.getDisruptions('active')).disruptions,
     getAfternoonTime(date),
   );
 }
@@ -21,6 +21,7 @@ test('2025-05-27 gives its four entries, the calamity as plain text', async () =
       title: 'Geen treinen door een seinstoring',
       section: 'Zwolle – Almelo',
       start: '2025-05-27T11:34:12.000Z',
+      phases: [{ location: 'Tussen Heino en Raalte' }],
     },
     {
       isAnnouncement: true,
@@ -34,8 +35,12 @@ test('2025-05-27 gives its four entries, the calamity as plain text', async () =
     },
     {
       type: 'works',
-      additionalTravelTime: expect.stringContaining('30 minuten'),
-      advices: [expect.any(String)],
+      phases: [
+        {
+          additionalTravelTime: expect.stringContaining('30 minuten'),
+          advices: [expect.any(String)],
+        },
+      ],
     },
   ]);
 });

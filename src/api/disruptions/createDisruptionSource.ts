@@ -7,10 +7,7 @@ import type {
 } from '../../services/TravelProvider';
 import { buildUrl, type QueryParameters } from '../http/buildUrl';
 import type { HttpClient } from '../http/createHttpClient';
-import {
-  parseDisruptionsResponse,
-  parsePlannedWorksResponse,
-} from './parseDisruptionsResponse';
+import { parseDisruptionsResponse } from './parseDisruptionsResponse';
 
 // An undefined value removes that filter from the configured URL.
 const PARAMETERS_BY_SCOPE: Record<DisruptionScope, QueryParameters> = {
@@ -49,10 +46,7 @@ export function createDisruptionSource(
         endpointName: 'DISRUPTIONS_URL',
         signal,
       });
-      const now = clock.getCurrentTime();
-      return scope === 'active'
-        ? parseDisruptionsResponse(body, now)
-        : parsePlannedWorksResponse(body, now);
+      return parseDisruptionsResponse(body, clock.getCurrentTime(), scope);
     },
   };
 }

@@ -1,90 +1,80 @@
 // Also runs in the iOS widget extension, which has only ECMAScript globals.
+import { removeDuplicates } from '../../domain/collections';
 import { capitalizeFirstLetter } from '../../domain/search/text';
-import type { Disruption } from '../../domain/types';
-import { convertHtmlToText } from '../http/convertHtmlToText';
-import { parseRows } from '../http/validation';
-import {
-  entrySchema,
-  type CalamityEntry,
-  type SectionEntry,
-  type Timespan,
-} from './schemas';
+import type {
+  Disruption,
+  DisruptionList,
+  ReplacementBusStop,
+} from '../../domain/types';
+import type { DisruptionScope } from '../../services/TravelProvider';
+import { parseRows, parseValue, rowsSchema } from '../http/validation';
+import { convertPhases, dropEndedPeriods } from './convertPhases';
+import { formatHeading, formatSection, joinParagraphs } from './entryText';
+import { entrySchema, type CalamityEntry, type SectionEntry } from './schemas';
 
-function formatHeading(sentence: string): string {
-  return convertHtmlToText(sentence).replace(/\.$/, '');
+const RESOLVED_PHASE_ID = '4';
+
+/** Without an `endTime`, the `end` of a disruption is only the end of the service day. */
+function convertEnd({
+  end,
+  expectedDuration,
+}: SectionEntry): Pick<Disruption, 'end' | 'endKind'> {
+  const description = expectedDuration?.description ?? '';
+  if (/rest van de dag/i.test(description)) {
+    return { end, endKind: 'restOfDay' };
+  }
+  const isUnknown = description !== '' && !/\d/.test(description);
+  return {
+    end: isUnknown ? null : (expectedDuration?.endTime ?? end),
+    endKind: /ten ?minste|minstens|minimaal/i.test(description)
+      ? 'lowerBound'
+      : 'estimate',
+  };
 }
 
-function joinParagraphs(paragraphs: (string | null | undefined)[]): string {
-  const texts = paragraphs.map(html => convertHtmlToText(html ?? ''));
-  return [...new Set(texts)].filter(text => text !== '').join('\n\n');
-}
-
-/** Some labels are sentence fragments: "er rijden stopbussen". */
-function formatSentence(label: string | null | undefined): string | null {
-  const text = formatHeading(label ?? '');
-  return text === '' ? null : `${capitalizeFirstLetter(text)}.`;
-}
-
-/**
- * Shortens "Door een seinstoring: tussen A en B rijden er geen treinen." to
- * "Geen treinen door een seinstoring" when all sections have one consequence.
- */
-function formatTitle(entry: SectionEntry, situation: string): string {
-  const cause = /^Door ([^:]+):/.exec(situation)?.[1];
-  const [consequence, ...otherConsequences] = new Set(
-    entry.publicationSections.map(section => section.consequence?.description),
-  );
-  return formatHeading(
-    cause && consequence && otherConsequences.length === 0
-      ? `${capitalizeFirstLetter(consequence)} door ${cause}`
-      : situation,
-  );
-}
-
-/** Returns the current and future timespans, or the last one when all have ended. */
-function getRemainingTimespans(timespans: Timespan[], now: number): Timespan[] {
-  const remaining = timespans.filter(
-    ({ end }) => !end || Date.parse(end) > now,
-  );
-  return remaining.length > 0 ? remaining : timespans.slice(-1);
+function convertBusStops(
+  { alternativeTransportTimespans }: SectionEntry,
+  now: number,
+): ReplacementBusStop[] {
+  const locations = dropEndedPeriods(alternativeTransportTimespans, now)
+    .flatMap(({ alternativeTransport }) => alternativeTransport?.location ?? [])
+    .filter(({ description }) => description);
+  return removeDuplicates(
+    locations,
+    ({ station, description }) => `${station.name}|${description}`,
+  ).map(({ station, description }) => ({
+    stationName: station.name,
+    description: capitalizeFirstLetter(formatHeading(description)),
+  }));
 }
 
 function convertSectionEntry(entry: SectionEntry, now: number): Disruption {
-  const timespans = getRemainingTimespans(entry.timespans, now);
-  const timespan = timespans.at(0);
-  const transportTimespan = getRemainingTimespans(
-    entry.alternativeTransportTimespans,
-    now,
-  ).at(0);
-  const section = formatHeading(entry.title).replace(/ - /g, ' – ');
-  const stationNames = entry.publicationSections.flatMap(publication =>
-    publication.section.stations.map(station => station.name),
-  );
-  // Recurring works are inactive between two timespans, although they have started.
-  const start = entry.isActive ? entry.start : (timespan?.start ?? entry.start);
+  const stationNames = [
+    ...new Set(
+      entry.publicationSections.flatMap(publication =>
+        publication.section.stations.map(({ name }) => name),
+      ),
+    ),
+  ];
+  const section = formatSection(entry.title, stationNames);
+  const phases = convertPhases(entry, section, now);
 
   return {
     id: entry.id,
     type: entry.type === 'MAINTENANCE' ? 'works' : 'disruption',
-    title: formatTitle(entry, timespan?.situation?.label ?? '') || section,
+    title: phases[0].title,
     section,
-    start: start ?? null,
-    end: entry.end ?? null,
+    start: entry.start,
+    ...convertEnd(entry),
     text: joinParagraphs([
-      ...timespans.map(({ situation }) => situation?.label),
+      ...phases.map(({ text }) => text),
       entry.expectedDuration?.description,
     ]),
     isAnnouncement: false,
-    stationNames: [...new Set(stationNames)],
-    alternativeTransport: formatSentence(
-      transportTimespan?.alternativeTransport?.label ??
-        timespan?.alternativeTransport?.label,
-    ),
-    additionalTravelTime: formatSentence(
-      entry.summaryAdditionalTravelTime?.label ??
-        timespan?.additionalTravelTime?.label,
-    ),
-    advices: (timespan?.advices ?? []).map(convertHtmlToText),
+    isResolved: entry.phase?.id === RESOLVED_PHASE_ID,
+    stationNames,
+    phases,
+    busStops: convertBusStops(entry, now),
   };
 }
 
@@ -92,44 +82,44 @@ function convertCalamity(entry: CalamityEntry): Disruption {
   return {
     id: entry.id,
     type: 'disruption',
-    title: formatHeading(entry.title),
+    title: capitalizeFirstLetter(formatHeading(entry.title)),
     section: '',
     start: null,
     end: null,
+    endKind: 'estimate',
     text: joinParagraphs([
       entry.description,
       ...entry.bodyItems.map(item => item.content?.text),
     ]),
     isAnnouncement: entry.priority === 'PRIO_3',
+    isResolved: false,
     stationNames: [],
-    alternativeTransport: null,
-    additionalTravelTime: null,
-    advices: [],
+    phases: [],
+    busStops: [],
   };
 }
 
-/** Returns the active entries of a parsed JSON body. Throws a ProviderError. */
+/**
+ * Converts a parsed JSON body, or throws a ProviderError. Scope "planned" includes
+ * active works, because recurring works leave the active list between timespans.
+ */
 export function parseDisruptionsResponse(
   body: unknown,
   now: number,
-): Disruption[] {
-  return parseRows(entrySchema, body, 'disruptions')
-    .filter(entry => entry.isActive)
-    .map(entry =>
-      entry.type === 'CALAMITY'
-        ? convertCalamity(entry)
-        : convertSectionEntry(entry, now),
-    );
-}
-
-/** Returns the works that are absent from the active list. Throws a ProviderError. */
-export function parsePlannedWorksResponse(
-  body: unknown,
-  now: number,
-): Disruption[] {
-  return parseRows(entrySchema, body, 'disruptions').flatMap(entry =>
-    entry.type === 'MAINTENANCE' && !entry.isActive
-      ? [convertSectionEntry(entry, now)]
-      : [],
-  );
+  scope: DisruptionScope = 'active',
+): DisruptionList {
+  const rows = parseValue(rowsSchema, body, 'disruptions');
+  const entries = parseRows(entrySchema, rows, 'disruptions');
+  return {
+    disruptions: entries
+      .filter(({ type, isActive }) =>
+        scope === 'active' ? isActive : type === 'MAINTENANCE',
+      )
+      .map(entry =>
+        entry.type === 'CALAMITY'
+          ? convertCalamity(entry)
+          : convertSectionEntry(entry, now),
+      ),
+    isComplete: entries.length === rows.length,
+  };
 }

@@ -1,5 +1,9 @@
-import { getDisruptionPhase } from '../../domain/disruptions/disruptions';
+import {
+  findCurrentPhase,
+  isInEffect,
+} from '../../domain/disruptions/disruptions';
 import type { Disruption } from '../../domain/types';
+import { formatDisruptionText } from '../../i18n/describeDisruption';
 import { i18n } from '../../i18n/i18n';
 import { buildHeadline } from '../snapshot/buildDisruptionSummary';
 import { createUpdateTime, formatDateAndTime } from '../snapshot/payloadTime';
@@ -34,21 +38,19 @@ function formatPeriod({ type, start, end }: Disruption): string | null {
   return null;
 }
 
-function buildWatchDisruption(disruption: Disruption): WatchDisruption {
+function buildWatchDisruption(
+  disruption: Disruption,
+  now: number,
+): WatchDisruption {
   const kind = disruption.isAnnouncement ? 'announcement' : disruption.type;
-  const paragraphs = [
-    disruption.text,
-    disruption.alternativeTransport,
-    disruption.additionalTravelTime,
-    ...disruption.advices,
-  ];
+  const phase = findCurrentPhase(disruption, now);
   return {
     id: disruption.id,
     kind,
     kindText: i18n.t(`companion.disruptions.kind.${kind}`),
     ...buildHeadline(disruption),
     periodText: formatPeriod(disruption),
-    text: truncateText(paragraphs.filter(Boolean).join('\n\n')),
+    text: truncateText(formatDisruptionText({ disruption, phase })),
   };
 }
 
@@ -57,8 +59,8 @@ export function buildDisruptionsReply(
   now: number,
 ): DisruptionsReply {
   const currentItems = disruptions
-    .filter(disruption => getDisruptionPhase(disruption, now) === 'current')
-    .map(buildWatchDisruption);
+    .filter(disruption => isInEffect(disruption, now))
+    .map(disruption => buildWatchDisruption(disruption, now));
   const items = takeWithinSize(
     KINDS_BY_PRIORITY.flatMap(kind =>
       currentItems.filter(item => item.kind === kind),

@@ -97,13 +97,17 @@ async function buildReply(
       return buildNearbyReply(stops, request.position, clock.getCurrentTime());
     }
     case 'disruptions': {
-      const disruptions = await travelProvider.getDisruptions('active');
+      const { disruptions } = await travelProvider.getDisruptions('active');
       return buildDisruptionsReply(disruptions, clock.getCurrentTime());
     }
     case 'glance': {
       const [board, [disruptions]] = await Promise.all([
         requestNearestBoard(services, request.position),
-        Promise.allSettled([travelProvider.getDisruptions('active')]),
+        Promise.allSettled([
+          travelProvider
+            .getDisruptions('active')
+            .then(list => list.disruptions),
+        ]),
       ]);
       const now = clock.getCurrentTime();
       return buildGlanceReply(

@@ -40,7 +40,9 @@ export async function refreshWidgets(
   if (dueBoards !== null) {
     const [boards, [disruptions]] = await Promise.all([
       requestBoards(travelProvider, dueBoards),
-      Promise.allSettled([travelProvider.getDisruptions('active')]),
+      Promise.allSettled([
+        travelProvider.getDisruptions('active').then(list => list.disruptions),
+      ]),
     ]);
     await storeResults(services, { boards, disruptions });
   } else if (addedBoards.length > 0) {

@@ -55,8 +55,9 @@ export function runWidgetScript(inputJson: string): string {
       ];
     }),
   );
-  const disruptions = parseResponse(DISRUPTIONS_REQUEST_KEY, body =>
-    parseDisruptionsResponse(body, now),
+  const disruptions = parseResponse(
+    DISRUPTIONS_REQUEST_KEY,
+    body => parseDisruptionsResponse(body, now).disruptions,
   );
   return JSON.stringify(
     buildWidgetSnapshot({

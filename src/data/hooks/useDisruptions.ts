@@ -1,52 +1,49 @@
 import { useMemo } from 'react';
-import { createDisruptionsQuery } from '../disruptions/disruptionsQuery';
-import type { DisruptionScope } from '../../services/TravelProvider';
 import { mergeDisruptionLists } from '../../domain/disruptions/disruptionList';
 import type { Disruption } from '../../domain/types';
+import { hasData } from '../dataState';
+import { createDisruptionsQuery } from '../disruptions/disruptionsQuery';
 import { useDataLayer } from './DataLayerContext';
-import type { LoadState } from './useLoadState';
-import { useProviderQuery } from './useProviderQuery';
-
-interface DisruptionList {
-  disruptions: Disruption[] | undefined;
-  loadState: LoadState;
-}
+import { useLoadState, type LoadState } from './useLoadState';
+import { useProviderQueries } from './useProviderQuery';
 
 interface DisruptionsState {
+  /** The active entries and the planned works. */
   disruptions: Disruption[];
-  activeLoadState: LoadState;
+  /** False when a row of the active list was invalid. */
+  isComplete: boolean;
+  /** The state of the active list. Its refresh also loads the planned works. */
+  loadState: LoadState;
   plannedLoadState: LoadState;
 }
 
-function useDisruptionList(
-  scope: DisruptionScope,
-  isEnabled: boolean,
-): DisruptionList {
-  const { value, loadState } = useProviderQuery({
-    ...createDisruptionsQuery(useDataLayer(), scope),
-    isEnabled,
-  });
-  return { disruptions: value, loadState };
-}
-
-export function useDisruptions(
-  now: number,
-  isEnabled: boolean = true,
-): DisruptionsState {
-  const active = useDisruptionList('active', isEnabled);
-  const planned = useDisruptionList('planned', isEnabled);
+export function useDisruptions(isEnabled: boolean = true): DisruptionsState {
+  const dataLayer = useDataLayer();
+  const activeQuery = createDisruptionsQuery(dataLayer, 'active');
+  const plannedQuery = createDisruptionsQuery(dataLayer, 'planned');
+  const [active, planned] = useProviderQueries([
+    { ...activeQuery, isEnabled },
+    { ...plannedQuery, isEnabled },
+  ]);
+  const activeListTime = hasData(active.dataState)
+    ? active.dataState.updatedAt
+    : -Infinity;
   const disruptions = useMemo(
     () =>
       mergeDisruptionLists(
-        active.disruptions ?? [],
-        planned.disruptions ?? [],
-        now,
+        active.value?.disruptions ?? [],
+        planned.value?.disruptions ?? [],
+        activeListTime,
       ),
-    [active.disruptions, planned.disruptions, now],
+    [active.value, planned.value, activeListTime],
   );
   return {
     disruptions,
-    activeLoadState: active.loadState,
-    plannedLoadState: planned.loadState,
+    isComplete: active.value?.isComplete ?? false,
+    loadState: useLoadState(active.dataState, [
+      activeQuery.key,
+      plannedQuery.key,
+    ]),
+    plannedLoadState: useLoadState(planned.dataState, [plannedQuery.key]),
   };
 }

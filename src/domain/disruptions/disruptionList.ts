@@ -1,92 +1,175 @@
-import {
-  filterJourneyDisruptions,
-  findFavouriteRelevance,
-  type DisruptionRelevance,
-  type TravellerInterests,
-} from './disruptionRelevance';
-import { getDisruptionPhase } from './disruptions';
+import { removeDuplicates } from '../collections';
 import { expandPlaceNameAliases } from '../search/placeNameAliases';
 import { matchesQuery, normalizeText } from '../search/text';
-import type { Disruption } from '../types';
+import { DAY_MS } from '../time/time';
+import type { Disruption, DisruptionPhase, Favourite, Journey } from '../types';
+import {
+  findJourneyMatches,
+  findStationMatches,
+  listRestrictions,
+  type DisruptionMatch,
+} from './disruptionMatches';
+import {
+  DISRUPTION_CATEGORIES,
+  findCurrentPhase,
+  getDisruptionCategory,
+  getPeriodStartTime,
+  isInEffect,
+  type DisruptionCategory,
+} from './disruptions';
 
-export const DISRUPTION_CATEGORIES = [
-  'disruption',
-  'announcement',
-  'currentWorks',
-  'plannedWorks',
-] as const;
-export type DisruptionCategory = (typeof DISRUPTION_CATEGORIES)[number];
+/** A large station has works in most weeks, so only the coming week is personal. */
+const FAVOURITE_HORIZON_MS = 7 * DAY_MS;
 
-export interface DisruptionEntry {
+/** Words that travellers add to a station's name, also while "station" is half typed. */
+const STATION_WORD_PATTERN = /\b(ns|(trein)?stat(i|io|ion)?)\b| centraal\b/g;
+
+export const DISRUPTION_GROUPS = ['personal', 'current', 'planned'] as const;
+export type DisruptionGroup = (typeof DISRUPTION_GROUPS)[number];
+
+export type DisruptionRelevance =
+  | { reason: 'journey'; departure: string }
+  | { reason: 'favourite'; stationName: string };
+
+export interface TravellerInterests {
+  favourites: Pick<Favourite, 'stopName' | 'modes' | 'lat' | 'lon'>[];
+  savedJourneys: Pick<Journey, 'departure' | 'legs'>[];
+}
+
+/** An entry with the phase that a card describes. A calamity has no phase. */
+export interface DisruptionSelection {
   disruption: Disruption;
+  phase: DisruptionPhase | null;
+}
+
+export interface DisruptionEntry extends DisruptionSelection {
+  group: DisruptionGroup;
   category: DisruptionCategory;
   relevance: DisruptionRelevance | null;
 }
 
-export function getDisruptionCategory(
-  disruption: Disruption,
-  now: number,
-): DisruptionCategory {
-  const isPlanned = getDisruptionPhase(disruption, now) === 'planned';
-  if (disruption.type === 'works') {
-    return isPlanned ? 'plannedWorks' : 'currentWorks';
-  }
-  // A disruption that has yet to start, such as a strike, is not counted either.
-  return disruption.isAnnouncement || isPlanned ? 'announcement' : 'disruption';
+interface PersonalMatch extends DisruptionMatch {
+  relevance: DisruptionRelevance;
 }
 
-/** Drops ended works. The active list is newer, so its copy of an entry is kept. */
+/**
+ * The active list is complete for `activeListTime`, so planned works that it lacks
+ * while they should be in effect are withdrawn. Its copy of an entry is the newer one.
+ */
 export function mergeDisruptionLists(
   active: Disruption[],
   planned: Disruption[],
-  now: number,
+  activeListTime: number,
 ): Disruption[] {
-  const activeIds = new Set(active.map(({ id }) => id));
-  return [...active, ...planned.filter(({ id }) => !activeIds.has(id))].filter(
-    disruption => getDisruptionPhase(disruption, now) !== 'ended',
+  return removeDuplicates(
+    [...active, ...planned.filter(works => !isInEffect(works, activeListTime))],
+    ({ id }) => id,
   );
 }
 
-/** Sorts the entries that concern the traveller first, then by how near their start is. */
-export function buildDisruptionEntries(
+/** Maps the id of an entry to the earliest journey, or else the first favourite, that it affects. */
+function findPersonalMatches(
   disruptions: Disruption[],
   { favourites, savedJourneys }: TravellerInterests,
   now: number,
-): DisruptionEntry[] {
-  const journeyDisruptions = new Set(
-    filterJourneyDisruptions(disruptions, savedJourneys, now),
-  );
-  const getStartDistance = ({ start }: Disruption): number =>
-    start === null ? 0 : Math.abs(Date.parse(start) - now);
-
-  return disruptions
-    .map((disruption): DisruptionEntry => ({
-      disruption,
-      category: getDisruptionCategory(disruption, now),
-      relevance: journeyDisruptions.has(disruption)
-        ? { reason: 'journey' }
-        : findFavouriteRelevance(disruption, favourites),
-    }))
+): Map<string, PersonalMatch> {
+  const restrictions = listRestrictions(disruptions, now);
+  const comingWeek = { startTime: now, endTime: now + FAVOURITE_HORIZON_MS };
+  const journeyMatches = [...savedJourneys]
     .sort(
       (first, second) =>
-        Number(second.relevance !== null) - Number(first.relevance !== null) ||
-        getStartDistance(first.disruption) -
-          getStartDistance(second.disruption),
+        Date.parse(first.departure) - Date.parse(second.departure),
+    )
+    .flatMap(journey =>
+      findJourneyMatches(restrictions, journey, now).map(
+        (match): PersonalMatch => ({
+          ...match,
+          relevance: { reason: 'journey', departure: journey.departure },
+        }),
+      ),
     );
+  const favouriteMatches = favourites
+    .filter(({ modes }) => modes.includes('train'))
+    .flatMap(({ stopName: name, lat, lon }) =>
+      findStationMatches(restrictions, { name, lat, lon }, comingWeek).map(
+        (match): PersonalMatch => ({
+          ...match,
+          relevance: { reason: 'favourite', stationName: name },
+        }),
+      ),
+    );
+  // Of two values for one key, a Map keeps the last.
+  return new Map(
+    [...journeyMatches, ...favouriteMatches]
+      .reverse()
+      .map(match => [match.disruption.id, match]),
+  );
 }
 
-export function filterEntriesByStation(
+/**
+ * Returns the entries that have not ended, in the order of phone, widget and watch:
+ * by group, then by category, then by how near the start of their period is.
+ */
+export function buildDisruptionEntries(
+  disruptions: Disruption[],
+  interests: TravellerInterests,
+  now: number,
+): DisruptionEntry[] {
+  const matchesById = findPersonalMatches(disruptions, interests, now);
+  return disruptions
+    .map(disruption => {
+      const match = matchesById.get(disruption.id);
+      const startTime = getPeriodStartTime(disruption, now);
+      const timeGroup = startTime <= now ? 'current' : 'planned';
+      const entry: DisruptionEntry = {
+        disruption,
+        phase: match?.phase ?? findCurrentPhase(disruption, now),
+        group: match ? 'personal' : timeGroup,
+        category: getDisruptionCategory(disruption, now),
+        relevance: match?.relevance ?? null,
+      };
+      return {
+        entry,
+        groupIndex: DISRUPTION_GROUPS.indexOf(entry.group),
+        categoryIndex: DISRUPTION_CATEGORIES.indexOf(entry.category),
+        startDistanceMs: Math.abs(startTime - now),
+      };
+    })
+    .filter(({ startDistanceMs }) => startDistanceMs !== Infinity)
+    .sort(
+      (first, second) =>
+        first.groupIndex - second.groupIndex ||
+        first.categoryIndex - second.categoryIndex ||
+        first.startDistanceMs - second.startDistanceMs,
+    )
+    .map(({ entry }) => entry);
+}
+
+export interface DisruptionSearchResult {
+  /** The matching entries, and those that name no station and so concern every one. */
+  entries: DisruptionEntry[];
+  hasMatch: boolean;
+}
+
+export function searchDisruptionEntries(
   entries: DisruptionEntry[],
   searchText: string,
-): DisruptionEntry[] {
+): DisruptionSearchResult {
   const query = normalizeText(expandPlaceNameAliases(searchText));
-  if (query === '') {
-    return entries;
-  }
-  return entries.filter(({ disruption: { section, title, stationNames } }) =>
-    matchesQuery(
-      normalizeText([section, title, ...stationNames].join(' ')),
-      query,
+  const matches = new Set(
+    entries.filter(
+      ({ disruption: { section, title, stationNames } }) =>
+        query === '' ||
+        matchesQuery(
+          normalizeText([section, title, ...stationNames].join(' ')),
+          query.replace(STATION_WORD_PATTERN, ''),
+        ),
     ),
   );
+  return {
+    entries: entries.filter(
+      entry => matches.has(entry) || entry.disruption.section === '',
+    ),
+    hasMatch: matches.size > 0,
+  };
 }

@@ -1,3 +1,10 @@
-export { JourneyDisruptions } from './components/JourneyDisruptions';
-export { useJourneyDisruptions } from './hooks/useJourneyDisruptions';
+export {
+  DisruptionCards,
+  JourneyDisruptions,
+} from './components/DisruptionCards';
+export { createDisruptionTag } from './disruptionAppearance';
+export {
+  useJourneyDisruptions,
+  useStationDisruptions,
+} from './hooks/useDisruptionMatches';
 export { DisruptionsScreen } from './screens/DisruptionsScreen';

@@ -8,10 +8,6 @@ export const saved = {
   restoreError: 'Terugzetten kan niet: je hebt al {{maxCount}} reizen bewaard',
   removeOld_one: 'Verwijder {{count}} reis ouder dan {{dayCount}} dagen',
   removeOld_other: 'Verwijder {{count}} reizen ouder dan {{dayCount}} dagen',
-  affected: {
-    disruption: 'Storing op je route',
-    works: 'Werkzaamheden op je route',
-  },
   empty: {
     title: 'Nog geen reizen bewaard',
     text: 'Bewaar een reis om hem onderweg te volgen, ook offline en op je horloge.',

@@ -58,5 +58,7 @@ test('mode empty returns no departures, journeys or disruptions', async () => {
   expect(await provider.planJourney(createPlanRequest(), null)).toMatchObject({
     journeys: [],
   });
-  expect(await provider.getDisruptions('active')).toEqual([]);
+  expect(await provider.getDisruptions('active')).toMatchObject({
+    disruptions: [],
+  });
 });

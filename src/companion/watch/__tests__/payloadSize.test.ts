@@ -128,10 +128,12 @@ test('a glance reply with 40 long rows fits in a message', async () => {
 
 test('a reply for 150 long disruptions fits in a message and counts the rest', async () => {
   const services = createFakeServices();
-  services.travelProvider.getDisruptions = async () =>
-    createList(150, index =>
+  services.travelProvider.getDisruptions = async () => ({
+    isComplete: true,
+    disruptions: createList(150, index =>
       createDisruption({ id: String(index), text: LONG_NAME.repeat(100) }),
-    );
+    ),
+  });
   const json = await handleWatchRequest(
     services,
     '{"version":1,"type":"disruptions"}',

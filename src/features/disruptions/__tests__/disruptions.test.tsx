@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
   addManyWorks,
+  JOURNEY_DURING_WORKS,
   overrideActiveDisruptions,
+  PHASED_WORKS,
   rejectPlannedWorks,
+  serveWireEntries,
 } from '../../../../dev/scenarios/disruptions';
 import {
   createFavourite,
@@ -51,23 +54,64 @@ test('a disruption at a favourite station comes first, marked', async () => {
   );
 });
 
-describe('with a saved journey to Utrecht Centraal', () => {
-  const journey = createTestJourney();
-  const userData = { savedJourneys: [journey] };
+describe('with a saved journey during planned works', () => {
+  const userData = { savedJourneys: [JOURNEY_DURING_WORKS] };
 
-  test('the list marks the disruption', async () => {
+  test('the works lead the list, under "Voor jou"', async () => {
     await renderApp({ link, userData });
-    expect(screen.getByLabelText(/^Storing, Utrecht/)).toHaveTextContent(
-      /Op je bewaarde reis/,
+    expect(screen.getByText('Voor jou')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/ – /)[0]).toHaveTextContent(
+      /^Leiden Centraal – Haarlem.*Op je reis van morgen 10:12$/,
     );
   });
 
-  test('the journey shows the disruption', async () => {
-    await renderApp({ link: `zometeen://saved/${journey.id}`, userData });
+  test('the journey shows the works', async () => {
+    await renderApp({
+      link: `zometeen://saved/${JOURNEY_DURING_WORKS.id}`,
+      userData,
+    });
     expect(
-      await screen.findByText('Utrecht Centraal – Gouda'),
+      await screen.findByText('Leiden Centraal – Haarlem'),
     ).toBeOnTheScreen();
   });
+
+  test('its card in Bewaard names the section', async () => {
+    await renderApp({ link: 'zometeen://saved', userData });
+    expect(
+      screen.getByText('Werkzaamheden Leiden – Haarlem'),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('Utrecht – Gouda is not personal for a journey from Amsterdam to Utrecht', async () => {
+  await renderApp({ link, userData: { savedJourneys: [createTestJourney()] } });
+  expect(screen.queryByText('Voor jou')).toBeNull();
+});
+
+test('the detail says where the replacement buses leave from', async () => {
+  const { runSteps } = await renderApp({ link });
+  await runSteps([{ press: /^Storing, Zwolle/ }]);
+  expect(
+    screen.getByLabelText('Meppel, Vanaf het busstation'),
+  ).toBeOnTheScreen();
+});
+
+test('the detail gives each phase its own dates and section', async () => {
+  const { runSteps } = await renderApp({
+    link,
+    configure: serveWireEntries(PHASED_WORKS),
+  });
+  await runSteps([{ press: /Zwolle – Groningen/ }]);
+  expect(
+    screen
+      .getAllByText(/ 04:00 tot |rijden er bussen/)
+      .map(text => text.props.children),
+  ).toEqual([
+    'Di 12 jan 04:00 tot za 16 jan 02:00',
+    'Door werkzaamheden: tussen Zwolle en Meppel rijden er bussen.',
+    'Za 16 jan 04:00 tot zo 24 jan 02:00',
+    'Door werkzaamheden: tussen Assen en Groningen rijden er bussen.',
+  ]);
 });
 
 test('a short list has no search field', async () => {

@@ -1,117 +1,133 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { retryLoad } from '../../../components/states';
-import { Callout, List, SectionTitle } from '../../../components/ui';
-import {
-  DISRUPTION_CATEGORIES,
-  type DisruptionCategory,
-  type DisruptionEntry,
-} from '../../../domain/disruptions/disruptionList';
-import type { Disruption } from '../../../domain/types';
+import { Divider, List, SectionTitle } from '../../../components/ui';
 import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
+import {
+  DISRUPTION_GROUPS,
+  type DisruptionEntry,
+  type DisruptionGroup,
+  type DisruptionRelevance,
+} from '../../../domain/disruptions/disruptionList';
 import { formatDayAndTime } from '../../../i18n/formatTime';
-import { spacing } from '../../../theme';
-import { CATEGORY_APPEARANCE } from '../categoryAppearance';
-import { createDisruptionCardModel } from '../disruptionCardModel';
-import { DisruptionCard } from './DisruptionCard';
+import { i18n } from '../../../i18n/i18n';
+import { createStylesHook, radii, spacing } from '../../../theme';
+import { DisruptionRow } from './DisruptionRow';
 
-interface Heading {
-  category: DisruptionCategory;
-  entryCount: number;
-}
+type ListItem =
+  | { type: 'heading'; group: DisruptionGroup }
+  | {
+      type: 'entry';
+      entry: DisruptionEntry;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
-type ListItem = Heading | DisruptionEntry;
-
-export interface DisruptionListProps {
+interface DisruptionListProps {
   entries: DisruptionEntry[];
-  isFiltered: boolean;
+  /** The list returns to its top when this changes. */
+  searchText: string;
+  /** Follows the heading of the current entries, which then shows without any too. */
+  currentStatus: ReactElement | null;
   loadState: LoadState;
   now: number;
   footer: ReactElement;
-  onDisruptionPress: (disruption: Disruption) => void;
+  onOpenDisruption: (disruptionId: string) => void;
 }
 
-/** The complete list always starts with the disruptions heading, also at a count of 0. */
 function buildListItems(
   entries: DisruptionEntry[],
-  isFiltered: boolean,
+  hasCurrentStatus: boolean,
 ): ListItem[] {
-  return DISRUPTION_CATEGORIES.flatMap(category => {
-    const categoryEntries = entries.filter(
-      entry => entry.category === category,
-    );
-    const hasHeading =
-      categoryEntries.length > 0 || (category === 'disruption' && !isFiltered);
-    return hasHeading
-      ? [{ category, entryCount: categoryEntries.length }, ...categoryEntries]
+  return DISRUPTION_GROUPS.flatMap((group): ListItem[] => {
+    const items = entries
+      .filter(entry => entry.group === group)
+      .map((entry, index, { length }): ListItem => ({
+        type: 'entry',
+        entry,
+        isFirst: index === 0,
+        isLast: index === length - 1,
+      }));
+    return items.length > 0 || (group === 'current' && hasCurrentStatus)
+      ? [{ type: 'heading', group }, ...items]
       : [];
   });
 }
 
-function CategoryHeading({
-  category,
-  entryCount,
-  caption,
-}: Heading & { caption?: string }): ReactElement {
-  const { t } = useTranslation();
-  const { severity } = CATEGORY_APPEARANCE[category];
-  return (
-    <>
-      <SectionTitle
-        title={t(`disruptions.heading.${category}`)}
-        tag={
-          entryCount > 0 ? { label: String(entryCount), severity } : undefined
-        }
-        caption={caption}
-      />
-      {entryCount === 0 && (
-        <Callout
-          icon={CircleCheck}
-          severity="success"
-          text={t('disruptions.none')}
-        />
-      )}
-    </>
-  );
+function formatRelevance(relevance: DisruptionRelevance, now: number): string {
+  return relevance.reason === 'journey'
+    ? i18n.t('disruptions.onJourney', {
+        time: formatDayAndTime(Date.parse(relevance.departure), now),
+      })
+    : i18n.t('disruptions.atFavourite', { stationName: relevance.stationName });
 }
 
 export function DisruptionList({
   entries,
-  isFiltered,
+  searchText,
+  currentStatus,
   loadState,
   now,
   footer,
-  onDisruptionPress,
+  onOpenDisruption,
 }: DisruptionListProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const caption = t('disruptions.caption', {
     time: formatDayAndTime(hasData(loadState) ? loadState.updatedAt : now, now),
   });
 
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
+  function renderItem(item: ListItem, index: number): ReactElement {
+    if (item.type === 'heading') {
+      return (
+        <View style={styles.heading}>
+          <SectionTitle
+            title={t(`disruptions.group.${item.group}`)}
+            caption={index === 0 ? caption : undefined}
+          />
+          {item.group === 'current' && currentStatus}
+        </View>
+      );
+    }
+    const { disruption, phase, relevance } = item.entry;
+    return (
+      <View
+        style={[
+          styles.entry,
+          item.isFirst && styles.firstEntry,
+          item.isLast && styles.lastEntry,
+        ]}
+      >
+        {!item.isFirst && <Divider />}
+        <DisruptionRow
+          disruption={disruption}
+          phase={phase}
+          relevanceText={relevance && formatRelevance(relevance, now)}
+          now={now}
+          onPress={onOpenDisruption}
+        />
+      </View>
+    );
+  }
+
   return (
     <List
-      data={buildListItems(entries, isFiltered)}
+      ref={listRef}
+      data={buildListItems(entries, currentStatus !== null)}
       keyExtractor={item =>
-        'disruption' in item ? item.disruption.id : `heading-${item.category}`
+        item.type === 'entry'
+          ? item.entry.disruption.id
+          : `heading-${item.group}`
       }
-      getItemType={item => ('disruption' in item ? 'entry' : 'heading')}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>
-          {'disruption' in item ? (
-            <DisruptionCard
-              {...createDisruptionCardModel(item, now)}
-              onPress={onDisruptionPress}
-            />
-          ) : (
-            <CategoryHeading
-              {...item}
-              caption={index === 0 ? caption : undefined}
-            />
-          )}
-        </View>
-      )}
+      getItemType={item => item.type}
+      renderItem={({ item, index }) => renderItem(item, index)}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={loadState.isRefreshing}
@@ -122,7 +138,25 @@ export function DisruptionList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  item: { gap: spacing.md, paddingBottom: spacing.md },
-});
+  heading: { gap: spacing.sm, paddingBottom: spacing.sm },
+  // The rows of a group are separate list cells that together draw one card.
+  entry: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.cardBackground,
+  },
+  firstEntry: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastEntry: {
+    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

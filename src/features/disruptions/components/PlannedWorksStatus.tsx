@@ -10,18 +10,21 @@ import {
   Text,
 } from '../../../components/ui';
 import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
+import { formatDayAndTime } from '../../../i18n/formatTime';
 
-/** The end of the list while the planned works, a separate request, are missing. */
+/** The end of the list while the planned works, a separate request, are missing or old. */
 export function PlannedWorksStatus({
   loadState,
+  now,
 }: {
   loadState: LoadState;
+  now: number;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (hasData(loadState)) {
+  if (loadState.status === 'fresh') {
     return null;
   }
-  if (loadState.errorKind === null) {
+  if (loadState.status === 'loading') {
     return (
       <Skeleton>
         <Card>
@@ -33,7 +36,11 @@ export function PlannedWorksStatus({
   return (
     <>
       <Text color="secondaryText" style={styles.text}>
-        {t('disruptions.plannedError')}
+        {hasData(loadState)
+          ? t('disruptions.plannedSince', {
+              time: formatDayAndTime(loadState.updatedAt, now),
+            })
+          : t('disruptions.plannedError')}
       </Text>
       <Button
         variant="text"

@@ -1,25 +1,23 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { useDisruptions } from '../../../data/hooks/useDisruptions';
 import {
   buildDisruptionEntries,
-  filterEntriesByStation,
+  searchDisruptionEntries,
 } from '../../../domain/disruptions/disruptionList';
-import type { Disruption } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';
 import { DisruptionSheet } from '../components/DisruptionSheet';
-import { useDisruptions } from '../../../data/hooks/useDisruptions';
 import { DisruptionsScreenView } from './DisruptionsScreen.view';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 10;
 
 export function DisruptionsScreen(): ReactElement {
   const now = useCurrentTime();
-  const { disruptions, activeLoadState, plannedLoadState } =
-    useDisruptions(now);
+  const { disruptions, ...listState } = useDisruptions();
   const favourites = useUserData(state => state.favourites);
   const savedJourneys = useUserData(state => state.savedJourneys);
   const [searchText, setSearchText] = useState('');
-  const [openDisruption, setOpenDisruption] = useState<Disruption | null>(null);
+  const [openId, setOpenId] = useState<string | null>(null);
 
   const entries = useMemo(
     () =>
@@ -30,22 +28,21 @@ export function DisruptionsScreen(): ReactElement {
   return (
     <>
       <DisruptionsScreenView
-        entries={filterEntriesByStation(entries, searchText)}
+        {...listState}
+        {...searchDisruptionEntries(entries, searchText)}
         isSearchable={
           entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || searchText !== ''
         }
         searchText={searchText}
-        activeLoadState={activeLoadState}
-        plannedLoadState={plannedLoadState}
         now={now}
         onSearchTextChange={setSearchText}
-        onDisruptionPress={setOpenDisruption}
+        onOpenDisruption={setOpenId}
       />
-      {openDisruption && (
+      {openId !== null && (
         <DisruptionSheet
-          disruption={openDisruption}
+          selection={entries.find(({ disruption }) => disruption.id === openId)}
           now={now}
-          onClose={() => setOpenDisruption(null)}
+          onClose={() => setOpenId(null)}
         />
       )}
     </>

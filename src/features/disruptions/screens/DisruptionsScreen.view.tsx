@@ -1,78 +1,64 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProviderContent, retryLoad } from '../../../components/states';
 import {
+  Callout,
   Card,
   KeyboardAvoidingScreen,
   ListRowSkeleton,
   Skeleton,
+  StateMessage,
   TextField,
   type StateMessageProps,
 } from '../../../components/ui';
-import type { DisruptionEntry } from '../../../domain/disruptions/disruptionList';
-import type { Disruption } from '../../../domain/types';
 import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
+import type { DisruptionSearchResult } from '../../../domain/disruptions/disruptionList';
 import { spacing } from '../../../theme';
 import { DisruptionList } from '../components/DisruptionList';
 import { PlannedWorksStatus } from '../components/PlannedWorksStatus';
-import { styles } from './DisruptionsScreen.styles';
+import { describeNoDisruptions, describeNoMatch } from '../describeAbsence';
 
-interface DisruptionsScreenViewProps {
-  entries: DisruptionEntry[];
+interface DisruptionsScreenViewProps extends DisruptionSearchResult {
+  isComplete: boolean;
+  loadState: LoadState;
+  plannedLoadState: LoadState;
   isSearchable: boolean;
   searchText: string;
-  activeLoadState: LoadState;
-  plannedLoadState: LoadState;
   now: number;
   onSearchTextChange: (text: string) => void;
-  onDisruptionPress: (disruption: Disruption) => void;
+  onOpenDisruption: (disruptionId: string) => void;
 }
-
-const SKELETON = (
-  <View style={styles.skeleton}>
-    <Skeleton repeatCount={5} gap={spacing.md}>
-      <Card>
-        <ListRowSkeleton />
-      </Card>
-    </Skeleton>
-  </View>
-);
 
 export function DisruptionsScreenView({
   entries,
+  hasMatch,
   isSearchable,
   searchText,
-  activeLoadState,
-  plannedLoadState,
   now,
   onSearchTextChange,
-  onDisruptionPress,
+  onOpenDisruption,
+  ...listState
 }: DisruptionsScreenViewProps): ReactElement {
   const { t } = useTranslation();
+  const { isComplete, loadState, plannedLoadState } = listState;
   const isFiltered = searchText.trim() !== '';
-  const isEmpty = entries.length === 0 && hasData(plannedLoadState);
-  const emptyMessage: StateMessageProps = isFiltered
-    ? {
-        icon: SearchX,
-        title: t('disruptions.noMatch'),
-        text: t('disruptions.noMatchText'),
-        action: {
+  const { isCertain, ...absence } = isFiltered
+    ? describeNoMatch(listState, now)
+    : describeNoDisruptions(listState, now);
+  const absenceMessage: StateMessageProps = {
+    ...absence,
+    secondaryAction: isFiltered
+      ? {
           label: t('disruptions.showAll'),
           onPress: () => onSearchTextChange(''),
-        },
-      }
-    : {
-        icon: CircleCheck,
-        title: t('disruptions.none'),
-        text: t('disruptions.noneText'),
-        secondaryAction: {
-          label: t('disruptions.refresh'),
-          onPress: () => retryLoad(activeLoadState),
-        },
-      };
+        }
+      : { label: t('states.refresh'), onPress: () => retryLoad(loadState) },
+  };
+  const hasDisruption = entries.some(
+    ({ category }) => category === 'disruption',
+  );
+  const hasCurrentStatus = !isFiltered && !(hasDisruption && isComplete);
 
   return (
     <KeyboardAvoidingScreen>
@@ -87,19 +73,55 @@ export function DisruptionsScreenView({
         </View>
       )}
       <ProviderContent
-        loadState={activeLoadState}
-        skeleton={SKELETON}
-        emptyMessage={isEmpty ? emptyMessage : null}
+        loadState={loadState}
+        skeleton={
+          <View style={styles.skeleton}>
+            <Skeleton repeatCount={5} gap={spacing.md}>
+              <Card>
+                <ListRowSkeleton />
+              </Card>
+            </Skeleton>
+          </View>
+        }
+        emptyMessage={
+          entries.length === 0 && hasData(plannedLoadState)
+            ? absenceMessage
+            : null
+        }
       >
         <DisruptionList
           entries={entries}
-          isFiltered={isFiltered}
-          loadState={activeLoadState}
+          searchText={searchText}
+          currentStatus={
+            hasCurrentStatus ? (
+              <Callout
+                icon={absence.icon}
+                severity={isCertain ? 'success' : 'neutral'}
+                text={isCertain ? absence.title : absence.text}
+              />
+            ) : null
+          }
+          loadState={loadState}
           now={now}
-          footer={<PlannedWorksStatus loadState={plannedLoadState} />}
-          onDisruptionPress={onDisruptionPress}
+          footer={
+            <>
+              {isFiltered && !hasMatch && (
+                <StateMessage {...absenceMessage} isInline />
+              )}
+              {/* The banner already covers a state that both lists have. */}
+              {plannedLoadState.status !== loadState.status && (
+                <PlannedWorksStatus loadState={plannedLoadState} now={now} />
+              )}
+            </>
+          }
+          onOpenDisruption={onOpenDisruption}
         />
       </ProviderContent>
     </KeyboardAvoidingScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  searchField: { padding: spacing.lg, paddingBottom: spacing.sm },
+  skeleton: { padding: spacing.lg },
+});

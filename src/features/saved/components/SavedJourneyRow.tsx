@@ -1,11 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TagProps } from '../../../components/ui';
-import type { Disruption, Journey, Place } from '../../../domain/types';
-import { i18n } from '../../../i18n/i18n';
+import type { Journey, Place } from '../../../domain/types';
 import { spacing } from '../../../theme';
-import { useJourneyDisruptions } from '../../disruptions';
+import { createDisruptionTag, useJourneyDisruptions } from '../../disruptions';
 import { GuidanceCard, type GuidanceCardProps } from '../../journeys';
 import { SavedJourneyCard } from './SavedJourneyCard';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -21,15 +19,6 @@ interface SavedJourneyRowProps {
   onRemove: (journeys: Journey[]) => void;
 }
 
-function createDisruptionTag(disruptions: Disruption[]): TagProps | null {
-  if (disruptions.length === 0) {
-    return null;
-  }
-  return disruptions.some(({ type }) => type === 'disruption')
-    ? { label: i18n.t('saved.affected.disruption'), severity: 'danger' }
-    : { label: i18n.t('saved.affected.works'), severity: 'warning' };
-}
-
 export const SavedJourneyRow = memo(function SavedJourneyRow({
   journey,
   group,
@@ -39,7 +28,7 @@ export const SavedJourneyRow = memo(function SavedJourneyRow({
   onRemove,
 }: SavedJourneyRowProps): ReactElement {
   const { t } = useTranslation();
-  const disruptions = useJourneyDisruptions(journey);
+  const [disruptions] = useJourneyDisruptions([journey]);
   const removeJourney = (): void => onRemove([journey]);
 
   function renderCard(isSwiped: boolean): ReactElement {

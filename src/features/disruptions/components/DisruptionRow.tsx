@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconTile, Tag, Text, Touchable } from '../../../components/ui';
+import type { DisruptionSelection } from '../../../domain/disruptions/disruptionList';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { describeDisruption } from '../../../i18n/describeDisruption';
+import { joinSpokenParts } from '../../../i18n/formatText';
+import { spacing } from '../../../theme';
+import { getDisruptionAppearance } from '../disruptionAppearance';
+
+interface DisruptionRowProps extends DisruptionSelection {
+  relevanceText?: string | null;
+  now: number;
+  onPress: (disruptionId: string) => void;
+}
+
+export const DisruptionRow = memo(function DisruptionRow({
+  disruption,
+  phase,
+  relevanceText,
+  now,
+  onPress,
+}: DisruptionRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const { typeText, heading, summary, locationText, periodText } =
+    describeDisruption({ disruption, phase }, now);
+
+  return (
+    <Touchable
+      accessibilityLabel={joinSpokenParts([
+        typeText,
+        heading,
+        summary,
+        locationText,
+        periodText,
+        relevanceText,
+      ])}
+      onPress={() => onPress(disruption.id)}
+      style={styles.row}
+    >
+      {!hasLargeText && (
+        <IconTile {...getDisruptionAppearance(disruption, now)} />
+      )}
+      <View style={styles.texts}>
+        <Text variant="rowTitle">{heading}</Text>
+        {summary && <Text color="secondaryText">{summary}</Text>}
+        {locationText && (
+          <Text variant="caption" color="captionText">
+            {locationText}
+          </Text>
+        )}
+        <Text variant="caption" color="captionText">
+          {periodText ?? typeText}
+        </Text>
+        {relevanceText && (
+          <View style={styles.relevance}>
+            <Tag label={relevanceText} severity="primary" />
+          </View>
+        )}
+      </View>
+      <Icon icon={ChevronRight} color="captionText" />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md + 2,
+  },
+  texts: { flex: 1, gap: 2 },
+  relevance: { flexDirection: 'row', marginTop: spacing.xs },
+});
