@@ -5,11 +5,13 @@ import { SCENARIOS } from '../dev/scenarios';
 
 export interface PreviewOptions {
   safeAreaInsets: { top: number; bottom: number };
+  fontScale: number;
 }
 
 /** A Playwright test whose page has safe-area insets and must log no error. */
 export const test = baseTest.extend<PreviewOptions>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  fontScale: [1, { option: true }],
 
   async page({ page, safeAreaInsets }, runTest) {
     const errors: string[] = [];

@@ -24,5 +24,9 @@ export default defineConfig<PreviewOptions>(baseConfig, {
     { name: 'dark', use: { ...REGULAR_PHONE, colorScheme: 'dark' } },
     { name: 'light-small', use: { ...SMALL_PHONE, colorScheme: 'light' } },
     { name: 'dark-small', use: { ...SMALL_PHONE, colorScheme: 'dark' } },
+    {
+      name: 'large-text',
+      use: { ...SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
+    },
   ],
 });

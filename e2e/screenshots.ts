@@ -33,18 +33,25 @@ async function waitUntilStable(page: Page): Promise<void> {
 
 for (const [groupName, scenarios] of Object.entries(SCENARIO_GROUPS)) {
   for (const { name, expectedText } of scenarios) {
-    test(name, { tag: `@${groupName}` }, async ({ page }, { project }) => {
-      try {
-        await openPreview(page, { scenario: name });
-        await waitForText(page, expectedText);
-        await waitUntilStable(page);
-      } finally {
-        // The picture of a failed scenario shows where its steps stopped.
-        await page.screenshot({
-          path: path.join(OUTPUT_DIRECTORY, `${name}-${project.name}.png`),
-          animations: 'disabled',
-        });
-      }
-    });
+    test(
+      name,
+      { tag: `@${groupName}` },
+      async ({ page, fontScale }, { project }) => {
+        try {
+          await openPreview(page, {
+            scenario: name,
+            fontScale: String(fontScale),
+          });
+          await waitForText(page, expectedText);
+          await waitUntilStable(page);
+        } finally {
+          // The picture of a failed scenario shows where its steps stopped.
+          await page.screenshot({
+            path: path.join(OUTPUT_DIRECTORY, `${name}-${project.name}.png`),
+            animations: 'disabled',
+          });
+        }
+      },
+    );
   }
 }

@@ -19,6 +19,10 @@ async function createPage(): Promise<ReactElement> {
     }
     // The page around the phone frame does not need the app's modules.
     const { PhonePage } = await import('./PhonePage');
+    if (parameters.fontScale) {
+      const { applyFontScale } = await import('./applyFontScale');
+      applyFontScale(parameters.fontScale);
+    }
     return <PhonePage {...createPreview(parameters)} />;
   } catch (error) {
     return <ErrorMessage error={error} />;

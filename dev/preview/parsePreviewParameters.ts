@@ -29,6 +29,7 @@ const parametersSchema = z.object({
     .refine(position => isValidCoordinate(position))
     .optional(),
   link: z.string().startsWith(LINK_PREFIX).optional(),
+  fontScale: z.coerce.number().min(0.5).max(4).optional(),
   motisUrl: httpUrlSchema,
   vehiclePositionsUrl: httpUrlSchema,
   disruptionsUrl: httpUrlSchema,
@@ -43,6 +44,7 @@ const EXPECTED_FORMATS: Record<ParameterName, string> = {
     'an ISO 8601 time with a UTC offset, such as 2027-01-08T09:58:00+01:00',
   position: 'LAT,LON, such as 52.3641,4.8828',
   link: `a percent-encoded link that starts with ${LINK_PREFIX}`,
+  fontScale: 'a number from 0.5 to 4',
   motisUrl: 'an http or https URL',
   vehiclePositionsUrl: 'an http or https URL',
   disruptionsUrl: 'an http or https URL',

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
+import { workletsPlugin } from './workletsPlugin.mts';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -9,35 +9,6 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 // Some libraries ship JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
-
-/** Compiles Reanimated's worklets, as babel.config.js does for Metro. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: { include: /\.(js|tsx?)$/, exclude: /node_modules\/\.vite\// },
-      code: /['"]worklet['"]|react-native-(reanimated|worklets)/,
-    },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: {
-          plugins: filename.endsWith('.ts')
-            ? ['typescript']
-            : ['typescript', 'jsx'],
-        },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      });
-      return { code: result?.code ?? code, map: result?.map };
-    },
-  },
-};
 
 /** Servers that share a dependency cache invalidate each other's modules. */
 const cachePerPortPlugin: Plugin = {
