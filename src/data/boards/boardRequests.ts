@@ -128,7 +128,9 @@ export const createNextPageRequest: BoardRequestFactory = (
       { mode, startTime },
       now,
     );
-    return Math.min(SEARCH_PAGE_ROW_COUNT, limit - unfilteredBoard.rows.length);
+    const unreadCount = limit - unfilteredBoard.rows.length;
+    // The extra page spares a request each time that a few rows expire.
+    return unreadCount > 0 ? Math.min(SEARCH_PAGE_ROW_COUNT, unreadCount + PAGE_ROW_COUNT) : 0;
   }
 
   const missingRowCount = countMissingRows();

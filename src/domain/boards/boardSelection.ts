@@ -59,18 +59,23 @@ export function getSelectionStartTime(
   return truncateToMinute(Math.max(startTime ?? now, now));
 }
 
-/** A notice of an older response lasts only while one of `rows` refers to it. */
+function listNoticeTitles(departures: Departure[]): Set<string> {
+  return new Set(departures.flatMap(({ noticeTitles }) => noticeTitles));
+}
+
+/** Returns the notices of `rows`, and those of `firstResponse` that concern the whole stop. */
 function selectNotices(
   responses: BoardResponse[],
   firstResponse: BoardResponse | undefined,
   rows: BoardRow[],
 ): Notice[] {
-  const titles = new Set(rows.flatMap(row => row.departure.noticeTitles));
+  const titles = listNoticeTitles(rows.map(({ departure }) => departure));
+  const lineTitles = listNoticeTitles(responses.flatMap(({ departures }) => departures));
   const notices = [...responses]
     .reverse()
     .flatMap(response =>
       response.notices.filter(
-        ({ title }) => response === firstResponse || titles.has(title),
+        ({ title }) => titles.has(title) || (response === firstResponse && !lineTitles.has(title)),
       ),
     );
   return removeDuplicates(notices, ({ title, text }) => `${title}|${text}`);

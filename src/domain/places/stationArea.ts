@@ -15,10 +15,11 @@ const STATION_WORD_PATTERN =
 
 type NamedPosition = Omit<StopReference, 'id'>;
 
-/** Reduces "Laan van NOI perron A" and "Laan v NOI" to "laan v noi", and "Airport/Plaza" to "airport". */
+/** Reduces "Laan van NOI perron A" and "Laan v NOI" to "laan v noi", and "Amstelstation" to "amstel". */
 function getCoreName(name: string): string {
   return normalizeText(name.replace(/[/(].*/, ''))
     .replace(/ (perron|halte|spoor) .*/, '')
+    .replace(/station$/, '')
     .replace(/\bvan\b/g, 'v');
 }
 

@@ -1,3 +1,5 @@
+import { parseTestTime } from '../../../../dev/testing/factories';
+import { HOUR_MS } from '../../../domain/time/time';
 import { setUpProvider } from '../../http/__tests__/setUpProvider';
 import {
   createBoardRequest,
@@ -27,7 +29,7 @@ describe('getDepartures', () => {
     expect(await getBoardQuery({})).toEqual({
       stopId: 'nl_delft',
       center: '52.00650,4.35650',
-      radius: '50',
+      radius: '300',
       n: '30',
       arriveBy: 'false',
       direction: 'LATER',
@@ -65,13 +67,45 @@ describe('getDepartures', () => {
     expect(board.departures).toMatchObject([{ destination: 'OTHER' }]);
   });
 
-  test('sends nextCursor back as pageCursor', async () => {
-    context.serveBody('stopTimes', createBoardResponse());
-    const { nextCursor } =
-      await context.provider.getDepartures(createBoardRequest());
-    expect((await getBoardQuery({ cursor: nextCursor })).pageCursor).toBe(
-      'LATER|2',
-    );
+  test('sends startTime and periodMs as time and window', async () => {
+    expect(await getBoardQuery({ startTime: parseTestTime('09:59'), periodMs: HOUR_MS })).toMatchObject({ time: '2027-01-08T08:59:00.000Z', window: '3600' });
+  });
+
+  test.each([
+    ['train', 'true'],
+    [null, undefined],
+  ])('for mode %s, fetchStops is %s', async (mode, expectedValue) => {
+    expect((await getBoardQuery({ mode })).fetchStops).toBe(expectedValue);
+  });
+
+  test.each([
+    ['stop', ['50']],
+    ['station', ['300']],
+    [undefined, ['50', '300']],
+  ])('requests a stop of kind %s with the radii %j', async (kind, expectedRadii) => {
+    await getBoardQuery({ stop: { ...DELFT_STOP, kind } });
+    expect(context.getQueries('stopTimes').map(({ radius }) => radius)).toEqual(expectedRadii);
+  });
+
+  describe('for a station', () => {
+    function getStationBoard() {
+      const rows = [
+        ['10:00', 'Delft, Station Delft'],
+        ['10:07', 'Delft, Bolwerk'],
+      ].map(([time, name]) =>
+        createStopTime({ mode: 'BUS', tripId: name, place: createCall(time, { name, ...moveNorth(DELFT, 280) }) }),
+      );
+      context.serveBody('stopTimes', createBoardResponse(rows));
+      return context.provider.getDepartures(createBoardRequest());
+    }
+
+    test('keeps its bus stop and omits an unrelated stop', async () => {
+      expect((await getStationBoard()).departures).toMatchObject([{ tripId: 'Delft, Station Delft' }]);
+    });
+
+    test('ends the page after the last row of the response, also an omitted one', async () => {
+      expect((await getStationBoard()).endTime).toBe(parseTestTime('10:08'));
+    });
   });
 
   test.each([
@@ -128,20 +162,18 @@ test('prepareBoardRequest returns a URL with the center and without a time', () 
   expect(searchParams.has('time')).toBe(false);
 });
 
-describe('getStopModes', () => {
+describe('getStopLines', () => {
   const stopResponse = {
     place: createPlace(),
     routes: ['REGIONAL_RAIL', 'TRAM', 'TRAM', 'HYPERLOOP'].map(mode => ({
       mode,
-    })),
+ routeShortName: mode === 'TRAM' ? '1' : 'Intercity'   })),
   };
+  const expectedLines = [{ mode: 'train', line: 'IC' }, { mode: 'tram', line: '1' }];
 
-  test('returns the known route modes within the radius of the board', async () => {
+  test('returns each line of a known mode within the radius of the board', async () => {
     context.serveBody('stop', stopResponse);
-    expect(await context.provider.getStopModes(DELFT_STOP)).toEqual([
-      'tram',
-      'train',
-    ]);
+    expect(await context.provider.getStopLines(DELFT_STOP)).toMatchObject(expectedLines);
     expect(context.getQueries('stop')).toMatchObject([{ radius: '50' }]);
   });
 
@@ -151,10 +183,7 @@ describe('getStopModes', () => {
   ])('uses the current id after %s', async (_name, firstResponse) => {
     context.serveSequence('stop', [firstResponse, [stopResponse]]);
     context.serveBody('mapStops', [MOVED_PLACE]);
-    expect(await context.provider.getStopModes(DELFT_STOP)).toEqual([
-      'tram',
-      'train',
-    ]);
+    expect(await context.provider.getStopLines(DELFT_STOP)).toMatchObject(expectedLines);
     expect(context.getQueries('stop')[1].stopId).toBe('nl_new');
   });
 });

@@ -1,68 +1,78 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
-  createDeparture,
-  createFavourite,
-  createIsoTime,
-} from '../../../../dev/testing/factories';
+  createBoardPage,
+  createHubDepartures,
+  createTimedDeparture,
+} from '../../../../dev/testing/boardFactories';
+import { createFavourite, parseTestTime } from '../../../../dev/testing/factories';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { ProviderError } from '../../../services/ProviderError';
-import { MAX_LATER_PAGE_COUNT } from '../../../data/boards/boardQueries';
-import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
-import type { BoardRequest } from '../../../services/TravelProvider';
-import { SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
 
-const firstDeparture = createDeparture();
-const laterDeparture = createDeparture({
-  tripId: 'trip-2',
-  plannedTime: createIsoTime('10:30'),
-});
+const firstDeparture = createTimedDeparture('10:10');
+const laterDeparture = createTimedDeparture('10:30');
+const HUB_DEPARTURES = createHubDepartures();
+const getHubBoard = request => createBoardPage(HUB_DEPARTURES, request, Date.now());
 
-/** The first page does not fill the screen, so the list requests the second at once. */
-function getTwoPageBoard({ cursor }: BoardRequest) {
-  return cursor === null
-    ? { departures: [firstDeparture], nextCursor: 'page-2' }
-    : { departures: [firstDeparture, laterDeparture] };
+/** The first page does not fill the screen, so the board requests the second at once. */
+function getTwoPageBoard({ startTime }) {
+  return startTime === null
+    ? { departures: [firstDeparture], endTime: parseTestTime('10:11') }
+    : { departures: [laterDeparture] };
 }
 
-test('scrolling to the end requests 1 later page', async () => {
-  const { advanceClock, takeRequests, user } = await renderBoard();
-  takeRequests();
+function failLaterPage(request) {
+  if (request.startTime !== null) {
+    throw new ProviderError('server', 'status 500');
+  }
+  return getTwoPageBoard(request);
+}
 
-  await user.scrollTo(screen.getByTestId('board-list'), { y: 2400 });
+/** In Jest, the list is 900 dp high and each row 100 dp. */
+async function scrollToRow({ advanceClock, user }, rowIndex) {
+  await user.scrollTo(screen.getByTestId('board-list'), { y: 100 * rowIndex });
   await advanceClock(SECOND_MS);
+}
 
-  expect(takeRequests()).toMatchObject([{ cursor: expect.any(String) }]);
+test('scrolling to the end requests the rows after the first page', async () => {
+  const app = await renderBoard({ getBoard: getHubBoard });
+  app.takeRequests();
+
+  await scrollToRow(app, 24);
+
+  expect(app.takeRequests()).toMatchObject([{ startTime: parseTestTime('10:08') }]);
 });
 
-test('a departure on two pages has one row', async () => {
-  const { advanceClock } = await renderBoard({ getBoard: getTwoPageBoard });
+test('a board scrolled 3 pages sends 3 requests a minute', async () => {
+  const app = await renderBoard({ getBoard: getHubBoard });
+  await scrollToRow(app, 24);
+  await scrollToRow(app, 56);
+  app.takeRequests();
 
-  await advanceClock(SECOND_MS);
+  await app.advanceClock(MINUTE_MS);
 
-  expect(getRows()).toHaveLength(2);
+  expect(app.takeRequests()).toHaveLength(3);
 });
 
-test('paging ends after MAX_LATER_PAGE_COUNT pages without new rows', async () => {
+test('paging pauses after 4 pages without new rows', async () => {
   const { advanceClock, takeRequests } = await renderBoard({
-    getBoard: ({ cursor }) => ({
+    getBoard: ({ startTime }) => ({
       departures: [firstDeparture],
-      nextCursor: `${cursor}+`,
+      endTime: (startTime ?? parseTestTime('10:10')) + MINUTE_MS,
     }),
   });
 
   await advanceClock(20 * SECOND_MS);
 
-  expect(takeRequests()).toHaveLength(1 + MAX_LATER_PAGE_COUNT);
+  expect(takeRequests()).toHaveLength(5);
+  expect(getRows()).toHaveLength(1);
 });
 
-test('a failed later page is requested again only by the retry button', async () => {
-  const getBoard = jest
-    .fn(getTwoPageBoard)
-    .mockImplementationOnce(getTwoPageBoard)
-    .mockImplementationOnce(() => {
-      throw new ProviderError('server', 'status 500');
-    });
+test('the retry button loads a failed later page', async () => {
+  const getBoard = jest.fn(failLaterPage);
   const { advanceClock, runSteps } = await renderBoard({ getBoard });
+  await advanceClock(SECOND_MS);
+  getBoard.mockImplementation(getTwoPageBoard);
   await advanceClock(10 * SECOND_MS);
   expect(getRows()).toHaveLength(1);
 
@@ -72,50 +82,69 @@ test('a failed later page is requested again only by the retry button', async ()
   expect(getRows()).toHaveLength(2);
 });
 
-test('scrolling to the end offline explains why no later rows follow', async () => {
-  const { takeRequests, updateServices, user } = await renderBoard();
-  await updateServices(services => services.networkMonitor.setOnline(false));
-  takeRequests();
-
-  await user.scrollTo(screen.getByTestId('board-list'), { y: 2400 });
-
-  expect(
-    screen.getByText('Voor latere ritten heb je verbinding nodig.'),
-  ).toBeOnTheScreen();
-  expect(takeRequests()).toEqual([]);
-});
-
-test('a refresh requests later pages from the new cursor of the first page', async () => {
+test('when only later pages fail, only their rows lose the live mark', async () => {
   const getBoard = jest.fn(getTwoPageBoard);
-  const { advanceClock, takeRequests } = await renderBoard({ getBoard });
+  const { advanceClock } = await renderBoard({ getBoard });
   await advanceClock(SECOND_MS);
-  getBoard.mockReturnValueOnce({
-    departures: [firstDeparture],
-    nextCursor: 'advanced',
-  });
-  takeRequests();
 
-  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
+  getBoard.mockImplementation(failLaterPage);
+  await advanceClock(MINUTE_MS);
 
-  expect(takeRequests().map(({ cursor }) => cursor)).toEqual([
-    null,
-    'advanced',
-  ]);
+  expect(getRows().map(row => within(row).queryByTestId('live-mark') !== null)).toEqual([true, false]);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
-test('a card polls only the first page after its board loaded later pages', async () => {
-  const { advanceClock, runSteps, takeRequests } = await renderBoard({
-    userData: { favourites: [createFavourite()] },
-    getBoard: getTwoPageBoard,
+test('the end of an offline board explains why no later rows follow', async () => {
+  const app = await renderBoard();
+  await app.updateServices(services => services.networkMonitor.setOnline(false));
+  app.takeRequests();
+
+  await scrollToRow(app, 24);
+
+  expect(screen.getByText('Voor latere ritten heb je verbinding nodig.')).toBeOnTheScreen();
+  expect(app.takeRequests()).toEqual([]);
+});
+
+test('a board that spans a day continues from its end', async () => {
+  const endTime = Date.parse('2027-01-09T12:00:00+01:00');
+  const { runSteps, takeRequests } = await renderBoard({
+    getBoard: () => ({ departures: [firstDeparture], endTime }),
   });
-  await runSteps([
-    { waitFor: '10:30' },
-    { press: 'Vertrek', index: -1 },
-    { waitFor: 'Favorieten' },
-  ]);
   takeRequests();
 
-  await advanceClock(LIVE_REFRESH_INTERVAL_MS + SECOND_MS);
+  await runSteps([{ press: 'Verder vanaf morgen 12:00' }]);
 
-  expect(takeRequests().map(({ cursor }) => cursor)).toEqual([null]);
+  expect(takeRequests()[0].startTime).toBe(endTime);
+});
+
+test('the board of a favourite at a hub has rows after 59 minutes offline', async () => {
+  const { restartApp, services } = await renderBoard({
+    userData: { favourites: [createFavourite()] },
+    getBoard: getHubBoard,
+  });
+  const link = await services.deepLinkService.getInitialUrl();
+  await screen.unmountAsync();
+  services.networkMonitor.setOnline(false);
+  services.clock.advanceTime(59 * MINUTE_MS);
+
+  await restartApp(link);
+
+  expect(getRows()[0]).toHaveTextContent(/10:57/);
+});
+
+test('a visible row of a scrolled board stays after its departure', async () => {
+  const app = await renderBoard({ getBoard: getHubBoard });
+  await scrollToRow(app, 2.5);
+
+  await app.advanceClock(MINUTE_MS);
+
+  expect(screen.getByLabelText('Bus 3 naar Wijk 2, om 09:58')).toHaveTextContent(/Weg$/);
+});
+
+test('a board that is not scrolled starts with the next vehicle after each minute', async () => {
+  const { advanceClock } = await renderBoard({ getBoard: getHubBoard });
+
+  await advanceClock(MINUTE_MS);
+
+  expect(screen.queryByText('09:58')).toBeNull();
 });

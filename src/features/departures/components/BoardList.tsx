@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { retryLoad } from '../../../components/states';
 import {
   createDepartureRowModel,
@@ -10,7 +9,6 @@ import type { LiveBoard } from '../../../data/hooks/useBoards';
 import type { LoadState } from '../../../data/hooks/useLoadState';
 import { HOUR_MS } from '../../../domain/time/time';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { spacing } from '../../../theme';
 import { useAnchoredRows } from '../hooks/useAnchoredRows';
 import { PAGE_ROW_COUNT, type BoardControls } from '../hooks/useBoardControls';
 import { BoardFooter } from './BoardFooter';
@@ -86,9 +84,7 @@ export function BoardList({
       )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <View style={styles.emptyMessage}>{emptyMessage}</View>
-      }
+      ListEmptyComponent={emptyMessage}
       ListFooterComponent={
         rows.length > 0 || footerStatus !== 'ended' ? (
           <BoardFooter
@@ -110,7 +106,3 @@ export function BoardList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  emptyMessage: { paddingTop: 2 * spacing.xl },
-});

@@ -2,15 +2,20 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MODE_ICONS } from '../../../components/transit';
+import { StyleSheet, View } from 'react-native';
+import { MODE_ICONS, NoticeList } from '../../../components/transit';
 import { StateMessage, type StateMessageProps } from '../../../components/ui';
+import type { Notice } from '../../../domain/types';
 import { formatDayAndTime } from '../../../i18n/formatTime';
+import { spacing } from '../../../theme';
 import type { BoardControls } from '../hooks/useBoardControls';
 
 interface EmptyBoardMessageProps {
   controls: BoardControls;
   /** The time until which the absence is proven; Infinity for the whole timetable. */
   endTime: number;
+  /** Shown above the message, because they can explain it. */
+  notices: Notice[];
   now: number;
   onClearLineFilter: () => void;
   onPlanFromStop: () => void;
@@ -20,6 +25,7 @@ interface EmptyBoardMessageProps {
 export function EmptyBoardMessage({
   controls: { selection, updateFilters },
   endTime,
+  notices,
   now,
   onClearLineFilter,
   onPlanFromStop,
@@ -73,5 +79,10 @@ export function EmptyBoardMessage({
     };
   }
 
-  return <StateMessage {...getMessage()} isInline />;
+  return <><NoticeList notices={notices} style={styles.notices} /><View style={styles.message}><StateMessage {...getMessage()} isInline /></View></>;
 }
+
+const styles = StyleSheet.create({
+  notices: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  message: { paddingTop: spacing.xl },
+});

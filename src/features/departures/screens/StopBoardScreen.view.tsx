@@ -85,7 +85,7 @@ export function StopBoardScreenView({
           hasStationLayout={mode ? mode === 'train' : modes.includes('train')}
           header={null}
           emptyMessage={
-            <EmptyBoardMessage
+            <EmptyBoardMessage notices={board.notices}
               controls={controls}
               endTime={board.endTime}
               now={now}
