@@ -92,7 +92,12 @@ export function StationRowColumns({
 
   return (
     <>
-      <View style={styles.columns}>
+      <View
+        style={[
+          styles.columns,
+          isNarrow && !hasLargeText && styles.narrowColumns,
+        ]}
+      >
         <TimeColumn row={row} />
         <View style={styles.growing}>{!hasLargeText && details}</View>
         {!isNarrow && cancellationTag}
@@ -105,6 +110,7 @@ export function StationRowColumns({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowColumns: { gap: spacing.xs, marginHorizontal: -spacing.xs },
   time: { flexDirection: 'row', gap: 1 },
   timeCaption: { flexDirection: 'row', gap: spacing.xs },
   details: {

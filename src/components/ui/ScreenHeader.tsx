@@ -3,10 +3,12 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinSpokenParts } from '../../i18n/formatText';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing, typography } from '../../theme';
 import { Text } from './Text';
 
 const SIDE_BUTTON_WIDTH = sizes.touchTarget + spacing.lg;
+/** The average width of a bold character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.54;
 
 interface HeaderTitleProps {
   title: string;
@@ -25,6 +27,12 @@ function HeaderTitle({
     useWindowDimensions().width -
     2 * SIDE_BUTTON_WIDTH -
     (rightButtonCount - 1) * sizes.touchTarget;
+  const fitsOneLine = (variant: 'rowTitle' | 'label'): boolean =>
+    title.length * typography[variant].fontSize * CHARACTER_WIDTH_RATIO <=
+    maxWidth;
+  // Beside two buttons a long title gets smaller, and then takes the subtitle's line.
+  const isWrapped = rightButtonCount > 1 && !fitsOneLine('label');
+  const isSmall = rightButtonCount > 1 && !fitsOneLine('rowTitle');
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
@@ -39,10 +47,15 @@ function HeaderTitle({
       accessibilityLabel={joinSpokenParts([title, subtitle])}
       style={{ maxWidth }}
     >
-      <Text variant="rowTitle" weight="bold" {...textProps}>
+      <Text
+        variant={isSmall ? 'label' : 'rowTitle'}
+        weight="bold"
+        {...textProps}
+        numberOfLines={isWrapped ? 2 : 1}
+      >
         {title}
       </Text>
-      {subtitle ? (
+      {subtitle && !isWrapped ? (
         <Text variant="tag" weight="medium" color="captionText" {...textProps}>
           {subtitle}
         </Text>

@@ -6,14 +6,25 @@ import {
   createTimedDeparture,
 } from '../../../dev/testing/boardFactories';
 import { enableFakeTimers } from '../../../dev/testing/configureTimers';
-import { createFavourite, createIsoTime, createStop } from '../../../dev/testing/factories';
+import {
+  createFavourite,
+  createIsoTime,
+  createStop,
+} from '../../../dev/testing/factories';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/time';
-import { clearBoards, fetchBoard, getCachedBoard } from '../boards/boardQueries';
+import {
+  clearBoards,
+  fetchBoard,
+  getCachedBoard,
+} from '../boards/boardQueries';
 import { createDataLayer } from '../createDataLayer';
 
 const SELECTION = { stop: createStop(), direction: 'departures', rowCount: 2 };
 const HOURLY_BUS = { mode: 'bus', line: '99', destination: 'Dorp' };
-const TIMETABLE = [...createHubDepartures(), createTimedDeparture('10:53', HOURLY_BUS)];
+const TIMETABLE = [
+  ...createHubDepartures(),
+  createTimedDeparture('10:53', HOURLY_BUS),
+];
 
 function setUpHub(favourites = []) {
   enableFakeTimers(createIsoTime('09:58'));
@@ -44,14 +55,20 @@ function createOtherStops(count) {
 test('fetchBoard finds an hourly bus that leaves in 55 minutes at a hub', async () => {
   const { dataLayer } = setUpHub();
 
-  const { rows } = await fetchBoard(dataLayer, { ...SELECTION, lineFilter: [HOURLY_BUS] });
+  const { rows } = await fetchBoard(dataLayer, {
+    ...SELECTION,
+    lineFilter: [HOURLY_BUS],
+  });
 
   expect(rows).toMatchObject([{ departure: { tripId: '10:53' } }]);
 });
 
 test('the search for a line that does not run is not repeated at the next poll', async () => {
   const { clock, dataLayer, getDepartures } = setUpHub();
-  const selection = { ...SELECTION, lineFilter: [{ ...HOURLY_BUS, line: 'N1' }] };
+  const selection = {
+    ...SELECTION,
+    lineFilter: [{ ...HOURLY_BUS, line: 'N1' }],
+  };
   await fetchBoard(dataLayer, selection);
   getDepartures.mockClear();
 
@@ -67,7 +84,9 @@ test('a stop with other coordinates 30 m away has the same rows', async () => {
 
   const stop = createStop({ id: 'other-feed', lat: 52.3644 });
 
-  expect(getCachedBoard(dataLayer, { ...SELECTION, stop }).rows).toHaveLength(30);
+  expect(getCachedBoard(dataLayer, { ...SELECTION, stop }).rows).toHaveLength(
+    30,
+  );
 });
 
 test('a favourite at a hub has an hour of rows after each poll, with 1 large request in 15 minutes', async () => {
@@ -79,21 +98,26 @@ test('a favourite at a hub has an hour of rows after each poll, with 1 large req
     clock.advanceTime(MINUTE_MS);
   }
 
-  expect(getDepartures.mock.calls.filter(([{ periodMs }]) => periodMs > 0)).toHaveLength(2);
+  expect(
+    getDepartures.mock.calls.filter(([{ periodMs }]) => periodMs > 0),
+  ).toHaveLength(2);
 });
 
 test.each([
   ['keeps a favourite', [createFavourite()], 225],
   ['drops another stop', [], 0],
-])('a restart after 30 other boards %s', async (_, favourites, expectedCount) => {
-  const { dataLayer, getRowsAfterRestart } = setUpHub(favourites);
+])(
+  'a restart after 30 other boards %s',
+  async (_, favourites, expectedCount) => {
+    const { dataLayer, getRowsAfterRestart } = setUpHub(favourites);
 
-  for (const stop of [createStop(), ...createOtherStops(30)]) {
-    await fetchBoard(dataLayer, { ...SELECTION, stop });
-  }
+    for (const stop of [createStop(), ...createOtherStops(30)]) {
+      await fetchBoard(dataLayer, { ...SELECTION, stop });
+    }
 
-  expect(await getRowsAfterRestart()).toHaveLength(expectedCount);
-});
+    expect(await getRowsAfterRestart()).toHaveLength(expectedCount);
+  },
+);
 
 test('the 60 stops of an area request survive a restart and evict no board', async () => {
   const { dataLayer, getRowsAfterRestart } = setUpHub();
@@ -101,11 +125,15 @@ test('the 60 stops of an area request survive a restart and evict no board', asy
   await fetchBoard(dataLayer, SELECTION);
 
   dataLayer.boardStore.startAreaRequest()(
-    stops.map(stop => createBoardResponse({ stop, departures: [TIMETABLE[0]] })),
+    stops.map(stop =>
+      createBoardResponse({ stop, departures: [TIMETABLE[0]] }),
+    ),
   );
 
   expect(await getRowsAfterRestart()).toHaveLength(30);
-  expect(await getRowsAfterRestart({ ...SELECTION, stop: stops[0] })).toHaveLength(1);
+  expect(
+    await getRowsAfterRestart({ ...SELECTION, stop: stops[0] }),
+  ).toHaveLength(1);
 });
 
 test('a stored board of an older shape is discarded', async () => {
@@ -132,15 +160,22 @@ test('clearBoards deletes the rows in memory and in storage', async () => {
 test.each([
   [-MINUTE_MS, false],
   [MINUTE_MS, true],
-])('an imported cancellation from %i ms after the last response gives cancelled: %s', async (offsetMs, cancelled) => {
-  const { clock, dataLayer } = setUpHub();
-  await fetchBoard(dataLayer, SELECTION);
+])(
+  'an imported cancellation from %i ms after the last response gives cancelled: %s',
+  async (offsetMs, cancelled) => {
+    const { clock, dataLayer } = setUpHub();
+    await fetchBoard(dataLayer, SELECTION);
 
-  dataLayer.boardStore.importResponse(
-    SELECTION,
-    createBoardResponse({ departures: [{ ...TIMETABLE[0], cancelled: true }] }),
-    clock.getCurrentTime() + offsetMs,
-  );
+    dataLayer.boardStore.importResponse(
+      SELECTION,
+      createBoardResponse({
+        departures: [{ ...TIMETABLE[0], cancelled: true }],
+      }),
+      clock.getCurrentTime() + offsetMs,
+    );
 
-  expect(getCachedBoard(dataLayer, SELECTION).rows[0].departure).toMatchObject({ tripId: 'hub-0', cancelled });
-});
+    expect(
+      getCachedBoard(dataLayer, SELECTION).rows[0].departure,
+    ).toMatchObject({ tripId: 'hub-0', cancelled });
+  },
+);

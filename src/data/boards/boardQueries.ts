@@ -87,10 +87,13 @@ export function createFirstPageQuery(
         !mode &&
         !startTime &&
         findFavourite(favourites, stop);
-      const periodMs = isFavouriteBoard ? FAVOURITE_PERIOD_MS : 0;
+      const periodMs = Math.max(
+        selection.periodMs ?? 0,
+        isFavouriteBoard ? FAVOURITE_PERIOD_MS : 0,
+      );
       await requestRows(
         dataLayer,
-        { periodMs, ...selection },
+        { ...selection, periodMs },
         createFirstPageRequest,
       );
       return null;

@@ -130,7 +130,9 @@ export const createNextPageRequest: BoardRequestFactory = (
     );
     const unreadCount = limit - unfilteredBoard.rows.length;
     // The extra page spares a request each time that a few rows expire.
-    return unreadCount > 0 ? Math.min(SEARCH_PAGE_ROW_COUNT, unreadCount + PAGE_ROW_COUNT) : 0;
+    return unreadCount > 0
+      ? Math.min(SEARCH_PAGE_ROW_COUNT, unreadCount + PAGE_ROW_COUNT)
+      : 0;
   }
 
   const missingRowCount = countMissingRows();

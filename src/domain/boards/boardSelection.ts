@@ -70,12 +70,16 @@ function selectNotices(
   rows: BoardRow[],
 ): Notice[] {
   const titles = listNoticeTitles(rows.map(({ departure }) => departure));
-  const lineTitles = listNoticeTitles(responses.flatMap(({ departures }) => departures));
+  const lineTitles = listNoticeTitles(
+    responses.flatMap(({ departures }) => departures),
+  );
   const notices = [...responses]
     .reverse()
     .flatMap(response =>
       response.notices.filter(
-        ({ title }) => titles.has(title) || (response === firstResponse && !lineTitles.has(title)),
+        ({ title }) =>
+          titles.has(title) ||
+          (response === firstResponse && !lineTitles.has(title)),
       ),
     );
   return removeDuplicates(notices, ({ title, text }) => `${title}|${text}`);

@@ -68,7 +68,12 @@ describe('getDepartures', () => {
   });
 
   test('sends startTime and periodMs as time and window', async () => {
-    expect(await getBoardQuery({ startTime: parseTestTime('09:59'), periodMs: HOUR_MS })).toMatchObject({ time: '2027-01-08T08:59:00.000Z', window: '3600' });
+    expect(
+      await getBoardQuery({
+        startTime: parseTestTime('09:59'),
+        periodMs: HOUR_MS,
+      }),
+    ).toMatchObject({ time: '2027-01-08T08:59:00.000Z', window: '3600' });
   });
 
   test.each([
@@ -82,10 +87,15 @@ describe('getDepartures', () => {
     ['stop', ['50']],
     ['station', ['300']],
     [undefined, ['50', '300']],
-  ])('requests a stop of kind %s with the radii %j', async (kind, expectedRadii) => {
-    await getBoardQuery({ stop: { ...DELFT_STOP, kind } });
-    expect(context.getQueries('stopTimes').map(({ radius }) => radius)).toEqual(expectedRadii);
-  });
+  ])(
+    'requests a stop of kind %s with the radii %j',
+    async (kind, expectedRadii) => {
+      await getBoardQuery({ stop: { ...DELFT_STOP, kind } });
+      expect(
+        context.getQueries('stopTimes').map(({ radius }) => radius),
+      ).toEqual(expectedRadii);
+    },
+  );
 
   describe('for a station', () => {
     function getStationBoard() {
@@ -93,14 +103,20 @@ describe('getDepartures', () => {
         ['10:00', 'Delft, Station Delft'],
         ['10:07', 'Delft, Bolwerk'],
       ].map(([time, name]) =>
-        createStopTime({ mode: 'BUS', tripId: name, place: createCall(time, { name, ...moveNorth(DELFT, 280) }) }),
+        createStopTime({
+          mode: 'BUS',
+          tripId: name,
+          place: createCall(time, { name, ...moveNorth(DELFT, 280) }),
+        }),
       );
       context.serveBody('stopTimes', createBoardResponse(rows));
       return context.provider.getDepartures(createBoardRequest());
     }
 
     test('keeps its bus stop and omits an unrelated stop', async () => {
-      expect((await getStationBoard()).departures).toMatchObject([{ tripId: 'Delft, Station Delft' }]);
+      expect((await getStationBoard()).departures).toMatchObject([
+        { tripId: 'Delft, Station Delft' },
+      ]);
     });
 
     test('ends the page after the last row of the response, also an omitted one', async () => {
@@ -167,13 +183,19 @@ describe('getStopLines', () => {
     place: createPlace(),
     routes: ['REGIONAL_RAIL', 'TRAM', 'TRAM', 'HYPERLOOP'].map(mode => ({
       mode,
- routeShortName: mode === 'TRAM' ? '1' : 'Intercity'   })),
+      routeShortName: mode === 'TRAM' ? '1' : 'Intercity',
+    })),
   };
-  const expectedLines = [{ mode: 'train', line: 'IC' }, { mode: 'tram', line: '1' }];
+  const expectedLines = [
+    { mode: 'train', line: 'IC' },
+    { mode: 'tram', line: '1' },
+  ];
 
   test('returns each line of a known mode within the radius of the board', async () => {
     context.serveBody('stop', stopResponse);
-    expect(await context.provider.getStopLines(DELFT_STOP)).toMatchObject(expectedLines);
+    expect(await context.provider.getStopLines(DELFT_STOP)).toMatchObject(
+      expectedLines,
+    );
     expect(context.getQueries('stop')).toMatchObject([{ radius: '50' }]);
   });
 
@@ -183,7 +205,9 @@ describe('getStopLines', () => {
   ])('uses the current id after %s', async (_name, firstResponse) => {
     context.serveSequence('stop', [firstResponse, [stopResponse]]);
     context.serveBody('mapStops', [MOVED_PLACE]);
-    expect(await context.provider.getStopLines(DELFT_STOP)).toMatchObject(expectedLines);
+    expect(await context.provider.getStopLines(DELFT_STOP)).toMatchObject(
+      expectedLines,
+    );
     expect(context.getQueries('stop')[1].stopId).toBe('nl_new');
   });
 });

@@ -73,7 +73,7 @@ export function createBoardResponse(
 
 export function createBoardRequest(overrides = {}): BoardRequest {
   return {
-    stop: DELFT_STOP,
+    stop: { ...DELFT_STOP, kind: 'station' },
     direction: 'departures',
     mode: null,
     startTime: null,

@@ -229,7 +229,7 @@ test.each(['', 'LATER|2'])(
   'an empty board with cursor "%s" has no next page',
   nextPageCursor => {
     expect(
-      parseBoard(createBoardResponse([], { nextPageCursor })).nextCursor,
+      parseBoard(createBoardResponse([], { nextPageCursor })).endTime,
     ).toBeNull();
   },
 );

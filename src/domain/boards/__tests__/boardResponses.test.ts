@@ -2,7 +2,10 @@ import {
   createBoardResponse,
   createTimedDeparture,
 } from '../../../../dev/testing/boardFactories';
-import { createIsoTime, parseTestTime } from '../../../../dev/testing/factories';
+import {
+  createIsoTime,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
 import { MINUTE_MS } from '../../time/time';
 import { addBoardResponse } from '../boardResponses';
 import { selectBoard } from '../boardSelection';
@@ -19,7 +22,9 @@ const laterPage = {
 
 function addResponses(overrides) {
   return overrides
-    .map((fields, requestIndex) => createBoardResponse({ requestIndex, ...fields }))
+    .map((fields, requestIndex) =>
+      createBoardResponse({ requestIndex, ...fields }),
+    )
     .reduce(addBoardResponse, []);
 }
 
@@ -39,7 +44,9 @@ test('the later request wins when its response arrives first', () => {
 });
 
 test('a response removes the rows of its period that it lacks', () => {
-  expect(selectDepartures([{ departures: [tram, bus] }, { departures: [bus] }])).toEqual([bus]);
+  expect(
+    selectDepartures([{ departures: [tram, bus] }, { departures: [bus] }]),
+  ).toEqual([bus]);
 });
 
 test.each([
@@ -53,12 +60,18 @@ test.each([
 test('a row that a delay moves to a later page is listed once', () => {
   const delayedTram = { ...tram, expectedTime: createIsoTime('10:40') };
   expect(
-    selectDepartures([{ departures: [tram] }, { ...laterPage, departures: [delayedTram] }]),
+    selectDepartures([
+      { departures: [tram] },
+      { ...laterPage, departures: [delayedTram] },
+    ]),
   ).toEqual([delayedTram]);
 });
 
 test('each row has the time of its own response', () => {
-  const responses = addResponses([laterPage, { departures: [tram], receivedAt: NOW + 30_000 }]);
+  const responses = addResponses([
+    laterPage,
+    { departures: [tram], receivedAt: NOW + 30_000 },
+  ]);
   expect(selectBoard(responses, {}, NOW).rows).toMatchObject([
     { receivedAt: NOW + 30_000 },
     { receivedAt: NOW },
@@ -69,27 +82,38 @@ test.each([
   ['after a gap', { startTime: parseTestTime('10:45') }],
   ['of one mode', { mode: 'tram' }],
 ])('a board of all modes omits a later page %s', (_, fields) => {
-  expect(selectDepartures([{ departures: [tram] }, { ...laterPage, ...fields }])).toEqual([tram]);
+  expect(
+    selectDepartures([{ departures: [tram] }, { ...laterPage, ...fields }]),
+  ).toEqual([tram]);
 });
 
 test('a board with a startTime omits earlier rows', () => {
   expect(
-    selectDepartures([{ departures: [tram] }, laterPage], { startTime: parseTestTime('10:20') }),
+    selectDepartures([{ departures: [tram] }, laterPage], {
+      startTime: parseTestTime('10:20'),
+    }),
   ).toEqual([laterTram]);
 });
 
 describe('laterCalls', () => {
   const train = createTimedDeparture('10:10', { mode: 'train' });
   const laterCalls = [{ name: 'Gouda', importance: 1 }];
-  const trainResponse = { mode: 'train', departures: [{ ...train, laterCalls }] };
+  const trainResponse = {
+    mode: 'train',
+    departures: [{ ...train, laterCalls }],
+  };
 
   test('outlast a response without calls', () => {
-    expect(selectDepartures([trainResponse, { departures: [train] }])).toMatchObject([{ laterCalls }]);
+    expect(
+      selectDepartures([trainResponse, { departures: [train] }]),
+    ).toMatchObject([{ laterCalls }]);
   });
 
   test('are dropped when the destination changes', () => {
     const departures = [{ ...train, destination: 'Woerden' }];
-    expect(selectDepartures([trainResponse, { departures }])).toMatchObject([{ laterCalls: null }]);
+    expect(selectDepartures([trainResponse, { departures }])).toMatchObject([
+      { laterCalls: null },
+    ]);
   });
 });
 

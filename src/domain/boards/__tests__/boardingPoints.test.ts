@@ -9,9 +9,16 @@ test('listBoardingPoints sorts tracks by number, then other platforms, then poin
     { platform: '2b', mode: 'train' },
   ].map(createDeparture);
 
-  expect(listBoardingPoints(departures).map(point => point.platform)).toEqual(['2b', '12', 'A', null]);
+  expect(listBoardingPoints(departures).map(point => point.platform)).toEqual([
+    '2b',
+    '12',
+    'A',
+    null,
+  ]);
 });
 
 test('listBoardingPoints omits a point that every vehicle skips', () => {
-  expect(listBoardingPoints([createDeparture({ cancelled: true })])).toEqual([]);
+  expect(listBoardingPoints([createDeparture({ cancelled: true })])).toEqual(
+    [],
+  );
 });

@@ -13,7 +13,10 @@ const train = createDeparture({
 });
 
 test('getMainCallNames returns the 2 most important calls before the destination, in order of travel', () => {
-  expect(getMainCallNames(train)).toEqual(["'s-Hertogenbosch", 'Eindhoven Centraal']);
+  expect(getMainCallNames(train)).toEqual([
+    "'s-Hertogenbosch",
+    'Eindhoven Centraal',
+  ]);
 });
 
 test.each([

@@ -16,8 +16,11 @@ test.each([
   ['Pompstation', 200, 'Rijswijk', false],
   ['Centraal Museum', 280, 'Utrecht Centraal', false],
   ['Station Noord', 900, 'Utrecht Centraal', false],
-])('"%s" at %i m is part of %s: %s', (name, meters, stationName, expectedResult) => {
-  const station = { name: stationName, lat: 52, lon: 5 };
-  const stop = { name, lat: 52 + meters / 111_250, lon: 5 };
-  expect(isPartOfStation(stop, station)).toBe(expectedResult);
-});
+])(
+  '"%s" at %i m is part of %s: %s',
+  (name, meters, stationName, expectedResult) => {
+    const station = { name: stationName, lat: 52, lon: 5 };
+    const stop = { name, lat: 52 + meters / 111_250, lon: 5 };
+    expect(isPartOfStation(stop, station)).toBe(expectedResult);
+  },
+);

@@ -4,7 +4,10 @@ import {
   createHubDepartures,
   createTimedDeparture,
 } from '../../../../dev/testing/boardFactories';
-import { createDeparture, createFavourite } from '../../../../dev/testing/factories';
+import {
+  createDeparture,
+  createFavourite,
+} from '../../../../dev/testing/factories';
 import { createTabLink } from '../../../domain/links';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { ProviderError } from '../../../services/ProviderError';
@@ -23,7 +26,8 @@ function createUserData(lineFilter) {
 
 function createHub(busFields = {}) {
   const bus = createTimedDeparture('10:53', { ...HOURLY_BUS, ...busFields });
-  return request => createBoardPage([...HUB_DEPARTURES, bus], request, Date.now());
+  return request =>
+    createBoardPage([...HUB_DEPARTURES, bus], request, Date.now());
 }
 
 function throwServerError() {
@@ -39,9 +43,15 @@ async function loadLineFilter({ storage }) {
 }
 
 test('the chip filters the board, without changing the favourite', async () => {
-  const { runSteps, services } = await renderBoard({ userData: createUserData([]) });
+  const { runSteps, services } = await renderBoard({
+    userData: createUserData([]),
+  });
 
-  await runSteps([OPEN_PICKER, { press: 'Tram 2 naar Nieuw Sloten' }, CLOSE_PICKER]);
+  await runSteps([
+    OPEN_PICKER,
+    { press: 'Tram 2 naar Nieuw Sloten' },
+    CLOSE_PICKER,
+  ]);
 
   expect(getRowHeadings()).toEqual(['Tram 2 naar Nieuw Sloten']);
   expect(await loadLineFilter(services)).toEqual([]);
@@ -53,9 +63,16 @@ test.each([
 ])('"Alleen mijn lijnen" stores the filter in %s', async (_, userData) => {
   const { runSteps, services } = await renderBoard({ userData });
 
-  await runSteps([OPEN_PICKER, { press: 'Tram 2 naar Nieuw Sloten' }, { press: /^Alleen mijn lijnen/ }, CLOSE_PICKER]);
+  await runSteps([
+    OPEN_PICKER,
+    { press: 'Tram 2 naar Nieuw Sloten' },
+    { press: /^Alleen mijn lijnen/ },
+    CLOSE_PICKER,
+  ]);
 
-  expect(await loadLineFilter(services)).toEqual([{ ...TRAM_2, directionId: '0' }]);
+  expect(await loadLineFilter(services)).toEqual([
+    { ...TRAM_2, directionId: '0' },
+  ]);
 });
 
 test('the board of a favourite opens with its lines', async () => {
@@ -65,7 +82,9 @@ test('the board of a favourite opens with its lines', async () => {
 });
 
 test('clearing the chip shows all lines and keeps the stored filter', async () => {
-  const { runSteps, services } = await renderBoard({ userData: createUserData([TRAM_2]) });
+  const { runSteps, services } = await renderBoard({
+    userData: createUserData([TRAM_2]),
+  });
 
   await runSteps([{ press: 'Lijnfilter wissen' }]);
 
@@ -74,7 +93,9 @@ test('clearing the chip shows all lines and keeps the stored filter', async () =
 });
 
 test('a chosen line that is not running stays listed, also once it is unchecked', async () => {
-  const { runSteps } = await renderBoard({ userData: createUserData([HOURLY_BUS]) });
+  const { runSteps } = await renderBoard({
+    userData: createUserData([HOURLY_BUS]),
+  });
 
   await runSteps([OPEN_PICKER, { press: 'Bus 99 naar Dorp' }]);
 
@@ -93,7 +114,9 @@ test('an hourly bus that leaves a hub in 55 minutes can be picked', async () => 
 test('a line of the stop without a departure can be picked', async () => {
   const { runSteps } = await renderBoard({
     configure({ travelProvider }) {
-      travelProvider.getStopLines = async () => [createDeparture({ mode: 'bus', line: 'N84' })];
+      travelProvider.getStopLines = async () => [
+        createDeparture({ mode: 'bus', line: 'N84' }),
+      ];
     },
   });
 
@@ -105,7 +128,8 @@ test('a line of the stop without a departure can be picked', async () => {
 test('a line is not reported as absent when the search for it fails', async () => {
   const { advanceClock } = await renderBoard({
     userData: createUserData([{ ...HOURLY_BUS, line: 'N84' }]),
-    getBoard: request => (request.startTime ? throwServerError() : createHub()(request)),
+    getBoard: request =>
+      request.startTime ? throwServerError() : createHub()(request),
   });
 
   await advanceClock(SECOND_MS);
@@ -128,5 +152,7 @@ test('a line-filtered card shows the cancellation that its board received, while
   getBoard.mockImplementation(throwServerError);
   await runSteps([{ press: 'Vertrek', index: -1 }, { waitFor: 'Favorieten' }]);
 
-  expect(screen.getByLabelText(/Bus 99 naar Dorp.*rijdt niet/i)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/Bus 99 naar Dorp.*rijdt niet/i),
+  ).toBeOnTheScreen();
 });

@@ -4,7 +4,10 @@ import {
   createHubDepartures,
   createTimedDeparture,
 } from '../../../../dev/testing/boardFactories';
-import { createFavourite, parseTestTime } from '../../../../dev/testing/factories';
+import {
+  createFavourite,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { ProviderError } from '../../../services/ProviderError';
 import { getRows, renderBoard } from './renderBoard';
@@ -12,7 +15,8 @@ import { getRows, renderBoard } from './renderBoard';
 const firstDeparture = createTimedDeparture('10:10');
 const laterDeparture = createTimedDeparture('10:30');
 const HUB_DEPARTURES = createHubDepartures();
-const getHubBoard = request => createBoardPage(HUB_DEPARTURES, request, Date.now());
+const getHubBoard = request =>
+  createBoardPage(HUB_DEPARTURES, request, Date.now());
 
 /** The first page does not fill the screen, so the board requests the second at once. */
 function getTwoPageBoard({ startTime }) {
@@ -40,7 +44,9 @@ test('scrolling to the end requests the rows after the first page', async () => 
 
   await scrollToRow(app, 24);
 
-  expect(app.takeRequests()).toMatchObject([{ startTime: parseTestTime('10:08') }]);
+  expect(app.takeRequests()).toMatchObject([
+    { startTime: parseTestTime('10:08') },
+  ]);
 });
 
 test('a board scrolled 3 pages sends 3 requests a minute', async () => {
@@ -90,18 +96,24 @@ test('when only later pages fail, only their rows lose the live mark', async () 
   getBoard.mockImplementation(failLaterPage);
   await advanceClock(MINUTE_MS);
 
-  expect(getRows().map(row => within(row).queryByTestId('live-mark') !== null)).toEqual([true, false]);
+  expect(
+    getRows().map(row => within(row).queryByTestId('live-mark') !== null),
+  ).toEqual([true, false]);
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
 test('the end of an offline board explains why no later rows follow', async () => {
   const app = await renderBoard();
-  await app.updateServices(services => services.networkMonitor.setOnline(false));
+  await app.updateServices(services =>
+    services.networkMonitor.setOnline(false),
+  );
   app.takeRequests();
 
   await scrollToRow(app, 24);
 
-  expect(screen.getByText('Voor latere ritten heb je verbinding nodig.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Voor latere ritten heb je verbinding nodig.'),
+  ).toBeOnTheScreen();
   expect(app.takeRequests()).toEqual([]);
 });
 
@@ -138,7 +150,9 @@ test('a visible row of a scrolled board stays after its departure', async () => 
 
   await app.advanceClock(MINUTE_MS);
 
-  expect(screen.getByLabelText('Bus 3 naar Wijk 2, om 09:58')).toHaveTextContent(/Weg$/);
+  expect(
+    screen.getByLabelText('Bus 3 naar Wijk 2, om 09:58'),
+  ).toHaveTextContent(/Weg$/);
 });
 
 test('a board that is not scrolled starts with the next vehicle after each minute', async () => {

@@ -71,7 +71,9 @@ test('the retry button loads the board after a timeout', async () => {
     { press: 'Opnieuw proberen' },
   ]);
 
-  expect(await screen.findByLabelText(/^Tram 7 naar Azartplein, nu/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Tram 7 naar Azartplein, nu/),
+  ).toBeOnTheScreen();
 });
 
 test('a board whose cached rows have all departed shows a skeleton until the response', async () => {

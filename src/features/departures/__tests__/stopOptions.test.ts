@@ -12,20 +12,29 @@ const START_IN_AN_HOUR = [
 test.each([
   ['Plan vanaf deze halte', /^Van, Leidseplein, Amsterdam/],
   ['Plan naar deze halte', /^Naar, Leidseplein, Amsterdam/],
-])('"%s" opens Plan with the stop in its field', async (option, expectedLabel) => {
-  const { runSteps } = await renderBoard();
+])(
+  '"%s" opens Plan with the stop in its field',
+  async (option, expectedLabel) => {
+    const { runSteps } = await renderBoard();
 
-  await runSteps([{ press: 'Meer opties' }, { press: option }]);
+    await runSteps([{ press: 'Meer opties' }, { press: option }]);
 
-  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
-});
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 test('pressing a boarding point on the map lists its lines first', async () => {
   const { runSteps } = await renderBoard();
 
-  await runSteps([{ press: 'Meer opties' }, { press: /^Waar stap ik in/ }, { press: 'Perron B' }]);
+  await runSteps([
+    { press: 'Meer opties' },
+    { press: /^Waar stap ik in/ },
+    { press: 'Perron B' },
+  ]);
 
-  expect(screen.getAllByLabelText(/^Perron \w, /)[0]).toHaveTextContent(/^Perron B2Centraal Station/);
+  expect(screen.getAllByLabelText(/^Perron \w, /)[0]).toHaveTextContent(
+    /^Perron B2Centraal Station/,
+  );
 });
 
 test('a board can start at another time', async () => {
@@ -52,6 +61,8 @@ test('a notice marks only the rows of its line', async () => {
 
   await runSteps([{ press: 'Tram' }]);
 
-  const labels = screen.getAllByLabelText(/met een melding$/).map(row => row.props.accessibilityLabel.split(' naar ')[0]);
+  const labels = screen
+    .getAllByLabelText(/met een melding$/)
+    .map(row => row.props.accessibilityLabel.split(' naar ')[0]);
   expect(new Set(labels)).toEqual(new Set(['Tram 1']));
 });

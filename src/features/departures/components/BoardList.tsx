@@ -24,7 +24,7 @@ interface BoardListProps {
   controls: BoardControls;
   now: number;
   hasStationLayout: boolean;
-  header: ReactElement | null;
+  header: ReactElement;
   emptyMessage: ReactElement;
   onOpenTrip: (tripId: string, stopId: string, plannedTime: string) => void;
 }

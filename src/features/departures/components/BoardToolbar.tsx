@@ -45,10 +45,12 @@ export function BoardToolbar({
     ((mode === null || mode === 'train') &&
       lineCount === 0 &&
       allDepartures.some(({ laterCalls }) => laterCalls !== null));
-  // The options also open the line filter, for a row without room for both chips.
-  const hasLineChip =
-    !hasCallChip ||
-    (mode === null && !isNarrow && notices.length === 0 && startTime === null);
+  // Chips lose their icon or label to stay in one row. The options also open the line filter.
+  const hasNotices = notices.length > 0;
+  const isCrowded = isNarrow || startTime !== null;
+  const hasRoomForAll = !isCrowded && !hasNotices;
+  const hasLineChip = !hasCallChip || (mode === null && hasRoomForAll);
+  const hasCallLabel = !(isCrowded && hasNotices) && !(isNarrow && startTime);
 
   return (
     <View style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
@@ -78,7 +80,7 @@ export function BoardToolbar({
           label={
             lineCount > 0
               ? String(lineCount)
-              : !isNarrow && !hasCallChip && t('board.lineFilter.chip')
+              : !isCrowded && !hasCallChip && t('board.lineFilter.chip')
           }
           accessibilityLabel={joinSpokenParts([
             t('board.lineFilter.title'),
@@ -87,7 +89,7 @@ export function BoardToolbar({
           ])}
           onPress={() => onOpenSheet('lineFilter')}
           clearAction={
-            isNarrow && notices.length > 0
+            isCrowded && hasNotices
               ? undefined
               : {
                   label: t('board.lineFilter.clear'),
@@ -99,8 +101,8 @@ export function BoardToolbar({
       {hasCallChip && (
         <BoardChip
           variant={callName ? 'selected' : 'plain'}
-          icon={!isNarrow && !callName && Search}
-          label={callName ?? t('board.callFilter.title')}
+          icon={!callName && (hasRoomForAll || !hasCallLabel) && Search}
+          label={callName ?? (hasCallLabel && t('board.callFilter.title'))}
           accessibilityLabel={
             callName
               ? t('board.callFilter.spokenChip', { stopName: callName })
@@ -113,7 +115,7 @@ export function BoardToolbar({
           }}
         />
       )}
-      {notices.length > 0 && (
+      {hasNotices && (
         <BoardChip
           variant="warning"
           icon={Info}

@@ -22,7 +22,7 @@ import { BoardingPointRow, formatBoardingPoint } from './BoardingPointRow';
 const MAP_HEIGHT_RATIO = 0.33;
 const MAP_PADDING = { top: 0, bottom: 0 };
 /** The labels of more points would cover each other. */
-const MAX_LABEL_COUNT = 6;
+const MAX_LABEL_COUNT = 8;
 
 interface BoardingPointsSheetProps {
   selection: ScreenSelection;

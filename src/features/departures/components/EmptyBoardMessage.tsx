@@ -79,7 +79,14 @@ export function EmptyBoardMessage({
     };
   }
 
-  return <><NoticeList notices={notices} style={styles.notices} /><View style={styles.message}><StateMessage {...getMessage()} isInline /></View></>;
+  return (
+    <>
+      <NoticeList notices={notices} style={styles.notices} />
+      <View style={styles.message}>
+        <StateMessage {...getMessage()} isInline />
+      </View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { createStopLocation } from '../../../domain/places/stop';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUpdatePlanForm } from '../../../store';
 import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
+import { useStationDisruptions } from '../../disruptions';
 import { BoardHeader } from '../components/BoardHeader';
 import { BoardSheet, type BoardSheetName } from '../components/BoardSheet';
 import { useBoardControls } from '../hooks/useBoardControls';
@@ -31,6 +32,11 @@ export function StopBoardScreen({
   );
   const stopModes = lines?.map(line => line.mode) ?? stop?.modes ?? [];
   const modes = listBoardModes(stopModes, board.allDepartures, mode);
+  const hasTrains = mode ? mode === 'train' : modes.includes('train');
+  const disruptionMatches = useStationDisruptions(
+    hasTrains && stop ? stop : null,
+    board.startTime,
+  );
 
   const openTrip = useCallback(
     (tripId: string, stopId: string, plannedTime: string) =>
@@ -68,6 +74,8 @@ export function StopBoardScreen({
         loadState={loadState}
         controls={controls}
         modes={modes}
+        hasTrains={hasTrains}
+        disruptionMatches={disruptionMatches}
         now={now}
         onClearLineFilter={favouriteLines.clearLineFilter}
         onOpenSheet={setSheetName}

@@ -5,8 +5,10 @@ import { DepartureRowSkeleton } from '../../../components/transit';
 import { Skeleton } from '../../../components/ui';
 import type { LiveBoard } from '../../../data/hooks/useBoards';
 import type { LoadState } from '../../../data/hooks/useLoadState';
+import type { DisruptionMatch } from '../../../domain/disruptions/disruptionMatches';
 import type { Mode } from '../../../domain/types';
-import { createStylesHook } from '../../../theme';
+import { createStylesHook, spacing } from '../../../theme';
+import { DisruptionCards } from '../../disruptions';
 import { BoardList } from '../components/BoardList';
 import type { BoardSheetName } from '../components/BoardSheet';
 import { BoardToolbar } from '../components/BoardToolbar';
@@ -21,6 +23,8 @@ interface StopBoardScreenViewProps {
   loadState: LoadState;
   controls: BoardControls;
   modes: Mode[];
+  hasTrains: boolean;
+  disruptionMatches: DisruptionMatch[];
   now: number;
   onClearLineFilter: () => void;
   onOpenSheet: (name: BoardSheetName) => void;
@@ -33,6 +37,8 @@ export function StopBoardScreenView({
   loadState,
   controls,
   modes,
+  hasTrains,
+  disruptionMatches,
   now,
   onClearLineFilter,
   onOpenSheet,
@@ -82,10 +88,15 @@ export function StopBoardScreenView({
           loadState={loadState}
           controls={controls}
           now={now}
-          hasStationLayout={mode ? mode === 'train' : modes.includes('train')}
-          header={null}
+          hasStationLayout={hasTrains}
+          header={
+            <View style={disruptionMatches.length > 0 && styles.disruptions}>
+              <DisruptionCards matches={disruptionMatches} now={now} />
+            </View>
+          }
           emptyMessage={
-            <EmptyBoardMessage notices={board.notices}
+            <EmptyBoardMessage
+              notices={board.notices}
               controls={controls}
               endTime={board.endTime}
               now={now}
@@ -102,4 +113,5 @@ export function StopBoardScreenView({
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.cardBackground },
+  disruptions: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));
