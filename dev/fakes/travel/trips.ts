@@ -42,6 +42,7 @@ export function createTrip(run: Run): Trip {
     destination: getDestination(route),
     operator,
     stops: route.stopTimes.map((_, index) => createTripStop(run, index)),
+    continuation: null,
     geometry: null,
     cancelled: isCancelled(run),
     realtime: run.deviation !== null,

@@ -86,7 +86,8 @@ test('every 20th current vehicle has the position that gtfs-realtime-bindings de
     .filter((_vehicle, index) => index % 20 === 0);
   const positions = await replayPositions(
     vehicles.map(
-      ({ trip }) => `${trip.startDate}_00:00_nl-OpenOV_${trip.tripId}`,
+      ({ trip }) =>
+        `${trip.startDate}_${trip.startTime.slice(0, 5)}_nl-OpenOV_${trip.tripId}`,
     ),
   );
 

@@ -1,7 +1,7 @@
 import type { TripStop } from '../../domain/types';
 import { parseCoordinates } from '../http/parseCoordinates';
 import type { MotisCall, MotisPlace } from './schemas';
-import { formatStopName } from './stopNames';
+import { extractPlatform, formatStopName } from './stopNames';
 
 const SCHEDULE_ONLY_REASONS = ['NO_RT_DATA', 'INCONSISTENT_RT'];
 
@@ -11,11 +11,12 @@ export function getStopId(place: MotisPlace): string | null {
 }
 
 export function getPlatforms({
+  name,
   track,
   scheduledTrack,
 }: MotisCall): Pick<TripStop, 'platform' | 'plannedPlatform'> {
   return {
-    platform: track || scheduledTrack || null,
+    platform: track || scheduledTrack || extractPlatform(name),
     plannedPlatform: scheduledTrack || null,
   };
 }

@@ -90,9 +90,13 @@ export function convertItinerary(
 ): Journey {
   const itineraryId = itinerary.id || null;
   const refreshedAt = formatIsoTime(now);
-  const legs = itinerary.legs.map(leg =>
+  const legs = itinerary.legs.map((leg, index) =>
     'tripId' in leg
-      ? { ...convertTransitLeg(leg), itineraryId, refreshedAt }
+      ? {
+          ...convertTransitLeg(leg, itinerary.legs[index + 1]),
+          itineraryId,
+          refreshedAt,
+        }
       : convertStreetLeg(leg),
   );
   return createJourney({

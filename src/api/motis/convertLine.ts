@@ -1,5 +1,6 @@
 import { capitalizeFirstLetter, normalizeText } from '../../domain/search/text';
 import type { Line } from '../../domain/types';
+import { cleanFeedText } from './feedText';
 import type { MotisLine } from './schemas';
 
 type TrainLine = Pick<Line, 'line' | 'trainCategory'>;
@@ -23,12 +24,20 @@ const TRAIN_CATEGORIES = [
 const TRAIN_LINE_CODE_PATTERN = /^[A-Z]{1,3}( ?\d{1,2})?\b/;
 
 /** Matches "Stopbus ipv trein", "Treinvervangend vervoer", "NS-bus" and "SEV RE19". */
-const REPLACEMENT_BUS_PATTERN =
-  /\b(i ?p ?v|in plaats van) (de )?trein|trein ?vervang|vervangend|^ns ?(snel|stop)?bus|\bsev\b|ersatzverkehr/;
+const REPLACEMENT_NAME_PATTERN =
+  /\b(i ?p ?v|in plaats van) (de )?(\w*trein|sprinter|intercity)|trein ?vervang|^ns ?(snel|stop)?bus|\bsev\b|ersatzverkehr/;
+
+/** The extended GTFS route type of a rail replacement bus. */
+const REPLACEMENT_ROUTE_TYPE = 714;
 
 function getReplacementBusLine(name: string): TrainLine {
   const kind = /(snel|stop|pendel)bus/.exec(name.toLowerCase())?.[0] ?? 'bus';
   return { line: 'BUS', trainCategory: capitalizeFirstLetter(kind) };
+}
+
+/** Returns "350" for "Bus 350 (20021)". The badge has its own mode icon. */
+function getLineNumber(name: string): string {
+  return name.replace(/^(bus|tram|metro|lijn) (?=[a-z]?\d)| \(\d+\)$/gi, '');
 }
 
 function getTrainLine(name: string, tripId: string): TrainLine {
@@ -46,23 +55,27 @@ function getTrainLine(name: string, tripId: string): TrainLine {
 
 export function convertLine(motisLine: MotisLine): Line {
   const { mode, tripId, displayName, routeShortName, routeColor } = motisLine;
-  const name =
-    [displayName, routeShortName].find(text => text && text !== '?') ?? '';
-  const lineColor =
-    routeColor && /^[0-9a-f]{6}$/i.test(routeColor)
-      ? `#${routeColor.toUpperCase()}`
-      : null;
-  const line: Line = {
+  const name = cleanFeedText(
+    [displayName, routeShortName].find(text => text && text !== '?') ?? '',
+  );
+  const line = {
     mode,
-    lineColor,
-    line: name,
-    trainCategory: null,
+    lineColor:
+      routeColor && /^[0-9a-f]{6}$/i.test(routeColor)
+        ? `#${routeColor.toUpperCase()}`
+        : null,
     isReplacementBus:
-      mode === 'bus' && REPLACEMENT_BUS_PATTERN.test(normalizeText(name)),
+      motisLine.routeType === REPLACEMENT_ROUTE_TYPE ||
+      REPLACEMENT_NAME_PATTERN.test(normalizeText(name)),
     isReservationRequired: motisLine.reservation === 'COMPULSORY',
   };
   if (line.isReplacementBus) {
-    return { ...line, ...getReplacementBusLine(name) };
+    // A feed can list the bus under the mode of the train that it replaces.
+    return mode === 'bus' || mode === 'train'
+      ? { ...line, mode: 'bus', ...getReplacementBusLine(name) }
+      : { ...line, line: '', trainCategory: null };
   }
-  return mode === 'train' ? { ...line, ...getTrainLine(name, tripId) } : line;
+  return mode === 'train'
+    ? { ...line, ...getTrainLine(name, tripId) }
+    : { ...line, line: getLineNumber(name), trainCategory: null };
 }

@@ -2,15 +2,13 @@ import { calculateDelayMinutes } from '../../domain/time/time';
 import type { Destination } from '../../domain/trips/destination';
 import type { BoardDirection, Departure, LaterCall } from '../../domain/types';
 import { ProviderError } from '../../services/ProviderError';
-import { groupItems } from '../../domain/collections';
-import { parseTripId } from '../http/parseTripId';
 import { getPlatforms } from './calls';
 import { convertLine } from './convertLine';
-import { getDestination } from './getDestination';
+import { getDestination, hasTripEnded } from './getDestination';
+import { mergeVehicleCopies } from './mergeVehicleCopies';
 import { parseNotices } from './parseNotices';
 import type { MotisStopTime } from './schemas';
 import { formatStopName, splitStopName } from './stopNames';
-import { isSameStopArea } from './stops';
 
 /** A departure with the response row from which it was converted. */
 export interface BoardEntry {
@@ -20,19 +18,17 @@ export interface BoardEntry {
 
 function getRowDestination(
   stopTime: MotisStopTime,
-  isArrival: boolean,
+  { isArrival, cancelled }: { isArrival: boolean; cancelled: boolean },
   town: string,
 ): Destination {
-  const { headsign, tripFrom, cancelled } = stopTime;
   if (isArrival) {
-    return {
-      destination: formatStopName(tripFrom?.name ?? '', town),
-      plannedDestination: null,
-    };
+    const origin = formatStopName(stopTime.tripFrom?.name ?? '', town);
+    return { destination: origin, plannedDestination: null };
   }
-  return cancelled && headsign
-    ? { destination: headsign, plannedDestination: null }
-    : getDestination(stopTime, town);
+  // The traveller recognises a cancelled row by its timetabled destination.
+  const run =
+    cancelled && stopTime.headsign ? { ...stopTime, tripTo: null } : stopTime;
+  return getDestination(run, stopTime.place, town);
 }
 
 function getLaterCalls(
@@ -61,7 +57,12 @@ function convertStopTime(
   if (plannedTime === undefined) {
     return null;
   }
-  const expectedTime = stopTime.realTime && reportedTime ? reportedTime : null;
+  const isTripOver =
+    Boolean(stopTime.tripCancelled) || (!isArrival && hasTripEnded(stopTime));
+  const cancelled = isTripOver || Boolean(stopTime.cancelled);
+  // A cancelled trip can keep its last delay, which must not keep the row listed.
+  const expectedTime =
+    stopTime.realTime && reportedTime && !cancelled ? reportedTime : null;
   const { name, town } = splitStopName(place.name);
   const time = Date.parse(plannedTime);
   return {
@@ -75,13 +76,13 @@ function convertStopTime(
       lon: place.lon,
     },
     directionId: stopTime.directionId ?? null,
-    ...getRowDestination(stopTime, isArrival, town),
+    ...getRowDestination(stopTime, { isArrival, cancelled }, town),
     laterCalls: getLaterCalls(stopTime, town),
     plannedTime,
     expectedTime,
     delayMin: calculateDelayMinutes(plannedTime, expectedTime),
-    cancelled: Boolean(stopTime.cancelled || stopTime.tripCancelled),
-    isSkipped: Boolean(stopTime.cancelled && !stopTime.tripCancelled),
+    cancelled,
+    isSkipped: cancelled && !isTripOver,
     realtime: expectedTime !== null,
     // The source of a timetabled trip is a file name and its line numbers.
     isAdded:
@@ -92,29 +93,6 @@ function convertStopTime(
     ...convertLine(stopTime),
     ...getPlatforms(place),
   };
-}
-
-/** The feeds of two countries name a cross-border trip and its stops differently. */
-function isCopyFromOtherFeed(
-  { stopTime: first }: BoardEntry,
-  { stopTime: second }: BoardEntry,
-): boolean {
-  if (!first.tripTo || !second.tripTo) {
-    return false;
-  }
-  return (
-    parseTripId(first.tripId)?.feedTag !==
-      parseTripId(second.tripId)?.feedTag &&
-    isSameStopArea(first.tripTo, second.tripTo)
-  );
-}
-
-function selectMostDetailedCopy(copies: BoardEntry[]): BoardEntry {
-  return (
-    copies.find(({ departure }) => departure.realtime || departure.cancelled) ??
-    copies.find(({ departure }) => departure.lineColor !== null) ??
-    copies[0]
-  );
 }
 
 /** A cancellation also disallows boarding, but the traveller must see that row. */
@@ -137,10 +115,5 @@ export function convertStopTimes(
       `Invalid stopTimes: no row has a planned time for ${direction}`,
     );
   }
-  return groupItems(
-    entries.filter(isListed),
-    ({ departure: { mode, line, plannedTime } }) =>
-      `${mode}|${line}|${plannedTime}`,
-    isCopyFromOtherFeed,
-  ).map(selectMostDetailedCopy);
+  return mergeVehicleCopies(entries.filter(isListed), direction);
 }

@@ -21,18 +21,39 @@ export function getGeometry({
   return legGeometry?.points ? legGeometry : null;
 }
 
-/** The result depends on `leg` alone, so a plan and a refresh give equal names. */
-export function convertTransitLeg(leg: MotisTransitLeg): TransitLeg {
+export function getOperator({ agencyName }: MotisTransitLeg): string | null {
+  // Some feeds give an id such as "ARRIVA_ZL" as the name.
+  return agencyName?.replace(/_/g, ' ') || null;
+}
+
+/** Whether the vehicle of the preceding leg continues as `leg`. */
+function isContinuation(leg: object | null | undefined): boolean {
+  return Boolean(
+    leg && 'interlineWithPreviousLeg' in leg && leg.interlineWithPreviousLeg,
+  );
+}
+
+/** The result does not depend on the request, so a plan and a refresh give equal names. */
+export function convertTransitLeg(
+  leg: MotisTransitLeg,
+  nextLeg?: object | null,
+): TransitLeg {
   const { from, to, realTime, cancelled = false } = leg;
   const localTown = getSharedTown(from.name, to.name);
-  const { destination, plannedDestination } = getDestination(leg, localTown);
+  // The `tripTo` of a vehicle that continues is not its terminus.
+  const run = isContinuation(nextLeg) ? { ...leg, tripTo: null } : leg;
+  const { destination, plannedDestination } = getDestination(
+    run,
+    from,
+    localTown,
+  );
   const arrivalPlatforms = getPlatforms(to);
   return {
     ...convertLine(leg),
     tripId: leg.tripId,
     direction: destination || formatStopName(to.name, localTown),
     plannedDestination,
-    operator: leg.agencyName || null,
+    operator: getOperator(leg),
     fromName: formatStopName(from.name, localTown),
     toName: formatStopName(to.name, localTown),
     from: convertLegEnd(from),

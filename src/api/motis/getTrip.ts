@@ -1,12 +1,102 @@
-import type { Trip } from '../../domain/types';
+import { encode } from '@googlemaps/polyline-codec';
+import { getRouteCoordinates } from '../../domain/places/geometry';
+import { isNamedByHeadsign } from '../../domain/trips/destination';
+import type {
+  EncodedPolyline,
+  Trip,
+  TripContinuation,
+} from '../../domain/types';
+import { parseCoordinates } from '../http/parseCoordinates';
 import { parseRows, parseValue } from '../http/validation';
-import { convertCalls } from './calls';
+import { convertCalls, getStopId } from './calls';
 import { convertLine } from './convertLine';
-import { getGeometry } from './convertTransitLeg';
+import { getGeometry, getOperator } from './convertTransitLeg';
 import type { MotisClient } from './createMotisClient';
+import { getHeadsign } from './getDestination';
 import { parseNotices } from './parseNotices';
-import { legListSchema, transitLegSchema } from './schemas';
+import {
+  legListSchema,
+  transitLegSchema,
+  type MotisCall,
+  type MotisTransitLeg,
+} from './schemas';
 import { formatStopName, getSharedTown } from './stopNames';
+import { isSameStopArea } from './stops';
+
+const GEOMETRY_PRECISION = 6;
+
+function listCalls(leg: MotisTransitLeg): MotisCall[] {
+  const calls = [leg.from, ...(leg.intermediateStops ?? []), leg.to];
+  return leg.cancelled
+    ? calls.map(call => ({ ...call, cancelled: true }))
+    : calls;
+}
+
+/** Omits the legs from the first that returns, since a feed can link a bus's whole day. */
+function selectOnwardLegs(legs: MotisTransitLeg[]): MotisTransitLeg[] {
+  const returnIndex = legs.findIndex(
+    (leg, index) => index > 0 && isSameStopArea(leg.to, legs[index - 1].from),
+  );
+  return returnIndex === -1 ? legs : legs.slice(0, returnIndex);
+}
+
+/** Returns the number of `legs` that the vehicle needs to reach its first headsign. */
+function countTripLegs(legs: MotisTransitLeg[]): number {
+  const headsign = getHeadsign(legs[0]);
+  const lastIndex = legs.findIndex(leg =>
+    isNamedByHeadsign(leg.to.name, headsign),
+  );
+  if (lastIndex !== -1) {
+    return lastIndex + 1;
+  }
+  const changeIndex = legs.findIndex(leg => getHeadsign(leg) !== headsign);
+  return changeIndex === -1 ? legs.length : changeIndex;
+}
+
+/** One leg's last call and the next leg's first are a single call. */
+function joinCalls(legs: MotisTransitLeg[]): MotisCall[] {
+  return legs.map(listCalls).reduce((calls, [departure, ...laterCalls]) => {
+    const arrival = calls[calls.length - 1];
+    const call: MotisCall = {
+      ...departure,
+      scheduledArrival: arrival.scheduledArrival,
+      arrival: arrival.arrival,
+      arrivalTimestampReason: arrival.arrivalTimestampReason,
+      dropoffType: arrival.dropoffType,
+      cancelled: arrival.cancelled && departure.cancelled,
+    };
+    return [...calls.slice(0, -1), call, ...laterCalls];
+  });
+}
+
+function joinGeometries(legs: MotisTransitLeg[]): EncodedPolyline | null {
+  if (legs.length === 1) {
+    return getGeometry(legs[0]);
+  }
+  const route = legs.flatMap(leg =>
+    getRouteCoordinates(getGeometry(leg), listCalls(leg).map(parseCoordinates)),
+  );
+  return {
+    points: encode(
+      route.map(({ lat, lon }) => [lat, lon]),
+      GEOMETRY_PRECISION,
+    ),
+    precision: GEOMETRY_PRECISION,
+  };
+}
+
+function convertContinuation(
+  leg: MotisTransitLeg,
+  localTown: string,
+): TripContinuation {
+  return {
+    ...convertLine(leg),
+    tripId: leg.tripId,
+    destination: getHeadsign(leg) || formatStopName(leg.to.name, localTown),
+    stopId: getStopId(leg.from),
+    plannedTime: leg.scheduledStartTime,
+  };
+}
 
 export async function getTrip(
   client: MotisClient,
@@ -17,26 +107,37 @@ export async function getTrip(
     joinInterlinedLegs: false,
   });
   const response = parseValue(legListSchema, body, 'trip');
-  // A vehicle that continues as another line has one leg for each trip.
-  const legs = parseRows(transitLegSchema, response.legs, 'legs');
-  const leg = legs.find(candidate => candidate.tripId === tripId) ?? legs[0];
+  // A through-running vehicle has one leg for each of its trip ids.
+  const vehicleLegs = parseRows(transitLegSchema, response.legs, 'legs');
+  const firstIndex = vehicleLegs.findIndex(leg => leg.tripId === tripId);
+  const onwardLegs = selectOnwardLegs(
+    vehicleLegs.slice(Math.max(0, firstIndex)),
+  );
+  const legs = onwardLegs.slice(0, countTripLegs(onwardLegs));
+  const [firstLeg] = legs;
+  const lastLeg = legs[legs.length - 1];
+  const nextLeg = onwardLegs.at(legs.length);
 
-  const localTown = getSharedTown(leg.from.name, leg.to.name);
-  const calls = [leg.from, ...(leg.intermediateStops ?? []), leg.to];
-  const stops = convertCalls(calls, localTown, leg.realTime);
+  const localTown = getSharedTown(firstLeg.from.name, lastLeg.to.name);
+  const stops = convertCalls(joinCalls(legs), localTown, firstLeg.realTime);
   return {
-    ...convertLine(leg),
+    ...convertLine(firstLeg),
     id: tripId,
-    destination: leg.headsign || formatStopName(leg.to.name, localTown),
-    operator: leg.agencyName || null,
+    destination:
+      getHeadsign(firstLeg) || formatStopName(lastLeg.to.name, localTown),
+    operator: getOperator(firstLeg),
     stops,
-    geometry: getGeometry(leg),
-    cancelled: leg.cancelled ?? false,
+    continuation:
+      nextLeg && !nextLeg.cancelled
+        ? convertContinuation(nextLeg, localTown)
+        : null,
+    geometry: joinGeometries(legs),
+    cancelled: legs.every(leg => leg.cancelled),
     realtime: stops.some(stop => stop.expectedTime !== null),
     notices: parseNotices(
-      leg.alerts ?? [],
-      Date.parse(leg.scheduledStartTime),
-      Date.parse(leg.endTime),
+      legs.flatMap(leg => leg.alerts ?? []),
+      Date.parse(firstLeg.scheduledStartTime),
+      Date.parse(lastLeg.endTime),
     ),
   };
 }

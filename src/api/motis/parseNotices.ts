@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import type { Notice } from '../../domain/types';
 import { removeDuplicates } from '../../domain/collections';
 import { convertHtmlToText } from '../http/convertHtmlToText';
+import { cleanFeedText, removeTranslation } from './feedText';
 
 const periodSchema = z.object({
   start: z.string().nullish(),
@@ -38,9 +39,8 @@ function isInEffect(alert: Alert, startTime: number, endTime: number): boolean {
   );
 }
 
-/** Some operators append an English translation after " -- ". */
 function extractDutchText(text: string): string {
-  return convertHtmlToText(text.split(' -- ')[0]);
+  return cleanFeedText(removeTranslation(convertHtmlToText(text)));
 }
 
 function convertAlert(alert: Alert): Notice {

@@ -33,7 +33,9 @@ async function refreshItinerary(
   const { legs } = parseValue(legListSchema, body, 'itinerary');
   return parseRows(legSchema, legs, 'legs')
     .filter(leg => leg !== null)
-    .map(convertTransitLeg);
+    .map((leg, index, transitLegs) =>
+      convertTransitLeg(leg, transitLegs[index + 1]),
+    );
 }
 
 /** Rejects only when the request fails for every itinerary id. */

@@ -44,6 +44,7 @@ const lineSchema = z.object({
   routeShortName: z.string().nullish(),
   routeColor: z.string().nullish(),
   headsign: z.string().nullish(),
+  routeType: z.number().nullish(),
   reservation: z.string().nullish(),
   realTime: z.boolean().optional(),
   cancelled: z.boolean().optional(),
@@ -51,6 +52,8 @@ const lineSchema = z.object({
 
 const terminusSchema = coordinatesSchema.extend({
   name: z.string(),
+  stopId: z.string().nullish(),
+  cancelled: z.boolean().optional(),
   pickupType: z.string().optional(),
   departureTimestampReason: z.string().optional(),
 });
@@ -120,6 +123,7 @@ export type MotisPlace = z.infer<typeof placeSchema>;
 export type MotisStop = z.infer<typeof stopSchema>;
 export type MotisCall = z.infer<typeof callSchema>;
 export type MotisLine = z.infer<typeof lineSchema>;
+export type MotisTerminus = z.infer<typeof terminusSchema>;
 export type MotisStopTime = z.infer<typeof stopTimeSchema>;
 export type MotisStreetLeg = z.infer<typeof streetLegSchema>;
 export type MotisTransitLeg = z.infer<typeof transitLegSchema>;

@@ -12,6 +12,7 @@ import {
 } from '../../domain/types';
 import { ProviderError } from '../../services/ProviderError';
 import { groupItems } from '../../domain/collections';
+import { compareFeedIds } from './compareFeedIds';
 import type { MotisStop } from './schemas';
 import { getStopNameKey, splitStopName } from './stopNames';
 
@@ -31,11 +32,22 @@ export function convertStop(place: MotisStop, modes: Mode[]): Stop {
   };
 }
 
-/** Groups the stops that have one name and lie together. */
+function getFullNameKey({ name, town }: Stop): string {
+  return getStopNameKey(`${town} ${name}`);
+}
+
+/** Groups the stops that lie together and have one name, with or without its town. */
 export function groupStopCopies(stops: Stop[]): Stop[][] {
+  // "MAASTRICHT Markt" has no separate town, so it takes the name of "Maastricht, Markt".
+  const namesByFullNameKey = new Map(
+    stops
+      .filter(stop => stop.town !== '')
+      .map(stop => [getFullNameKey(stop), stop.name]),
+  );
   return groupItems(
     stops,
-    stop => getStopNameKey(stop.name),
+    stop =>
+      getStopNameKey(namesByFullNameKey.get(getFullNameKey(stop)) ?? stop.name),
     (stop, firstStop) =>
       calculateDistanceMeters(stop, firstStop) <= MAX_COPY_DISTANCE_METERS,
   );
@@ -43,10 +55,11 @@ export function groupStopCopies(stops: Stop[]): Stop[][] {
 
 /** The order of `copies` does not affect the id, so search and Nearby agree on it. */
 export function mergeStopCopies(copies: Stop[]): Stop {
-  const stations = copies.filter(copy => copy.kind === 'station');
-  const mainCopy = (stations.length > 0 ? stations : copies).reduce(
-    (first, second) => (first.id <= second.id ? first : second),
+  const sortedCopies = [...copies].sort((first, second) =>
+    compareFeedIds(first.id, second.id),
   );
+  const mainCopy =
+    sortedCopies.find(copy => copy.kind === 'station') ?? sortedCopies[0];
   return {
     ...mainCopy,
     town: mainCopy.town || (copies.find(copy => copy.town)?.town ?? ''),

@@ -6,11 +6,12 @@ const FEED_FIELDS = { header: 1, entity: 2 };
 const HEADER_FIELDS = { timestamp: 3 };
 const ENTITY_FIELDS = { vehicle: 4 };
 const VEHICLE_FIELDS = { trip: 1, position: 2, timestamp: 5 };
-const TRIP_FIELDS = { tripId: 1, startDate: 3 };
+const TRIP_FIELDS = { tripId: 1, startTime: 2, startDate: 3 };
 const POSITION_FIELDS = { latitude: 1, longitude: 2, bearing: 3 };
 
 export interface FeedVehicle {
   startDate?: string;
+  startTime?: string;
   lat?: number;
   lon?: number;
   bearing?: number;
@@ -30,6 +31,8 @@ function readHeaderField(field: number, header: FeedHeader, pbf: Pbf): void {
 function readTripField(field: number, vehicle: FeedVehicle, pbf: Pbf): void {
   if (field === TRIP_FIELDS.startDate) {
     vehicle.startDate = pbf.readString();
+  } else if (field === TRIP_FIELDS.startTime) {
+    vehicle.startTime = pbf.readString();
   }
 }
 

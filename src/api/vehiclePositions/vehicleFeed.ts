@@ -2,7 +2,7 @@ import { formatIsoTime, MINUTE_MS, SECOND_MS } from '../../domain/time/time';
 import type { VehiclePosition } from '../../domain/types';
 import { ProviderError } from '../../services/ProviderError';
 import { parseCoordinates } from '../http/parseCoordinates';
-import { parseTripId } from '../http/parseTripId';
+import { parseTripId, type TripIdParts } from '../http/parseTripId';
 import {
   readFeedEpochSeconds,
   readTripVehicles,
@@ -20,6 +20,24 @@ export interface VehicleFeed {
 
 function createFeedError(cause: unknown): ProviderError {
   return new ProviderError('invalidResponse', `Invalid vehicle feed: ${cause}`);
+}
+
+/** Parses HH:MM or HH:MM:SS, whose hour can exceed 23. */
+function parseMinuteOfDay(clockTime: string): number {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return (hours % 24) * 60 + minutes;
+}
+
+/** All runs of a frequency-based trip share one GTFS trip id. */
+function isOnRun(
+  { startDate, startTime }: FeedVehicle,
+  trip: TripIdParts,
+): boolean {
+  return (
+    (!startDate || startDate === trip.startDate) &&
+    (!startTime ||
+      parseMinuteOfDay(startTime) === parseMinuteOfDay(trip.startTime))
+  );
 }
 
 function convertVehicle(
@@ -60,7 +78,7 @@ export function findVehiclePositions(
   }
   try {
     return readTripVehicles(feed.bytes, trip.gtfsTripId)
-      .filter(({ startDate }) => !startDate || startDate === trip.startDate)
+      .filter(vehicle => isOnRun(vehicle, trip))
       .flatMap(vehicle => convertVehicle(vehicle, tripId, feed.createdAt) ?? [])
       .sort(
         (first, second) =>

@@ -4,6 +4,7 @@ import { findLatestPosition } from '../../domain/trips/vehicle';
 import type { Trip, VehiclePosition } from '../../domain/types';
 import {
   geometrySchema,
+  isoTimeSchema,
   lineSchema,
   noticeSchema,
 } from '../../store/persistence/commonSchemas';
@@ -13,11 +14,19 @@ import { LIVE_REFRESH_INTERVAL_MS, type ProviderQuery } from '../providerQuery';
 
 const VEHICLE_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 
+const continuationSchema = lineSchema.extend({
+  tripId: z.string(),
+  destination: z.string(),
+  stopId: z.string().nullable(),
+  plannedTime: isoTimeSchema,
+});
+
 const tripSchema = lineSchema.extend({
   id: z.string(),
   destination: z.string(),
   operator: z.string().nullable(),
   stops: tripStopsSchema,
+  continuation: continuationSchema.nullable(),
   geometry: geometrySchema.nullable(),
   cancelled: z.boolean(),
   realtime: z.boolean(),

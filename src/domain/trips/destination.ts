@@ -4,45 +4,68 @@ import type { Departure, Trip, TripStop } from '../types';
 
 export type Destination = Pick<Departure, 'destination' | 'plannedDestination'>;
 
+export interface NamedCall {
+  name: string;
+  cancelled?: boolean;
+}
+
 function normalizeName(name: string): string {
   return normalizeText(expandPlaceNameAliases(name));
 }
 
-/** True for "Utrecht CS via Uithof" and "Utrecht, CS Centrumzijde". */
+/** True for "Utrecht, CS Centrumzijde" and "Utrecht CS via Uithof" or "Zeist/Utrecht". */
 export function isNamedByHeadsign(stopName: string, headsign: string): boolean {
-  const [destination] = headsign.split(/ via /i);
-  return (
-    stopName === destination ||
-    matchesQuery(normalizeName(stopName), normalizeName(destination))
+  const destinations = headsign.split(/ via /i)[0].split('/');
+  return destinations.some(
+    destination =>
+      destination === stopName ||
+      matchesQuery(normalizeName(stopName), normalizeName(destination)),
   );
 }
 
-/** Returns where `trip` goes after `fromStop`. */
-export function getTripDestination(
-  { destination: headsign, stops, cancelled }: Trip,
-  fromStop: TripStop,
+/**
+ * Returns `headsign`, which often differs harmlessly from the last stop's name, unless
+ * the trip is shortened or the headsign names only a call in `passedCalls`.
+ */
+export function resolveDestination(
+  headsign: string,
+  passedCalls: NamedCall[],
+  laterCalls: NamedCall[],
 ): Destination {
-  const fromIndex = stops.indexOf(fromStop);
-  const servedStops = stops
-    .slice(fromIndex + 1)
-    .filter(stop => !stop.cancelled);
-  const terminus = servedStops.at(-1);
-  if (cancelled || terminus === undefined) {
+  const servedCalls = laterCalls.filter(call => !call.cancelled);
+  const terminus = servedCalls.at(-1);
+  if (terminus === undefined) {
     return { destination: headsign, plannedDestination: null };
   }
-  const isNamed = (stop: TripStop): boolean =>
-    isNamedByHeadsign(stop.name, headsign);
-  const lastStop = stops[stops.length - 1];
-  if (terminus !== lastStop) {
+  const isNamed = (call: NamedCall): boolean =>
+    isNamedByHeadsign(call.name, headsign);
+  const plannedTerminus = laterCalls[laterCalls.length - 1];
+  if (terminus !== plannedTerminus) {
+    const isHeadsignServed = [...passedCalls, ...servedCalls].some(isNamed);
     return {
       destination: terminus.name,
-      plannedDestination: servedStops.some(isNamed) ? lastStop.name : headsign,
+      plannedDestination: isHeadsignServed ? plannedTerminus.name : headsign,
     };
   }
   const isHeadsignPassed =
-    stops.slice(0, fromIndex + 1).some(isNamed) && !servedStops.some(isNamed);
+    !isNamed(terminus) &&
+    passedCalls.some(isNamed) &&
+    !servedCalls.some(isNamed);
   return {
     destination: isHeadsignPassed ? terminus.name : headsign,
     plannedDestination: null,
   };
+}
+
+/** Returns where `trip` goes after `fromStop`. */
+export function getTripDestination(
+  { destination, stops }: Trip,
+  fromStop: TripStop,
+): Destination {
+  const nextIndex = stops.indexOf(fromStop) + 1;
+  return resolveDestination(
+    destination,
+    stops.slice(0, nextIndex),
+    stops.slice(nextIndex),
+  );
 }

@@ -33,12 +33,22 @@ export interface SelectedTripStop {
   direction: BoardDirection;
 }
 
+/** The trip as which a vehicle continues, with its first call. */
+export interface TripContinuation extends Line {
+  tripId: string;
+  destination: string;
+  stopId: string | null;
+  plannedTime: string;
+}
+
 /** One run of one vehicle. */
 export interface Trip extends Line {
   id: string;
+  /** The headsign. `getTripDestination` tells where the vehicle really goes. */
   destination: string;
   operator: string | null;
   stops: TripStop[];
+  continuation: TripContinuation | null;
   /** Null when the provider has no shape; the route then joins the stops. */
   geometry: EncodedPolyline | null;
   cancelled: boolean;

@@ -5,6 +5,7 @@ import {
   createItinerary,
   createMotisLeg,
   createPlace,
+  ROTTERDAM,
   TRIP_ID,
 } from './motisFactories';
 
@@ -73,4 +74,50 @@ test('getTrip returns the requested trip of a vehicle that changes its line', as
     { mode: 'BUS', displayName: '4' },
   );
   expect(trip.line).toBe('4');
+});
+
+describe('a vehicle that changes its trip id in Rotterdam', () => {
+  function getThroughTrip(overrides = {}) {
+    const nextLeg = createMotisLeg('10:15', '10:30', {
+      tripId: 'next',
+      interlineWithPreviousLeg: true,
+      from: createCall('10:15', { name: 'Rotterdam Centraal', ...ROTTERDAM }),
+      to: createCall('10:30', { name: 'Dordrecht', lat: 51.807, lon: 4.668 }),
+      ...overrides,
+    });
+    return getTrip({}, nextLeg);
+  }
+
+  test('has the stops up to its headsign, with one call in Rotterdam', async () => {
+    expect((await getThroughTrip()).stops).toMatchObject([
+      { name: 'Delft' },
+      {
+        name: 'Rotterdam Centraal',
+        time: createIsoTime('10:12'),
+        departureTime: createIsoTime('10:15'),
+      },
+      { name: 'Dordrecht' },
+    ]);
+  });
+
+  test('ends in Rotterdam when the second trip is cancelled', async () => {
+    const { stops } = await getThroughTrip({ cancelled: true });
+    expect(stops.map(stop => stop.cancelled)).toEqual([false, false, true]);
+  });
+
+  test('names a second trip with another headsign as its continuation', async () => {
+    const to = createCall('10:40', { name: 'Breda', lat: 51.595, lon: 4.78 });
+    const trip = await getThroughTrip({ headsign: 'Breda', to });
+    expect(trip.stops).toHaveLength(2);
+    expect(trip.continuation).toMatchObject({
+      tripId: 'next',
+      destination: 'Breda',
+    });
+  });
+
+  test('omits the return trip', async () => {
+    const trip = await getThroughTrip({ to: createCall('10:30') });
+    expect(trip.stops).toHaveLength(2);
+    expect(trip.continuation).toBeNull();
+  });
 });

@@ -71,3 +71,20 @@ test('parseNotices sorts the newest alert first', () => {
     'Lift defect',
   ]);
 });
+
+test.each([
+  [
+    'Minder ritten| door een storing. --| Fewer services|due to a fault.',
+    'Minder ritten door een storing.',
+  ],
+  ['Halte vervalt|--|Stop closed', 'Halte vervalt'],
+  ['Halte vervalt.\n--\nStop closed.', 'Halte vervalt.'],
+  ['Oorzaak : Werkzaamheden ;', 'Oorzaak: Werkzaamheden'],
+  ['- Omleiding. . Volg de borden.. -', 'Omleiding. Volg de borden.'],
+  [
+    'Lijn 1 Delft - Den Haag, 20:00-23:00',
+    'Lijn 1 Delft - Den Haag, 20:00-23:00',
+  ],
+])('parseNotices converts %j to %j', (headerText, title) => {
+  expect(parseAlerts({ headerText })).toEqual([{ title, text: '' }]);
+});

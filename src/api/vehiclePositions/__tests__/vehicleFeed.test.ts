@@ -151,3 +151,16 @@ test('a feed with a corrupt byte gives positions or a ProviderError', () => {
     { seed: 2, numRuns: 2000 },
   );
 });
+
+test.each([
+  ['09:40:30', 1],
+  ['09:15:00', 0],
+])(
+  'the 09:40 run of a frequency-based trip with a vehicle that started at %s has %d positions',
+  (startTime, expectedCount) => {
+    const trip = { ...createVehicle().trip, startTime };
+    expect(findPositions([createVehicle({ trip })])).toHaveLength(
+      expectedCount,
+    );
+  },
+);
