@@ -39,6 +39,10 @@ export function cancelStops(
   };
 }
 
+export const OPEN_RIJKSMUSEUM: ScenarioStep = { press: /^Rijksmuseum,/ };
+export const FOLLOW_TRIP: ScenarioStep = { press: /^Volg deze rit tot/ };
+
+const UTRECHT_LINK = createStopLink(getSampleStop('utrecht-centraal'));
 const TRAM_2_TRIP = { link: LEIDSEPLEIN_LINK, steps: [OPEN_TRAM_2] };
 const TRAM_2_MAP = { link: LEIDSEPLEIN_LINK, steps: OPEN_VEHICLE_MAP };
 const GO_OFFLINE: ScenarioStep = {
@@ -55,7 +59,7 @@ export const tripsScenarios: Scenario[] = [
   {
     name: 'tripTrain',
     description: 'A train, which has platforms and no map button',
-    link: createStopLink(getSampleStop('utrecht-centraal')),
+    link: UTRECHT_LINK,
     steps: [{ press: /^Intercity naar/ }],
     expectedText: 'Jouw station',
   },
@@ -81,6 +85,70 @@ export const tripsScenarios: Scenario[] = [
     description: 'A cancelled trip',
     steps: [{ press: /^Tram 19 naar.*rijdt niet/ }],
     expectedText: 'Vervalt',
+  },
+  {
+    ...TRAM_2_TRIP,
+    name: 'tripConditions',
+    description: 'A replacement bus with a reservation, restricted stops and a continuation',
+    configure: overrideTrips(trip => ({
+      ...trip,
+      mode: 'bus',
+      line: 'BUS',
+      trainCategory: 'Snelbus',
+      isReplacementBus: true,
+      isReservationRequired: true,
+      stops: trip.stops.slice(6, 11).map((stop, index) => ({
+        ...stop,
+        canAlight: index !== 1 && index !== 2,
+        canBoard: index !== 2 && index !== 3,
+      })),
+      continuation: {
+        ...extractLine(trip),
+        mode: 'bus',
+        line: '37',
+        tripId: trip.id,
+        destination: 'Waterlandplein',
+        stopId: trip.stops[10].stopId,
+        plannedTime: trip.stops[10].departureTime,
+      },
+    })),
+    expectedText: 'Alleen instappen',
+  },
+  {
+    name: 'tripArrival',
+    description: 'A trip from an arrivals board, named after its origin',
+    link: UTRECHT_LINK,
+    steps: [{ press: 'Aankomst' }, { press: /^Intercity uit/ }],
+    expectedText: 'Jouw station',
+  },
+  {
+    ...TRAM_2_TRIP,
+    name: 'tripStopSheet',
+    description: 'The sheet of a later stop',
+    steps: [OPEN_TRAM_2, { press: /^Valeriusplein,/ }],
+    expectedText: 'Volg deze rit tot Valeriusplein',
+  },
+  {
+    ...TRAM_2_TRIP,
+    name: 'tripStopSheetSkipped',
+    description: 'The sheet of a skipped stop, which cannot be followed to',
+    configure: overrideTrips(trip => cancelStops(trip, index => trip.stops[index].name === 'Rijksmuseum')),
+    steps: [OPEN_TRAM_2, OPEN_RIJKSMUSEUM],
+    expectedText: 'Plan verder',
+  },
+  {
+    ...TRAM_2_TRIP,
+    name: 'tripFollowed',
+    description: 'The guided journey of a followed trip',
+    steps: [OPEN_TRAM_2, { press: /^Valeriusplein,/ }, FOLLOW_TRIP],
+    expectedText: 'richting Nieuw Sloten',
+  },
+  {
+    ...TRAM_2_TRIP,
+    name: 'tripOffline',
+    description: 'A trip after the connection is lost',
+    steps: [OPEN_TRAM_2, { waitFor: 'Jouw halte' }, GO_OFFLINE],
+    expectedText: /^Offline/,
   },
   {
     ...TRAM_2_TRIP,
@@ -129,6 +197,15 @@ export const tripsScenarios: Scenario[] = [
     link: createStopLink(getSampleStop('ndsm-werf')),
     steps: [{ press: /^Veer F4 naar/ }, { press: 'Volg op de kaart' }],
     expectedText: 'Live positie niet beschikbaar',
+  },
+  {
+    ...TRAM_2_MAP,
+    name: 'vehicleMapWithoutKey',
+    description: 'A build without a Maps key',
+    configure: services => {
+      services.MapView = null;
+    },
+    expectedText: /^Laatst bijgewerkt/,
   },
   {
     ...TRAM_2_MAP,

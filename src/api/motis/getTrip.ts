@@ -1,6 +1,6 @@
-import { encode } from '@googlemaps/polyline-codec';
 import { getRouteCoordinates } from '../../domain/places/geometry';
 import { isNamedByHeadsign } from '../../domain/trips/destination';
+import { encodeRoute } from '../../domain/trips/tripRoute';
 import type {
   EncodedPolyline,
   Trip,
@@ -22,8 +22,6 @@ import {
 } from './schemas';
 import { formatStopName, getSharedTown } from './stopNames';
 import { isSameStopArea } from './stops';
-
-const GEOMETRY_PRECISION = 6;
 
 function listCalls(leg: MotisTransitLeg): MotisCall[] {
   const calls = [leg.from, ...(leg.intermediateStops ?? []), leg.to];
@@ -73,16 +71,9 @@ function joinGeometries(legs: MotisTransitLeg[]): EncodedPolyline | null {
   if (legs.length === 1) {
     return getGeometry(legs[0]);
   }
-  const route = legs.flatMap(leg =>
+  return encodeRoute(legs.flatMap(leg =>
     getRouteCoordinates(getGeometry(leg), listCalls(leg).map(parseCoordinates)),
-  );
-  return {
-    points: encode(
-      route.map(({ lat, lon }) => [lat, lon]),
-      GEOMETRY_PRECISION,
-    ),
-    precision: GEOMETRY_PRECISION,
-  };
+  ));
 }
 
 function convertContinuation(

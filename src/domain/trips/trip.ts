@@ -7,10 +7,11 @@ import type {
   BoardDirection,
   Departure,
   SelectedTripStop,
+  StopReference,
   Trip,
   TripStop,
 } from '../types';
-import { getTripDestination } from './destination';
+import { getTripDestination, type Destination } from './destination';
 import { extractLine } from './line';
 
 export interface StopTimes {
@@ -74,22 +75,37 @@ export function findTerminusIndex({ stops, cancelled }: Trip): number {
 }
 
 export interface TripChanges {
+  /** The actual first stop of a trip whose first stops are cancelled. */
+  lateOrigin: TripStop | null;
   /** The actual terminus of a shortened trip. */
   earlyTerminus: TripStop | null;
-  /** The cancelled stops before the actual terminus. */
+  /** The cancelled stops between the first and the last served stop. */
   skippedStops: TripStop[];
 }
 
 export function getTripChanges(trip: Trip): TripChanges {
   const { stops } = trip;
+  const originIndex = stops.findIndex(stop => !stop.cancelled);
   const terminusIndex = findTerminusIndex(trip);
   const isShortened = terminusIndex !== -1 && terminusIndex < stops.length - 1;
   return {
+    lateOrigin: originIndex > 0 ? stops[originIndex] : null,
     earlyTerminus: isShortened ? stops[terminusIndex] : null,
-    skippedStops: stops
-      .slice(0, terminusIndex + 1)
-      .filter(stop => stop.cancelled),
+    skippedStops: stops.slice(originIndex, terminusIndex + 1).filter(stop => stop.cancelled),
   };
+}
+
+/** Returns null for a stop whose board cannot be requested. */
+export function getTripStopReference({ stopId, name, coordinates }: TripStop): StopReference | null {
+  return stopId && coordinates ? { id: stopId, name, ...coordinates } : null;
+}
+
+function getBoardDestination(trip: Trip, stop: TripStop, direction: BoardDirection): Destination {
+  if (direction === 'departures') {
+    return getTripDestination(trip, stop);
+  }
+  const origin = getTripChanges(trip).lateOrigin ?? trip.stops[0];
+  return { destination: origin.name, plannedDestination: null };
 }
 
 /** Returns the board row of `trip` at `stop`. */
@@ -102,7 +118,7 @@ export function createTripDeparture(
   const stopId = stop.stopId ?? '';
   return {
     ...extractLine(trip),
-    ...getTripDestination(trip, stop),
+    ...getBoardDestination(trip, stop, direction),
     stopId,
     boardingPoint: {
       id: stopId,
@@ -121,7 +137,7 @@ export function createTripDeparture(
     platform: stop.platform,
     plannedPlatform: stop.plannedPlatform,
     cancelled: trip.cancelled || stop.cancelled,
-    isSkipped: !trip.cancelled && stop.cancelled,
+    isSkipped: stop.cancelled && trip.stops.indexOf(stop) < findTerminusIndex(trip),
     realtime: expectedTime !== null,
     isAdded: false,
     noticeTitles: [],

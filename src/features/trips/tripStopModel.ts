@@ -10,6 +10,7 @@ import {
   getStopTimes,
   type StopTimes,
 } from '../../domain/trips/trip';
+import type { TripSection } from '../../domain/trips/tripJourney';
 import type {
   BoardDirection,
   SelectedTripStop,
@@ -21,6 +22,7 @@ import { formatClockTime } from '../../i18n/formatTime';
 import {
   formatPlatform,
   formatSpokenDelay,
+  formatStopRestriction,
   type PlatformFields,
 } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
@@ -39,10 +41,20 @@ export interface TripStopModel extends StopTimes, PlatformFields {
   isPassed: boolean;
   isNext: boolean;
   isSelected: boolean;
-  isCancelled: boolean;
-  /** Whether the vehicle has yet to leave the previous stop for this one. */
-  isRouteAboveAhead: boolean;
-  isRouteBelowAhead: boolean;
+  /** True while the stop's sheet is open. */
+  isOpen: boolean;
+  /** "Stopt hier niet" or "Vervalt"; null for a served stop. */
+  cancellationText: string | null;
+  restrictionText: string | null;
+  /** The rail is coloured ahead of the vehicle, or along the section to the open stop. */
+  isNodeActive: boolean;
+  isRailAboveActive: boolean;
+  isRailBelowActive: boolean;
+}
+
+export interface OpenTripStop {
+  index: number;
+  section: TripSection | null;
 }
 
 function formatDwell(
@@ -70,14 +82,21 @@ export function createTripStopModels(
   trip: Trip,
   selection: SelectedTripStop,
   now: number,
+  openStop: OpenTripStop | null = null,
 ): TripStopModel[] {
+  const { stops } = trip;
   const selectedStop = findSelectedStop(trip, selection);
   const nextIndex = findNextStopIndex(trip, now);
   const terminusIndex = findTerminusIndex(trip);
+  const section = openStop?.section;
+  const firstActiveIndex = section ? stops.indexOf(section.from) : nextIndex;
+  const lastActiveIndex = section ? stops.indexOf(section.to) : terminusIndex;
 
-  return trip.stops.map((stop, index) => {
+  return stops.map((stop, index) => {
     const isSelected = stop === selectedStop;
+    const isLast = index === stops.length - 1;
     const isCancelled = trip.cancelled || stop.cancelled;
+    const isActive = index >= firstActiveIndex && index <= lastActiveIndex;
     const direction = isSelected ? selection.direction : 'arrivals';
     return {
       ...getStopTimes(stop, direction),
@@ -87,14 +106,19 @@ export function createTripStopModels(
       mode: trip.mode,
       platform: isCancelled ? null : stop.platform,
       plannedPlatform: stop.plannedPlatform,
-      dwellText: isCancelled ? null : formatDwell(stop, direction),
-      isLast: index === trip.stops.length - 1,
+      dwellText: isCancelled || index === terminusIndex ? null : formatDwell(stop, direction),
+      isLast,
       isPassed: index < nextIndex,
       isNext: index === nextIndex && index > 0,
       isSelected,
-      isCancelled,
-      isRouteAboveAhead: index > nextIndex && index <= terminusIndex,
-      isRouteBelowAhead: index >= nextIndex && index < terminusIndex,
+      isOpen: index === openStop?.index,
+      cancellationText: isCancelled
+        ? i18n.t(index < terminusIndex ? 'transit.skipped' : 'trips.cancelledStop')
+        : null,
+      restrictionText: index === 0 || isLast || isCancelled ? null : formatStopRestriction(stop),
+      isNodeActive: isActive && !isCancelled,
+      isRailAboveActive: isActive && index > firstActiveIndex,
+      isRailBelowActive: isActive && index < lastActiveIndex,
     };
   });
 }
@@ -120,13 +144,12 @@ export function formatSpokenTripStop(stop: TripStopModel): string {
     stop.name,
     formatStopRole(stop),
     formatClockTime(Date.parse(stop.plannedTime)),
-    stop.isCancelled
-      ? i18n.t('trips.cancelledStop')
-      : formatSpokenDelay(
+    stop.cancellationText ?? formatSpokenDelay(
           calculateDelayMinutes(stop.plannedTime, stop.expectedTime),
         ),
+    stop.restrictionText,
     stop.dwellText,
     formatPlatform(stop),
-    stop.isPassed && !stop.isCancelled && i18n.t('trips.passedStop'),
+    stop.isPassed && !stop.cancellationText && i18n.t('trips.passedStop'),
   ]);
 }

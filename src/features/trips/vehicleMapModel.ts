@@ -1,25 +1,12 @@
-import { getRouteCoordinates } from '../../domain/places/geometry';
+import type { TripRoute } from '../../domain/trips/tripRoute';
+import { calculateRouteProgress } from '../../domain/trips/vehicle';
 import type { Coordinates, Trip, TripStop } from '../../domain/types';
-import {
-  calculateRouteProgress,
-  calculateStopProgress,
-} from '../../domain/trips/vehicle';
 import { formatLineName } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
 import type { MapMarker, MapPolyline } from '../../services';
 import { getLineColor, getVisibleStrokeColor, type Colors } from '../../theme';
 
-interface RouteStop {
-  stop: TripStop;
-  coordinates: Coordinates;
-  progress: number;
-}
-
-export interface TripRoute {
-  coordinates: Coordinates[];
-  /** The stops that have coordinates. */
-  stops: RouteStop[];
-}
+const MIN_FRAMED_STOP_COUNT = 2;
 
 interface MapOverlayInput {
   trip: Trip;
@@ -34,25 +21,20 @@ interface MapOverlays {
   markers: MapMarker[];
 }
 
-export function createTripRoute(trip: Trip): TripRoute {
-  const route = getRouteCoordinates(
-    trip.geometry,
-    trip.stops.map(stop => stop.coordinates),
-  );
-  const stops = trip.stops.flatMap(stop =>
-    stop.coordinates ? [{ stop, coordinates: stop.coordinates }] : [],
-  );
-  const progressValues = calculateStopProgress(
-    route,
-    stops.map(stop => stop.coordinates),
-  );
-  return {
-    coordinates: route,
-    stops: stops.map((stop, index) => ({
-      ...stop,
-      progress: progressValues[index],
-    })),
-  };
+export function getStopMarkerId(routeStopIndex: number): string {
+  return `stop-${routeStopIndex}`;
+}
+
+/** Frames the vehicle with the traveller's stop while that is ahead, then with its next stops. */
+export function getCameraCoordinates(route: TripRoute, selectedStop: TripStop | undefined, vehicle: Coordinates | null): Coordinates[] {
+  if (vehicle === null) {
+    return route.coordinates;
+  }
+  const vehicleProgress = calculateRouteProgress(route.coordinates, vehicle);
+  const laterStops = route.stops.filter(({ progress }) => progress >= vehicleProgress);
+  const selectedIndex = laterStops.findIndex(({ stop }) => stop === selectedStop);
+  const framedStops = laterStops.slice(0, Math.max(MIN_FRAMED_STOP_COUNT, selectedIndex + 1));
+  return [vehicle, ...framedStops.map(({ stop }) => stop.coordinates)];
 }
 
 /** Returns the route, its stops and the vehicle; what the vehicle has passed is grey. */
@@ -71,7 +53,7 @@ export function createMapOverlays({
 
   const stopMarkers = route.stops.map(
     ({ stop, coordinates, progress }, index): MapMarker => ({
-      id: `stop-${index}`,
+      id: getStopMarkerId(index),
       coordinates,
       accessibilityLabel: stop.name,
       symbol: {
@@ -79,6 +61,7 @@ export function createMapOverlays({
         color:
           progress < vehicleProgress || stop.cancelled ? passedColor : color,
         label: stop === selectedStop ? stop.name : undefined,
+        isLabelProminent: true,
       },
     }),
   );

@@ -3,6 +3,7 @@ import { getSampleStop } from '../../../../dev/fakes/travel/sampleData';
 import {
   cancelStops,
   LEIDSEPLEIN_LINK,
+  OPEN_RIJKSMUSEUM,
   OPEN_TRAM_2,
   overrideTrips,
 } from '../../../../dev/scenarios/trips';
@@ -69,10 +70,30 @@ test('a train has no map button', async () => {
   expect(screen.queryByLabelText('Volg op de kaart')).toBeNull();
 });
 
-test('a stop opens its board', async () => {
+test('the stop sheet opens the board of its stop', async () => {
   const { runSteps } = await openTram2();
-  await runSteps([{ press: /^Rijksmuseum,/ }]);
+  await runSteps([OPEN_RIJKSMUSEUM, { press: 'Vertrektijden' }]);
   expect(
     await screen.findByRole('header', { name: /^Rijksmuseum/ }),
   ).toBeOnTheScreen();
+});
+
+test('the stop sheet plans on from its stop at the expected arrival', async () => {
+  const { runSteps } = await openTram2();
+  await runSteps([OPEN_RIJKSMUSEUM, { press: 'Plan verder' }]);
+  expect(await screen.findByLabelText(/^Van.*Rijksmuseum/)).toBeOnTheScreen();
+  expect(screen.getByText(/10:06/)).toBeOnTheScreen();
+});
+
+test('a trip from an arrivals board has its origin in the title', async () => {
+  const { runSteps } = await renderApp({ link: LEIDSEPLEIN_LINK });
+  await runSteps([{ press: 'Aankomst' }, { press: /^Tram 2 uit Nieuw Sloten/ }]);
+  expect(await screen.findByRole('header', { name: /^Tram 2 uit Nieuw Sloten/ })).toBeOnTheScreen();
+});
+
+test('the share button shares the ride to the open stop', async () => {
+  const { runSteps, services } = await openTram2();
+  const shareText = jest.spyOn(services.shareService, 'shareText');
+  await runSteps([OPEN_RIJKSMUSEUM, { press: 'Rit delen' }]);
+  expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/Leidseplein.*Rijksmuseum/s));
 });

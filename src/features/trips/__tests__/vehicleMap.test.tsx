@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   LEIDSEPLEIN_LINK,
+  OPEN_TRAM_2,
   OPEN_VEHICLE_MAP,
   overrideTrips,
 } from '../../../../dev/scenarios/trips';
@@ -66,14 +67,54 @@ test('the ticking label does not render the map', async () => {
   expect(MapView).not.toHaveBeenCalled();
 });
 
-test('a refresh moves the marker and not the camera', async () => {
+test('the camera follows the vehicle', async () => {
   const { getMapProps, advanceClock } = await openVehicleMap();
-  const { camera, markers } = getMapProps();
+  const { camera } = getMapProps();
   await advanceClock(31_000);
-  expect(getMapProps().markers.at(-1).coordinates.lat).not.toBe(
-    markers.at(-1).coordinates.lat,
-  );
+  expect(getMapProps().camera.key).not.toBe(camera.key);
+  expect(getMapProps().camera.coordinates).toContain(getMapProps().markers.at(-1).coordinates);
+});
+
+test('after a gesture, a refresh moves the marker and not the camera', async () => {
+  const { getMapProps, advanceClock } = await openVehicleMap();
+  const { camera, markers, onGestureStart } = getMapProps();
+  act(onGestureStart);
+  await advanceClock(31_000);
+  expect(getMapProps().markers.at(-1).coordinates.lat).not.toBe(markers.at(-1).coordinates.lat);
   expect(getMapProps().camera.key).toBe(camera.key);
+});
+
+test('the recenter button resumes following after a gesture', async () => {
+  const { getMapProps, advanceClock, runSteps } = await openVehicleMap();
+  act(getMapProps().onGestureStart);
+  await runSteps([{ press: 'Kaart centreren' }]);
+  const { camera } = getMapProps();
+  await advanceClock(31_000);
+  expect(getMapProps().camera.key).not.toBe(camera.key);
+});
+
+test('a build without a map has no recenter button', async () => {
+  const { runSteps } = await renderApp({ link: LEIDSEPLEIN_LINK, overrideServices: () => ({ MapView: null }) });
+  await runSteps([...OPEN_VEHICLE_MAP, { waitFor: AGE_LABEL }]);
+  expect(screen.queryByLabelText('Kaart centreren')).toBeNull();
+});
+
+test('Back from the map of a second trip leads to the second trip', async () => {
+  const { runSteps } = await renderApp({ link: LEIDSEPLEIN_LINK });
+  await runSteps([
+    ...OPEN_VEHICLE_MAP,
+    { press: 'Rijksmuseum' },
+    { press: /^Tram 12 naar/ },
+    { press: 'Volg op de kaart' },
+    { press: 'Terug' },
+  ]);
+  expect(await screen.findByRole('header', { name: /^Tram 12 naar/ })).toBeOnTheScreen();
+});
+
+test('the row under the map returns to the trip in its tab', async () => {
+  const { runSteps } = await openVehicleMap();
+  await runSteps([OPEN_TRAM_2, { waitFor: 'Jouw halte' }]);
+  expect(screen.getByText('Dichtbij')).toBeOnTheScreen();
 });
 
 test('the recenter button moves the camera', async () => {

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -5,6 +6,7 @@ import { NoticeList } from '../../../components/transit';
 import { Callout } from '../../../components/ui';
 import { getTripChanges } from '../../../domain/trips/trip';
 import type { Trip } from '../../../domain/types';
+import { formatConditions } from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';
 
@@ -12,8 +14,11 @@ function formatTripChanges(trip: Trip): string[] {
   if (trip.cancelled) {
     return [i18n.t('transit.cancelled')];
   }
-  const { earlyTerminus, skippedStops } = getTripChanges(trip);
+  const { lateOrigin, earlyTerminus, skippedStops } = getTripChanges(trip);
   const messages: string[] = [];
+  if (lateOrigin) {
+    messages.push(i18n.t('trips.lateOrigin', { stopName: lateOrigin.name }));
+  }
   if (earlyTerminus) {
     messages.push(
       i18n.t('transit.shortened', { stopName: earlyTerminus.name }),
@@ -28,7 +33,8 @@ function formatTripChanges(trip: Trip): string[] {
 
 export function TripAlerts({ trip }: { trip: Trip }): ReactElement | null {
   const messages = formatTripChanges(trip);
-  if (messages.length === 0 && trip.notices.length === 0) {
+  const conditions = formatConditions({ ...trip, plannedDestination: null });
+  if (messages.length + conditions.length + trip.notices.length === 0) {
     return null;
   }
   return (
@@ -41,6 +47,9 @@ export function TripAlerts({ trip }: { trip: Trip }): ReactElement | null {
           severity="danger"
         />
       ))}
+      {conditions.map(condition => (
+<Callout key={condition.text} icon={Info} {...condition} />
+))}
       <NoticeList notices={trip.notices} />
     </ScrollView>
   );

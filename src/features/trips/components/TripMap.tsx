@@ -5,50 +5,58 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TransitMap } from '../../../components/transit';
 import { IconButton } from '../../../components/ui';
+import { createTripRoute } from '../../../domain/trips/tripRoute';
 import type { Coordinates, Trip, TripStop } from '../../../domain/types';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { createMapOverlays, createTripRoute } from '../vehicleMapModel';
+import { createMapOverlays, getCameraCoordinates, getStopMarkerId } from '../vehicleMapModel';
 
 interface TripMapProps {
   trip: Trip;
   selectedStop: TripStop | undefined;
   vehicle: Coordinates | null;
-  isLocating: boolean;
+  onStopPress: (stop: TripStop) => void;
 }
 
-/** The camera moves when the first position request ends, then only on a recenter. */
-export const TripMap = memo(function TripMap({
-  trip,
-  selectedStop,
-  vehicle,
-  isLocating,
-}: TripMapProps): ReactElement {
+/** The camera follows the vehicle until the traveller moves the map; a recenter resumes it. */
+export const TripMap = memo(function TripMap({ trip, selectedStop, vehicle, onStopPress }: TripMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const [recenterCount, setRecenterCount] = useState(0);
+  const [pausedCameraKey, setPausedCameraKey] = useState<string | null>(null);
   const route = useMemo(() => createTripRoute(trip), [trip]);
-  const cameraCoordinates = vehicle
-    ? [vehicle, selectedStop?.coordinates ?? vehicle]
-    : route.coordinates;
+  const cameraKey = pausedCameraKey ?? [recenterCount, vehicle?.lat, vehicle?.lon].join();
+
+  function recenterMap(): void {
+    setPausedCameraKey(null);
+    setRecenterCount(recenterCount + 1);
+  }
+
+  function openMarkerStop(markerId: string): void {
+    const routeStop = route.stops.find((_, index) => getStopMarkerId(index) === markerId);
+    if (routeStop) {
+      onStopPress(routeStop.stop);
+    }
+  }
 
   return (
     <View style={styles.map}>
       <TransitMap
         {...createMapOverlays({ trip, route, selectedStop, vehicle, colors })}
-        camera={{
-          key: `${isLocating}-${recenterCount}`,
-          coordinates: cameraCoordinates,
-        }}
+        camera={{ key: cameraKey, coordinates: getCameraCoordinates(route, selectedStop, vehicle) }}
         padding={{ top: top + sizes.touchTarget, bottom: radii.sheet }}
-      />
-      <IconButton
-        icon={LocateFixed}
-        isFloating
-        accessibilityLabel={t('trips.recenter')}
-        onPress={() => setRecenterCount(recenterCount + 1)}
-        style={styles.recenterButton}
-      />
+        onGestureStart={() => setPausedCameraKey(cameraKey)}
+        onMarkerPress={openMarkerStop}
+      >
+        <IconButton
+          icon={LocateFixed}
+          isFloating
+          color={pausedCameraKey === null ? 'primaryText' : 'text'}
+          accessibilityLabel={t('trips.recenter')}
+          onPress={recenterMap}
+          style={styles.recenterButton}
+        />
+      </TransitMap>
     </View>
   );
 });

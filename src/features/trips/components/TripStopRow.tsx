@@ -1,105 +1,74 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import {
-  PlatformTag,
-  TimelineRow,
-  TimelineTime,
-} from '../../../components/transit';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { PlatformTag, TimelineRow, TimelineTime, type RailStroke } from '../../../components/transit';
 import { Tag, Text, Touchable } from '../../../components/ui';
-import {
-  getVisibleStrokeColor,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../../theme';
-import {
-  formatSpokenTripStop,
-  formatStopRole,
-  type TripStopModel,
-} from '../tripStopModel';
+import { getVisibleStrokeColor, sizes, spacing, useTheme } from '../../../theme';
+import { formatSpokenTripStop, formatStopRole, type TripStopModel } from '../tripStopModel';
 
 interface TripStopRowProps extends TripStopModel {
   onPress: (stopIndex: number) => void;
-  onLayout?: (event: LayoutChangeEvent) => void;
+  onLayout: (stopIndex: number, layout: LayoutRectangle) => void;
 }
 
-export const TripStopRow = memo(function TripStopRow({
-  onPress,
-  onLayout,
-  ...stop
-}: TripStopRowProps): ReactElement {
+export const TripStopRow = memo(function TripStopRow({ onPress, onLayout, ...stop }: TripStopRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isDimmed = stop.isPassed || stop.isCancelled;
+  const isCancelled = stop.cancellationText !== null;
+  const nameColor = stop.isPassed || isCancelled ? 'captionText' : 'text';
   const roleLabel = formatStopRole(stop);
-  const getRailColor = (isAhead: boolean): string =>
-    isAhead ? getVisibleStrokeColor(stop.color, colors) : colors.inactive;
+  const roleTag = roleLabel && <Tag label={roleLabel} severity={stop.isSelected ? 'primary' : 'neutral'} />;
+  const getStroke = (isActive: boolean): RailStroke => ({
+    color: isActive ? getVisibleStrokeColor(stop.color, colors) : colors.inactive,
+  });
 
   return (
     <Touchable
       accessibilityLabel={formatSpokenTripStop(stop)}
-      accessibilityHint={t('trips.openBoardHint')}
+      accessibilityHint={t('trips.openStopHint')}
+      aria-expanded={stop.isOpen}
       onPress={() => onPress(stop.index)}
-      onLayout={onLayout}
-      style={[
-        styles.row,
-        stop.isSelected && { backgroundColor: colors.primaryBackground },
-      ]}
+      onLayout={event => onLayout(stop.index, event.nativeEvent.layout)}
+      style={[styles.row, stop.isOpen && { backgroundColor: colors.primaryBackground }]}
     >
       <TimelineRow
         time={
           <TimelineTime
             plannedTime={stop.plannedTime}
             expectedTime={stop.expectedTime}
-            isCancelled={stop.isCancelled}
+            isCancelled={isCancelled}
             isPassed={stop.isPassed}
           />
         }
-        node={{ color: getRailColor(!isDimmed) }}
-        strokeAbove={
-          stop.index === 0
-            ? undefined
-            : { color: getRailColor(stop.isRouteAboveAhead) }
-        }
-        strokeBelow={
-          stop.isLast
-            ? undefined
-            : { color: getRailColor(stop.isRouteBelowAhead) }
-        }
-        verticalPadding={spacing.sm}
+        node={getStroke(stop.isNodeActive)}
+        strokeAbove={stop.index === 0 ? undefined : getStroke(stop.isRailAboveActive)}
+        strokeBelow={stop.isLast ? undefined : getStroke(stop.isRailBelowActive)}
+        verticalPadding={spacing.md}
       >
-        <View style={styles.content}>
-          <View style={styles.texts}>
-            <Text
-              variant="rowTitle"
-              color={isDimmed ? 'captionText' : 'text'}
-              isStruckThrough={stop.isCancelled}
-            >
-              {stop.name}
+        <View style={[styles.line, styles.title]}>
+          <Text
+            variant="rowTitle"
+            weight={stop.isSelected || stop.isOpen ? 'bold' : 'medium'}
+            color={stop.isOpen ? 'primaryText' : nameColor}
+            isStruckThrough={isCancelled}
+            style={styles.name}
+          >
+            {stop.name}
+          </Text>
+          {stop.platform ? (
+            <PlatformTag mode={stop.mode} platform={stop.platform} plannedPlatform={stop.plannedPlatform} />
+          ) : (
+            roleTag
+          )}
+          {stop.cancellationText && <Tag label={stop.cancellationText} severity="danger" />}
+        </View>
+        <View style={styles.line}>
+          {stop.platform ? roleTag : null}
+          {stop.restrictionText && <Tag label={stop.restrictionText} severity="warning" />}
+          {stop.dwellText && (
+            <Text variant="caption" color="captionText">
+              {stop.dwellText}
             </Text>
-            {roleLabel && (
-              <Text
-                variant="caption"
-                weight="bold"
-                color={stop.isSelected ? 'primaryText' : 'secondaryText'}
-              >
-                {roleLabel}
-              </Text>
-            )}
-            {stop.dwellText && (
-              <Text variant="caption" color="captionText">
-                {stop.dwellText}
-              </Text>
-            )}
-          </View>
-          <PlatformTag
-            mode={stop.mode}
-            platform={stop.platform}
-            plannedPlatform={stop.plannedPlatform}
-          />
-          {stop.isCancelled && (
-            <Tag label={t('trips.cancelledStop')} severity="danger" />
           )}
         </View>
       </TimelineRow>
@@ -109,13 +78,7 @@ export const TripStopRow = memo(function TripStopRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
-  content: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  texts: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  title: { justifyContent: 'space-between', marginBottom: 2 },
+  name: { flexShrink: 1 },
 });

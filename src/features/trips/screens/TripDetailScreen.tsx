@@ -1,39 +1,80 @@
-import { useCallback, type ReactElement } from 'react';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import type { ScreenProps } from '../../../types/navigation';
+import { useState, type ReactElement } from 'react';
+import { hasData } from '../../../data/hooks/useLoadState';
 import { useTrip } from '../../../data/hooks/useTrip';
-import { createTripStopModels } from '../tripStopModel';
-import { TripDetailScreenView } from './TripDetailScreen.view';
+import { formatIsoTime, getEffectiveTime } from '../../../domain/time/time';
+import { findTerminusIndex } from '../../../domain/trips/trip';
+import { createTripJourney, createTripStopLocation, findTripSection, type TripSection } from '../../../domain/trips/tripJourney';
+import type { LocatedTripStop } from '../../../domain/trips/tripRoute';
+import type { Journey, TripContinuation } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useServices } from '../../../services';
+import { useUpdatePlanForm } from '../../../store';
+import type { ScreenProps } from '../../../types/navigation';
+import { formatShareText } from '../../journeyDetail';
+import { usePlanShortcut } from '../../planner';
+import { useSaveJourney } from '../../saved';
+import { useTripNavigation } from '../hooks/useTripNavigation';
+import { PendingTripView, TripDetailScreenView } from './TripDetailScreen.view';
 
-export function TripDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'TripDetail'>): ReactElement {
-  const { tripId, selectedStop } = route.params;
+export function TripDetailScreen(props: ScreenProps<'TripDetail'>): ReactElement {
+  const { navigation, route } = props;
+  const { tripId, selectedStop: selection } = route.params;
+  const { shareService } = useServices();
   const { trip, loadState } = useTrip(tripId);
   const now = useCurrentTime();
+  const updatePlanForm = useUpdatePlanForm();
+  const openPlanForm = usePlanShortcut();
+  const { switchScreen, openStopBoard } = useTripNavigation(props);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { saveJourney, limitSheet } = useSaveJourney(journey => navigation.navigate('JourneyDetail', { journey }));
 
-  const openStopBoard = useCallback(
-    (stopIndex: number) => {
-      const stop = trip?.stops[stopIndex];
-      if (stop?.stopId && stop.coordinates) {
-        navigation.navigate('StopBoard', {
-          stop: { id: stop.stopId, name: stop.name, ...stop.coordinates },
-        });
-      }
-    },
-    [navigation, trip],
-  );
+  if (trip === undefined || !hasData(loadState)) {
+    return <PendingTripView loadState={loadState} />;
+  }
+
+  const createSectionJourney = (section: TripSection): Journey =>
+    createTripJourney(trip, section, formatIsoTime(loadState.updatedAt));
+  const openStop =
+    openIndex !== null && openIndex < trip.stops.length
+      ? { index: openIndex, section: findTripSection(trip, selection, openIndex, now) }
+      : null;
+  const sharedSection = openStop?.section ?? findTripSection(trip, selection, findTerminusIndex(trip), now);
+
+  function followSection(section: TripSection): void {
+    setOpenIndex(null);
+    saveJourney(createSectionJourney(section));
+  }
+
+  function planOnward(stop: LocatedTripStop): void {
+    const arrivalTime = getEffectiveTime(stop.time, stop.expectedTime);
+    openPlanForm('from', createTripStopLocation(stop));
+    updatePlanForm({ time: arrivalTime > now ? arrivalTime : null });
+  }
+
+  function openContinuation({ tripId: nextTripId, stopId, plannedTime }: TripContinuation): void {
+    navigation.push('TripDetail', { tripId: nextTripId, selectedStop: { stopId, plannedTime, direction: 'departures' } });
+  }
 
   return (
-    <TripDetailScreenView
-      trip={trip}
-      stops={trip ? createTripStopModels(trip, selectedStop, now) : []}
-      loadState={loadState}
-      onStopPress={openStopBoard}
-      onMapPress={() =>
-        navigation.navigate('VehicleMap', route.params, { pop: true })
-      }
-    />
+    <>
+      <TripDetailScreenView
+        trip={trip}
+        selection={selection}
+        openStop={openStop}
+        now={now}
+        loadState={loadState}
+        stopActions={{
+          onFollow: followSection,
+          onOpenBoard: openStopBoard,
+          onPlanOnward: planOnward,
+          onClose: () => setOpenIndex(null),
+        }}
+        onStopPress={setOpenIndex}
+        onContinuationPress={openContinuation}
+        onMapPress={switchScreen}
+        onSharePress={sharedSection && (() => shareService.shareText(formatShareText(createSectionJourney(sharedSection))))}
+      />
+      {limitSheet}
+    </>
   );
 }

@@ -1,16 +1,20 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapIcon from 'lucide-react-native/icons/map';
-import type { ReactElement } from 'react';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ProviderContent } from '../../../components/states';
+import { DataAgeBanner, ProviderContent } from '../../../components/states';
 import { TimelineRow } from '../../../components/transit';
 import {
   Button,
+  IconButton,
   ScreenHeader,
   Skeleton,
   SkeletonBlock,
 } from '../../../components/ui';
-import type { Trip } from '../../../domain/types';
+import { createTripDeparture, findSelectedStop } from '../../../domain/trips/trip';
+import type { SelectedTripStop, Trip, TripContinuation } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
 import { capitalizeFirstLetter } from '../../../domain/search/text';
@@ -19,20 +23,33 @@ import {
   lowercaseFirstLetter,
 } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
-import { formatLineDestination } from '../../../i18n/formatTransit';
+import { formatLineDestination, formatLineHeading } from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
-import { spacing, useTheme } from '../../../theme';
+import { createStylesHook, spacing, useTheme } from '../../../theme';
 import { TripAlerts } from '../components/TripAlerts';
 import { TripStopList } from '../components/TripStopList';
-import type { TripStopModel } from '../tripStopModel';
-import { useStyles } from './TripDetailScreen.styles';
+import { TripStopSheet, type TripStopActions } from '../components/TripStopSheet';
+import { createTripStopModels, type OpenTripStop } from '../tripStopModel';
 
 interface TripDetailScreenViewProps {
-  trip: Trip | undefined;
-  stops: TripStopModel[];
+  trip: Trip;
+  selection: SelectedTripStop;
+  openStop: OpenTripStop | null;
+  now: number;
   loadState: LoadState;
+  stopActions: TripStopActions;
   onStopPress: (stopIndex: number) => void;
+  onContinuationPress: (continuation: TripContinuation) => void;
   onMapPress: () => void;
+  /** Null when no part of the trip can be ridden. */
+  onSharePress: (() => void) | null;
+}
+
+/** The title equals the heading of the board row that opened the trip. */
+function formatTitle(trip: Trip, selection: SelectedTripStop): string {
+  const stop = findSelectedStop(trip, selection) ?? trip.stops[0];
+  const { destination } = createTripDeparture(trip, stop, selection.direction);
+  return formatLineHeading(trip, destination, selection.direction);
 }
 
 function formatSubtitle(trip: Trip, loadState: LoadState): string {
@@ -62,39 +79,67 @@ function TripSkeleton(): ReactElement {
   );
 }
 
+/** The screen while the trip is loading or has failed to load. */
+export function PendingTripView({ loadState }: { loadState: LoadState }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().screen}>
+      <ScreenHeader title={t('trips.title')} />
+      <ProviderContent loadState={loadState} skeleton={<TripSkeleton />} />
+    </View>
+  );
+}
+
 export function TripDetailScreenView({
-  trip,
-  stops,
-  loadState,
-  onStopPress,
-  onMapPress,
+  trip, selection, openStop, now, loadState, stopActions, onStopPress, onContinuationPress, onMapPress, onSharePress,
 }: TripDetailScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const stops = createTripStopModels(trip, selection, now, openStop);
+  const { continuation } = trip;
+  const hasMapButton = trip.mode !== 'train' && !trip.cancelled && !openStop;
 
   return (
-    <View style={[styles.screen, { paddingBottom }]}>
+    <View style={styles.screen}>
       <ScreenHeader
-        title={
-          trip
-            ? formatLineDestination(trip, trip.destination)
-            : t('trips.title')
-        }
-        subtitle={trip && formatSubtitle(trip, loadState)}
+        title={formatTitle(trip, selection)}
+        subtitle={formatSubtitle(trip, loadState)}
+        rightButton={onSharePress ? <IconButton icon={Share} accessibilityLabel={t('trips.share')} onPress={onSharePress} /> : undefined}
       />
-      <ProviderContent loadState={loadState} skeleton={<TripSkeleton />}>
-        {trip && <TripAlerts trip={trip} />}
-        <TripStopList stops={stops} onStopPress={onStopPress} />
-        {trip && trip.mode !== 'train' && !trip.cancelled && (
+      <TripAlerts trip={trip} />
+      <TripStopList stops={stops} sheetHeight={openStop ? sheetHeight : 0} onStopPress={onStopPress}>
+        {continuation && !trip.stops.at(-1)?.cancelled && (
           <Button
-            icon={MapIcon}
-            label={t('trips.followOnMap')}
-            onPress={onMapPress}
-            style={styles.mapButton}
+            variant="secondary"
+            trailingIcon={ChevronRight}
+            label={t('trips.continuation', { trip: formatLineDestination(continuation, continuation.destination) })}
+            onPress={() => onContinuationPress(continuation)}
+            style={styles.button}
           />
         )}
-      </ProviderContent>
+      </TripStopList>
+      <DataAgeBanner loadState={loadState} position={hasMapButton ? 'inline' : 'bottom'} />
+      {hasMapButton && (
+        <View style={{ paddingBottom }}>
+          <Button icon={MapIcon} label={t('trips.followOnMap')} onPress={onMapPress} style={styles.button} />
+        </View>
+      )}
+      {openStop && (
+        <TripStopSheet
+          {...stopActions}
+          stop={trip.stops[openStop.index]}
+          row={stops[openStop.index]}
+          section={openStop.section}
+          onHeightChange={setSheetHeight}
+        />
+      )}
     </View>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.cardBackground },
+  button: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+}));

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { createDepartureRowModel } from '../../../components/transit';
 import {
   createTripDeparture,
@@ -8,13 +8,12 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../../types/navigation';
 import { useTrip } from '../../../data/hooks/useTrip';
 import { useVehiclePosition } from '../../../data/hooks/useVehiclePosition';
+import { useTripNavigation } from '../hooks/useTripNavigation';
 import { VehicleMapScreenView } from './VehicleMapScreen.view';
 
-export function VehicleMapScreen({
-  navigation,
-  route,
-}: ScreenProps<'VehicleMap'>): ReactElement {
-  const { tripId, selectedStop: selection } = route.params;
+export function VehicleMapScreen(props: ScreenProps<'VehicleMap'>): ReactElement {
+  const { tripId, selectedStop: selection } = props.route.params;
+  const { switchScreen, openStopBoard } = useTripNavigation(props);
   const { trip, loadState } = useTrip(tripId);
   const positionState = useVehiclePosition(tripId);
   const now = useCurrentTime();
@@ -31,13 +30,8 @@ export function VehicleMapScreen({
     departure &&
     createDepartureRowModel(
       { key: tripId, departure, isReplacement: false },
-      { now, direction: 'departures', isFresh: loadState.status === 'fresh' },
+      { now, direction: selection.direction, isFresh: loadState.status === 'fresh' },
     );
-
-  const openTripDetail = useCallback(
-    () => navigation.navigate('TripDetail', route.params, { pop: true }),
-    [navigation, route.params],
-  );
 
   return (
     <VehicleMapScreenView
@@ -46,8 +40,9 @@ export function VehicleMapScreen({
       departureRow={departureRow}
       positionState={positionState}
       loadState={loadState}
-      onDeparturePress={openTripDetail}
-      onBackPress={navigation.goBack}
+      onDeparturePress={switchScreen}
+ onStopPress={openStopBoard}
+      onBackPress={props.navigation.goBack}
     />
   );
 }

@@ -10,11 +10,10 @@ import { MapBackButton, Skeleton } from '../../../components/ui';
 import type { Trip, TripStop } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { LoadState } from '../../../data/hooks/useLoadState';
-import { spacing } from '../../../theme';
+import { createStylesHook, FLOATING_SHADOW, radii, spacing } from '../../../theme';
 import { PositionStatus } from '../components/PositionStatus';
 import { TripMap } from '../components/TripMap';
 import type { VehiclePositionState } from '../../../data/hooks/useVehiclePosition';
-import { useStyles } from './VehicleMapScreen.styles';
 
 interface VehicleMapScreenViewProps {
   trip: Trip | undefined;
@@ -23,6 +22,7 @@ interface VehicleMapScreenViewProps {
   positionState: VehiclePositionState;
   loadState: LoadState;
   onDeparturePress: () => void;
+  onStopPress: (stop: TripStop) => void;
   onBackPress: () => void;
 }
 
@@ -33,6 +33,7 @@ export function VehicleMapScreenView({
   positionState,
   loadState,
   onDeparturePress,
+  onStopPress,
   onBackPress,
 }: VehicleMapScreenViewProps): ReactElement {
   const styles = useStyles();
@@ -45,7 +46,7 @@ export function VehicleMapScreenView({
           trip={trip}
           selectedStop={selectedStop}
           vehicle={positionState.position}
-          isLocating={positionState.isLocating}
+          onStopPress={onStopPress}
         />
       )}
       <View style={[styles.panel, { paddingBottom }]}>
@@ -70,3 +71,16 @@ export function VehicleMapScreenView({
     </View>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    maxHeight: '80%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.cardBackground,
+    boxShadow: FLOATING_SHADOW,
+  },
+  positionStatus: { paddingHorizontal: spacing.lg },
+}));
