@@ -1,6 +1,7 @@
 import { ProviderError } from '../../src/services/ProviderError';
 import { createStopLink } from '../../src/domain/links';
 import { formatIsoTime } from '../../src/domain/time/time';
+import { extractLine } from '../../src/domain/trips/line';
 import type { Trip } from '../../src/domain/types';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { getSampleStop } from '../fakes/travel/sampleData';
@@ -89,7 +90,8 @@ export const tripsScenarios: Scenario[] = [
   {
     ...TRAM_2_TRIP,
     name: 'tripConditions',
-    description: 'A replacement bus with a reservation, restricted stops and a continuation',
+    description:
+      'A replacement bus with a reservation, restricted stops and a continuation',
     configure: overrideTrips(trip => ({
       ...trip,
       mode: 'bus',
@@ -132,7 +134,9 @@ export const tripsScenarios: Scenario[] = [
     ...TRAM_2_TRIP,
     name: 'tripStopSheetSkipped',
     description: 'The sheet of a skipped stop, which cannot be followed to',
-    configure: overrideTrips(trip => cancelStops(trip, index => trip.stops[index].name === 'Rijksmuseum')),
+    configure: overrideTrips(trip =>
+      cancelStops(trip, index => trip.stops[index].name === 'Rijksmuseum'),
+    ),
     steps: [OPEN_TRAM_2, OPEN_RIJKSMUSEUM],
     expectedText: 'Plan verder',
   },

@@ -130,6 +130,7 @@ export function createTrip(overrides: Partial<Trip> = {}): Trip {
     destination: 'Nieuw Sloten',
     operator: 'GVB',
     stops: [createTripStop()],
+    continuation: null,
     geometry: null,
     cancelled: false,
     realtime: true,

@@ -24,7 +24,9 @@ export function formatLineName({
   line,
   trainCategory,
 }: LineName): string {
-  return trainCategory ?? `${i18n.t(`transit.mode.${mode}`)} ${line}`.trim();
+  // A name such as "FlixBus 180" includes its mode.
+  const modeName = /bus\b/i.test(line) ? '' : i18n.t(`transit.mode.${mode}`);
+  return trainCategory ?? `${modeName} ${line}`.trim();
 }
 
 /** "Tram 2 naar Nieuw Sloten" */

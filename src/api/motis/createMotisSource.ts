@@ -5,6 +5,7 @@ import { getDepartures, getStopLines, prepareBoardRequest } from './boards';
 import { createMotisClient, type MotisClient } from './createMotisClient';
 import { getNearbyStops, prepareNearbyStopsRequest } from './getNearbyStops';
 import { getTrip } from './getTrip';
+import { nameUnknownStops, type StopNameCache } from './nameUnknownStops';
 import { planJourney } from './planJourney';
 import { refreshJourney } from './refreshJourney';
 import { findNearestAddress, searchLocations } from './search';
@@ -19,8 +20,12 @@ export function createMotisSource(
   clock: Clock,
   baseUrl: string,
 ): MotisSource {
+  const stopNameCache: StopNameCache = new Map();
   const createClient = (signal?: AbortSignal): MotisClient =>
-    createMotisClient(httpClient, baseUrl, signal);
+    nameUnknownStops(
+      createMotisClient(httpClient, baseUrl, signal),
+      stopNameCache,
+    );
 
   return {
     searchLocations: (request, signal) =>

@@ -11,6 +11,7 @@ export function removeTranslation(text: string): string {
 /** Removes the line breaks of stop displays ("|") and stray punctuation. */
 export function cleanFeedText(text: string): string {
   return text
+    .replace(/(\w) \| (?=[A-Z])/g, '$1 – ')
     .replace(/[|\t ]+/g, ' ')
     .replace(/ ([,.:;!?])(?=\s|$)/g, '$1')
     .replace(/([^.])\.[.,;](?!\.)/g, '$1.')

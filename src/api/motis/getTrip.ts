@@ -71,9 +71,14 @@ function joinGeometries(legs: MotisTransitLeg[]): EncodedPolyline | null {
   if (legs.length === 1) {
     return getGeometry(legs[0]);
   }
-  return encodeRoute(legs.flatMap(leg =>
-    getRouteCoordinates(getGeometry(leg), listCalls(leg).map(parseCoordinates)),
-  ));
+  return encodeRoute(
+    legs.flatMap(leg =>
+      getRouteCoordinates(
+        getGeometry(leg),
+        listCalls(leg).map(parseCoordinates),
+      ),
+    ),
+  );
 }
 
 function convertContinuation(

@@ -43,7 +43,11 @@ function isSameService(first: Departure, second: Departure): boolean {
   const isOnSameTrack = first.mode === 'train' && !hasOtherTrack(first, second);
   if (getFeedTag(first) === getFeedTag(second)) {
     // Joined portions. When only one is cancelled, the traveller must see both.
-    return isOnSameTrack && first.line === second.line && first.cancelled === second.cancelled;
+    return (
+      isOnSameTrack &&
+      first.line === second.line &&
+      first.cancelled === second.cancelled
+    );
   }
   // Feeds disagree on the category of a train, but not on the number of a bus.
   return isOnSameTrack || first.line === second.line;

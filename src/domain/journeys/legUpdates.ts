@@ -1,5 +1,5 @@
 import { formatIsoTime } from '../time/time';
-import { getTripDestination } from '../trips/destination';
+import { getTripLegFields } from '../trips/tripJourney';
 import type {
   Journey,
   Leg,
@@ -172,7 +172,7 @@ export function createTripLegUpdate(
   leg: TransitLeg,
   trip: Trip,
 ): LegUpdate | null {
-  const { stops, cancelled } = trip;
+  const { stops } = trip;
   const from = findCall(
     stops.filter(stop => isSameTime(stop.departureTime, leg.depPlanned)),
     leg.from,
@@ -184,22 +184,9 @@ export function createTripLegUpdate(
   if (!from || !to) {
     return null;
   }
-  const { destination, plannedDestination } = getTripDestination(trip, from);
   return {
+    ...getTripLegFields(trip, from, to),
     tripId: leg.tripId,
-    direction: destination,
-    plannedDestination,
-    depExpected: from.expectedDepartureTime,
-    arrExpected: to.expectedTime,
-    platform: from.platform,
-    plannedPlatform: from.plannedPlatform,
-    arrivalPlatform: to.platform,
-    plannedArrivalPlatform: to.plannedPlatform,
-    stops: stops.slice(stops.indexOf(from) + 1, stops.indexOf(to)),
-    cancelled,
-    isFromSkipped: !cancelled && from.cancelled,
-    isToSkipped: !cancelled && to.cancelled,
-    notices: trip.notices,
     refreshedAt: leg.refreshedAt,
   };
 }

@@ -91,16 +91,26 @@ export function getTripChanges(trip: Trip): TripChanges {
   return {
     lateOrigin: originIndex > 0 ? stops[originIndex] : null,
     earlyTerminus: isShortened ? stops[terminusIndex] : null,
-    skippedStops: stops.slice(originIndex, terminusIndex + 1).filter(stop => stop.cancelled),
+    skippedStops: stops
+      .slice(originIndex, terminusIndex + 1)
+      .filter(stop => stop.cancelled),
   };
 }
 
 /** Returns null for a stop whose board cannot be requested. */
-export function getTripStopReference({ stopId, name, coordinates }: TripStop): StopReference | null {
+export function getTripStopReference({
+  stopId,
+  name,
+  coordinates,
+}: TripStop): StopReference | null {
   return stopId && coordinates ? { id: stopId, name, ...coordinates } : null;
 }
 
-function getBoardDestination(trip: Trip, stop: TripStop, direction: BoardDirection): Destination {
+function getBoardDestination(
+  trip: Trip,
+  stop: TripStop,
+  direction: BoardDirection,
+): Destination {
   if (direction === 'departures') {
     return getTripDestination(trip, stop);
   }
@@ -137,7 +147,8 @@ export function createTripDeparture(
     platform: stop.platform,
     plannedPlatform: stop.plannedPlatform,
     cancelled: trip.cancelled || stop.cancelled,
-    isSkipped: stop.cancelled && trip.stops.indexOf(stop) < findTerminusIndex(trip),
+    isSkipped:
+      stop.cancelled && trip.stops.indexOf(stop) < findTerminusIndex(trip),
     realtime: expectedTime !== null,
     isAdded: false,
     noticeTitles: [],

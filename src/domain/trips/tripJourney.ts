@@ -1,10 +1,21 @@
 import { createJourney } from '../journeys/journey';
 import type { LegUpdate } from '../journeys/legUpdates';
-import type { Journey, Location, SelectedTripStop, TransitLeg, Trip, TripStop } from '../types';
+import type {
+  Journey,
+  Location,
+  SelectedTripStop,
+  TransitLeg,
+  Trip,
+  TripStop,
+} from '../types';
 import { getTripDestination } from './destination';
 import { extractLine } from './line';
 import { findNextStopIndex, findSelectedStop } from './trip';
-import { hasCoordinates, sliceTripGeometry, type LocatedTripStop } from './tripRoute';
+import {
+  hasCoordinates,
+  sliceTripGeometry,
+  type LocatedTripStop,
+} from './tripRoute';
 
 /** The part of a trip that the traveller rides. */
 export interface TripSection {
@@ -16,15 +27,29 @@ export interface TripSection {
  * Returns the section from the traveller's stop to the stop at `toIndex`, or null when
  * nobody can ride it. Up to the stop of an arrivals board, it starts at the vehicle.
  */
-export function findTripSection(trip: Trip, selection: SelectedTripStop, toIndex: number, now: number): TripSection | null {
+export function findTripSection(
+  trip: Trip,
+  selection: SelectedTripStop,
+  toIndex: number,
+  now: number,
+): TripSection | null {
   const { stops } = trip;
   const to = stops[toIndex];
   const nextIndex = findNextStopIndex(trip, now);
-  if (trip.cancelled || toIndex < nextIndex || to.cancelled || !to.canAlight || !hasCoordinates(to)) {
+  if (
+    trip.cancelled ||
+    toIndex < nextIndex ||
+    to.cancelled ||
+    !to.canAlight ||
+    !hasCoordinates(to)
+  ) {
     return null;
   }
-  const selectedIndex = stops.indexOf(findSelectedStop(trip, selection) ?? stops[0]);
-  const isOnBoard = selection.direction === 'arrivals' && toIndex <= selectedIndex;
+  const selectedIndex = stops.indexOf(
+    findSelectedStop(trip, selection) ?? stops[0],
+  );
+  const isOnBoard =
+    selection.direction === 'arrivals' && toIndex <= selectedIndex;
   const from = stops
     .slice(isOnBoard ? Math.max(0, nextIndex - 1) : selectedIndex, toIndex)
     .filter(hasCoordinates)
@@ -33,7 +58,11 @@ export function findTripSection(trip: Trip, selection: SelectedTripStop, toIndex
 }
 
 /** Returns the real-time fields of a leg between two stops of `trip`. */
-export function getTripLegFields(trip: Trip, from: TripStop, to: TripStop): Omit<LegUpdate, 'tripId' | 'refreshedAt'> {
+export function getTripLegFields(
+  trip: Trip,
+  from: TripStop,
+  to: TripStop,
+): Omit<LegUpdate, 'tripId' | 'refreshedAt'> {
   const { stops, cancelled } = trip;
   const { destination, plannedDestination } = getTripDestination(trip, from);
   return {
@@ -53,12 +82,20 @@ export function getTripLegFields(trip: Trip, from: TripStop, to: TripStop): Omit
   };
 }
 
-export function createTripStopLocation({ name, stopId, coordinates }: LocatedTripStop): Location {
+export function createTripStopLocation({
+  name,
+  stopId,
+  coordinates,
+}: LocatedTripStop): Location {
   return { label: name, type: 'stop', stopId, ...coordinates };
 }
 
 /** Returns an unsaved journey of one leg, which refreshes by its trip. */
-export function createTripJourney(trip: Trip, { from, to }: TripSection, refreshedAt: string): Journey {
+export function createTripJourney(
+  trip: Trip,
+  { from, to }: TripSection,
+  refreshedAt: string,
+): Journey {
   const leg: TransitLeg = {
     ...extractLine(trip),
     ...getTripLegFields(trip, from, to),

@@ -21,7 +21,10 @@ export function hasCoordinates(stop: TripStop): stop is LocatedTripStop {
 
 export function encodeRoute(coordinates: Coordinates[]): EncodedPolyline {
   return {
-    points: encode(coordinates.map(({ lat, lon }) => [lat, lon]), POLYLINE_PRECISION),
+    points: encode(
+      coordinates.map(({ lat, lon }) => [lat, lon]),
+      POLYLINE_PRECISION,
+    ),
     precision: POLYLINE_PRECISION,
   };
 }
@@ -33,12 +36,19 @@ export function createTripRoute(trip: Trip): TripRoute {
   const progressValues = calculateStopProgress(coordinates, stopCoordinates);
   return {
     coordinates,
-    stops: stops.map((stop, index) => ({ stop, progress: progressValues[index] })),
+    stops: stops.map((stop, index) => ({
+      stop,
+      progress: progressValues[index],
+    })),
   };
 }
 
 /** Returns the shape of `trip` between two of its stops. */
-export function sliceTripGeometry(trip: Trip, from: LocatedTripStop, to: LocatedTripStop): EncodedPolyline | null {
+export function sliceTripGeometry(
+  trip: Trip,
+  from: LocatedTripStop,
+  to: LocatedTripStop,
+): EncodedPolyline | null {
   if (trip.geometry === null) {
     return null;
   }
@@ -46,5 +56,9 @@ export function sliceTripGeometry(trip: Trip, from: LocatedTripStop, to: Located
   const [startIndex, endIndex] = route.stops
     .filter(({ stop }) => stop === from || stop === to)
     .map(({ progress }) => Math.floor(progress) + 1);
-  return encodeRoute([from.coordinates, ...route.coordinates.slice(startIndex, endIndex), to.coordinates]);
+  return encodeRoute([
+    from.coordinates,
+    ...route.coordinates.slice(startIndex, endIndex),
+    to.coordinates,
+  ]);
 }

@@ -96,6 +96,7 @@ export function createTripStopModels(
     const isSelected = stop === selectedStop;
     const isLast = index === stops.length - 1;
     const isCancelled = trip.cancelled || stop.cancelled;
+    const isEarlyTerminus = index === terminusIndex && !isLast;
     const isActive = index >= firstActiveIndex && index <= lastActiveIndex;
     const direction = isSelected ? selection.direction : 'arrivals';
     return {
@@ -106,16 +107,22 @@ export function createTripStopModels(
       mode: trip.mode,
       platform: isCancelled ? null : stop.platform,
       plannedPlatform: stop.plannedPlatform,
-      dwellText: isCancelled || index === terminusIndex ? null : formatDwell(stop, direction),
+      dwellText:
+        isCancelled || isEarlyTerminus ? null : formatDwell(stop, direction),
       isLast,
       isPassed: index < nextIndex,
       isNext: index === nextIndex && index > 0,
       isSelected,
       isOpen: index === openStop?.index,
       cancellationText: isCancelled
-        ? i18n.t(index < terminusIndex ? 'transit.skipped' : 'trips.cancelledStop')
+        ? i18n.t(
+            index < terminusIndex ? 'transit.skipped' : 'trips.cancelledStop',
+          )
         : null,
-      restrictionText: index === 0 || isLast || isCancelled ? null : formatStopRestriction(stop),
+      restrictionText:
+        index === 0 || isLast || isCancelled
+          ? null
+          : formatStopRestriction(stop),
       isNodeActive: isActive && !isCancelled,
       isRailAboveActive: isActive && index > firstActiveIndex,
       isRailBelowActive: isActive && index < lastActiveIndex,
@@ -144,9 +151,10 @@ export function formatSpokenTripStop(stop: TripStopModel): string {
     stop.name,
     formatStopRole(stop),
     formatClockTime(Date.parse(stop.plannedTime)),
-    stop.cancellationText ?? formatSpokenDelay(
-          calculateDelayMinutes(stop.plannedTime, stop.expectedTime),
-        ),
+    stop.cancellationText ??
+      formatSpokenDelay(
+        calculateDelayMinutes(stop.plannedTime, stop.expectedTime),
+      ),
     stop.restrictionText,
     stop.dwellText,
     formatPlatform(stop),

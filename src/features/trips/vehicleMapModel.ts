@@ -26,14 +26,25 @@ export function getStopMarkerId(routeStopIndex: number): string {
 }
 
 /** Frames the vehicle with the traveller's stop while that is ahead, then with its next stops. */
-export function getCameraCoordinates(route: TripRoute, selectedStop: TripStop | undefined, vehicle: Coordinates | null): Coordinates[] {
+export function getCameraCoordinates(
+  route: TripRoute,
+  selectedStop: TripStop | undefined,
+  vehicle: Coordinates | null,
+): Coordinates[] {
   if (vehicle === null) {
     return route.coordinates;
   }
   const vehicleProgress = calculateRouteProgress(route.coordinates, vehicle);
-  const laterStops = route.stops.filter(({ progress }) => progress >= vehicleProgress);
-  const selectedIndex = laterStops.findIndex(({ stop }) => stop === selectedStop);
-  const framedStops = laterStops.slice(0, Math.max(MIN_FRAMED_STOP_COUNT, selectedIndex + 1));
+  const laterStops = route.stops.filter(
+    ({ progress }) => progress >= vehicleProgress,
+  );
+  const selectedIndex = laterStops.findIndex(
+    ({ stop }) => stop === selectedStop,
+  );
+  const framedStops = laterStops.slice(
+    0,
+    Math.max(MIN_FRAMED_STOP_COUNT, selectedIndex + 1),
+  );
   return [vehicle, ...framedStops.map(({ stop }) => stop.coordinates)];
 }
 
@@ -52,9 +63,9 @@ export function createMapOverlays({
     : 0;
 
   const stopMarkers = route.stops.map(
-    ({ stop, coordinates, progress }, index): MapMarker => ({
+    ({ stop, progress }, index): MapMarker => ({
       id: getStopMarkerId(index),
-      coordinates,
+      coordinates: stop.coordinates,
       accessibilityLabel: stop.name,
       symbol: {
         kind: 'routeStop',

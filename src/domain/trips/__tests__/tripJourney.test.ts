@@ -1,4 +1,9 @@
-import { createIsoTime, createTrip, createTripStop, parseTestTime } from '../../../../dev/testing/factories';
+import {
+  createIsoTime,
+  createTrip,
+  createTripStop,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
 import { getRouteCoordinates } from '../../places/geometry';
 import { getTripDestination } from '../destination';
 import { createTripJourney, findTripSection } from '../tripJourney';
@@ -18,18 +23,42 @@ function createLetterTrip(overridesByName = {}) {
   return createTrip({ stops });
 }
 
-function findSection(trip, { from = 'B', to = 'D', direction = 'departures', now = '09:58' } = {}) {
-  const selection = { stopId: from, plannedTime: createIsoTime('10:10'), direction };
-  return findTripSection(trip, selection, 'ABCDE'.indexOf(to), parseTestTime(now));
+function findSection(
+  trip,
+  { from = 'B', to = 'D', direction = 'departures', now = '09:58' } = {},
+) {
+  const selection = {
+    stopId: from,
+    plannedTime: createIsoTime('10:10'),
+    direction,
+  };
+  return findTripSection(
+    trip,
+    selection,
+    'ABCDE'.indexOf(to),
+    parseTestTime(now),
+  );
 }
 
 test.each([
   ['the selected stop', {}, {}, 'B'],
   ['the selected stop after boarding', {}, { now: '10:25' }, 'B'],
-  ['the stop after a skipped selected stop', { B: { cancelled: true } }, {}, 'C'],
-  ['the last passed stop for an arrival', {}, { from: 'D', direction: 'arrivals', now: '10:25' }, 'C'],
+  [
+    'the stop after a skipped selected stop',
+    { B: { cancelled: true } },
+    {},
+    'C',
+  ],
+  [
+    'the last passed stop for an arrival',
+    {},
+    { from: 'D', direction: 'arrivals', now: '10:25' },
+    'C',
+  ],
 ])('findTripSection starts at %s', (_name, stops, options, expectedName) => {
-  expect(findSection(createLetterTrip(stops), options).from.name).toBe(expectedName);
+  expect(findSection(createLetterTrip(stops), options).from.name).toBe(
+    expectedName,
+  );
 });
 
 test.each([
@@ -43,16 +72,31 @@ test.each([
 });
 
 test('createTripJourney keeps only the shape between both stops', () => {
-  const shape = [52, 52.1, 52.2, 52.3, 52.4, 52.5].map(lat => ({ lat, lon: 5 }));
+  const shape = [52, 52.1, 52.2, 52.3, 52.4, 52.5].map(lat => ({
+    lat,
+    lon: 5,
+  }));
   const trip = { ...createLetterTrip(), geometry: encodeRoute(shape) };
-  const { legs } = createTripJourney(trip, findSection(trip), createIsoTime('09:58'));
-  expect(getRouteCoordinates(legs[0].geometry, []).map(point => point.lat)).toEqual([52.125, 52.2, 52.3, 52.375]);
+  const { legs } = createTripJourney(
+    trip,
+    findSection(trip),
+    createIsoTime('09:58'),
+  );
+  expect(
+    getRouteCoordinates(legs[0].geometry, []).map(point => point.lat),
+  ).toEqual([52.125, 52.2, 52.3, 52.375]);
 });
 
 test.each([
   [1, 'C'],
   [3, 'E'],
-])('a trip with headsign C goes from stop %d to %s', (stopIndex, destination) => {
-  const trip = { ...createLetterTrip(), destination: 'C' };
-  expect(getTripDestination(trip, trip.stops[stopIndex])).toEqual({ destination, plannedDestination: null });
-});
+])(
+  'a trip with headsign C goes from stop %d to %s',
+  (stopIndex, destination) => {
+    const trip = { ...createLetterTrip(), destination: 'C' };
+    expect(getTripDestination(trip, trip.stops[stopIndex])).toEqual({
+      destination,
+      plannedDestination: null,
+    });
+  },
+);

@@ -87,13 +87,20 @@ test('the stop sheet plans on from its stop at the expected arrival', async () =
 
 test('a trip from an arrivals board has its origin in the title', async () => {
   const { runSteps } = await renderApp({ link: LEIDSEPLEIN_LINK });
-  await runSteps([{ press: 'Aankomst' }, { press: /^Tram 2 uit Nieuw Sloten/ }]);
-  expect(await screen.findByRole('header', { name: /^Tram 2 uit Nieuw Sloten/ })).toBeOnTheScreen();
+  await runSteps([
+    { press: 'Aankomst' },
+    { press: /^Tram 2 uit Nieuw Sloten/ },
+  ]);
+  expect(
+    await screen.findByRole('header', { name: /^Tram 2 uit Nieuw Sloten/ }),
+  ).toBeOnTheScreen();
 });
 
 test('the share button shares the ride to the open stop', async () => {
   const { runSteps, services } = await openTram2();
   const shareText = jest.spyOn(services.shareService, 'shareText');
   await runSteps([OPEN_RIJKSMUSEUM, { press: 'Rit delen' }]);
-  expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/Leidseplein.*Rijksmuseum/s));
+  expect(shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/Leidseplein.*Rijksmuseum/s),
+  );
 });

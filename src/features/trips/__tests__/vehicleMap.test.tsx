@@ -72,7 +72,9 @@ test('the camera follows the vehicle', async () => {
   const { camera } = getMapProps();
   await advanceClock(31_000);
   expect(getMapProps().camera.key).not.toBe(camera.key);
-  expect(getMapProps().camera.coordinates).toContain(getMapProps().markers.at(-1).coordinates);
+  expect(getMapProps().camera.coordinates).toContain(
+    getMapProps().markers.at(-1).coordinates,
+  );
 });
 
 test('after a gesture, a refresh moves the marker and not the camera', async () => {
@@ -80,7 +82,9 @@ test('after a gesture, a refresh moves the marker and not the camera', async () 
   const { camera, markers, onGestureStart } = getMapProps();
   act(onGestureStart);
   await advanceClock(31_000);
-  expect(getMapProps().markers.at(-1).coordinates.lat).not.toBe(markers.at(-1).coordinates.lat);
+  expect(getMapProps().markers.at(-1).coordinates.lat).not.toBe(
+    markers.at(-1).coordinates.lat,
+  );
   expect(getMapProps().camera.key).toBe(camera.key);
 });
 
@@ -94,7 +98,10 @@ test('the recenter button resumes following after a gesture', async () => {
 });
 
 test('a build without a map has no recenter button', async () => {
-  const { runSteps } = await renderApp({ link: LEIDSEPLEIN_LINK, overrideServices: () => ({ MapView: null }) });
+  const { runSteps } = await renderApp({
+    link: LEIDSEPLEIN_LINK,
+    overrideServices: () => ({ MapView: null }),
+  });
   await runSteps([...OPEN_VEHICLE_MAP, { waitFor: AGE_LABEL }]);
   expect(screen.queryByLabelText('Kaart centreren')).toBeNull();
 });
@@ -108,7 +115,9 @@ test('Back from the map of a second trip leads to the second trip', async () => 
     { press: 'Volg op de kaart' },
     { press: 'Terug' },
   ]);
-  expect(await screen.findByRole('header', { name: /^Tram 12 naar/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('header', { name: /^Tram 12 naar/ }),
+  ).toBeOnTheScreen();
 });
 
 test('the row under the map returns to the trip in its tab', async () => {

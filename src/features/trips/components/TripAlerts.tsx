@@ -48,8 +48,8 @@ export function TripAlerts({ trip }: { trip: Trip }): ReactElement | null {
         />
       ))}
       {conditions.map(condition => (
-<Callout key={condition.text} icon={Info} {...condition} />
-))}
+        <Callout key={condition.text} icon={Info} {...condition} />
+      ))}
       <NoticeList notices={trip.notices} />
     </ScrollView>
   );

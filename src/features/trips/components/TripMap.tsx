@@ -8,7 +8,11 @@ import { IconButton } from '../../../components/ui';
 import { createTripRoute } from '../../../domain/trips/tripRoute';
 import type { Coordinates, Trip, TripStop } from '../../../domain/types';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { createMapOverlays, getCameraCoordinates, getStopMarkerId } from '../vehicleMapModel';
+import {
+  createMapOverlays,
+  getCameraCoordinates,
+  getStopMarkerId,
+} from '../vehicleMapModel';
 
 interface TripMapProps {
   trip: Trip;
@@ -18,14 +22,20 @@ interface TripMapProps {
 }
 
 /** The camera follows the vehicle until the traveller moves the map; a recenter resumes it. */
-export const TripMap = memo(function TripMap({ trip, selectedStop, vehicle, onStopPress }: TripMapProps): ReactElement {
+export const TripMap = memo(function TripMap({
+  trip,
+  selectedStop,
+  vehicle,
+  onStopPress,
+}: TripMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const [recenterCount, setRecenterCount] = useState(0);
   const [pausedCameraKey, setPausedCameraKey] = useState<string | null>(null);
   const route = useMemo(() => createTripRoute(trip), [trip]);
-  const cameraKey = pausedCameraKey ?? [recenterCount, vehicle?.lat, vehicle?.lon].join();
+  const cameraKey =
+    pausedCameraKey ?? [recenterCount, vehicle?.lat, vehicle?.lon].join();
 
   function recenterMap(): void {
     setPausedCameraKey(null);
@@ -33,7 +43,9 @@ export const TripMap = memo(function TripMap({ trip, selectedStop, vehicle, onSt
   }
 
   function openMarkerStop(markerId: string): void {
-    const routeStop = route.stops.find((_, index) => getStopMarkerId(index) === markerId);
+    const routeStop = route.stops.find(
+      (_, index) => getStopMarkerId(index) === markerId,
+    );
     if (routeStop) {
       onStopPress(routeStop.stop);
     }
@@ -43,7 +55,10 @@ export const TripMap = memo(function TripMap({ trip, selectedStop, vehicle, onSt
     <View style={styles.map}>
       <TransitMap
         {...createMapOverlays({ trip, route, selectedStop, vehicle, colors })}
-        camera={{ key: cameraKey, coordinates: getCameraCoordinates(route, selectedStop, vehicle) }}
+        camera={{
+          key: cameraKey,
+          coordinates: getCameraCoordinates(route, selectedStop, vehicle),
+        }}
         padding={{ top: top + sizes.touchTarget, bottom: radii.sheet }}
         onGestureStart={() => setPausedCameraKey(cameraKey)}
         onMarkerPress={openMarkerStop}

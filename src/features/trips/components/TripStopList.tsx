@@ -1,5 +1,15 @@
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  type LayoutRectangle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { spacing } from '../../../theme';
@@ -18,7 +28,12 @@ interface TripStopListProps extends PropsWithChildren {
 }
 
 /** Scrolls to the traveller's stop once, and keeps the open stop above the sheet. */
-export function TripStopList({ stops, sheetHeight, onStopPress, children }: TripStopListProps): ReactElement {
+export function TripStopList({
+  stops,
+  sheetHeight,
+  onStopPress,
+  children,
+}: TripStopListProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const isMotionReduced = useReducedMotion();
@@ -31,9 +46,14 @@ export function TripStopList({ stops, sheetHeight, onStopPress, children }: Trip
   const recordRowLayout = useCallback(
     (index: number, layout: LayoutRectangle) => {
       if (index === selectedIndex && !rowLayoutsRef.current.has(index)) {
-        const y = Math.max(0, layout.y - windowHeight * LEADING_WINDOW_FRACTION);
+        const y = Math.max(
+          0,
+          layout.y - windowHeight * LEADING_WINDOW_FRACTION,
+        );
         // The native scroll view receives its content size after this event.
-        requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y, animated: false }));
+        requestAnimationFrame(() =>
+          scrollViewRef.current?.scrollTo({ y, animated: false }),
+        );
       }
       rowLayoutsRef.current.set(index, layout);
     },
@@ -65,7 +85,12 @@ export function TripStopList({ stops, sheetHeight, onStopPress, children }: Trip
       }}
     >
       {stops.map(stop => (
-        <TripStopRow key={stop.index} {...stop} onPress={onStopPress} onLayout={recordRowLayout} />
+        <TripStopRow
+          key={stop.index}
+          {...stop}
+          onPress={onStopPress}
+          onLayout={recordRowLayout}
+        />
       ))}
       {children}
     </ScrollView>

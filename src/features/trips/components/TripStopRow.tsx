@@ -1,25 +1,47 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { PlatformTag, TimelineRow, TimelineTime, type RailStroke } from '../../../components/transit';
+import {
+  PlatformTag,
+  TimelineRow,
+  TimelineTime,
+  type RailStroke,
+} from '../../../components/transit';
 import { Tag, Text, Touchable } from '../../../components/ui';
-import { getVisibleStrokeColor, sizes, spacing, useTheme } from '../../../theme';
-import { formatSpokenTripStop, formatStopRole, type TripStopModel } from '../tripStopModel';
+import {
+  getVisibleStrokeColor,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../theme';
+import {
+  formatSpokenTripStop,
+  formatStopRole,
+  type TripStopModel,
+} from '../tripStopModel';
 
 interface TripStopRowProps extends TripStopModel {
   onPress: (stopIndex: number) => void;
   onLayout: (stopIndex: number, layout: LayoutRectangle) => void;
 }
 
-export const TripStopRow = memo(function TripStopRow({ onPress, onLayout, ...stop }: TripStopRowProps): ReactElement {
+export const TripStopRow = memo(function TripStopRow({
+  onPress,
+  onLayout,
+  ...stop
+}: TripStopRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCancelled = stop.cancellationText !== null;
   const nameColor = stop.isPassed || isCancelled ? 'captionText' : 'text';
   const roleLabel = formatStopRole(stop);
-  const roleTag = roleLabel && <Tag label={roleLabel} severity={stop.isSelected ? 'primary' : 'neutral'} />;
+  const roleTag = roleLabel && (
+    <Tag label={roleLabel} severity={stop.isSelected ? 'primary' : 'neutral'} />
+  );
   const getStroke = (isActive: boolean): RailStroke => ({
-    color: isActive ? getVisibleStrokeColor(stop.color, colors) : colors.inactive,
+    color: isActive
+      ? getVisibleStrokeColor(stop.color, colors)
+      : colors.inactive,
   });
 
   return (
@@ -29,7 +51,10 @@ export const TripStopRow = memo(function TripStopRow({ onPress, onLayout, ...sto
       aria-expanded={stop.isOpen}
       onPress={() => onPress(stop.index)}
       onLayout={event => onLayout(stop.index, event.nativeEvent.layout)}
-      style={[styles.row, stop.isOpen && { backgroundColor: colors.primaryBackground }]}
+      style={[
+        styles.row,
+        stop.isOpen && { backgroundColor: colors.primaryBackground },
+      ]}
     >
       <TimelineRow
         time={
@@ -41,8 +66,12 @@ export const TripStopRow = memo(function TripStopRow({ onPress, onLayout, ...sto
           />
         }
         node={getStroke(stop.isNodeActive)}
-        strokeAbove={stop.index === 0 ? undefined : getStroke(stop.isRailAboveActive)}
-        strokeBelow={stop.isLast ? undefined : getStroke(stop.isRailBelowActive)}
+        strokeAbove={
+          stop.index === 0 ? undefined : getStroke(stop.isRailAboveActive)
+        }
+        strokeBelow={
+          stop.isLast ? undefined : getStroke(stop.isRailBelowActive)
+        }
         verticalPadding={spacing.md}
       >
         <View style={[styles.line, styles.title]}>
@@ -56,15 +85,23 @@ export const TripStopRow = memo(function TripStopRow({ onPress, onLayout, ...sto
             {stop.name}
           </Text>
           {stop.platform ? (
-            <PlatformTag mode={stop.mode} platform={stop.platform} plannedPlatform={stop.plannedPlatform} />
+            <PlatformTag
+              mode={stop.mode}
+              platform={stop.platform}
+              plannedPlatform={stop.plannedPlatform}
+            />
           ) : (
             roleTag
           )}
-          {stop.cancellationText && <Tag label={stop.cancellationText} severity="danger" />}
+          {stop.cancellationText && (
+            <Tag label={stop.cancellationText} severity="danger" />
+          )}
         </View>
         <View style={styles.line}>
           {stop.platform ? roleTag : null}
-          {stop.restrictionText && <Tag label={stop.restrictionText} severity="warning" />}
+          {stop.restrictionText && (
+            <Tag label={stop.restrictionText} severity="warning" />
+          )}
           {stop.dwellText && (
             <Text variant="caption" color="captionText">
               {stop.dwellText}
@@ -78,7 +115,13 @@ export const TripStopRow = memo(function TripStopRow({ onPress, onLayout, ...sto
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   title: { justifyContent: 'space-between', marginBottom: 2 },
   name: { flexShrink: 1 },
 });

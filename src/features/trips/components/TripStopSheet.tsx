@@ -8,14 +8,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
-import { COMMON_SHEET_PROPS, SheetHandle } from '../../../components/ui/SheetSurface';
-import { calculateMinutesBetween, getEffectiveTime } from '../../../domain/time/time';
+import {
+  COMMON_SHEET_PROPS,
+  SheetHandle,
+} from '../../../components/ui/SheetSurface';
+import {
+  calculateMinutesBetween,
+  getEffectiveTime,
+} from '../../../domain/time/time';
 import type { TripSection } from '../../../domain/trips/tripJourney';
-import { hasCoordinates, type LocatedTripStop } from '../../../domain/trips/tripRoute';
+import {
+  hasCoordinates,
+  type LocatedTripStop,
+} from '../../../domain/trips/tripRoute';
 import type { TripStop } from '../../../domain/types';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { joinCaptionParts, lowercaseFirstLetter } from '../../../i18n/formatText';
+import {
+  joinCaptionParts,
+  lowercaseFirstLetter,
+} from '../../../i18n/formatText';
 import { formatClockTime, formatDuration } from '../../../i18n/formatTime';
 import { formatPlatform } from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
@@ -36,39 +48,64 @@ interface TripStopSheetProps extends TripStopActions {
   onHeightChange: (height: number) => void;
 }
 
-function formatCaption(stop: TripStop, row: TripStopModel, section: TripSection | null): string {
+function formatCaption(
+  stop: TripStop,
+  row: TripStopModel,
+  section: TripSection | null,
+): string {
   const arrivalTime = getEffectiveTime(stop.time, stop.expectedTime);
   const rideMinutes =
     section &&
     calculateMinutesBetween(
-      getEffectiveTime(section.from.departureTime, section.from.expectedDepartureTime),
+      getEffectiveTime(
+        section.from.departureTime,
+        section.from.expectedDepartureTime,
+      ),
       arrivalTime,
     );
   const details = [
     formatPlatform(row),
     row.restrictionText,
     row.isPassed && i18n.t('trips.passedStop'),
-    rideMinutes ? i18n.t('trips.rideDuration', { duration: formatDuration(rideMinutes) }) : null,
+    rideMinutes
+      ? i18n.t('trips.rideDuration', { duration: formatDuration(rideMinutes) })
+      : null,
   ];
   return joinCaptionParts([
-    i18n.t(row.index === 0 ? 'trips.departsAt' : 'trips.arrivesAt', { time: formatClockTime(arrivalTime) }),
+    i18n.t(row.index === 0 ? 'trips.departsAt' : 'trips.arrivesAt', {
+      time: formatClockTime(arrivalTime),
+    }),
     ...details.map(detail => detail && lowercaseFirstLetter(detail)),
   ]);
 }
 
 /** Not modal, so that the traveller can tap another stop while it is open. */
 export function TripStopSheet({
-  stop, row, section, onFollow, onOpenBoard, onPlanOnward, onClose, onHeightChange,
+  stop,
+  row,
+  section,
+  onFollow,
+  onOpenBoard,
+  onPlanOnward,
+  onClose,
+  onHeightChange,
 }: TripStopSheetProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + spacing.lg;
   useAndroidBackButton(useIsFocused() ? onClose : null);
 
   return (
-    <BottomSheet {...COMMON_SHEET_PROPS} handleComponent={SheetHandle} enablePanDownToClose onClose={onClose}>
+    <BottomSheet
+      {...COMMON_SHEET_PROPS}
+      handleComponent={SheetHandle}
+      enablePanDownToClose
+      onClose={onClose}
+    >
       <BottomSheetScrollView onAccessibilityEscape={onClose}>
         <View
-          onLayout={event => onHeightChange(event.nativeEvent.layout.height + spacing.xl)}
+          onLayout={event =>
+            onHeightChange(event.nativeEvent.layout.height + spacing.xl)
+          }
           style={[styles.content, { paddingBottom }]}
         >
           <View style={styles.header}>
@@ -76,19 +113,42 @@ export function TripStopSheet({
               <Text variant="headline" accessibilityRole="header">
                 {stop.name}
               </Text>
-              <Text variant="caption" color={row.cancellationText ? 'danger' : 'captionText'}>
+              <Text
+                variant="caption"
+                color={row.cancellationText ? 'danger' : 'captionText'}
+              >
                 {row.cancellationText ?? formatCaption(stop, row, section)}
               </Text>
             </View>
-            <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon={X}
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
           </View>
           {section && (
-            <Button icon={Bookmark} label={t('trips.followTo', { stopName: stop.name })} onPress={() => onFollow(section)} />
+            <Button
+              icon={Bookmark}
+              label={t('trips.followTo', { stopName: stop.name })}
+              onPress={() => onFollow(section)}
+            />
           )}
           {hasCoordinates(stop) && (
             <View style={styles.buttons}>
-              <Button variant="secondary" icon={Clock} label={t('trips.openBoard')} onPress={() => onOpenBoard(stop)} style={styles.button} />
-              <Button variant="secondary" icon={Route} label={t('trips.planOnward')} onPress={() => onPlanOnward(stop)} style={styles.button} />
+              <Button
+                variant="secondary"
+                icon={Clock}
+                label={t('trips.openBoard')}
+                onPress={() => onOpenBoard(stop)}
+                style={styles.button}
+              />
+              <Button
+                variant="secondary"
+                icon={Route}
+                label={t('trips.planOnward')}
+                onPress={() => onPlanOnward(stop)}
+                style={styles.button}
+              />
             </View>
           )}
         </View>
@@ -99,7 +159,11 @@ export function TripStopSheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+  },
   title: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },

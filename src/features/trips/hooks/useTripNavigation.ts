@@ -12,14 +12,23 @@ interface TripNavigation {
   openStopBoard: (stop: TripStop) => void;
 }
 
-export function useTripNavigation({ navigation, route }: ScreenProps<'TripDetail'> | ScreenProps<'VehicleMap'>): TripNavigation {
+export function useTripNavigation({
+  navigation,
+  route,
+}: ScreenProps<'TripDetail'> | ScreenProps<'VehicleMap'>): TripNavigation {
   const { name, params } = route;
 
   const switchScreen = useCallback(() => {
-    const otherName: TripScreenName = name === 'TripDetail' ? 'VehicleMap' : 'TripDetail';
+    const otherName: TripScreenName =
+      name === 'TripDetail' ? 'VehicleMap' : 'TripDetail';
     // Popping to an earlier screen of that name would drop the screens in between.
-    const previousRoute = findFocusedRoute({ routes: navigation.getState().routes.slice(-2, -1) });
-    if (previousRoute?.name === otherName && (previousRoute.params as TripParams).tripId === params.tripId) {
+    const previousRoute = findFocusedRoute({
+      routes: navigation.getState().routes.slice(-2, -1),
+    });
+    if (
+      previousRoute?.name === otherName &&
+      (previousRoute.params as TripParams).tripId === params.tripId
+    ) {
       navigation.goBack();
     } else {
       navigation.push(otherName, params);

@@ -3,20 +3,27 @@ import { hasData } from '../../../data/hooks/useLoadState';
 import { useTrip } from '../../../data/hooks/useTrip';
 import { formatIsoTime, getEffectiveTime } from '../../../domain/time/time';
 import { findTerminusIndex } from '../../../domain/trips/trip';
-import { createTripJourney, createTripStopLocation, findTripSection, type TripSection } from '../../../domain/trips/tripJourney';
+import {
+  createTripJourney,
+  createTripStopLocation,
+  findTripSection,
+  type TripSection,
+} from '../../../domain/trips/tripJourney';
 import type { LocatedTripStop } from '../../../domain/trips/tripRoute';
 import type { Journey, TripContinuation } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { formatShareText } from '../../../i18n/formatShareText';
 import { useServices } from '../../../services';
 import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatShareText } from '../../journeyDetail';
 import { usePlanShortcut } from '../../planner';
 import { useSaveJourney } from '../../saved';
 import { useTripNavigation } from '../hooks/useTripNavigation';
 import { PendingTripView, TripDetailScreenView } from './TripDetailScreen.view';
 
-export function TripDetailScreen(props: ScreenProps<'TripDetail'>): ReactElement {
+export function TripDetailScreen(
+  props: ScreenProps<'TripDetail'>,
+): ReactElement {
   const { navigation, route } = props;
   const { tripId, selectedStop: selection } = route.params;
   const { shareService } = useServices();
@@ -26,7 +33,9 @@ export function TripDetailScreen(props: ScreenProps<'TripDetail'>): ReactElement
   const openPlanForm = usePlanShortcut();
   const { switchScreen, openStopBoard } = useTripNavigation(props);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const { saveJourney, limitSheet } = useSaveJourney(journey => navigation.navigate('JourneyDetail', { journey }));
+  const { saveJourney, limitSheet } = useSaveJourney(journey =>
+    navigation.navigate('JourneyDetail', { journey }),
+  );
 
   if (trip === undefined || !hasData(loadState)) {
     return <PendingTripView loadState={loadState} />;
@@ -36,9 +45,14 @@ export function TripDetailScreen(props: ScreenProps<'TripDetail'>): ReactElement
     createTripJourney(trip, section, formatIsoTime(loadState.updatedAt));
   const openStop =
     openIndex !== null && openIndex < trip.stops.length
-      ? { index: openIndex, section: findTripSection(trip, selection, openIndex, now) }
+      ? {
+          index: openIndex,
+          section: findTripSection(trip, selection, openIndex, now),
+        }
       : null;
-  const sharedSection = openStop?.section ?? findTripSection(trip, selection, findTerminusIndex(trip), now);
+  const sharedSection =
+    openStop?.section ??
+    findTripSection(trip, selection, findTerminusIndex(trip), now);
 
   function followSection(section: TripSection): void {
     setOpenIndex(null);
@@ -51,8 +65,15 @@ export function TripDetailScreen(props: ScreenProps<'TripDetail'>): ReactElement
     updatePlanForm({ time: arrivalTime > now ? arrivalTime : null });
   }
 
-  function openContinuation({ tripId: nextTripId, stopId, plannedTime }: TripContinuation): void {
-    navigation.push('TripDetail', { tripId: nextTripId, selectedStop: { stopId, plannedTime, direction: 'departures' } });
+  function openContinuation({
+    tripId: nextTripId,
+    stopId,
+    plannedTime,
+  }: TripContinuation): void {
+    navigation.push('TripDetail', {
+      tripId: nextTripId,
+      selectedStop: { stopId, plannedTime, direction: 'departures' },
+    });
   }
 
   return (
@@ -72,7 +93,13 @@ export function TripDetailScreen(props: ScreenProps<'TripDetail'>): ReactElement
         onStopPress={setOpenIndex}
         onContinuationPress={openContinuation}
         onMapPress={switchScreen}
-        onSharePress={sharedSection && (() => shareService.shareText(formatShareText(createSectionJourney(sharedSection))))}
+        onSharePress={
+          sharedSection &&
+          (() =>
+            shareService.shareText(
+              formatShareText(createSectionJourney(sharedSection)),
+            ))
+        }
       />
       {limitSheet}
     </>

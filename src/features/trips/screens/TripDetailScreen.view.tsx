@@ -13,8 +13,15 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '../../../components/ui';
-import { createTripDeparture, findSelectedStop } from '../../../domain/trips/trip';
-import type { SelectedTripStop, Trip, TripContinuation } from '../../../domain/types';
+import {
+  createTripDeparture,
+  findSelectedStop,
+} from '../../../domain/trips/trip';
+import type {
+  SelectedTripStop,
+  Trip,
+  TripContinuation,
+} from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { hasData, type LoadState } from '../../../data/hooks/useLoadState';
 import { capitalizeFirstLetter } from '../../../domain/search/text';
@@ -23,12 +30,18 @@ import {
   lowercaseFirstLetter,
 } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
-import { formatLineDestination, formatLineHeading } from '../../../i18n/formatTransit';
+import {
+  formatLineDestination,
+  formatLineHeading,
+} from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
 import { createStylesHook, spacing, useTheme } from '../../../theme';
 import { TripAlerts } from '../components/TripAlerts';
 import { TripStopList } from '../components/TripStopList';
-import { TripStopSheet, type TripStopActions } from '../components/TripStopSheet';
+import {
+  TripStopSheet,
+  type TripStopActions,
+} from '../components/TripStopSheet';
 import { createTripStopModels, type OpenTripStop } from '../tripStopModel';
 
 interface TripDetailScreenViewProps {
@@ -45,7 +58,7 @@ interface TripDetailScreenViewProps {
   onSharePress: (() => void) | null;
 }
 
-/** The title equals the heading of the board row that opened the trip. */
+/** Names the destination from the traveller's stop, or for an arrival the origin. */
 function formatTitle(trip: Trip, selection: SelectedTripStop): string {
   const stop = findSelectedStop(trip, selection) ?? trip.stops[0];
   const { destination } = createTripDeparture(trip, stop, selection.direction);
@@ -80,7 +93,11 @@ function TripSkeleton(): ReactElement {
 }
 
 /** The screen while the trip is loading or has failed to load. */
-export function PendingTripView({ loadState }: { loadState: LoadState }): ReactElement {
+export function PendingTripView({
+  loadState,
+}: {
+  loadState: LoadState;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={useStyles().screen}>
@@ -91,7 +108,16 @@ export function PendingTripView({ loadState }: { loadState: LoadState }): ReactE
 }
 
 export function TripDetailScreenView({
-  trip, selection, openStop, now, loadState, stopActions, onStopPress, onContinuationPress, onMapPress, onSharePress,
+  trip,
+  selection,
+  openStop,
+  now,
+  loadState,
+  stopActions,
+  onStopPress,
+  onContinuationPress,
+  onMapPress,
+  onSharePress,
 }: TripDetailScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -106,24 +132,49 @@ export function TripDetailScreenView({
       <ScreenHeader
         title={formatTitle(trip, selection)}
         subtitle={formatSubtitle(trip, loadState)}
-        rightButton={onSharePress ? <IconButton icon={Share} accessibilityLabel={t('trips.share')} onPress={onSharePress} /> : undefined}
+        rightButton={
+          onSharePress ? (
+            <IconButton
+              icon={Share}
+              accessibilityLabel={t('trips.share')}
+              onPress={onSharePress}
+            />
+          ) : undefined
+        }
       />
       <TripAlerts trip={trip} />
-      <TripStopList stops={stops} sheetHeight={openStop ? sheetHeight : 0} onStopPress={onStopPress}>
+      <TripStopList
+        stops={stops}
+        sheetHeight={openStop ? sheetHeight : 0}
+        onStopPress={onStopPress}
+      >
         {continuation && !trip.stops.at(-1)?.cancelled && (
           <Button
             variant="secondary"
             trailingIcon={ChevronRight}
-            label={t('trips.continuation', { trip: formatLineDestination(continuation, continuation.destination) })}
+            label={t('trips.continuation', {
+              trip: formatLineDestination(
+                continuation,
+                continuation.destination,
+              ),
+            })}
             onPress={() => onContinuationPress(continuation)}
             style={styles.button}
           />
         )}
       </TripStopList>
-      <DataAgeBanner loadState={loadState} position={hasMapButton ? 'inline' : 'bottom'} />
+      <DataAgeBanner
+        loadState={loadState}
+        position={hasMapButton ? 'inline' : 'bottom'}
+      />
       {hasMapButton && (
         <View style={{ paddingBottom }}>
-          <Button icon={MapIcon} label={t('trips.followOnMap')} onPress={onMapPress} style={styles.button} />
+          <Button
+            icon={MapIcon}
+            label={t('trips.followOnMap')}
+            onPress={onMapPress}
+            style={styles.button}
+          />
         </View>
       )}
       {openStop && (

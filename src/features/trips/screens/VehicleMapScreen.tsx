@@ -11,7 +11,9 @@ import { useVehiclePosition } from '../../../data/hooks/useVehiclePosition';
 import { useTripNavigation } from '../hooks/useTripNavigation';
 import { VehicleMapScreenView } from './VehicleMapScreen.view';
 
-export function VehicleMapScreen(props: ScreenProps<'VehicleMap'>): ReactElement {
+export function VehicleMapScreen(
+  props: ScreenProps<'VehicleMap'>,
+): ReactElement {
   const { tripId, selectedStop: selection } = props.route.params;
   const { switchScreen, openStopBoard } = useTripNavigation(props);
   const { trip, loadState } = useTrip(tripId);
@@ -30,7 +32,11 @@ export function VehicleMapScreen(props: ScreenProps<'VehicleMap'>): ReactElement
     departure &&
     createDepartureRowModel(
       { key: tripId, departure, isReplacement: false },
-      { now, direction: selection.direction, isFresh: loadState.status === 'fresh' },
+      {
+        now,
+        direction: selection.direction,
+        isFresh: loadState.status === 'fresh',
+      },
     );
 
   return (
@@ -41,7 +47,7 @@ export function VehicleMapScreen(props: ScreenProps<'VehicleMap'>): ReactElement
       positionState={positionState}
       loadState={loadState}
       onDeparturePress={switchScreen}
- onStopPress={openStopBoard}
+      onStopPress={openStopBoard}
       onBackPress={props.navigation.goBack}
     />
   );

@@ -10,7 +10,12 @@ import { MapBackButton, Skeleton } from '../../../components/ui';
 import type { Trip, TripStop } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { LoadState } from '../../../data/hooks/useLoadState';
-import { createStylesHook, FLOATING_SHADOW, radii, spacing } from '../../../theme';
+import {
+  createStylesHook,
+  FLOATING_SHADOW,
+  radii,
+  spacing,
+} from '../../../theme';
 import { PositionStatus } from '../components/PositionStatus';
 import { TripMap } from '../components/TripMap';
 import type { VehiclePositionState } from '../../../data/hooks/useVehiclePosition';
