@@ -5,7 +5,7 @@ import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { readEnvironment } from './read-environment.js';
 
-const MAX_TOTAL_BYTES = 5_700_000;
+const MAX_TOTAL_BYTES = 5_000_000;
 const FONT_DIRECTORY = 'src/assets/fonts';
 const OUTPUT_DIRECTORY = 'build/bundles';
 // The bundles are never run, so any address satisfies the release build.
