@@ -1,20 +1,20 @@
 const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
-const { parseEnv } = require('node:util');
+// The parser of react-native-dotenv, so that both read the same values.
+const { parse } = require('dotenv');
 
-function parseFile(fileName) {
-  const filePath = path.join(__dirname, '..', fileName);
-  return existsSync(filePath) ? parseEnv(readFileSync(filePath, 'utf8')) : {};
+function parseFile(filePath) {
+  return existsSync(filePath) ? parse(readFileSync(filePath, 'utf8')) : {};
 }
 
 /**
  * Returns the value of each variable of .env.example, or an empty string. A
  * variable of the process overrides .env, as it does in react-native-dotenv.
  */
-function readEnvironment() {
-  const fileValues = parseFile('.env');
+function readEnvironment(directory = path.join(__dirname, '..')) {
+  const fileValues = parseFile(path.join(directory, '.env'));
   return Object.fromEntries(
-    Object.keys(parseFile('.env.example')).map(name => [
+    Object.keys(parseFile(path.join(directory, '.env.example'))).map(name => [
       name,
       process.env[name] || fileValues[name] || '',
     ]),

@@ -44,7 +44,7 @@ export const settings = {
     allSources: 'Alle bronnen van de aanbieder',
     linkFailed: 'De pagina is niet te openen',
     licensesTitle: 'Licenties',
-    font: 'Lettertype Pretendard',
+    font: 'Lettertype op basis van Pretendard',
     libraryCount_one: '{{count}} opensourcebibliotheek',
     libraryCount_other: '{{count}} opensourcebibliotheken',
   },
