@@ -29,6 +29,22 @@ test('the date sheet reopens with a distant selected day in view', async ({
   await expect(page.getByLabel('zo 7 feb', { exact: true })).toBeInViewport();
 });
 
+test('an arrive-by search shows the last journey that is in time', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'resultsArriveBy' });
+
+  await expect(page.getByText('Laatste op tijd')).toBeInViewport();
+});
+
+test('Eerder brings the new journeys into view', async ({ page }) => {
+  await openPreview(page, { scenario: 'results' });
+
+  await page.getByLabel('Eerder').click();
+
+  await expect(page.getByLabel(/^Vertrek 09:53/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a search after scrolling through 5,000 contacts starts at the first match', async ({
   page,
 }) => {

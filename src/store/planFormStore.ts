@@ -24,7 +24,13 @@ export type PlanFormStore = StoreApi<PlanFormState>;
 /** The Plan screen's fields, which other screens fill. They are not persisted. */
 export function createPlanFormStore(clock: Clock): PlanFormStore {
   return createStore<PlanFormState>((setState, getState) => ({
-    form: { from: CURRENT_LOCATION, to: null, via: null, ...DEPART_NOW },
+    form: {
+      from: CURRENT_LOCATION,
+      to: null,
+      via: null,
+      streetModes: {},
+      ...DEPART_NOW,
+    },
     timeExpiresAt: Infinity,
     draftVia: null,
     updateForm(changes) {

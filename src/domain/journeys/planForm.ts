@@ -23,7 +23,7 @@ const PAST_TIME_LIFETIME_MS = 15 * MINUTE_MS;
 /** The choices that hold for one pair of ends. */
 const EMPTY_ROUTE_CHOICES = {
   via: null,
-  streetModes: undefined,
+  streetModes: {},
   parkedBikeLeg: undefined,
 };
 

@@ -8,6 +8,7 @@ import { addParkingTime } from '../../../../src/domain/journeys/bike';
 import {
   hasVehicle,
   MAX_STREET_JOURNEY_MINUTES,
+  omitNeedlessWalks,
   selectCompetitiveJourneys,
   sortJourneys,
 } from '../../../../src/domain/journeys/sensibleJourneys';
@@ -40,6 +41,8 @@ import {
 const MAX_WALK_MINUTES = 75;
 /** How much longer than the walk to the nearest stop an access walk may be. */
 const MAX_EXTRA_WALK_MINUTES = 13;
+/** Still fills a page after omitNeedlessWalks. */
+const CANDIDATE_COUNT = 2 * JOURNEY_PAGE_SIZE;
 const VIA_ALTERNATIVE_COUNT = 3;
 
 export const EMPTY_JOURNEY_PAGE: JourneyPage = {
@@ -137,16 +140,16 @@ function selectItineraries(
   if (cursor?.direction === 'earlier') {
     return itineraries
       .filter(({ departureMinute }) => departureMinute < minute)
-      .slice(-JOURNEY_PAGE_SIZE);
+      .slice(-CANDIDATE_COUNT);
   }
   if (cursor === null && request.arriveBy) {
     return itineraries
       .filter(({ arrivalMinute }) => arrivalMinute <= minute)
-      .slice(-JOURNEY_PAGE_SIZE);
+      .slice(-CANDIDATE_COUNT);
   }
   return itineraries
     .filter(({ departureMinute }) => departureMinute >= minute)
-    .slice(0, JOURNEY_PAGE_SIZE);
+    .slice(0, CANDIDATE_COUNT);
 }
 
 function buildJourney(
@@ -212,12 +215,14 @@ export function planJourney(
     transitJourneys,
     request.arriveBy,
   );
-  const journeys = sortJourneys([...streetJourneys, ...transitJourneys]);
+  const journeys = sortJourneys(
+    omitNeedlessWalks([...streetJourneys, ...transitJourneys]),
+  );
   if (request.isEarliestOnly) {
     return { ...EMPTY_JOURNEY_PAGE, journeys: selectEarliestArrival(journeys) };
   }
   return createPage(
-    request.arriveBy
+    (cursor ? cursor.direction === 'earlier' : request.arriveBy)
       ? journeys.slice(-JOURNEY_PAGE_SIZE)
       : journeys.slice(0, JOURNEY_PAGE_SIZE),
   );

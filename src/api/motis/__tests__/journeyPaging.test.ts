@@ -6,6 +6,7 @@ import {
 } from '../../../../dev/testing/factories';
 import { formatIsoTime, MINUTE_MS } from '../../../domain/time/time';
 import { getAdjacentJourneyPage, getFirstJourneyPage } from '../journeyPaging';
+import { createWalkingJourney } from '../../../../dev/testing/planFactories';
 
 const TIMETABLE = Array.from({ length: 100 }, (_value, index) => {
   const time = parseTestTime('06:00') + index * 5 * MINUTE_MS;
@@ -119,4 +120,34 @@ test('paging in both directions lists every journey once, in order, for any batc
     ),
     { seed: 3, numRuns: 200 },
   );
+});
+
+describe('with needless walks', () => {
+  const sensibleJourneys = Array.from({ length: 12 }, (_value, index) =>
+    createWalkingJourney(15 * index, 15 * index + 40, 2),
+  );
+  const batches = [0, 3, 6, 9].map(start => [
+    ...sensibleJourneys.slice(start, start + 3),
+    createWalkingJourney(15 * start, 15 * start + 40, 25),
+  ]);
+
+  test('pages still fill and skip nothing else', async () => {
+    expect(await loadAllPages(createBatchLoader(batches), false)).toEqual([
+      sensibleJourneys.slice(0, 6),
+      sensibleJourneys.slice(6),
+    ]);
+  });
+
+  test('a failed refill leaves a short page that can continue', async () => {
+    const loadBatch = createBatchLoader(batches);
+    const page = await getJourneyPage(
+      cursor => (cursor ? Promise.reject(new Error('503')) : loadBatch(null)),
+      null,
+      false,
+    );
+    expect(page).toMatchObject({
+      journeys: sensibleJourneys.slice(0, 3),
+      laterCursor: { providerCursor: '1' },
+    });
+  });
 });

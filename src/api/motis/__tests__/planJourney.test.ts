@@ -72,6 +72,25 @@ test('planJourney sends the travel options', async () => {
 });
 
 test.each([
+  [{ isDirectOnly: true }, { maxTransfers: '0' }],
+  [
+    { walkingSpeed: 'slow' },
+    { pedestrianSpeed: '0.9', transferTimeFactor: '1.5' },
+  ],
+  [{ walkingSpeed: 'fast' }, { pedestrianSpeed: '1.5' }],
+])('planJourney sends the option %j as %j', async (option, expectedQuery) => {
+  const options = { ...DEFAULT_TRAVEL_OPTIONS, ...option };
+  expect(await getPlanQuery({ options })).toMatchObject(expectedQuery);
+});
+
+test('planJourney with isEarliestOnly requests neither a timetable nor shapes', async () => {
+  expect(await getPlanQuery({ isEarliestOnly: true })).toMatchObject({
+    timetableView: 'false',
+    detailedLegs: 'false',
+  });
+});
+
+test.each([
   ['laterCursor', 'LATER|2'],
   ['earlierCursor', 'EARLIER|1'],
 ])(

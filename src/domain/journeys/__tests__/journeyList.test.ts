@@ -3,19 +3,25 @@ import {
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { createDirectJourney } from '../../../../dev/testing/journeyFactories';
-import { addJourneyPage, findFastestJourney } from '../journeyList';
+import { mergeJourneys, findFastestJourney } from '../journeyList';
 
 const NOW = parseTestTime('09:58');
 const slowJourney = createDirectJourney('10:00', '10:45');
 const fastJourney = createDirectJourney('10:10', '10:40');
 const laterFastJourney = createDirectJourney('10:40', '11:10');
 
-describe('addJourneyPage', () => {
+describe('mergeJourneys', () => {
   test('puts an earlier page first', () => {
-    expect(addJourneyPage([fastJourney], [slowJourney], 'earlier')).toEqual([
+    expect(mergeJourneys([fastJourney], [slowJourney])).toEqual([
       slowJourney,
       fastJourney,
     ]);
+  });
+
+  test('sorts pages that overlap in time', () => {
+    expect(
+      mergeJourneys([slowJourney, laterFastJourney], [fastJourney]),
+    ).toEqual([slowJourney, fastJourney, laterFastJourney]);
   });
 
   test('lists a journey once when the next page repeats it with a delay', () => {
@@ -23,10 +29,9 @@ describe('addJourneyPage', () => {
       depExpected: createIsoTime('10:12'),
     });
 
-    const journeys = addJourneyPage(
+    const journeys = mergeJourneys(
       [fastJourney],
       [delayedCopy, laterFastJourney],
-      'later',
     );
 
     expect(journeys).toEqual([fastJourney, laterFastJourney]);

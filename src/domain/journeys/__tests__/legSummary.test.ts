@@ -30,10 +30,10 @@ describe('selectSummaryLegs', () => {
     ]);
   });
 
-  test('keeps only the vehicles when there are four', () => {
-    expect(
-      selectSummaryLegs([firstWalk, train, train, train, train, lastWalk]),
-    ).toEqual([train, train, train, train]);
+  test('keeps both end legs beside four vehicles', () => {
+    const legs = [firstWalk, train, train, train, train, lastWalk];
+
+    expect(selectSummaryLegs(legs)).toEqual(legs);
   });
 
   test('keeps the walk of a journey without vehicles', () => {

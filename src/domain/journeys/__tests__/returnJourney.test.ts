@@ -1,4 +1,6 @@
 import {
+  createTransitLeg,
+  createWalkLeg,
   createLocation,
   createTestJourney,
   parseTestTime,
@@ -29,6 +31,33 @@ describe('createReturnSearch', () => {
 
   test('departs now after the arrival', () => {
     expect(createSearch('10:30').time).toBeNull();
+  });
+
+  test('ends with the reverse of the ride to the first stop', () => {
+    const ride = createWalkLeg({
+      mode: 'bike',
+      streetNames: ['Kerkstraat', 'Leidsestraat'],
+    });
+
+    expect(
+      createSearch('09:00', createTestJourney([ride, createTransitLeg()])),
+    ).toMatchObject({
+      streetModes: { from: 'walk', to: 'bike' },
+      parkedBikeLeg: {
+        from: ride.to,
+        to: ride.from,
+        streetNames: ['Leidsestraat', 'Kerkstraat'],
+      },
+    });
+  });
+
+  test('starts by bike after a ride for the whole way', () => {
+    const ride = createTestJourney([createWalkLeg({ mode: 'bike' })]);
+
+    expect(createSearch('09:00', ride)).toMatchObject({
+      streetModes: { from: 'bike', to: 'walk' },
+      parkedBikeLeg: undefined,
+    });
   });
 
   test('turns a device position into a named address', () => {

@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs + 2,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
+    paddingVertical: spacing.xs / 2,
   },
   action: { marginLeft: 'auto' },
 });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Tag, type TagProps } from '../../../components/ui';
+import { TagList, type TagProps } from '../../../components/ui';
 import { isTransitLeg } from '../../../domain/journeys/leg';
 import type { Journey } from '../../../domain/types';
-import { spacing } from '../../../theme';
 import { BoardingLine } from './BoardingLine';
 import { LegBar } from './LegBar';
 
@@ -24,17 +22,7 @@ export function JourneyOutline({
     <>
       <LegBar legs={legs} />
       {boardingLeg && <BoardingLine leg={boardingLeg} isOffline={isOffline} />}
-      {tags.length > 0 && (
-        <View style={styles.tags}>
-          {tags.map(tag => (
-            <Tag key={tag.label} {...tag} />
-          ))}
-        </View>
-      )}
+      <TagList tags={tags} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-});

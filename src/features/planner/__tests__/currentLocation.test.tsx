@@ -3,24 +3,21 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 
 const FILLED_FIELD = 'Van, Huidige locatie';
 
-test.each(['granted', 'limited'] as const)(
-  'From starts as the current location when the permission is %s',
-  async location => {
-    await renderApp({ permissions: { location } });
+async function renderEmptyOrigin(options = {}) {
+  const app = await renderApp(options);
+  await app.runSteps([{ press: 'Van en naar omwisselen' }]);
+  return app;
+}
 
-    expect(screen.getByLabelText(FILLED_FIELD)).toBeOnTheScreen();
-  },
-);
-
-test('a fresh install starts with an empty From and no prompt', async () => {
+test('a fresh install starts from the current location, without a prompt', async () => {
   const { services } = await renderApp();
 
-  expect(screen.getByLabelText('Van, Waar vertrek je?')).toBeOnTheScreen();
+  expect(screen.getByLabelText(FILLED_FIELD)).toBeOnTheScreen();
   expect(services.permissionService.getPromptCount('location')).toBe(0);
 });
 
 test('the chip prompts once and then fills From', async () => {
-  const { services, runSteps } = await renderApp();
+  const { services, runSteps } = await renderEmptyOrigin();
 
   await runSteps([{ press: 'Huidige locatie' }]);
 
@@ -29,7 +26,7 @@ test('the chip prompts once and then fills From', async () => {
 });
 
 test('after a declined prompt, the sheet requests the permission again', async () => {
-  const { services, runSteps } = await renderApp();
+  const { services, runSteps } = await renderEmptyOrigin();
   services.permissionService.setPromptResult('location', 'requestable');
   await runSteps([
     { press: 'Huidige locatie' },
@@ -43,7 +40,7 @@ test('after a declined prompt, the sheet requests the permission again', async (
 });
 
 test('a blocked permission leaves From empty and offers the system settings', async () => {
-  const { services, runSteps } = await renderApp({
+  const { services, runSteps } = await renderEmptyOrigin({
     permissions: { location: 'blocked' },
   });
 
@@ -57,7 +54,7 @@ test('a blocked permission leaves From empty and offers the system settings', as
 });
 
 test('a permission granted in the system settings fills From on return', async () => {
-  const { runSteps, updateServices } = await renderApp({
+  const { runSteps, updateServices } = await renderEmptyOrigin({
     permissions: { location: 'blocked' },
   });
   await runSteps([
@@ -76,7 +73,7 @@ test('a permission granted in the system settings fills From on return', async (
 });
 
 test('a granted permission with location services off gives their message', async () => {
-  const { services, runSteps } = await renderApp();
+  const { services, runSteps } = await renderEmptyOrigin();
   services.locationService.setErrorKind('servicesDisabled');
 
   await runSteps([{ press: 'Huidige locatie' }]);
@@ -87,7 +84,7 @@ test('a granted permission with location services off gives their message', asyn
 });
 
 test('a retry after a position timeout fills From', async () => {
-  const { services, runSteps } = await renderApp();
+  const { services, runSteps } = await renderEmptyOrigin();
   services.locationService.setErrorKind('timeout');
   await runSteps([
     { press: 'Huidige locatie' },
@@ -101,7 +98,7 @@ test('a retry after a position timeout fills From', async () => {
 });
 
 test('a late position does not replace an origin that was chosen meanwhile', async () => {
-  const { services, runSteps, advanceClock } = await renderApp();
+  const { services, runSteps, advanceClock } = await renderEmptyOrigin();
   const result = {
     position: { lat: 52.09, lon: 5.11, accuracyMeters: 10 },
     errorKind: null,

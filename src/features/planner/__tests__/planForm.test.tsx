@@ -77,7 +77,7 @@ test('after a restart, one press on a recent plan opens its results', async () =
 
   await runSteps([{ press: 'Plan opnieuw van Huidige locatie naar Werk' }]);
 
-  expect(await screen.findByText('Naar Werk')).toBeOnTheScreen();
+  expect(await screen.findByText('Eerder')).toBeOnTheScreen();
 });
 
 test('a recent plan shows the address of a place that has been cleared', async () => {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ADD_VIA_STEPS } from '../../../../dev/scenarios/planner';
 import { renderPlanner } from './renderPlanner';
-import { DEFAULT_TRAVEL_OPTIONS } from '../../../domain/journeys/travelOptions';
 
 test('applied options are sent with a request after a restart', async () => {
   const { runSteps, restartApp, submitPlan } = await renderPlanner();
@@ -9,16 +8,19 @@ test('applied options are sent with a request after a restart', async () => {
     { press: 'Reisopties' },
     { press: 'Bus' },
     { press: '+5 min' },
+    { press: 'Rustig' },
+    { press: 'Alleen rechtstreeks' },
     { press: 'Toepassen' },
   ]);
 
   await restartApp();
-  await runSteps([{ press: 'Werk' }, { waitFor: 'Reisopties, 2 actief' }]);
+  await runSteps([{ press: 'Werk' }, { waitFor: 'Reisopties, 4 actief' }]);
 
   expect((await submitPlan())?.options).toEqual({
-    ...DEFAULT_TRAVEL_OPTIONS,
     excludedModes: ['bus'],
     extraTransferMinutes: 5,
+    walkingSpeed: 'slow',
+    isDirectOnly: true,
   });
 });
 
@@ -61,18 +63,55 @@ test('the via search keeps the other choices in the sheet', async () => {
   expect(screen.getByLabelText('Veer')).not.toBeSelected();
 });
 
-test('a via stop applies to one search', async () => {
+test('closing the sheet also discards its via stop and street modes', async () => {
+  const { runSteps, submitPlan } = await renderPlanner();
+
+  await runSteps([
+    { press: 'Reisopties' },
+    { press: 'Naar Werk, Fiets' },
+    ...ADD_VIA_STEPS,
+    { press: 'Sluiten' },
+  ]);
+
+  expect(await submitPlan()).toMatchObject({
+    via: null,
+    streetModes: { to: 'walk' },
+  });
+});
+
+test('a via stop stays after a search and a change of time', async () => {
   const { runSteps, submitPlan } = await renderPlanner();
   await runSteps([
     { press: 'Reisopties' },
     ...ADD_VIA_STEPS,
     { press: 'Toepassen' },
   ]);
+  await submitPlan();
 
-  const firstRequest = await submitPlan();
-  await runSteps([{ press: 'Plannen' }]);
-  const secondRequest = await submitPlan();
+  await runSteps([
+    { press: 'Terug' },
+    { press: /^Datum en tijd/ },
+    { press: 'Over 1 uur' },
+    { press: /^Vertrek vandaag/ },
+    { waitFor: 'Via Gouda' },
+  ]);
 
-  expect(firstRequest?.via?.name).toBe('Gouda');
-  expect(secondRequest?.via).toBeNull();
+  expect((await submitPlan())?.via?.name).toBe('Gouda');
+});
+
+test('the bike is remembered for a place after a restart', async () => {
+  const { runSteps, restartApp, submitPlan } = await renderPlanner();
+  await runSteps([
+    { press: 'Reisopties' },
+    { press: 'Naar Werk, Fiets' },
+    { press: 'Toepassen' },
+  ]);
+
+  await restartApp();
+  await runSteps([{ press: 'Werk' }, { press: 'Van en naar omwisselen' }]);
+
+  expect((await submitPlan())?.streetModes).toEqual({
+    from: 'bike',
+    to: 'walk',
+  });
 });

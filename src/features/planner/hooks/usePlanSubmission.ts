@@ -12,13 +12,8 @@ import type { PlanForm } from '../../../domain/types';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../services';
-import {
-  usePlanForm,
-  useUpdatePlanForm,
-  useUserData,
-  useUserDataActions,
-} from '../../../store';
-import { applyPlaceAddress } from '../../places';
+import { usePlanForm, useUpdatePlanForm } from '../../../store';
+import { useAddRecentPlan } from './useAddRecentPlan';
 
 interface PlanSubmission {
   /** The form's current error; null until a submission has been rejected. */
@@ -35,8 +30,7 @@ export function usePlanSubmission(): PlanSubmission {
   const locationPermission = usePermission('location');
   const form = usePlanForm();
   const updatePlanForm = useUpdatePlanForm();
-  const places = useUserData(state => state.places);
-  const { addRecentPlan } = useUserDataActions();
+  const addRecentPlan = useAddRecentPlan();
   const [isErrorShown, setIsErrorShown] = useState(false);
 
   const submitPlan: PlanSubmission['submitPlan'] = async recentEnds => {
@@ -67,10 +61,7 @@ export function usePlanSubmission(): PlanSubmission {
       await locationPermission.requestPermission();
     }
     navigation.navigate('Results', search);
-    void addRecentPlan(
-      applyPlaceAddress(search.from, places),
-      applyPlaceAddress(search.to, places),
-    );
+    addRecentPlan(search);
   };
 
   return {

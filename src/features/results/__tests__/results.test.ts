@@ -5,6 +5,7 @@ import {
 } from '../../../../dev/scenarios/journeysResults';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../../domain/time/time';
+import { createResultsLink } from '../../../../dev/scenarios/journeysData';
 
 const link = RESULTS_LINK;
 
@@ -18,48 +19,51 @@ test('a card reads its times, duration, lines, transfers and status as one sente
   await renderApp({ link });
 
   expect(screen.getByLabelText(/^Vertrek 10:03/)).toHaveAccessibleName(
-    'Vertrek 10:03, aankomst 11:02, 59 minuten, Tram 2, dan Intercity, dan Bus 2, 2 overstappen, Spoor 5b (was 4), Snelste',
+    'Vertrek 10:03, aankomst 11:02, 59 minuten, 3 minuten lopen, dan Tram 2, dan Intercity, dan Bus 2, dan 1 minuut lopen, 2 overstappen, instappen 10:06, vanaf Prinsengracht, Intercity in Amsterdam Centraal: spoor 5b (was 4), Snelste, Vertrek over 5 min',
   );
 });
 
-test('a delayed journey shows the planned times with their delays', async () => {
+test('a delay is on the boarding, and the times at the door are the expected ones', async () => {
   await renderApp({ link });
 
-  expect(screen.getByText('10:13 +1 – 11:19 +1')).toBeOnTheScreen();
+  const card = within(screen.getByLabelText(/^Vertrek 10:14/));
+  expect(card.getByText('10:14 – 11:20')).toBeOnTheScreen();
+  expect(card.getByText('10:16 +1 vanaf Prinsengracht')).toBeOnTheScreen();
 });
 
 test('a journey that leaves 1 minute early shows the early time', async () => {
-  await renderApp({ link });
+  await renderApp({ link: createResultsLink('Kerkstraat 1', 'Zuidplein 1') });
 
-  expect(screen.getByText('10:01 – 11:16')).toBeOnTheScreen();
+  expect(screen.getByText('10:01 – 10:23')).toBeOnTheScreen();
 });
 
 test('the countdown moves to the next journey after a departure', async () => {
   const { advanceClock } = await renderApp({
     link,
-    clockStartTime: '2027-01-08T10:01:00+01:00',
+    clockStartTime: '2027-01-08T10:03:00+01:00',
   });
 
   await advanceClock(MINUTE_MS);
 
-  const nextCard = within(screen.getByLabelText(/^Vertrek 10:03/));
-  expect(nextCard.getByText(/vertrek over 1 min/)).toBeOnTheScreen();
+  const nextCard = within(screen.getByLabelText(/^Vertrek 10:05/));
+  expect(nextCard.getByText('Vertrek over 1 min')).toBeOnTheScreen();
 });
 
-test('a journey reads "vertrokken" once its first vehicle has left', async () => {
+test('a journey reads "Vertrokken" once its first vehicle has left', async () => {
   const { services, advanceClock } = await renderApp({ link });
 
+  services.travelProvider.setResponseMode('pending');
   services.clock.advanceTime(8 * MINUTE_MS);
   await advanceClock(MINUTE_MS);
 
-  // At 10:07, the third journey's walk has started, but its tram leaves at 10:10.
-  expect(screen.getAllByText(/vertrokken/)).toHaveLength(2);
+  // At 10:07, the second journey's walk has started, but its tram leaves at 10:10.
+  expect(screen.getAllByText('Vertrokken')).toHaveLength(1);
 });
 
 test('Later adds journeys after the first page', async () => {
   const { runSteps } = await renderApp({ link });
 
-  await runSteps([{ press: 'Later' }, { waitFor: /^Vertrek 10:3/ }]);
+  await runSteps([{ press: 'Later' }, { waitFor: /^Vertrek 10:36/ }]);
 
   expect(screen.getAllByLabelText(/^Vertrek 10:03/)).toHaveLength(1);
 });
@@ -72,7 +76,7 @@ test('Later repeats the request of the first page', async () => {
   });
   services.clock.advanceTime(2 * MINUTE_MS);
 
-  await runSteps([{ press: 'Later' }, { waitFor: /^Vertrek 10:3/ }]);
+  await runSteps([{ press: 'Later' }, { waitFor: /^Vertrek 10:36/ }]);
 
   const [[firstRequest], [laterRequest]] = jest.mocked(
     services.travelProvider.planJourney,

@@ -41,12 +41,25 @@ test('a current location 20 m from the destination shows the validation message'
   ).toBeOnTheScreen();
 });
 
-test('granting the location permission on Results plans the journey', async () => {
-  const { runSteps } = await renderApp({
+test('the first plan asks for the location permission and shows journeys', async () => {
+  const { services, runSteps } = await renderApp({
     userData: createRecentPlanData({ type: 'currentLocation' }),
   });
 
-  await runSteps([PLAN_RECENT, { press: 'Locatie toestaan' }]);
+  await runSteps([PLAN_RECENT, { waitFor: RESULT_LABEL }]);
+
+  expect(services.permissionService.getPromptCount('location')).toBe(1);
+});
+
+test('granting the location permission on Results plans the journey', async () => {
+  const { services, runSteps } = await renderApp({
+    userData: createRecentPlanData({ type: 'currentLocation' }),
+  });
+  services.permissionService.setPromptResult('location', 'requestable');
+  await runSteps([PLAN_RECENT, { waitFor: 'Locatie toestaan' }]);
+  services.permissionService.setPromptResult('location', 'granted');
+
+  await runSteps([{ press: 'Locatie toestaan' }]);
 
   expect(await screen.findAllByLabelText(RESULT_LABEL)).toHaveLength(6);
 });

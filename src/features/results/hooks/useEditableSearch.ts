@@ -7,6 +7,7 @@ import { i18n } from '../../../i18n/i18n';
 import { useServices } from '../../../services';
 import { usePlanFormStore } from '../../../store';
 import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
+import { useAddRecentPlan } from '../../planner';
 
 interface EditableSearch {
   changeSearch: (changes: Partial<PlanForm>) => void;
@@ -21,6 +22,7 @@ export function useEditableSearch({
   const { clock } = useServices();
   const planFormStore = usePlanFormStore();
   const { updateForm } = planFormStore.getState();
+  const addRecentPlan = useAddRecentPlan();
   const editedFieldRef = useRef<JourneyEndField | null>(null);
 
   function changeSearch(changes: Partial<PlanForm>): void {
@@ -30,6 +32,7 @@ export function useEditableSearch({
     );
     if (validation.search) {
       navigation.replaceParams(validation.search);
+      addRecentPlan(validation.search);
     } else {
       showToast({
         message: i18n.t(`planner.error.${validation.errorKind}`),
