@@ -4,7 +4,10 @@ import {
 } from '../../src/domain/limits';
 import { createStopLink, createTabLink } from '../../src/domain/links';
 import { createStoredStop } from '../../src/domain/places/stop';
+import { MINUTE_MS } from '../../src/domain/time/time';
 import type { Favourite } from '../../src/domain/types';
+import { ProviderError } from '../../src/services/ProviderError';
+import type { FakeServices } from '../fakes/createFakeServices';
 import { getSampleStop, SAMPLE_STOPS } from '../fakes/travel/sampleData';
 import { COMMUTER } from './commuter';
 import type { Scenario, ScenarioStep } from './Scenario';
@@ -34,10 +37,19 @@ const FILTERED_USER_DATA = {
 };
 
 const TAB = { ...COMMUTER, link: createTabLink('departures') };
+const LOADED_CARD = /^Leidseplein, Amsterdam\. Tram/;
 const DISCONNECT_STEPS: ScenarioStep[] = [
-  { waitFor: 'Amstelstation' },
+  { waitFor: LOADED_CARD },
   { run: services => services.networkMonitor.setOnline(false) },
 ];
+
+export function rejectLeidseplein({ travelProvider }: FakeServices): void {
+  const { getDepartures } = travelProvider;
+  travelProvider.getDepartures = request =>
+    request.stop.id === leidseplein.stopId
+      ? Promise.reject(new ProviderError('server', 'Simulated status 503'))
+      : getDepartures(request);
+}
 
 export function createBoardLink(stopId: string): string {
   return createStopLink(getSampleStop(stopId));
@@ -48,7 +60,7 @@ export const departuresScenarios: Scenario[] = [
     ...TAB,
     name: 'departures',
     description: 'Favourites with live departures, and recent stops',
-    expectedText: 'Amstelstation',
+    expectedText: LOADED_CARD,
   },
   {
     link: TAB.link,
@@ -97,6 +109,19 @@ export const departuresScenarios: Scenario[] = [
     description: 'Cards whose first request failed',
     configure: services => services.travelProvider.setResponseMode('failing'),
     expectedText: 'Vertrektijden niet geladen',
+  },
+  {
+    ...TAB,
+    name: 'departuresOneCardOffline',
+    description: 'The refresh of one card fails',
+    steps: [
+      { waitFor: LOADED_CARD },
+      { run: ({ appStateMonitor }) => appStateMonitor.setActive(false) },
+      { run: rejectLeidseplein },
+      { run: ({ clock }) => clock.advanceTime(MINUTE_MS) },
+      { run: ({ appStateMonitor }) => appStateMonitor.setActive(true) },
+    ],
+    expectedText: /^Offline · gegevens van/,
   },
   {
     ...TAB,

@@ -18,6 +18,36 @@ export const nearbyScenarios: Scenario[] = [
   },
   {
     ...TAB,
+    name: 'nearbyExpanded',
+    description: 'All directions of the nearest stop',
+    steps: [{ press: /^Nog \d+ richtingen, Leidseplein/ }],
+    expectedText: /^Minder richtingen/,
+  },
+  {
+    ...TAB,
+    name: 'nearbyStation',
+    description: 'At a station, with a platform on each train',
+    position: { lat: 52.0896, lon: 5.1104 },
+    expectedText: /^Utrecht Centraal, .* lopen\. Intercity/,
+  },
+  {
+    ...TAB,
+    name: 'nearbyAtNight',
+    description:
+      'After the last departures, with the first ones of the morning',
+    clockStartTime: '2027-01-09T02:30:00+01:00',
+    expectedText: /^Leidseplein, .* lopen\. .* naar /,
+  },
+  {
+    ...TAB,
+    name: 'nearbyWithoutDepartures',
+    description:
+      'Offline without a cached response: only the favourites nearby',
+    isOffline: true,
+    expectedText: 'Vertrektijden niet geladen',
+  },
+  {
+    ...TAB,
     name: 'nearbyApproximate',
     description: 'Only the approximate location is allowed',
     permissions: { location: 'limited' },
@@ -37,7 +67,7 @@ export const nearbyScenarios: Scenario[] = [
     name: 'nearbyLoading',
     description: 'A position without a response',
     configure: services => services.travelProvider.setResponseMode('pending'),
-    expectedText: 'Binnen 1 km',
+    expectedText: 'Bezig met laden',
   },
   {
     ...TAB,

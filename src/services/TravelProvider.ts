@@ -36,6 +36,16 @@ export interface BoardRequest {
   periodMs: number;
 }
 
+export interface AreaRequest {
+  center: Coordinates;
+  radiusMeters: number;
+  startTime: number;
+  /** The minimum number of rows, of all stops together. */
+  rowCount: number;
+}
+
+export type AreaDepartures = Pick<Board, 'departures' | 'endTime'>;
+
 export interface PlanRequest {
   from: Location;
   to: Location;
@@ -95,6 +105,11 @@ export interface TravelProvider extends RequestFactory {
   getDepartures(request: BoardRequest, signal?: AbortSignal): Promise<Board>;
   /** Returns every line that the stop's board covers, whether or not it runs now. */
   getStopLines(stop: BoardStop, signal?: AbortSignal): Promise<Line[]>;
+  /** Returns the departures of all stops in a circle, without their notices. */
+  getAreaDepartures(
+    request: AreaRequest,
+    signal?: AbortSignal,
+  ): Promise<AreaDepartures>;
   /** Returns stops sorted by distance. */
   getNearbyStops(
     position: Coordinates,

@@ -5,7 +5,11 @@ import {
   isPartOfStation,
   STATION_RADIUS_METERS,
 } from '../../../src/domain/places/stationArea';
-import type { BoardRequest } from '../../../src/services/TravelProvider';
+import type {
+  AreaDepartures,
+  AreaRequest,
+  BoardRequest,
+} from '../../../src/services/TravelProvider';
 import { MINUTE_MS } from '../../../src/domain/time/time';
 import type {
   Board,
@@ -44,6 +48,8 @@ const BOARDING_POINT_OFFSETS_METERS = {
   ferry: 0,
 };
 
+type PageRequest = Omit<BoardRequest, 'stop'>;
+
 interface StopEvent {
   run: Run;
   stopIndex: number;
@@ -52,7 +58,7 @@ interface StopEvent {
 
 function listStopEvents(
   { route, stopIndex }: RouteStop,
-  { direction, rowCount }: BoardRequest,
+  { direction, rowCount }: PageRequest,
   [startMinute, endMinute]: number[],
   now: number,
 ): StopEvent[] {
@@ -113,7 +119,7 @@ function listLaterCalls({ route, stopIndex }: RouteStop): LaterCall[] {
 
 function createDeparture(
   { run, stopIndex }: StopEvent,
-  { direction, mode }: BoardRequest,
+  { direction, mode }: PageRequest,
 ): Departure {
   const { route, deviation } = run;
   const tripStop = createTripStop(run, stopIndex);
@@ -152,31 +158,70 @@ function createDeparture(
 }
 
 /** A page ends with a complete minute. */
-export function getBoard(request: BoardRequest, now: number): Board {
-  const { mode, rowCount, periodMs } = request;
-  const stop = resolveStop(request.stop);
+function getPage(
+  routeStops: RouteStop[],
+  request: PageRequest,
+  now: number,
+): Pick<Board, 'departures' | 'endTime'> {
+  const { rowCount, periodMs } = request;
   const startTime = request.startTime ?? now;
-  const minutes = [startTime, startTime + periodMs].map(getEpochMinute);
+  const [startMinute, minEndMinute] = [startTime, startTime + periodMs].map(
+    getEpochMinute,
+  );
+  const listEvents = (runCount: number, untilMinute: number): StopEvent[] =>
+    routeStops
+      .flatMap(routeStop =>
+        listStopEvents(
+          routeStop,
+          { ...request, rowCount: runCount },
+          [startMinute, untilMinute],
+          now,
+        ),
+      )
+      .sort((first, second) => first.minute - second.minute);
+
+  // An equal share of runs from each route bounds the period in which the page ends.
+  const routeCount = listEvents(1, startMinute).length;
+  if (routeCount === 0) {
+    return { departures: [], endTime: null };
+  }
+  const getEndMinute = (events: StopEvent[]): number =>
+    Math.max(events[rowCount - 1].minute + 1, minEndMinute);
+  const events = listEvents(
+    0,
+    getEndMinute(listEvents(Math.ceil(rowCount / routeCount), startMinute)),
+  );
+  const endMinute = getEndMinute(events);
+  const departures = events
+    .filter(({ minute }) => minute < endMinute)
+    .map(event => createDeparture(event, request));
+  return { departures, endTime: endMinute * MINUTE_MS };
+}
+
+export function getBoard(request: BoardRequest, now: number): Board {
+  const { mode } = request;
+  const stop = resolveStop(request.stop);
   const routeStops = listBoardRouteStops(stop).filter(
     ({ route }) => mode === null || route.definition.mode === mode,
   );
-  const events = routeStops
-    .flatMap(routeStop => listStopEvents(routeStop, request, minutes, now))
-    .sort((first, second) => first.minute - second.minute);
   const notices = [
     ...(NOTICES_BY_STOP_ID[stop.id] ?? []),
     ...new Set(
       routeStops.flatMap(({ route }) => route.definition.notice ?? []),
     ),
   ];
-  if (events.length === 0) {
-    return { stop, departures: [], notices, endTime: null };
-  }
-  const endMinute = Math.max(events[rowCount - 1].minute + 1, minutes[1]);
-  const departures = events
-    .filter(({ minute }) => minute < endMinute)
-    .map(event => createDeparture(event, request));
-  return { stop, departures, notices, endTime: endMinute * MINUTE_MS };
+  return { stop, notices, ...getPage(routeStops, request, now) };
+}
+
+export function getAreaDepartures(
+  { center, radiusMeters, ...request }: AreaRequest,
+  now: number,
+): AreaDepartures {
+  return getPage(
+    findNearbyStops(center, radiusMeters).flatMap(getRouteStops),
+    { ...request, direction: 'departures', mode: null, periodMs: 0 },
+    now,
+  );
 }
 
 export function getStopLines(stop: StopReference): Line[] {

@@ -1,7 +1,7 @@
 import { ProviderError } from '../../../src/services/ProviderError';
 import type { TravelProvider } from '../../../src/services/TravelProvider';
 import type { Clock } from '../../../src/services/device';
-import { getBoard, getStopLines } from './boards';
+import { getAreaDepartures, getBoard, getStopLines } from './boards';
 import { getDisruptions } from './disruptions';
 import { findNearbyStops, resolveStop } from './network';
 import { refreshLegs } from './planner/legs';
@@ -85,6 +85,11 @@ export function createFakeTravelProvider(clock: Clock): FakeTravelProvider {
         }),
       ),
     getStopLines: stop => sendResponse(() => getStopLines(stop)),
+    getAreaDepartures: request =>
+      sendResponse(
+        now => getAreaDepartures(request, now),
+        () => ({ departures: [], endTime: null }),
+      ),
     getNearbyStops: (position, radiusMeters) =>
       sendResponse(
         () => findNearbyStops(position, radiusMeters),

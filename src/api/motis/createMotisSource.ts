@@ -3,6 +3,7 @@ import type { TravelProvider } from '../../services/TravelProvider';
 import type { HttpClient } from '../http/createHttpClient';
 import { getDepartures, getStopLines, prepareBoardRequest } from './boards';
 import { createMotisClient, type MotisClient } from './createMotisClient';
+import { getAreaDepartures } from './getAreaDepartures';
 import { getNearbyStops, prepareNearbyStopsRequest } from './getNearbyStops';
 import { getTrip } from './getTrip';
 import { nameUnknownStops, type StopNameCache } from './nameUnknownStops';
@@ -35,6 +36,8 @@ export function createMotisSource(
     getDepartures: (request, signal) =>
       getDepartures(createClient(signal), request, clock.getCurrentTime()),
     getStopLines: (stop, signal) => getStopLines(createClient(signal), stop),
+    getAreaDepartures: (request, signal) =>
+      getAreaDepartures(createClient(signal), request),
     getNearbyStops: (position, radiusMeters, signal) =>
       getNearbyStops(createClient(signal), position, radiusMeters),
     planJourney: (request, cursor, signal) =>

@@ -18,23 +18,32 @@ interface DataAgeBannerProps {
    * moves a row. "inline" is for a position away from the screen's bottom edge.
    */
   position?: 'bottom' | 'overlay' | 'inline';
+  /** True for a list that stays on screen without data, and so has no error message of its own. */
+  showsError?: boolean;
 }
 
 /** Gives the time of content that is offline or stale. Otherwise it renders nothing. */
 export function DataAgeBanner({
   loadState,
   position = 'bottom',
+  showsError = false,
 }: DataAgeBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const tag = createDataAgeTag(loadState, clock.getCurrentTime());
-  if (tag === null) {
+  // An unknown stop concerns only its own row.
+  const label =
+    showsError &&
+    loadState.status === 'error' &&
+    loadState.errorKind !== 'notFound'
+      ? t(`states.error.${loadState.errorKind}.title`)
+      : createDataAgeTag(loadState, clock.getCurrentTime())?.label;
+  if (label === undefined) {
     return null;
   }
-  const isOffline = loadState.status === 'offline';
+  const isOffline = loadState.errorKind !== null;
   const color = isOffline ? 'warning' : 'secondaryText';
   const actionLabel = isOffline ? t('common.retry') : t('states.refresh');
 
@@ -60,7 +69,7 @@ export function DataAgeBanner({
           aria-live="polite"
           style={styles.statusText}
         >
-          {tag.label}
+          {label}
         </Text>
       </View>
       <Touchable

@@ -16,3 +16,12 @@ export function createDataAgeTag(
     ? { label: i18n.t('states.offlineSince', { time }), severity: 'warning' }
     : { label: i18n.t('states.staleSince', { time }), severity: 'neutral' };
 }
+
+/** Marks a row only when the banner of its list does not say the same. */
+export function createRowAgeTag(
+  state: DataState,
+  listStatus: DataState['status'],
+  now: number,
+): TagProps | null {
+  return state.status === listStatus ? null : createDataAgeTag(state, now);
+}

@@ -1,4 +1,3 @@
-export * from './CompactDepartureRow';
 export * from './DepartureRow';
 export * from './departureRowModel';
 export * from './icons';

@@ -3,6 +3,7 @@ import {
   addBoardResponse,
   type BoardResponse,
 } from '../../domain/boards/boardResponses';
+import type { StopReference } from '../../domain/types';
 import type { Clock } from '../../services/device';
 import {
   isSameBoard,
@@ -27,8 +28,14 @@ export interface BoardStore {
    * A response does not replace that of a later request, whatever the clock says.
    */
   startRequest(boardId: BoardId): (response: NewBoardResponse) => void;
-  /** Like startRequest, for the departures of all stops around a position. */
-  startAreaRequest(): (responses: NewBoardResponse[]) => void;
+  /**
+   * Like startRequest, for the departures around a position. The rows of
+   * `areaStops` are stored together, also those that `responses` does not cover.
+   */
+  startAreaRequest(): (
+    responses: NewBoardResponse[],
+    areaStops: StopReference[],
+  ) => void;
   /** Adds a response that another process received, so only its time gives its order. */
   importResponse(
     boardId: BoardId,
@@ -98,16 +105,19 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
 
     startAreaRequest() {
       const requestIndex = requestCount++;
-      return responses =>
+      const direction = 'departures';
+      return (responses, areaStops) => {
+        for (const response of responses) {
+          addResponse(
+            { stop: response.stop, direction },
+            response,
+            requestIndex,
+          );
+        }
         cache.writeAreaBoards(
-          responses.map(response =>
-            addResponse(
-              { stop: response.stop, direction: 'departures' },
-              response,
-              requestIndex,
-            ),
-          ),
+          areaStops.map(stop => getBoard({ stop, direction })),
         );
+      };
     },
 
     importResponse(boardId, response, receivedAt) {

@@ -1,50 +1,127 @@
 import { useMemo } from 'react';
-import { combineDataStates } from '../dataState';
 import {
+  selectNearbyStops,
+  type NearbyStop,
+} from '../../domain/nearby/nearbyStops';
+import { restoreStop } from '../../domain/places/stop';
+import { isRecent, MAX_LIVE_AGE_MS } from '../../domain/time/time';
+import type { Coordinates, Stop } from '../../domain/types';
+import { useUserData } from '../../store';
+import {
+  combineDataStates,
+  getDataState,
+  hasData,
+  type DataState,
+  type LoadErrorKind,
+} from '../dataState';
+import {
+  createNearbyDeparturesQuery,
   createNearbyStopsQuery,
   getLatestNearbyStops,
 } from '../nearby/nearbyQuery';
-import { selectNearbyStops, type NearbyStop } from '../../domain/boards/nearby';
-import { restoreStop } from '../../domain/places/stop';
-import type { Coordinates } from '../../domain/types';
 import { useDataLayer } from './DataLayerContext';
+import { useCachedBoards, type LiveBoard, type LiveRow } from './useBoards';
+import { useExpiryTimer } from './useExpiryTimer';
 import { useLoadState, type LoadState } from './useLoadState';
-import { useUserData } from '../../store';
 import { useProviderQueries } from './useProviderQuery';
 
-interface NearbyStops {
+export interface NearbyBoard extends NearbyStop {
+  rows: LiveRow[];
+  /** Later rows are unknown. */
+  endTime: number;
+  dataState: DataState;
+}
+
+interface NearbyState {
+  /** Keeps its identity while the position and the stops do. */
   nearbyStops: NearbyStop[];
+  /** In the order of `nearbyStops`. */
+  boards: NearbyBoard[];
   loadState: LoadState;
 }
 
 /**
- * Without a response for `position`, the stops come from earlier responses and,
- * after a failure, also from the favourites and recent stops.
+ * Without `responseStops`, the stops come from the latest response and, after
+ * an error, also from the favourites and recent stops.
  */
-export function useNearbyStops(position: Coordinates | null): NearbyStops {
+function useKnownStops(
+  position: Coordinates | null,
+  responseStops: Stop[] | undefined,
+  hasError: boolean,
+): NearbyStop[] {
   const dataLayer = useDataLayer();
   const favourites = useUserData(state => state.favourites);
   const recentStops = useUserData(state => state.recentStops);
-  const queries = position ? [createNearbyStopsQuery(dataLayer, position)] : [];
-  const results = useProviderQueries(queries);
-  const response = results.at(0)?.value;
-  const loadState = useLoadState(
-    combineDataStates(results.map(result => result.dataState)),
-    queries.map(({ key }) => key),
-  );
-  const hasFailed = loadState.errorKind !== null;
-
-  const nearbyStops = useMemo(() => {
-    if (position === null) {
-      return [];
-    }
-    const storedStops = hasFailed ? [...favourites, ...recentStops] : [];
-    const stops = response ?? [
+  return useMemo(() => {
+    const storedStops = hasError ? [...favourites, ...recentStops] : [];
+    const stops = responseStops ?? [
       ...getLatestNearbyStops(dataLayer),
       ...storedStops.map(restoreStop),
     ];
-    return selectNearbyStops(stops, position);
-  }, [favourites, hasFailed, position, dataLayer, recentStops, response]);
+    return position ? selectNearbyStops(stops, position) : [];
+  }, [dataLayer, favourites, hasError, position, recentStops, responseStops]);
+}
 
-  return { nearbyStops, loadState };
+/** On a poor connection single polls fail, which is no error while the previous one is live. */
+function useLastingErrorKind(pollState: DataState): LoadErrorKind | null {
+  const updatedAt = hasData(pollState) ? pollState.updatedAt : -Infinity;
+  const now = useExpiryTimer([updatedAt + MAX_LIVE_AGE_MS]);
+  return pollState.errorKind !== 'offline' &&
+    isRecent(updatedAt, MAX_LIVE_AGE_MS, now)
+    ? null
+    : pollState.errorKind;
+}
+
+/** A stop whose rows all follow the live period has the state of the response for that period. */
+function getStopState(
+  { firstResponse, dataState }: LiveBoard,
+  now: number,
+): DataState {
+  const updatedAt = firstResponse?.receivedAt ?? -Infinity;
+  return dataState.status === 'stale' &&
+    isRecent(updatedAt, MAX_LIVE_AGE_MS, now)
+    ? getDataState({ updatedAt, isFresh: true }, null)
+    : dataState;
+}
+
+/** Returns the stops within 1 km of `position`, nearest first, and keeps their rows up to date. */
+export function useNearbyStops(position: Coordinates | null): NearbyState {
+  const dataLayer = useDataLayer();
+  const positions = position ? [position] : [];
+  const stopsQueries = positions.map(item =>
+    createNearbyStopsQuery(dataLayer, item),
+  );
+  const departuresQueries = positions.map(item =>
+    createNearbyDeparturesQuery(dataLayer, item),
+  );
+  const stopsResults = useProviderQueries(stopsQueries);
+  const [stopsState, pollState] = [
+    stopsResults,
+    useProviderQueries(departuresQueries),
+  ].map(results => combineDataStates(results.map(item => item.dataState)));
+
+  const nearbyStops = useKnownStops(
+    position,
+    stopsResults.at(0)?.value,
+    stopsState.errorKind !== null,
+  );
+  const liveBoards = useCachedBoards(
+    nearbyStops.map(({ stop }) => ({ stop, direction: 'departures' })),
+    useLastingErrorKind(pollState),
+  );
+  const now = dataLayer.services.clock.getCurrentTime();
+  const boards = liveBoards.map((board, index) => ({
+    ...nearbyStops[index],
+    rows: board.rows,
+    endTime: board.endTime,
+    dataState: getStopState(board, now),
+  }));
+
+  const loadState = useLoadState(
+    boards.length > 0
+      ? combineDataStates(boards.map(({ dataState }) => dataState))
+      : stopsState,
+    departuresQueries.map(({ key }) => key),
+  );
+  return { nearbyStops, boards, loadState };
 }

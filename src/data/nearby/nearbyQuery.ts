@@ -1,16 +1,35 @@
 import { z } from 'zod/v3';
+import { splitDeparturesByStop } from '../../domain/nearby/areaDepartures';
 import {
   NEARBY_REQUEST_RADIUS_METERS,
   roundPosition,
-} from '../../domain/boards/nearby';
+} from '../../domain/nearby/nearbyStops';
 import { HOUR_MS } from '../../domain/time/time';
 import type { Coordinates, Stop } from '../../domain/types';
+import type {
+  AreaDepartures,
+  AreaRequest,
+} from '../../services/TravelProvider';
 import { stopSchema } from '../../store/persistence/commonSchemas';
 import type { DataLayer } from '../DataLayer';
-import type { ProviderQuery } from '../providerQuery';
+import {
+  fetchResponse,
+  getCachedResponse,
+  LIVE_REFRESH_INTERVAL_MS,
+  type ProviderQuery,
+} from '../providerQuery';
+import {
+  createAreaRequest,
+  isLaterPageDue,
+  listLivePages,
+  summarizePage,
+  type PageName,
+  type PageSummaries,
+} from './areaRequests';
 
 const STOPS_GROUP = 'nearbyStops';
-export const NEARBY_GROUPS = [STOPS_GROUP];
+const DEPARTURES_GROUP = 'nearbyDepartures';
+export const NEARBY_GROUPS = [STOPS_GROUP, DEPARTURES_GROUP];
 
 const stopsSchema = z.array(stopSchema);
 
@@ -36,4 +55,65 @@ export function getLatestNearbyStops({ responseCache }: DataLayer): Stop[] {
   return responseCache
     .listKeys(STOPS_GROUP)
     .flatMap(key => responseCache.readResponse(key, stopsSchema)?.value ?? []);
+}
+
+/** Adds the rows of `request` to each stop's own set. The stops load beside them, not before. */
+async function requestAreaRows(
+  dataLayer: DataLayer,
+  request: AreaRequest,
+  position: Coordinates,
+): Promise<AreaDepartures> {
+  const stopsQuery = createNearbyStopsQuery(dataLayer, position);
+  const addResponses = dataLayer.boardStore.startAreaRequest();
+  const [area, { value: stops }] = await Promise.all([
+    dataLayer.services.travelProvider.getAreaDepartures(request),
+    getCachedResponse(dataLayer, stopsQuery) ??
+      fetchResponse(dataLayer, stopsQuery),
+  ]);
+  const responses = splitDeparturesByStop(area.departures, stops, request)
+    .filter(({ departures, isPartial }) => departures.length > 0 || !isPartial)
+    .map(response => ({
+      ...response,
+      notices: [],
+      mode: null,
+      startTime: request.startTime,
+      endTime: area.endTime,
+    }));
+  addResponses(responses, stops);
+  return area;
+}
+
+/** The rows go to the board store. The query fails only when every request of a poll does. */
+export function createNearbyDeparturesQuery(
+  dataLayer: DataLayer,
+  position: Coordinates,
+): ProviderQuery<PageSummaries> {
+  const { clock } = dataLayer.services;
+  return {
+    key: [DEPARTURES_GROUP, roundPosition(position)],
+    async loadValue({ previousValue }) {
+      const summaries = { ...previousValue };
+      async function requestPage(name: PageName): Promise<void> {
+        const area = await requestAreaRows(
+          dataLayer,
+          createAreaRequest(name, summaries, position, clock.getCurrentTime()),
+          position,
+        );
+        summaries[name] = summarizePage(area, clock.getCurrentTime());
+      }
+
+      const results = await Promise.allSettled(
+        listLivePages(summaries, clock.getCurrentTime()).map(requestPage),
+      );
+      if (results.every(result => result.status === 'rejected')) {
+        throw results[0].reason;
+      }
+      if (isLaterPageDue(summaries, clock.getCurrentTime())) {
+        await Promise.allSettled([requestPage('later')]);
+      }
+      return summaries;
+    },
+    refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
+    isPolled: true,
+  };
 }

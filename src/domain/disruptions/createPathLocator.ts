@@ -1,24 +1,14 @@
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  METERS_PER_LONGITUDE_DEGREE,
+} from '../places/geometry';
 import type { Coordinates } from '../types';
-
-// A flat projection for Dutch latitudes. Geodesic distances cost too much per segment.
-const METERS_PER_LATITUDE_DEGREE = 111_200;
-const METERS_PER_LONGITUDE_DEGREE = 68_400;
 
 /**
  * Returns the nearest position on the path, as a point index with a fraction
  * between two points, or null when the path is farther away than `maxMeters`.
  */
 type PathLocator = (target: Coordinates, maxMeters: number) => number | null;
-
-export function isWithinDistance(
-  first: Coordinates,
-  second: Coordinates,
-  maxMeters: number,
-): boolean {
-  const deltaX = (first.lon - second.lon) * METERS_PER_LONGITUDE_DEGREE;
-  const deltaY = (first.lat - second.lat) * METERS_PER_LATITUDE_DEGREE;
-  return deltaX ** 2 + deltaY ** 2 <= maxMeters ** 2;
-}
 
 function getBounds(values: number[]): [min: number, max: number] {
   return [

@@ -1,5 +1,5 @@
 import { getLegArrivalTime, getLegDepartureTime } from '../journeys/leg';
-import { getRouteCoordinates } from '../places/geometry';
+import { getRouteCoordinates, isWithinDistance } from '../places/geometry';
 import { getEffectiveTime } from '../time/time';
 import type {
   AffectedSection,
@@ -7,7 +7,7 @@ import type {
   SectionStation,
   TransitLeg,
 } from '../types';
-import { createPathLocator, isWithinDistance } from './createPathLocator';
+import { createPathLocator } from './createPathLocator';
 import type { TimeRange } from './disruptions';
 
 const MAX_STATION_OFFSET_METERS = 300;

@@ -2,11 +2,25 @@ import { decode, encode } from '@googlemaps/polyline-codec';
 import { getDistance } from 'geolib';
 import type { Coordinates, EncodedPolyline } from '../types';
 
+// A flat projection for Dutch latitudes. Geodesic distances cost too much in nested loops.
+export const METERS_PER_LATITUDE_DEGREE = 111_200;
+export const METERS_PER_LONGITUDE_DEGREE = 68_400;
+
 export function calculateDistanceMeters(
   from: Coordinates,
   to: Coordinates,
 ): number {
   return getDistance(from, to);
+}
+
+export function isWithinDistance(
+  first: Coordinates,
+  second: Coordinates,
+  maxMeters: number,
+): boolean {
+  const deltaX = (first.lon - second.lon) * METERS_PER_LONGITUDE_DEGREE;
+  const deltaY = (first.lat - second.lat) * METERS_PER_LATITUDE_DEGREE;
+  return deltaX ** 2 + deltaY ** 2 <= maxMeters ** 2;
 }
 
 export function sortByDistance<Item extends Coordinates>(

@@ -2,7 +2,13 @@ import { calculateDistanceMeters } from './geometry';
 import { normalizeText } from '../search/text';
 import type { Location, Mode, Stop, StopReference, StoredStop } from '../types';
 
-const MODES_BY_PROMINENCE: Mode[] = ['train', 'metro', 'ferry', 'tram', 'bus'];
+export const MODES_BY_PROMINENCE: Mode[] = [
+  'train',
+  'metro',
+  'ferry',
+  'tram',
+  'bus',
+];
 
 const MAX_SAME_STOP_DISTANCE_METERS = 250;
 

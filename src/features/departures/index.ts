@@ -1,9 +1,6 @@
-export {
-  DepartureSummaryRows,
-  DepartureSummarySkeleton,
-} from './components/DepartureSummaryRows';
+export { DirectionRowSkeleton } from './components/DirectionRow';
 export { NoFavouritesCard } from './components/NoFavouritesCard';
-export { useDepartureSummary } from './hooks/useDepartureSummary';
-export { useStopList } from './hooks/useStopList';
+export { DirectionRows, StopSummary } from './components/StopSummary';
+export { useDirectionSummary } from './hooks/useDirectionSummary';
 export { DeparturesScreen } from './screens/DeparturesScreen';
 export { StopBoardScreen } from './screens/StopBoardScreen';

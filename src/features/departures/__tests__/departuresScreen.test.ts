@@ -1,26 +1,93 @@
 import { screen } from '@testing-library/react-native';
-import { FULL_FAVOURITES } from '../../../../dev/scenarios/departures';
+import { COMMUTER } from '../../../../dev/scenarios/commuter';
+import {
+  FULL_FAVOURITES,
+  rejectLeidseplein,
+} from '../../../../dev/scenarios/departures';
 import type { ScenarioStep } from '../../../../dev/scenarios/Scenario';
-import { createFavourite } from '../../../../dev/testing/factories';
+import {
+  createDeparture,
+  createFavourite,
+  createIsoTime,
+  parseTestTime,
+} from '../../../../dev/testing/factories';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { createTabLink } from '../../../domain/links';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { getRows, renderBoard } from './renderBoard';
 
 const link = createTabLink('departures');
-const CARD_LABEL =
-  'Leidseplein, Amsterdam. Tram 7 naar Azartplein, nu, perron C. Tram 12 naar Amstelstation, over 1 minuut, perron A';
+const CARD_LABEL = /^Leidseplein, Amsterdam\. Tram/;
 
 function renderDepartures(favourites = [createFavourite()]) {
   return renderBoard({ link, userData: { favourites } });
 }
 
-test('a card shows the next two departures', async () => {
-  await renderDepartures();
+test('a card shows a direction with its delay and its next three times', async () => {
+  const lineFilter = [{ mode: 'tram', line: '2', destination: 'Nieuw Sloten' }];
+  await renderDepartures([createFavourite({ lineFilter })]);
 
-  expect(screen.getByLabelText(CARD_LABEL)).toHaveTextContent(
-    /7AzartpleinNu12Amstelstation1 min$/,
+  expect(screen.getByLabelText(/^Leidseplein, Amsterdam/)).toHaveTextContent(
+    /Mijn lijnen2Nieuw Sloten \+46\d+, \d+ min$/,
   );
+});
+
+test('a card finds a chosen line whose next departure lies beyond the first hour', async () => {
+  const hourlyBus = createDeparture({
+    mode: 'bus',
+    line: '99',
+    destination: 'Marken',
+    plannedTime: createIsoTime('11:40'),
+  });
+  await renderApp({
+    link,
+    userData: { favourites: [createFavourite({ lineFilter: [hourlyBus] })] },
+    configure: ({ travelProvider }) => {
+      const { getDepartures } = travelProvider;
+      travelProvider.getDepartures = async request => {
+        const board = await getDepartures(request);
+        return board.endTime > parseTestTime('11:40')
+          ? { ...board, departures: [...board.departures, hourlyBus] }
+          : board;
+      };
+    },
+  });
+
+  expect(
+    await screen.findByLabelText(/Bus 99 naar Marken, om 11:40/),
+  ).toBeOnTheScreen();
+});
+
+test('a card whose refresh fails is marked alone', async () => {
+  const { advanceClock, services } = await renderApp({ ...COMMUTER, link });
+  rejectLeidseplein(services);
+
+  await advanceClock(LIVE_REFRESH_INTERVAL_MS);
+
+  expect(screen.getAllByText(/^Offline/)).toHaveLength(1);
+  expect(
+    screen.getByLabelText(
+      /^Leidseplein, Amsterdam, Offline · gegevens van 09:58/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a retry loads the cards whose first request failed', async () => {
+  const { runSteps } = await renderApp({
+    ...COMMUTER,
+    link,
+    configure: ({ travelProvider }) =>
+      travelProvider.setResponseMode('timeout'),
+  });
+
+  await runSteps([
+    { run: ({ travelProvider }) => travelProvider.setResponseMode('normal') },
+    { press: 'Opnieuw proberen' },
+    { waitFor: CARD_LABEL },
+  ]);
+
+  expect(screen.queryByText('Vertrektijden niet geladen')).toBeNull();
 });
 
 test('a card opens its board without a second request', async () => {

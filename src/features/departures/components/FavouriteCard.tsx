@@ -1,76 +1,94 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Tag, Text, TouchableCard } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { createRowAgeTag } from '../../../components/states';
+import { Card, Tag, Text } from '../../../components/ui';
+import { useBoard } from '../../../data/hooks/useBoards';
+import type { DataState } from '../../../data/hooks/useLoadState';
+import {
+  countRowsUntilNextRuns,
+  listDirections,
+} from '../../../domain/boards/directions';
 import { getDistinctTown, restoreStop } from '../../../domain/places/stop';
 import type { Favourite, Stop } from '../../../domain/types';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
-import { useDepartureSummary } from '../hooks/useDepartureSummary';
-import { DepartureSummaryRows } from './DepartureSummaryRows';
+import { useDirectionSummary } from '../hooks/useDirectionSummary';
+import { DirectionRows, StopSummary } from './StopSummary';
 
-const ROW_COUNT = 2;
+const COLLAPSED_ROW_COUNT = 3;
 
 interface FavouriteCardProps {
   favourite: Favourite;
+  /** False for a card outside the viewport, which sends no requests. */
   isViewable: boolean;
+  listStatus: DataState['status'];
   onPress: (stop: Stop) => void;
 }
 
 export const FavouriteCard = memo(function FavouriteCard({
   favourite,
   isViewable,
+  listStatus,
   onPress,
 }: FavouriteCardProps): ReactElement {
   const { t } = useTranslation();
+  const now = useCurrentTime();
   const { lineFilter } = favourite;
+  const hasLineFilter = lineFilter.length > 0;
   const stop = restoreStop(favourite);
-  const summary = useDepartureSummary({
+
+  // At a hub, the next vehicle of a direction on the card can follow the first page.
+  const [liveRowCount, setLiveRowCount] = useState(1);
+  const { board } = useBoard({
     stop,
-    rowCount: ROW_COUNT,
+    direction: 'departures',
+    rowCount: liveRowCount,
     lineFilter,
-    isViewable,
+    isEnabled: isViewable,
   });
+  const { directions, rows, message, ...summary } = useDirectionSummary({
+    stop,
+    board,
+    directions: listDirections(board.rows, lineFilter),
+    collapsedRowCount: COLLAPSED_ROW_COUNT,
+    hasLineFilter,
+    now,
+  });
+  const requiredRowCount = countRowsUntilNextRuns(board.rows, directions);
+  if (requiredRowCount !== liveRowCount) {
+    setLiveRowCount(requiredRowCount);
+  }
+
   const town = getDistinctTown(stop.name, stop.town);
-  const filterLabel =
-    lineFilter.length > 0 && t('departures.summary.lineFilter');
-  const spokenHeading = joinSpokenParts([stop.name, town, filterLabel]);
+  const filterLabel = hasLineFilter && t('departures.summary.lineFilter');
 
   return (
-    <TouchableCard
-      accessibilityLabel={`${spokenHeading}. ${summary.spokenText}`}
-      onPress={() => onPress(stop)}
-      style={styles.card}
-    >
-      <View style={styles.header}>
-        <View style={styles.names}>
-          <Text variant="rowTitle" style={styles.name}>
-            {stop.name}
-          </Text>
-          {town !== '' && (
-            <Text variant="caption" color="captionText">
-              {town}
-            </Text>
-          )}
-          {filterLabel && <Tag label={filterLabel} severity="primary" />}
-        </View>
-        <Icon icon={ChevronRight} color="captionText" />
-      </View>
-      <DepartureSummaryRows summary={summary} skeletonRowCount={ROW_COUNT} />
-    </TouchableCard>
+    <Card style={styles.card}>
+      <StopSummary
+        {...summary}
+        stopName={stop.name}
+        headingDetails={
+          <>
+            {town !== '' && (
+              <Text variant="caption" color="captionText">
+                {town}
+              </Text>
+            )}
+            {filterLabel && <Tag label={filterLabel} severity="primary" />}
+          </>
+        }
+        spokenDetails={joinSpokenParts([town, filterLabel])}
+        ageTag={createRowAgeTag(board.dataState, listStatus, now)}
+        onPress={() => onPress(stop)}
+      >
+        <DirectionRows rows={rows} message={message} />
+      </StopSummary>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
-  },
-  name: { flexShrink: 1 },
+  card: { marginBottom: spacing.md, overflow: 'visible' },
 });

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { retryLoad } from '../../../components/states';
 import { List, SectionTitle } from '../../../components/ui';
 import { restoreStop } from '../../../domain/places/stop';
 import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Favourite, RecentStop, Stop } from '../../../domain/types';
 import { spacing } from '../../../theme';
-import type { StopList } from '../hooks/useStopList';
+import type { FavouriteList } from '../hooks/useFavouriteList';
 import { FavouriteCard } from './FavouriteCard';
 import { NoFavouritesCard } from './NoFavouritesCard';
 import { RecentStops } from './RecentStops';
 
 export interface StoredStopListProps {
   favourites: Favourite[];
-  favouriteList: StopList;
+  favouriteList: FavouriteList;
   recentStops: RecentStop[];
   onOpenStop: (stop: Stop) => void;
 }
@@ -21,14 +22,13 @@ export interface StoredStopListProps {
 /** The favourites' cards, followed by the recent stops. */
 export function StoredStopList({
   favourites,
-  favouriteList: { listProps, loadState, viewableIndexes },
+  favouriteList: { loadState, viewableIndexes, onViewableItemsChanged },
   recentStops,
   onOpenStop,
 }: StoredStopListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <List<Favourite>
-      {...listProps}
       testID="stored-stop-list"
       data={favourites}
       keyExtractor={favourite => getStopKey(restoreStop(favourite))}
@@ -36,9 +36,13 @@ export function StoredStopList({
         <FavouriteCard
           favourite={item}
           isViewable={viewableIndexes.includes(index)}
+          listStatus={loadState.status}
           onPress={onOpenStop}
         />
       )}
+      onViewableItemsChanged={onViewableItemsChanged}
+      // By default the list scrolls along with its first item when the order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <SectionTitle
           title={t('departures.favourites')}
@@ -58,7 +62,7 @@ export function StoredStopList({
         />
       }
       refreshing={loadState.isRefreshing}
-      onRefresh={loadState.refreshData}
+      onRefresh={() => retryLoad(loadState)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,18 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { restoreStop } from '../../../domain/places/stop';
 import type { Stop } from '../../../domain/types';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { useUserData } from '../../../store';
-import { useStopList } from '../hooks/useStopList';
+import { useFavouriteList } from '../hooks/useFavouriteList';
 import { DeparturesScreenView } from './DeparturesScreen.view';
 
 export function DeparturesScreen(): ReactElement {
   const navigation = useNavigation();
   const favourites = useUserData(state => state.favourites);
   const recentStops = useUserData(state => state.recentStops);
-  const favouriteList = useStopList(favourites.map(restoreStop));
+  const favouriteList = useFavouriteList(favourites);
   const [searchText, setSearchText] = useState('');
   const isSearching = useIsFocused() && searchText !== '';
 

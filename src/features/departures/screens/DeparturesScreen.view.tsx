@@ -9,12 +9,12 @@ import {
   TextField,
 } from '../../../components/ui';
 import { isSearchActive } from '../../../domain/search/searchText';
+import { createStylesHook, spacing } from '../../../theme';
 import { SearchResults } from '../../search';
 import {
   StoredStopList,
   type StoredStopListProps,
 } from '../components/StoredStopList';
-import { useStyles } from './DeparturesScreen.styles';
 
 interface DeparturesScreenViewProps extends StoredStopListProps {
   searchText: string;
@@ -70,7 +70,14 @@ export function DeparturesScreenView({
         />
       </View>
       {renderContent()}
-      {!isSearching && <DataAgeBanner loadState={favouriteList.loadState} />}
+      {!isSearching && (
+        <DataAgeBanner loadState={favouriteList.loadState} showsError />
+      )}
     </KeyboardAvoidingScreen>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  searching: { backgroundColor: colors.cardBackground },
+  searchField: { padding: spacing.lg, paddingBottom: spacing.sm },
+}));

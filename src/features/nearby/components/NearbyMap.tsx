@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TransitMap } from '../../../components/transit';
 import { IconButton } from '../../../components/ui';
-import { roundPosition, type NearbyStop } from '../../../domain/boards/nearby';
+import {
+  roundPosition,
+  type NearbyStop,
+} from '../../../domain/nearby/nearbyStops';
 import { getPrimaryMode } from '../../../domain/places/stop';
 import { getStopKey } from '../../../domain/boards/stopBoard';
 import type { Coordinates, Stop } from '../../../domain/types';
@@ -12,7 +15,9 @@ import { i18n } from '../../../i18n/i18n';
 import type { MapCamera, MapMarker } from '../../../services';
 import { MODE_COLORS, spacing } from '../../../theme';
 
-const CAMERA_STOP_COUNT = 6;
+const CAMERA_STOP_COUNT = 3;
+/** One name above its pin and one below, so that they cannot overlap. */
+const NAMED_STOP_COUNT = 2;
 
 interface NearbyMapProps {
   position: Coordinates;
@@ -21,12 +26,20 @@ interface NearbyMapProps {
   onOpenStop: (stop: Stop) => void;
 }
 
-function createStopMarker(stop: Stop): MapMarker {
+function createStopMarker(stop: Stop, namedStops: Stop[]): MapMarker {
   const mode = getPrimaryMode(stop.modes);
   return {
     id: getStopKey(stop),
     coordinates: stop,
-    symbol: { kind: 'stop', mode, color: MODE_COLORS[mode] },
+    symbol: {
+      kind: 'stop',
+      mode,
+      color: MODE_COLORS[mode],
+      ...(namedStops.includes(stop) && {
+        label: stop.name,
+        isLabelBelow: namedStops.some(({ lat }) => lat > stop.lat),
+      }),
+    },
     accessibilityLabel: `${i18n.t(`transit.stopKind.${mode}`)} ${stop.name}`,
   };
 }
@@ -40,11 +53,15 @@ export const NearbyMap = memo(function NearbyMap({
   const { t } = useTranslation();
   const [recenterCount, setRecenterCount] = useState(0);
   const stops = nearbyStops.map(({ stop }) => stop);
-  const hasStops = stops.length > 0;
+  const namedStops = stops.slice(0, NAMED_STOP_COUNT);
 
-  // The camera follows a move to another grid cell, not each position fix.
+  // The camera follows a move to another grid cell or nearest stop, not each position fix.
   const camera: MapCamera = {
-    key: JSON.stringify([roundPosition(position), hasStops, recenterCount]),
+    key: JSON.stringify([
+      roundPosition(position),
+      stops.at(0)?.id,
+      recenterCount,
+    ]),
     coordinates: [position, ...stops.slice(0, CAMERA_STOP_COUNT)],
   };
   const deviceMarker: MapMarker = {
@@ -62,14 +79,16 @@ export const NearbyMap = memo(function NearbyMap({
   }
 
   return (
-    <>
-      <TransitMap
-        camera={camera}
-        polylines={[]}
-        markers={[deviceMarker, ...stops.map(createStopMarker)]}
-        padding={{ top: 0, bottom: bottomPadding }}
-        onMarkerPress={openMarker}
-      />
+    <TransitMap
+      camera={camera}
+      polylines={[]}
+      markers={[
+        deviceMarker,
+        ...stops.map(stop => createStopMarker(stop, namedStops)),
+      ]}
+      padding={{ top: 0, bottom: bottomPadding }}
+      onMarkerPress={openMarker}
+    >
       <IconButton
         icon={LocateFixed}
         isFloating
@@ -77,7 +96,7 @@ export const NearbyMap = memo(function NearbyMap({
         onPress={() => setRecenterCount(count => count + 1)}
         style={styles.recenterButton}
       />
-    </>
+    </TransitMap>
   );
 });
 

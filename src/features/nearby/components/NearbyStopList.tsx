@@ -1,77 +1,113 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataAgeBanner, ProviderContent } from '../../../components/states';
-import { Divider, List, type Action } from '../../../components/ui';
-import type { NearbyStop } from '../../../domain/boards/nearby';
-import { getStopKey } from '../../../domain/boards/stopBoard';
-import type { Stop } from '../../../domain/types';
+import { StyleSheet, View } from 'react-native';
+import { LoadErrorMessage, retryLoad } from '../../../components/states';
+import {
+  Divider,
+  List,
+  StateMessage,
+  Text,
+  type Action,
+} from '../../../components/ui';
 import type { LoadState } from '../../../data/hooks/useLoadState';
-import { useStopList } from '../../departures';
+import { getStopKey } from '../../../domain/boards/stopBoard';
+import { NEARBY_RADIUS_METERS } from '../../../domain/limits';
+import type { Stop } from '../../../domain/types';
+import { formatDistance } from '../../../i18n/formatTransit';
+import { sizes, spacing } from '../../../theme';
 import { NearbySkeleton } from './NearbySkeleton';
-import { MIN_ROW_HEIGHT, NearbyStopRow } from './NearbyStopRow';
+import { NearbyStopRow, type NearbyEntry } from './NearbyStopRow';
 
-interface NearbyStopListProps {
-  nearbyStops: NearbyStop[];
+export interface NearbyStopListProps {
+  entries: NearbyEntry[];
   loadState: LoadState;
-  /** The list has the height of the expanded sheet; only this part is on screen. */
-  visibleHeight: number;
-  header: ReactNode;
+  now: number;
   searchAction: Action;
   onOpenStop: (stop: Stop) => void;
 }
 
 export function NearbyStopList({
-  nearbyStops,
+  entries,
   loadState,
-  visibleHeight,
+  now,
   header,
   searchAction,
   onOpenStop,
-}: NearbyStopListProps): ReactElement {
+}: NearbyStopListProps & { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const SheetScrollView = useBottomSheetScrollableCreator();
-  const stopList = useStopList(
-    nearbyStops.map(({ stop }) => stop),
-    Math.ceil(visibleHeight / MIN_ROW_HEIGHT),
-  );
+
+  function renderEmptyState(): ReactElement {
+    if (loadState.status === 'fresh') {
+      return (
+        <StateMessage
+          icon={MapPinOff}
+          title={t('nearby.empty.title')}
+          text={t('nearby.empty.text')}
+          action={searchAction}
+          isInline
+        />
+      );
+    }
+    return loadState.errorKind === null ? (
+      <NearbySkeleton />
+    ) : (
+      <LoadErrorMessage
+        errorKind={loadState.errorKind}
+        onRetry={() => retryLoad(loadState)}
+        isInline
+      />
+    );
+  }
 
   return (
-    <List<NearbyStop>
-      {...stopList.listProps}
-      data={nearbyStops}
+    <List<NearbyEntry>
+      testID="nearby-stop-list"
+      data={entries}
       keyExtractor={({ stop }) => getStopKey(stop)}
-      renderItem={({ item, index }) => (
+      getItemType={({ directions }) =>
+        directions.length > 0 ? 'directions' : 'badges'
+      }
+      renderItem={({ item }) => (
         <NearbyStopRow
-          {...item}
-          isViewable={stopList.viewableIndexes.includes(index)}
+          entry={item}
+          listStatus={loadState.status}
+          now={now}
           onPress={onOpenStop}
         />
       )}
       renderScrollComponent={SheetScrollView}
+      // By default the list scrolls along with its first item when the order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Divider}
-      ListHeaderComponent={
-        <>
-          {nearbyStops.length > 0 && (
-            <DataAgeBanner loadState={stopList.loadState} position="inline" />
-          )}
-          {header}
-        </>
-      }
-      ListEmptyComponent={
-        <ProviderContent
-          loadState={loadState}
-          skeleton={<NearbySkeleton />}
-          emptyMessage={{
-            icon: MapPinOff,
-            title: t('nearby.empty.title'),
-            text: t('nearby.empty.text'),
-            action: searchAction,
-          }}
-          isInline
-        />
+      ListHeaderComponent={header}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={
+        entries.length > 0 ? (
+          <View style={styles.footer}>
+            <Text variant="caption" color="captionText">
+              {t('nearby.title', {
+                radius: formatDistance(NEARBY_RADIUS_METERS),
+              })}
+            </Text>
+            <Text variant="caption" color="captionText">
+              {t('nearby.stopCount', { count: entries.length })}
+            </Text>
+          </View>
+        ) : null
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    // Leaves room for the banner.
+    paddingBottom: sizes.touchTarget + spacing.lg,
+  },
+});

@@ -1,78 +1,113 @@
 import Footprints from 'lucide-react-native/icons/footprints';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components/ui';
-import {
-  estimateWalkMinutes,
-  type NearbyStop,
-} from '../../../domain/boards/nearby';
+import { createRowAgeTag } from '../../../components/states';
+import { LineBadge } from '../../../components/transit';
+import { Icon, Text } from '../../../components/ui';
+import type { LiveRow } from '../../../data/hooks/useBoards';
+import type { DataState } from '../../../data/hooks/useLoadState';
+import type { NearbyBoard } from '../../../data/hooks/useNearbyStops';
+import type { StopDirections } from '../../../domain/nearby/nearbyDirections';
+import { estimateWalkMinutes } from '../../../domain/nearby/nearbyStops';
 import type { Stop } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatDuration } from '../../../i18n/formatTime';
-import { formatDistance } from '../../../i18n/formatTransit';
+import { formatDistance, formatLineName } from '../../../i18n/formatTransit';
+import { selectTravelOptions, useUserData } from '../../../store';
 import { spacing } from '../../../theme';
-import { DepartureSummaryRows, useDepartureSummary } from '../../departures';
+import {
+  DirectionRows,
+  StopSummary,
+  useDirectionSummary,
+} from '../../departures';
 
-export const MIN_ROW_HEIGHT = 80;
+export type NearbyEntry = NearbyBoard & StopDirections<LiveRow>;
 
-interface NearbyStopRowProps extends NearbyStop {
-  isViewable: boolean;
+const COLLAPSED_ROW_COUNT = 5;
+
+interface NearbyStopRowProps {
+  entry: NearbyEntry;
+  listStatus: DataState['status'];
+  now: number;
   onPress: (stop: Stop) => void;
 }
 
-export const NearbyStopRow = memo(function NearbyStopRow({
-  stop,
-  distanceMeters,
-  isViewable,
+export function NearbyStopRow({
+  entry,
+  listStatus,
+  now,
   onPress,
 }: NearbyStopRowProps): ReactElement {
   const { t } = useTranslation();
-  const summary = useDepartureSummary({ stop, rowCount: 1, isViewable });
+  const { stop, distanceMeters, directions, lines, dataState } = entry;
+  const walkMinutes = estimateWalkMinutes(
+    distanceMeters,
+    useUserData(state => selectTravelOptions(state).walkingSpeed),
+  );
+  const { rows, message, spokenText, toggle } = useDirectionSummary({
+    stop,
+    board: entry,
+    directions,
+    collapsedRowCount: COLLAPSED_ROW_COUNT,
+    walkMinutes,
+    now,
+  });
   const distance = formatDistance(distanceMeters);
-  const walkMinutes = estimateWalkMinutes(distanceMeters);
-  const spokenHeading = joinSpokenParts([
-    stop.name,
-    distance,
-    t('nearby.spokenWalk', { count: walkMinutes }),
-  ]);
+  const displayedMinutes = Math.max(walkMinutes, 1);
+  const hasOnlyBadges = directions.length === 0 && lines.length > 0;
 
   return (
-    <Touchable
-      accessibilityLabel={`${spokenHeading}. ${summary.spokenText}`}
-      onPress={() => onPress(stop)}
-      style={styles.row}
-    >
-      <View style={styles.heading}>
-        <Text variant="rowTitle" style={styles.text}>
-          {stop.name}
-        </Text>
+    <StopSummary
+      stopName={stop.name}
+      headingDetails={
         <View style={styles.walk}>
           <Icon icon={Footprints} size="sm" color="captionText" />
-          <Text variant="caption" color="captionText" style={styles.text}>
-            {joinCaptionParts([distance, formatDuration(walkMinutes)])}
+          <Text variant="caption" color="captionText" style={styles.walkText}>
+            {joinCaptionParts([distance, formatDuration(displayedMinutes)])}
           </Text>
         </View>
-      </View>
-      <DepartureSummaryRows summary={summary} skeletonRowCount={1} />
-    </Touchable>
+      }
+      spokenDetails={joinSpokenParts([
+        distance,
+        t('nearby.spokenWalk', { count: displayedMinutes }),
+      ])}
+      spokenText={
+        hasOnlyBadges ? joinSpokenParts(lines.map(formatLineName)) : spokenText
+      }
+      ageTag={
+        hasOnlyBadges ? null : createRowAgeTag(dataState, listStatus, now)
+      }
+      toggle={toggle}
+      onPress={() => onPress(stop)}
+    >
+      {hasOnlyBadges ? (
+        <View style={styles.badges}>
+          {lines.map(({ mode, line, lineColor }, index) => (
+            <LineBadge
+              key={index}
+              mode={mode}
+              line={line}
+              lineColor={lineColor}
+              style={styles.badge}
+            />
+          ))}
+        </View>
+      ) : (
+        <DirectionRows rows={rows} message={message} />
+      )}
+    </StopSummary>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_ROW_HEIGHT,
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  heading: {
+  walk: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
+    marginLeft: 'auto',
   },
-  walk: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexShrink: 1 },
+  walkText: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  badge: { minWidth: 48 },
 });

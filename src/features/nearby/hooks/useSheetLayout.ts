@@ -3,14 +3,13 @@ import { useWindowDimensions } from 'react-native';
 
 const INITIAL_SNAP_INDEX = 1;
 const COLLAPSED_PERCENTAGE = 22;
-const INITIAL_PERCENTAGE = 58;
+const INITIAL_PERCENTAGE = 70;
 const EXPANDED_PERCENTAGE = 98;
 /** The sheet height that shows an empty or failure message with its button. */
 const MESSAGE_SHEET_HEIGHT = 340;
 
 interface SheetLayout {
   snapPoints: [string, string, string];
-  height: number;
   /** Stops at the initial height, because the expanded sheet leaves no map. */
   mapPadding: number;
   setSnapIndex: (index: number) => void;
@@ -49,7 +48,6 @@ export function useSheetLayout(hasMessage: boolean): SheetLayout {
       `${initialPercentage}%`,
       `${EXPANDED_PERCENTAGE}%`,
     ],
-    height: (screenHeight * percentage) / 100,
     mapPadding: (screenHeight * Math.min(percentage, initialPercentage)) / 100,
     setSnapIndex,
     updateScreenHeight,

@@ -3,6 +3,7 @@ import {
   LOCATION_ERROR_BY_PERMISSION,
   type LocationErrorKind,
 } from '../../../components/states';
+import { isWithinDistance } from '../../../domain/places/geometry';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { usePermission } from '../../../hooks/usePermission';
 import { isPermissionGranted } from '../../../services/isPermissionGranted';
@@ -12,9 +13,15 @@ import {
   type LocationResult,
 } from '../../../services';
 
+const MAX_RETURN_OFFSET_METERS = 100;
+/** The first fix after a return can be a cached one. A moving vehicle takes smaller steps. */
+const MAX_STEP_METERS = 400;
+
 interface WatchedPosition {
   /** Null until the first fix. */
   position: DevicePosition | null;
+  /** Counts the returns to the screen at another location. */
+  relocationCount: number;
   errorKind: LocationErrorKind | null;
   isPermissionLimited: boolean;
   /** Prompts for the permission, or restarts the watch once it is granted. */
@@ -29,6 +36,8 @@ export function useWatchedPosition(): WatchedPosition {
   const isVisible = useIsScreenVisible();
   const hasPromptedRef = useRef(false);
   const [result, setResult] = useState<LocationResult | null>(null);
+  const lastPositionRef = useRef<DevicePosition | null>(null);
+  const [relocationCount, setRelocationCount] = useState(0);
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
@@ -39,11 +48,28 @@ export function useWatchedPosition(): WatchedPosition {
   }, [isVisible, requestPermission, status]);
 
   useEffect(() => {
-    if (isVisible && isGranted) {
-      // A new watch keeps the last position on screen, but not the last failure.
-      setResult(lastResult => (lastResult?.position ? lastResult : null));
-      return locationService.watchPosition(setResult);
+    if (!isVisible || !isGranted) {
+      return;
     }
+    let isFirstFix = true;
+    // A new watch keeps the last position on screen, but not the last error.
+    setResult(lastResult => (lastResult?.position ? lastResult : null));
+    return locationService.watchPosition(newResult => {
+      const { position } = newResult;
+      setResult(newResult);
+      if (position === null) {
+        return;
+      }
+      const maxStepMeters = isFirstFix
+        ? MAX_RETURN_OFFSET_METERS
+        : MAX_STEP_METERS;
+      const lastPosition = lastPositionRef.current ?? position;
+      if (!isWithinDistance(lastPosition, position, maxStepMeters)) {
+        setRelocationCount(count => count + 1);
+      }
+      isFirstFix = false;
+      lastPositionRef.current = position;
+    });
   }, [isGranted, isVisible, locationService, retryCount]);
 
   function restartWatch(): void {
@@ -53,6 +79,7 @@ export function useWatchedPosition(): WatchedPosition {
   const permissionErrorKind = status && LOCATION_ERROR_BY_PERMISSION[status];
   return {
     position: result?.position ?? null,
+    relocationCount,
     errorKind: permissionErrorKind ?? result?.errorKind ?? null,
     isPermissionLimited: status === 'limited',
     retryPositioning: isGranted ? restartWatch : requestPermission,

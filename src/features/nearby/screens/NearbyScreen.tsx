@@ -5,17 +5,31 @@ import { LocationMessage } from '../../../components/states';
 import type { Action } from '../../../components/ui';
 import type { Stop } from '../../../domain/types';
 import { useNearbyStops } from '../../../data/hooks/useNearbyStops';
+import {
+  assignDirections,
+  listOwnLines,
+} from '../../../domain/nearby/nearbyDirections';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useUserData } from '../../../store';
 import { useWatchedPosition } from '../hooks/useWatchedPosition';
 import { NearbyScreenView } from './NearbyScreen.view';
 
 export function NearbyScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { position, errorKind, isPermissionLimited, retryPositioning } =
+  const now = useCurrentTime();
+  const favourites = useUserData(state => state.favourites);
+  const savedJourneys = useUserData(state => state.savedJourneys);
+  const { errorKind, retryPositioning, ...positionProps } =
     useWatchedPosition();
-  const { nearbyStops, loadState } = useNearbyStops(
+  const { position } = positionProps;
+  const { nearbyStops, boards, loadState } = useNearbyStops(
     errorKind ? null : position,
   );
+  const entries = assignDirections(
+    boards,
+    position ? listOwnLines(favourites, savedJourneys, position) : [],
+  ).map((directions, index) => ({ ...boards[index], ...directions }));
 
   const openStop = useCallback(
     (stop: Stop) => navigation.navigate('StopBoard', { stop }),
@@ -42,9 +56,10 @@ export function NearbyScreen(): ReactElement {
   }
   return (
     <NearbyScreenView
-      position={position}
-      isPermissionLimited={isPermissionLimited}
+      {...positionProps}
       nearbyStops={nearbyStops}
+      entries={entries}
+      now={now}
       loadState={loadState}
       searchAction={searchAction}
       onOpenStop={openStop}

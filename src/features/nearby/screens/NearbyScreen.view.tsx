@@ -1,42 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { MapSheet, SectionTitle, type Action } from '../../../components/ui';
-import { NEARBY_RADIUS_METERS } from '../../../domain/limits';
-import type { NearbyStop } from '../../../domain/boards/nearby';
-import type { Stop } from '../../../domain/types';
-import type { LoadState } from '../../../data/hooks/useLoadState';
-import { formatDistance } from '../../../i18n/formatTransit';
+import { StyleSheet, View } from 'react-native';
+import { DataAgeBanner } from '../../../components/states';
+import { MapSheet, Text } from '../../../components/ui';
+import type { NearbyStop } from '../../../domain/nearby/nearbyStops';
 import type { DevicePosition } from '../../../services';
+import { spacing } from '../../../theme';
 import { AccuracyWarning } from '../components/AccuracyWarning';
 import { NearbyMap } from '../components/NearbyMap';
 import { NearbySkeleton } from '../components/NearbySkeleton';
-import { NearbyStopList } from '../components/NearbyStopList';
+import {
+  NearbyStopList,
+  type NearbyStopListProps,
+} from '../components/NearbyStopList';
 import { useSheetLayout } from '../hooks/useSheetLayout';
-import { styles } from './NearbyScreen.styles';
 
-interface NearbyScreenViewProps {
+interface NearbyScreenViewProps extends NearbyStopListProps {
   position: DevicePosition | null;
+  /** The list starts at its top again when this changes. */
+  relocationCount: number;
   isPermissionLimited: boolean;
   nearbyStops: NearbyStop[];
-  loadState: LoadState;
-  searchAction: Action;
-  onOpenStop: (stop: Stop) => void;
 }
 
 export function NearbyScreenView({
   position,
+  relocationCount,
   isPermissionLimited,
   nearbyStops,
-  loadState,
-  searchAction,
-  onOpenStop,
+  ...listProps
 }: NearbyScreenViewProps): ReactElement {
   const { t } = useTranslation();
-  const count = nearbyStops.length;
-  const isLoading = loadState.status === 'loading';
-  const sheet = useSheetLayout(count === 0 && !isLoading);
-  const radius = formatDistance(NEARBY_RADIUS_METERS);
+  const { loadState, onOpenStop } = listProps;
+  const hasStops = nearbyStops.length > 0;
+  const sheet = useSheetLayout(!hasStops && loadState.status !== 'loading');
 
   return (
     <View
@@ -54,35 +51,37 @@ export function NearbyScreenView({
         />
       )}
       {/* At height 0 all snap points coincide, and the sheet would stay collapsed. */}
-      {sheet.height > 0 && (
+      {sheet.mapPadding > 0 && (
         <MapSheet snapPoints={sheet.snapPoints} onChange={sheet.setSnapIndex}>
-          <View style={styles.title}>
-            <SectionTitle
-              title={
-                position ? t('nearby.title', { radius }) : t('nearby.locating')
-              }
-              caption={count > 0 ? t('nearby.stopCount', { count }) : undefined}
-            />
-          </View>
           {position ? (
             <NearbyStopList
-              nearbyStops={nearbyStops}
-              loadState={loadState}
-              visibleHeight={sheet.height}
+              {...listProps}
+              key={relocationCount}
               header={
                 <AccuracyWarning
                   accuracyMeters={position.accuracyMeters}
                   isPermissionLimited={isPermissionLimited}
                 />
               }
-              searchAction={searchAction}
-              onOpenStop={onOpenStop}
             />
           ) : (
-            <NearbySkeleton />
+            <>
+              <Text variant="rowTitle" style={styles.locating}>
+                {t('nearby.locating')}
+              </Text>
+              <NearbySkeleton />
+            </>
           )}
         </MapSheet>
+      )}
+      {hasStops && (
+        <DataAgeBanner loadState={loadState} position="overlay" showsError />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  locating: { paddingHorizontal: spacing.lg },
+});

@@ -7,7 +7,7 @@ import {
   NEARBY_REQUEST_RADIUS_METERS,
   roundPosition,
   selectNearbyStops,
-} from '../nearby';
+} from '../nearbyStops';
 
 const position = { lat: 52, lon: 5 };
 const METERS_PER_LATITUDE_DEGREE = 111_300;
@@ -59,9 +59,13 @@ test('selectNearbyStops merges two stops with one name that are 30 m apart', () 
 });
 
 test.each([
-  [0, 1],
-  [220, 3],
-  [690, 10],
-])('estimateWalkMinutes converts %i m to %i min', (meters, expectedMinutes) => {
-  expect(estimateWalkMinutes(meters)).toBe(expectedMinutes);
-});
+  [20, 'normal', 0],
+  [220, 'normal', 3],
+  [690, 'normal', 10],
+  [690, 'slow', 13],
+])(
+  'estimateWalkMinutes converts %i m at %s speed to %i min',
+  (meters, speed, expectedMinutes) => {
+    expect(estimateWalkMinutes(meters, speed)).toBe(expectedMinutes);
+  },
+);

@@ -1,7 +1,8 @@
 import { calculateDistanceMeters } from '../places/geometry';
+import { WALKING_METERS_PER_SECOND } from '../journeys/travelOptions';
 import { NEARBY_RADIUS_METERS } from '../limits';
 import { isSameStop } from '../places/stop';
-import type { Coordinates, Stop } from '../types';
+import type { Coordinates, Stop, WalkingSpeed } from '../types';
 
 // In the Netherlands a grid cell measures about 550 m by 550 m.
 const CELLS_PER_LATITUDE_DEGREE = 200;
@@ -12,7 +13,7 @@ const MAX_CELL_CENTER_DISTANCE_METERS = 400;
 export const NEARBY_REQUEST_RADIUS_METERS =
   NEARBY_RADIUS_METERS + MAX_CELL_CENTER_DISTANCE_METERS;
 
-/** 5 km/h along streets that are 20% longer than the straight line. */
+/** At the normal walking speed, along streets that are longer than the straight line. */
 const STRAIGHT_LINE_METERS_PER_MINUTE = 70;
 
 export interface NearbyStop {
@@ -20,13 +21,16 @@ export interface NearbyStop {
   distanceMeters: number;
 }
 
-/** Returns the centre of the grid cell that contains a position. */
-export function roundPosition({ lat, lon }: Coordinates): Coordinates {
+/** Returns the centre of the grid cell that contains a position. A higher `precision` divides the cells. */
+export function roundPosition(
+  { lat, lon }: Coordinates,
+  precision: number = 1,
+): Coordinates {
+  const roundDegrees = (degrees: number, cellCount: number): number =>
+    Math.round(degrees * cellCount * precision) / (cellCount * precision);
   return {
-    lat:
-      Math.round(lat * CELLS_PER_LATITUDE_DEGREE) / CELLS_PER_LATITUDE_DEGREE,
-    lon:
-      Math.round(lon * CELLS_PER_LONGITUDE_DEGREE) / CELLS_PER_LONGITUDE_DEGREE,
+    lat: roundDegrees(lat, CELLS_PER_LATITUDE_DEGREE),
+    lon: roundDegrees(lon, CELLS_PER_LONGITUDE_DEGREE),
   };
 }
 
@@ -48,7 +52,14 @@ export function selectNearbyStops(
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
-export function estimateWalkMinutes(distanceMeters: number): number {
-  const minutes = distanceMeters / STRAIGHT_LINE_METERS_PER_MINUTE;
-  return Math.max(1, Math.round(minutes));
+/** Returns 0 for a traveller who stands at the stop. */
+export function estimateWalkMinutes(
+  distanceMeters: number,
+  walkingSpeed: WalkingSpeed,
+): number {
+  const speedFactor =
+    WALKING_METERS_PER_SECOND[walkingSpeed] / WALKING_METERS_PER_SECOND.normal;
+  return Math.round(
+    distanceMeters / (STRAIGHT_LINE_METERS_PER_MINUTE * speedFactor),
+  );
 }

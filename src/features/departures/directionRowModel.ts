@@ -1,0 +1,184 @@
+import type { TagProps } from '../../components/ui';
+import type { LiveRow } from '../../data/hooks/useBoards';
+import { getDepartureTime } from '../../domain/boards/board';
+import { selectNextRuns, type Direction } from '../../domain/boards/directions';
+import { hasPlatformChanged } from '../../domain/places/stop';
+import type { Departure, Line } from '../../domain/types';
+import { joinSpokenParts, lowercaseFirstLetter } from '../../i18n/formatText';
+import {
+  formatClockTime,
+  formatDistantDay,
+  formatSpokenCountdown,
+  getCountdownMinutes,
+} from '../../i18n/formatTime';
+import {
+  formatCancellation,
+  formatConditions,
+  formatDelay,
+  formatLineDestination,
+  formatPlatform,
+  formatSpokenBoardRow,
+} from '../../i18n/formatTransit';
+import { i18n } from '../../i18n/i18n';
+
+/** "1, 6, 12 min" in three parts, of which the middle one is emphasised. */
+interface TimeTexts {
+  earlierText: string;
+  /** Empty when no vehicle can be reached. */
+  reachableText: string;
+  laterText: string;
+}
+
+export interface DirectionRowModel extends TimeTexts {
+  line: Pick<Line, 'mode' | 'line' | 'lineColor'>;
+  destination: string;
+  delayText: string | null;
+  /** The platform and conditions of the emphasised vehicle, then what differs for the others. */
+  tags: TagProps[];
+  /** True when no vehicle runs. */
+  isCancelled: boolean;
+  isScheduleOnly: boolean;
+  isLive: boolean;
+  spokenText: string;
+}
+
+function formatTimes(
+  times: number[],
+  reachableIndex: number,
+  now: number,
+): TimeTexts {
+  const minutes = times.map(time => getCountdownMinutes(time, now));
+  const values = minutes.map((value, index) => {
+    if (value === null) {
+      return formatClockTime(times[index]);
+    }
+    return value === 0 ? i18n.t('time.now') : String(value);
+  });
+  // The unit follows the last number of minutes.
+  const units = minutes.map((value, index) =>
+    value && !minutes[index + 1] ? i18n.t('time.minuteUnit') : '',
+  );
+  const texts = values.map((value, index) => `${value} ${units[index]}`.trim());
+  if (reachableIndex === -1) {
+    return { earlierText: '', reachableText: '', laterText: texts.join(', ') };
+  }
+  const joinTexts = (parts: (string | null)[]): string =>
+    parts.filter(Boolean).join(', ');
+  return {
+    earlierText: joinTexts([
+      ...texts.slice(0, reachableIndex),
+      formatDistantDay(times[reachableIndex], now),
+    ]),
+    reachableText: values[reachableIndex],
+    laterText: joinTexts([
+      units[reachableIndex],
+      ...texts.slice(reachableIndex + 1),
+    ]),
+  };
+}
+
+/** A train always shows its platform, and another vehicle only a changed one. */
+function listVehicleTags({ departure, isReplacement }: LiveRow): TagProps[] {
+  const tags: TagProps[] = formatConditions(departure).map(
+    ({ text, severity }) => ({ label: text, severity }),
+  );
+  const platformText = formatPlatform(departure);
+  const hasChanged = hasPlatformChanged(
+    departure.platform,
+    departure.plannedPlatform,
+  );
+  if (platformText && (hasChanged || departure.mode === 'train')) {
+    const severity = hasChanged ? 'danger' : 'neutral';
+    tags.unshift({ label: platformText, severity });
+  }
+  if (isReplacement) {
+    const label = i18n.t('transit.replacementTrain');
+    tags.push({ label, severity: 'primary' });
+  }
+  return tags;
+}
+
+function listDifferenceTags(row: LiveRow, mainRow: LiveRow): TagProps[] {
+  const { destination, plannedDestination } = row.departure;
+  const mainLabels = listVehicleTags(mainRow).map(({ label }) => label);
+  const tags = listVehicleTags(row).filter(
+    ({ label, severity }) =>
+      severity !== 'neutral' && !mainLabels.includes(label),
+  );
+  if (!plannedDestination && destination !== mainRow.departure.destination) {
+    tags.unshift({ label: i18n.t('departures.summary.to', { destination }) });
+  }
+  return tags;
+}
+
+/** "10:03 rijdt niet" */
+function addClockTime(tag: TagProps, departure: Departure): TagProps {
+  const time = formatClockTime(getDepartureTime(departure));
+  return { ...tag, label: `${time} ${lowercaseFirstLetter(tag.label)}` };
+}
+
+export function createDirectionRowModel(
+  direction: Direction<LiveRow>,
+  walkMinutes: number,
+  now: number,
+): DirectionRowModel {
+  const { reachableIndex, cancelledRows, ...runs } = selectNextRuns(
+    direction,
+    walkMinutes,
+    now,
+  );
+  const mainIndex = Math.max(reachableIndex, 0);
+  const mainRow = runs.rows.at(mainIndex) ?? cancelledRows[0];
+  const { departure } = mainRow;
+  const { mode, line, lineColor, destination, cancelled, realtime } = departure;
+
+  const getTime = (row: LiveRow): number => getDepartureTime(row.departure);
+  const getDay = (row: LiveRow): string | null =>
+    formatDistantDay(getTime(row), now);
+  // A bare clock time would hide that a later vehicle leaves on another day.
+  const rows = runs.rows.filter(
+    (row, index) => index <= mainIndex || getDay(row) === getDay(mainRow),
+  );
+  const laterRows = rows.slice(mainIndex + 1);
+  const otherTags = [
+    ...cancelledRows.map(row =>
+      addClockTime(
+        { label: formatCancellation(row.departure) ?? '', severity: 'danger' },
+        row.departure,
+      ),
+    ),
+    ...rows.flatMap(row =>
+      listDifferenceTags(row, mainRow).map(tag =>
+        addClockTime(tag, row.departure),
+      ),
+    ),
+  ];
+  const formatSpokenTime = (row: LiveRow): string =>
+    formatSpokenCountdown(getTime(row), now);
+
+  return {
+    line: { mode, line, lineColor },
+    destination,
+    delayText: cancelled ? null : formatDelay(departure.delayMin),
+    tags: [...(cancelled ? [] : listVehicleTags(mainRow)), ...otherTags],
+    isCancelled: cancelled,
+    isScheduleOnly: !realtime && !cancelled,
+    isLive: realtime && mainRow.isFresh && reachableIndex !== -1,
+    ...formatTimes(rows.map(getTime), reachableIndex, now),
+    spokenText: joinSpokenParts([
+      cancelled
+        ? formatLineDestination(departure, destination)
+        : formatSpokenBoardRow(
+            mainRow,
+            'departures',
+            formatSpokenTime(mainRow),
+          ),
+      ...laterRows.map(row =>
+        i18n.t('departures.summary.spokenLater', {
+          time: formatSpokenTime(row),
+        }),
+      ),
+      ...otherTags.map(({ label }) => label),
+    ]),
+  };
+}
