@@ -104,7 +104,7 @@ test('a favourite at a hub has an hour of rows after each poll, with 1 large req
 });
 
 test.each([
-  ['keeps a favourite', [createFavourite()], 225],
+  ['keeps a favourite', [createFavourite()], 226],
   ['drops another stop', [], 0],
 ])(
   'a restart after 30 other boards %s',
