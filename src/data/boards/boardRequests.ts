@@ -15,8 +15,10 @@ import { DAY_MS, isRecent, MINUTE_MS } from '../../domain/time/time';
 import type { BoardRequest } from '../../services/TravelProvider';
 
 const PAGE_ROW_COUNT = 30;
+/** One screen of rows, and those that expire between two polls. */
+const SHORT_PAGE_ROW_COUNT = 20;
 /** For the trains that join a board between two requests for their calls. */
-const EXTRA_TRAIN_COUNT = 10;
+const EXTRA_TRAIN_COUNT = 6;
 
 /** Until this age, a response says which vehicles run in its period. */
 const MAX_COVERAGE_AGE_MS = 15 * MINUTE_MS;
@@ -72,7 +74,10 @@ export function createFirstPageRequest(
     direction,
     mode,
     startTime: startTime > now ? startTime : null,
-    rowCount: PAGE_ROW_COUNT,
+    rowCount:
+      selection.rowCount < SHORT_PAGE_ROW_COUNT
+        ? SHORT_PAGE_ROW_COUNT
+        : PAGE_ROW_COUNT,
     periodMs: isPeriodCovered ? 0 : periodMs + MAX_COVERAGE_AGE_MS,
   };
 }

@@ -42,17 +42,17 @@ test('scrolling to the end requests the rows after the first page', async () => 
   const app = await renderBoard({ getBoard: getHubBoard });
   app.takeRequests();
 
-  await scrollToRow(app, 24);
+  await scrollToRow(app, 14);
 
   expect(app.takeRequests()).toMatchObject([
-    { startTime: parseTestTime('10:08') },
+    { startTime: parseTestTime('10:05') },
   ]);
 });
 
 test('a board scrolled 3 pages sends 3 requests a minute', async () => {
   const app = await renderBoard({ getBoard: getHubBoard });
-  await scrollToRow(app, 24);
-  await scrollToRow(app, 56);
+  await scrollToRow(app, 14);
+  await scrollToRow(app, 44);
   app.takeRequests();
 
   await app.advanceClock(MINUTE_MS);
@@ -109,7 +109,7 @@ test('the end of an offline board explains why no later rows follow', async () =
   );
   app.takeRequests();
 
-  await scrollToRow(app, 24);
+  await scrollToRow(app, 14);
 
   expect(
     screen.getByText('Voor latere ritten heb je verbinding nodig.'),

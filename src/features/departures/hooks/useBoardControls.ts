@@ -8,7 +8,7 @@ import type {
 } from '../../../domain/types';
 import { useUserData } from '../../../store';
 
-export const PAGE_ROW_COUNT = 20;
+export const PAGE_ROW_COUNT = 16;
 
 export type ScreenSelection = Required<BoardSelection>;
 type BoardFilters = Pick<
