@@ -21,6 +21,11 @@ export const MAX_SAVED_JOURNEYS = Array.from(
   (_, index) => ({
     ...yesterday,
     id: `journey-${index}`,
+    from: {
+      ...yesterday.from,
+      label: `Zuidplein ${index + 1}`,
+      lat: yesterday.from.lat + index / 1000,
+    },
   }),
 );
 

@@ -1,3 +1,5 @@
+import { ProviderError } from '../../src/services/ProviderError';
+import type { FakeServicesOptions } from '../fakes/createFakeServices';
 import { COMMUTER } from './commuter';
 import {
   createSavedJourney,
@@ -22,12 +24,24 @@ const disrupted = createSavedJourney(
   '11:00',
 );
 
+/** The refresh of only the second journey fails. */
+export const SAVED_WITH_FAILED_ROW: FakeServicesOptions = {
+  ...createSavedOptions([imminent, tightTransfer]),
+  configure({ travelProvider }) {
+    const { refreshJourney } = travelProvider;
+    travelProvider.refreshJourney = journey =>
+      journey.id === tightTransfer.id
+        ? Promise.reject(new ProviderError('server', 'Status 503'))
+        : refreshJourney(journey);
+  },
+};
+
 export const savedScenarios: Scenario[] = [
   {
     ...createSavedOptions([underWay, disrupted, tomorrow, yesterday, old]),
     name: 'saved',
     description: 'An active, two upcoming and two past journeys',
-    expectedText: 'Storing op je route',
+    expectedText: /^Storing Utrecht/,
   },
   {
     ...createSavedOptions([missedTransfer, cancelled, tightTransfer]),
@@ -43,6 +57,12 @@ export const savedScenarios: Scenario[] = [
     expectedText: 'Vertrek over 5 min',
   },
   {
+    ...SAVED_WITH_FAILED_ROW,
+    name: 'savedWithFailedRow',
+    description: 'One journey cannot be refreshed, and only it is marked',
+    expectedText: /^Offline · gegevens van/,
+  },
+  {
     ...createSavedOptions([]),
     name: 'savedEmpty',
     description: 'No saved journey',
@@ -51,7 +71,7 @@ export const savedScenarios: Scenario[] = [
   {
     userData: { ...COMMUTER.userData, savedJourneys: [underWay] },
     name: 'guidanceOnPlan',
-    description: 'The next step and the commute on Plan',
+    description: 'The next step leads Plan',
     expectedText: 'Nu onderweg',
   },
   {

@@ -43,11 +43,19 @@ export const underWayScenarios: Scenario[] = [
   {
     ...createUnderWayOptions(
       '23:50',
-      createSavedJourney('Utrecht Centraal', 'Rotterdam Centraal', '00:10', 1),
+      createSavedJourney('Woerden', 'Utrecht Centraal', '00:00', 1),
     ),
     name: 'journeyLastConnection',
     description: 'No connection follows that night',
     expectedText: 'Laatste verbinding',
+  },
+  {
+    ...createUnderWayOptions('08:30'),
+    name: 'journeyFallbacksLoading',
+    description: 'The detail shows before its fallbacks',
+    configure: ({ travelProvider }) =>
+      travelProvider.setResponseMode('pending'),
+    expectedText: 'Volgende verbinding zoeken…',
   },
   {
     ...createUnderWayOptions('10:11'),

@@ -40,8 +40,12 @@ export interface StepText {
 
 export interface GuidanceText {
   title: string;
+  /** The platform to board at, which belongs beside `title`. */
+  platform?: PlatformFields;
   caption: string;
 }
+
+const NO_BREAK_SPACE = '\u00A0';
 
 /** The statuses of its leg that each kind of step shows, most serious first. */
 const STATUS_KINDS_BY_STEP_KIND: Record<
@@ -93,7 +97,18 @@ export function describeStep({ kind, leg }: JourneyStep): StepText {
 }
 
 function formatLowercasePlatform(fields: PlatformFields): string {
-  return lowercaseFirstLetter(formatPlatform(fields) ?? '');
+  return lowercaseFirstLetter(formatPlatform(fields) ?? '').replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
+}
+
+/** "Instappen over 4 min · spoor 5" */
+export function formatGuidanceTitle({ title, platform }: GuidanceText): string {
+  return joinCaptionParts([
+    title,
+    platform && formatLowercasePlatform(platform),
+  ]);
 }
 
 function describeAlighting(leg: TransitLeg, now: number): GuidanceText {
@@ -136,10 +151,8 @@ export function describeInstruction(
       };
     case 'board':
       return {
-        title: joinCaptionParts([
-          i18n.t('guidance.board', { countdown }),
-          formatLowercasePlatform(leg),
-        ]),
+        title: i18n.t('guidance.board', { countdown }),
+        platform: leg,
         caption: [text, caption].join('\n'),
       };
     case 'staySeated':

@@ -16,7 +16,7 @@ export function formatLegEndName(leg: Leg, end: 'from' | 'to'): string {
   );
 }
 
-/** ["3 min lopen", "220 m"] or ["9 min fietsen", "2,4 km", "5 min stallen"] */
+/** ["3 min lopen", "220 m"] or ["9 min fietsen", "5 min stallen", "2,4 km"] */
 export function formatStreetLegParts(leg: StreetLeg): string[] {
   const { mode, walkMeters, parkingMinutes, to } = leg;
   const duration = formatDuration(
@@ -25,11 +25,11 @@ export function formatStreetLegParts(leg: StreetLeg): string[] {
   const isCollected = leg.from.stopId !== null && to.stopId === null;
   return [
     i18n.t(`guidance.duration.${mode}`, { duration }),
-    walkMeters !== null && formatDistance(walkMeters),
     parkingMinutes > 0 &&
       i18n.t(isCollected ? 'guidance.collectBike' : 'guidance.parkBike', {
         duration: formatDuration(parkingMinutes),
       }),
+    walkMeters !== null && formatDistance(walkMeters),
   ].filter(part => part !== false);
 }
 

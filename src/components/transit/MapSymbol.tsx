@@ -151,6 +151,7 @@ const useStyles = createStylesHook(colors => ({
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,
+    marginVertical: spacing.xs,
     borderWidth: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.cardBackground,

@@ -5,6 +5,7 @@ export * from './LineBadge';
 export * from './LiveMark';
 export * from './MapSymbol';
 export * from './NoticeList';
+export * from './PlatformSign';
 export * from './PlatformTag';
 export * from './TimelineRow';
 export * from './TimelineTime';

@@ -16,12 +16,18 @@ import { useDataLayer } from './DataLayerContext';
 import { useLiveJourneys } from './useLiveJourneys';
 import { useProviderQueries } from './useProviderQuery';
 
+interface FallbacksState {
+  journey: Journey;
+  /** The indexes of the legs whose first fallback has not arrived yet. */
+  pendingLegIndexes: number[];
+}
+
 /** Returns `journey` with a fallback for each coming boarding, and stores them under `savedId`. */
 export function useFallbacks(
   journey: Journey,
   savedId: string | null,
   now: number,
-): Journey {
+): FallbacksState {
   const dataLayer = useDataLayer();
   const options = useUserData(selectTravelOptions);
   const { storeFallbacks } = useUserDataActions();
@@ -34,10 +40,12 @@ export function useFallbacks(
   );
   const [liveJourney] = useLiveJourneys([addFallbacks(journey, fallbacks)]);
 
-  useProviderQueries(
+  const isDue = (index: number): boolean =>
+    shouldPlanFallback(liveJourney, boardings[index], now);
+  const results = useProviderQueries(
     queries.map((query, index) => ({
       ...query,
-      isEnabled: shouldPlanFallback(liveJourney, boardings[index], now),
+      isEnabled: isDue(index),
       isAbortable: savedId === null,
     })),
   );
@@ -52,5 +60,13 @@ export function useFallbacks(
     }
   }, [savedId, responseKey]);
 
-  return liveJourney;
+  return {
+    journey: liveJourney,
+    pendingLegIndexes: boardings
+      .filter(
+        (_, index) =>
+          isDue(index) && results[index].dataState.status === 'loading',
+      )
+      .map(({ legIndex }) => legIndex),
+  };
 }

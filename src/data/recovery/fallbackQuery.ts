@@ -1,10 +1,18 @@
-import { createFallback, type Boarding } from '../../domain/journeys/fallbacks';
-import { getTransitLegKey } from '../../domain/journeys/journey';
+import {
+  createFallback,
+  startsWithTrip,
+  type Boarding,
+} from '../../domain/journeys/fallbacks';
+import {
+  getJourneyDepartureTime,
+  getTransitLegKey,
+} from '../../domain/journeys/journey';
 import { getLegDepartureTime } from '../../domain/journeys/leg';
 import { createRecoveryPoint } from '../../domain/journeys/recoveryPoints';
 import { getExpiryTime, MINUTE_MS } from '../../domain/time/time';
 import type { Fallback, Journey, TravelOptions } from '../../domain/types';
 import type { DataLayer } from '../DataLayer';
+import { getLiveJourney } from '../journeys/journeyQuery';
 import { requestJourneyPage } from '../plans/requestJourneyPage';
 import type { ProviderQuery } from '../providerQuery';
 import { createRecoveryRequest } from './recoveryRequest';
@@ -21,31 +29,55 @@ export function createFallbackQuery(
   options: TravelOptions,
 ): ProviderQuery<Fallback> {
   const point = createRecoveryPoint(journey, journey.legs.slice(0, legIndex));
-  const request = createRecoveryRequest(
-    journey,
-    point,
-    options,
-    getExpiryTime(getLegDepartureTime(leg)),
-  );
+
+  async function requestJourneysAfter(
+    getTime: () => number,
+    signal?: AbortSignal,
+  ): Promise<Journey[]> {
+    await dataLayer.fallbackRateLimiter.waitForSlot(signal);
+    const request = createRecoveryRequest(
+      journey,
+      point,
+      options,
+      getExpiryTime(getTime()),
+    );
+    const page = await requestJourneyPage(
+      dataLayer,
+      { ...request, isEarliestOnly: true },
+      null,
+      signal,
+    );
+    return page.journeys;
+  }
+
   return {
     key: [
       'fallback',
       getTransitLegKey(leg),
-      request.to,
-      request.parkedBikeLeg?.from,
-      request.options,
+      journey.to,
+      point.parkedBikeLeg?.from,
+      options,
     ],
     async loadValue({ signal }) {
-      await dataLayer.fallbackRateLimiter.waitForSlot(signal);
-      const page = await requestJourneyPage(
-        dataLayer,
-        { ...request, isEarliestOnly: true },
-        null,
+      const results = await requestJourneysAfter(
+        () =>
+          getLegDepartureTime(
+            getLiveJourney(dataLayer, journey).legs[legIndex],
+          ),
         signal,
+      );
+      // With a new delay, or from a later stop, the missed vehicle hides the next one.
+      const sameTripResult = results.find(({ legs }) =>
+        startsWithTrip(legs, leg.tripId),
       );
       return createFallback(
         leg,
-        page.journeys,
+        sameTripResult
+          ? await requestJourneysAfter(
+              () => getJourneyDepartureTime(sameTripResult),
+              signal,
+            )
+          : results,
         dataLayer.services.clock.getCurrentTime(),
       );
     },

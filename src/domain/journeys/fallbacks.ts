@@ -37,6 +37,10 @@ export function listComingBoardings(
   );
 }
 
+export function startsWithTrip(legs: Leg[], tripId: string): boolean {
+  return legs.find(isTransitLeg)?.tripId === tripId;
+}
+
 function isConnectionUsable(legs: Leg[], missedLeg: Leg): boolean {
   return (
     legs.length > 0 &&
@@ -71,7 +75,7 @@ export function createFallback(
     .filter(
       connection =>
         isConnectionUsable(connection, missedLeg) &&
-        connection.find(isTransitLeg)?.tripId !== missedLeg.tripId,
+        !startsWithTrip(connection, missedLeg.tripId),
     )
     .sort(
       (first, second) =>

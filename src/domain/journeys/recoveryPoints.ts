@@ -12,7 +12,7 @@ import { listAlightingOptions } from './alightingOptions';
 import { getStreetModes } from './bike';
 import { getJourneyDepartureTime } from './journey';
 import { getJourneyProgress } from './journeyProgress';
-import { findBlockingStatus } from './journeyStatus';
+import { findBlockingStatus, isCancellationStatus } from './journeyStatus';
 import { getLegArrivalTime, isTransitLeg } from './leg';
 import { isSamePosition } from './planValidation';
 import { findPreviousVehicleIndex } from './transfers';
@@ -114,9 +114,10 @@ export function listRecoveryPoints(
   now: number,
 ): RecoveryPoint[] {
   const status = findBlockingStatus(journey.legs);
+  // A cancellation that is known before the departure can be avoided from the origin.
   const isBlockAhead =
     status !== null &&
-    now > getJourneyDepartureTime(journey) &&
+    (now > getJourneyDepartureTime(journey) || !isCancellationStatus(status)) &&
     status.legIndex > getJourneyProgress(journey, now).legIndex;
   return isBlockAhead
     ? [findPointBeforeBoarding(journey, status.legIndex, now)]

@@ -1,17 +1,11 @@
-import { getBounds } from 'geolib';
 import type { JourneyProgress } from '../../domain/journeys/journeyProgress';
 import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
-import {
-  calculateDistanceMeters,
-  getRouteCoordinates,
-} from '../../domain/places/geometry';
+import { getRouteCoordinates } from '../../domain/places/geometry';
 import type { Coordinates, Leg } from '../../domain/types';
 import { formatLegEndName } from '../../i18n/formatLeg';
 import type { MapMarker, MapMarkerSymbol, MapPolyline } from '../../services';
 import { getLineColor, getVisibleStrokeColor, type Colors } from '../../theme';
-
-/** Two labels on one side overlap within this part of the framed area's diagonal. */
-const LABEL_OVERLAP_FRACTION = 0.45;
+import { assignLabelSides } from './assignLabelSides';
 
 /** The legs from `startIndex` up to `endIndex`. Without a leg, it is the start of `legs[startIndex]`. */
 export interface MapFocus {
@@ -55,51 +49,33 @@ function getJunction(
   return { name: formatLegEndName(leg, end), coordinates: leg[end] };
 }
 
-/** Labels junctions on the side away from the route. One that would cover an earlier label is omitted. */
+/** Names the ends of `focus`, its target first; without one, every boarding point. */
 function createLabels(
   legs: Leg[],
   focus: MapFocus | null,
   framedCoordinates: Coordinates[],
 ): Map<number, Label> {
-  const { minLat, minLng, maxLat, maxLng } = getBounds(framedCoordinates);
-  const overlapMeters =
-    LABEL_OVERLAP_FRACTION *
-    calculateDistanceMeters(
-      { lat: minLat, lon: minLng },
-      { lat: maxLat, lon: maxLng },
-    );
   const indexes = focus
-    ? new Set([focus.endIndex, focus.startIndex])
+    ? [...new Set([focus.endIndex, focus.startIndex])]
     : legs.flatMap((leg, index) =>
         isTransitLeg(leg) && !leg.isStaySeated ? index : [],
       );
-  const labels = new Map<number, Label>();
-  const labelledPoints = {
-    above: [] as Coordinates[],
-    below: [] as Coordinates[],
-  };
-
-  for (const index of indexes) {
-    const { name, coordinates } = getJunction(legs, index);
-    const sides =
-      coordinates.lat < (minLat + maxLat) / 2
-        ? (['below', 'above'] as const)
-        : (['above', 'below'] as const);
-    const side = sides.find(candidate =>
-      labelledPoints[candidate].every(
-        point => calculateDistanceMeters(point, coordinates) > overlapMeters,
-      ),
-    );
-    if (side) {
-      labelledPoints[side].push(coordinates);
-      labels.set(index, {
-        label: name,
-        isLabelBelow: side === 'below',
-        isLabelProminent: index === focus?.endIndex,
-      });
-    }
-  }
-  return labels;
+  const junctions = indexes.map(index => getJunction(legs, index));
+  const sides = assignLabelSides(
+    junctions.map(({ coordinates }) => coordinates),
+    framedCoordinates,
+    getJunction(legs, legs.length).coordinates,
+  );
+  return new Map(
+    indexes.map((junctionIndex, index) => [
+      junctionIndex,
+      {
+        label: sides[index] && junctions[index].name,
+        isLabelBelow: sides[index] === 'below',
+        isLabelProminent: junctionIndex === focus?.endIndex,
+      },
+    ]),
+  );
 }
 
 /** Without `focus` the map shows the whole journey. The first `passedLegCount` legs are grey. */

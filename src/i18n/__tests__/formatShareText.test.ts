@@ -37,7 +37,7 @@ test.each([
       parkingMinutes: 5,
       depPlanned: createIsoTime('09:46'),
     }),
-    '9 min fietsen naar Leidseplein · 2,4 km · 5 min stallen',
+    '9 min fietsen naar Leidseplein · 5 min stallen · 2,4 km',
   ],
 ])(
   'formatShareText gives the distance of street leg %#',

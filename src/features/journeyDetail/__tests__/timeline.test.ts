@@ -6,6 +6,7 @@ import {
 } from '../../../../dev/scenarios/journeysData';
 import {
   createIsoTime,
+  createLocation,
   createTestJourney,
   createTransitLeg,
   createWalkLeg,
@@ -71,15 +72,14 @@ test('pressing a train leg opens the trip', async () => {
 });
 
 test('a saved journey does not start at "Huidige locatie"', async () => {
-  const legs = [
-    createWalkLeg({ fromName: 'Huidige locatie' }),
-    createTransitLeg(),
-  ];
-  await renderApp(
-    createDetailOptions(
-      createTestJourney(legs, { savedAt: createIsoTime('08:00') }),
-    ),
-  );
+  const from = createLocation({ type: 'gps', label: 'Huidige locatie' });
+  const legs = [createWalkLeg({ fromName: from.label }), createTransitLeg()];
+  const savedAt = createIsoTime('08:00');
+
+  await renderApp({
+    ...createDetailOptions(createTestJourney(legs, { from, savedAt })),
+    clockStartTime: savedAt,
+  });
 
   expect(screen.getByText('Vertrekpunt')).toBeOnTheScreen();
 });

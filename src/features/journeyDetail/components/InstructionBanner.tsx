@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PlatformSign } from '../../../components/transit';
 import { TagList, Text } from '../../../components/ui';
 import { countRemainingStops } from '../../../domain/journeys/guidance';
 import type { JourneyStep } from '../../../domain/journeys/journeySteps';
@@ -10,6 +11,7 @@ import type { Journey, WalkingSpeed } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import {
   describeInstruction,
+  formatGuidanceTitle,
   listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
 import { joinSpokenParts } from '../../../i18n/formatText';
@@ -46,7 +48,8 @@ export function InstructionBanner({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const { title, caption } = describeInstruction(step, now);
+  const instruction = describeInstruction(step, now);
+  const { title, platform, caption } = instruction;
   const warnings = listInstructionWarnings(journey, step, walkingSpeed, now);
   // Every other title has the minutes in it.
   const isCountingStops =
@@ -57,14 +60,14 @@ export function InstructionBanner({
     <View
       accessible
       accessibilityLabel={joinSpokenParts([
-        title,
+        formatGuidanceTitle(instruction),
         caption,
         minutes !== null && formatSpokenCountdown(step.time, now),
         ...warnings.map(({ label }) => label),
       ])}
       style={styles.banner}
     >
-      <View style={!hasLargeText && styles.columns}>
+      <View style={hasLargeText ? styles.stack : styles.columns}>
         <View style={!hasLargeText && styles.texts}>
           <Text variant="title" color="onPrimary">
             {title}
@@ -73,6 +76,11 @@ export function InstructionBanner({
             {caption}
           </Text>
         </View>
+        {platform && (
+          <View style={styles.platform}>
+            <PlatformSign {...platform} />
+          </View>
+        )}
         {minutes !== null && (
           <Text variant="title" color="onPrimary" isTabular>
             {minutes}
@@ -108,7 +116,12 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.primary,
   },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stack: { alignItems: 'flex-start', gap: spacing.sm },
   texts: { flex: 1 },
+  platform: {
+    borderRadius: radii.badge,
+    backgroundColor: colors.cardBackground,
+  },
   progressBar: { height: 5 },
   fill: {
     height: '100%',

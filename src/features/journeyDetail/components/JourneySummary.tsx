@@ -18,7 +18,7 @@ import {
 import { JourneyTimes } from '../../journeys';
 
 /** In a narrower window, the button's icon would wrap the times. */
-const MIN_WIDTH_FOR_ICON = 360;
+const MIN_WIDTH_FOR_ICON = 380;
 
 interface JourneySummaryProps {
   journey: Journey;
@@ -68,6 +68,7 @@ export function JourneySummary({
         icon={hasSpaceForIcon ? icon : undefined}
         label={t(isSaved ? 'journeyDetail.saved' : 'journeyDetail.save')}
         onPress={onSave}
+        style={styles.button}
       />
     </View>
   );
@@ -83,4 +84,5 @@ const useStyles = createStylesHook(colors => ({
   },
   columns: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
+  button: { gap: spacing.xs, paddingHorizontal: spacing.md },
 }));

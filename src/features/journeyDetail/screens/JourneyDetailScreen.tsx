@@ -51,7 +51,11 @@ function JourneyDetail({
   const navigation = useNavigation();
   const { shareService, directionsService } = useServices();
   const now = useCurrentTime();
-  const journey = useFallbacks(liveJourney, savedJourney?.id ?? null, now);
+  const { journey, pendingLegIndexes } = useFallbacks(
+    liveJourney,
+    savedJourney?.id ?? null,
+    now,
+  );
   const places = useUserData(state => state.places);
   const { walkingSpeed } = useUserData(selectTravelOptions);
   const { saveJourney, limitSheet } = useSaveJourney();
@@ -108,6 +112,7 @@ function JourneyDetail({
     <>
       <JourneyDetailScreenView
         journey={journey}
+        pendingFallbackIndexes={pendingLegIndexes}
         isSaved={savedJourney !== null}
         places={places}
         walkingSpeed={walkingSpeed}

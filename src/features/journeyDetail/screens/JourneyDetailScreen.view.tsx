@@ -40,6 +40,7 @@ const SHEET_FRACTIONS = { overview: 0.7, underWay: 0.58 };
 interface JourneyDetailScreenViewProps
   extends TimelineHandlers, JourneyActionHandlers {
   journey: Journey;
+  pendingFallbackIndexes: number[];
   isSaved: boolean;
   places: Place[];
   walkingSpeed: WalkingSpeed;
@@ -54,6 +55,7 @@ interface JourneyDetailScreenViewProps
 
 export function JourneyDetailScreenView({
   journey,
+  pendingFallbackIndexes,
   isSaved,
   places,
   walkingSpeed,
@@ -142,6 +144,7 @@ export function JourneyDetailScreenView({
       <JourneyTimeline
         {...handlers}
         journey={journey}
+        pendingFallbackIndexes={pendingFallbackIndexes}
         progress={progress}
         places={places}
         walkingSpeed={walkingSpeed}

@@ -35,7 +35,7 @@ function GuidedJourney({
       journey={journey}
       places={places}
       now={now}
-      fallbackTag={dataAgeTag}
+      extraTags={dataAgeTag ? [dataAgeTag] : []}
       onPress={() => navigation.navigate('JourneyDetail', { journey })}
     />
   );

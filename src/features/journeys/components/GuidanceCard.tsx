@@ -19,6 +19,7 @@ import type { Journey, Place } from '../../../domain/types';
 import {
   describeBlockingStatus,
   describeInstruction,
+  formatGuidanceTitle,
   listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
 import { formatEndName } from '../../../i18n/formatJourney';
@@ -33,7 +34,7 @@ export interface GuidanceCardProps extends AccessibilityProps {
   places: Place[];
   now: number;
   /** Shown after the warnings of the journey itself. */
-  fallbackTag: TagProps | null;
+  extraTags: TagProps[];
   onPress: () => void;
 }
 
@@ -42,7 +43,7 @@ export function GuidanceCard({
   journey,
   places,
   now,
-  fallbackTag,
+  extraTags,
   ...touchableProps
 }: GuidanceCardProps): ReactElement | null {
   const { t } = useTranslation();
@@ -60,7 +61,8 @@ export function GuidanceCard({
   const warnings = step
     ? listInstructionWarnings(journey, step, walkingSpeed, now)
     : [];
-  const tags = fallbackTag ? [...warnings, fallbackTag] : warnings;
+  const tags = [...warnings, ...extraTags];
+  const title = formatGuidanceTitle(text);
   const phase = t(
     getJourneyPhase(journey, now) === 'underWay'
       ? 'guidance.underWay'
@@ -80,7 +82,7 @@ export function GuidanceCard({
       isHighlighted
       accessibilityLabel={joinSpokenParts([
         phase,
-        text.title,
+        title,
         text.caption,
         ...tags.map(({ label }) => label),
         ...destinationParts,
@@ -94,7 +96,7 @@ export function GuidanceCard({
       </CardRow>
       <View>
         <Text variant="headline" color={isBlocked ? 'danger' : 'text'}>
-          {text.title}
+          {title}
         </Text>
         <Text variant="caption" color="captionText">
           {text.caption}

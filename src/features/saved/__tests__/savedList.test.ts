@@ -3,6 +3,7 @@ import {
   createSavedOptions,
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
+import { SAVED_WITH_FAILED_ROW } from '../../../../dev/scenarios/journeysSaved';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { lightColors } from '../../../theme';
@@ -24,7 +25,7 @@ test('Saved lists the active journey, then upcoming and then past journeys', asy
     .map(text => text.props.children);
 
   expect(titles).toEqual([
-    'Instappen over 6 min · spoor 2a',
+    'Instappen over 6 min · spoor\u00A02a',
     'Binnenkort',
     'Amsterdam Centraal → Woerden',
     'Thuis → Rotterdam Centraal',
@@ -82,4 +83,19 @@ test('the empty state leads to Plan', async () => {
   await runSteps([{ press: 'Plan een reis' }]);
 
   expect(await screen.findByText('Plan je reis')).toBeOnTheScreen();
+});
+
+test('a journey whose refresh fails is marked alone, without the banner', async () => {
+  await renderApp(SAVED_WITH_FAILED_ROW);
+
+  expect(screen.getByLabelText(/Offline/)).toHaveAccessibleName(
+    /^Amsterdam Centraal naar Woerden/,
+  );
+  expect(screen.queryByText('Opnieuw proberen')).toBeNull();
+});
+
+test('offline, the banner replaces the mark of each row', async () => {
+  await renderApp({ ...SAVED, isOffline: true });
+
+  expect(screen.getAllByText(/^Offline/)).toHaveLength(1);
 });

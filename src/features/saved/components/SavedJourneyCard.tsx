@@ -2,12 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Tag, Text, TouchableCard } from '../../../components/ui';
+import { Icon, TagList, Text, TouchableCard } from '../../../components/ui';
 import {
   getJourneyStatus,
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
+import { createStatusTag } from '../../../i18n/formatJourneyStatus';
 import { joinSpokenParts } from '../../../i18n/formatText';
+import { selectTravelOptions, useUserData } from '../../../store';
 import { createStylesHook, spacing } from '../../../theme';
 import {
   formatEndName,
@@ -15,8 +17,11 @@ import {
   formatJourneyTransfers,
   formatSpokenPeriod,
 } from '../../../i18n/formatJourney';
-import { createStatusTag } from '../../../i18n/formatJourneyStatus';
-import { JourneyTimes, type GuidanceCardProps } from '../../journeys';
+import {
+  JourneyTimes,
+  listJourneyTags,
+  type GuidanceCardProps,
+} from '../../journeys';
 
 interface SavedJourneyCardProps extends GuidanceCardProps {
   isPast: boolean;
@@ -26,7 +31,7 @@ export function SavedJourneyCard({
   journey,
   places,
   now,
-  fallbackTag,
+  extraTags,
   isPast,
   ...touchableProps
 }: SavedJourneyCardProps): ReactElement {
@@ -36,8 +41,14 @@ export function SavedJourneyCard({
   const to = formatEndName(journey, 'to', places);
   const day = formatJourneyDay(journey, now);
   const transfers = formatJourneyTransfers(journey);
-  const status = getJourneyStatus(journey.legs, now);
-  const tag = status ? createStatusTag(status) : fallbackTag;
+  const { walkingSpeed } = useUserData(selectTravelOptions);
+  const status = getJourneyStatus(journey.legs, now, walkingSpeed);
+  const conditionTags = isPast ? [] : listJourneyTags(journey, null);
+  const tags = [
+    ...(status ? [createStatusTag(status)] : []),
+    ...conditionTags,
+    ...extraTags,
+  ];
 
   return (
     <TouchableCard
@@ -47,7 +58,7 @@ export function SavedJourneyCard({
         day,
         formatSpokenPeriod(journey),
         transfers,
-        tag?.label,
+        ...tags.map(({ label }) => label),
       ])}
       style={[styles.card, isPast && styles.past]}
     >
@@ -66,14 +77,10 @@ export function SavedJourneyCard({
           />
           {` · ${transfers}`}
         </Text>
-        {tag && (
-          <View style={styles.tag}>
-            <Tag
-              label={tag.label}
-              severity={isPast ? 'neutral' : tag.severity}
-            />
-          </View>
-        )}
+        <TagList
+          tags={isPast ? tags.map(({ label }) => ({ label })) : tags}
+          style={styles.tags}
+        />
       </View>
       <Icon icon={ChevronRight} color="captionText" />
     </TouchableCard>
@@ -88,5 +95,5 @@ const useStyles = createStylesHook(colors => ({
   },
   past: { backgroundColor: colors.screenBackground },
   texts: { flex: 1 },
-  tag: { alignItems: 'flex-start', marginTop: spacing.xs + 2 },
+  tags: { marginTop: spacing.xs + 2 },
 }));

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { TagProps } from '../../../components/ui';
 import type { Journey, Place } from '../../../domain/types';
 import { spacing } from '../../../theme';
-import { createDisruptionTag, useJourneyDisruptions } from '../../disruptions';
 import { GuidanceCard, type GuidanceCardProps } from '../../journeys';
 import { SavedJourneyCard } from './SavedJourneyCard';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -13,6 +13,7 @@ export type SavedGroupName = 'active' | 'upcoming' | 'past';
 interface SavedJourneyRowProps {
   journey: Journey;
   group: SavedGroupName;
+  extraTags?: TagProps[];
   places: Place[];
   now: number;
   onOpen: (journey: Journey) => void;
@@ -22,13 +23,13 @@ interface SavedJourneyRowProps {
 export const SavedJourneyRow = memo(function SavedJourneyRow({
   journey,
   group,
+  extraTags = [],
   places,
   now,
   onOpen,
   onRemove,
 }: SavedJourneyRowProps): ReactElement {
   const { t } = useTranslation();
-  const [disruptions] = useJourneyDisruptions([journey]);
   const removeJourney = (): void => onRemove([journey]);
 
   function renderCard(isSwiped: boolean): ReactElement {
@@ -36,7 +37,7 @@ export const SavedJourneyRow = memo(function SavedJourneyRow({
       journey,
       places,
       now,
-      fallbackTag: createDisruptionTag(disruptions),
+      extraTags,
       accessibilityActions: [{ name: 'delete', label: t('saved.remove') }],
       onAccessibilityAction: removeJourney,
       onPress: () => {

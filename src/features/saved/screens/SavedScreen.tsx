@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { createDataAgeTag } from '../../../components/states';
 import { useRefreshedJourneys } from '../../../data/hooks/useRefreshedJourneys';
 import { groupSavedJourneys } from '../../../domain/journeys/savedJourneys';
 import type { Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';
+import { createDisruptionTag, useJourneyDisruptions } from '../../disruptions';
 import { useRemoveJourneys } from '../../journeys';
 import { SavedScreenView } from './SavedScreen.view';
 
@@ -13,8 +15,22 @@ export function SavedScreen(): ReactElement {
   const now = useCurrentTime();
   const places = useUserData(state => state.places);
   const savedJourneys = useUserData(state => state.savedJourneys);
-  const { journeys, loadState } = useRefreshedJourneys(savedJourneys);
+  const { journeys, dataStates, loadState } =
+    useRefreshedJourneys(savedJourneys);
+  const disruptions = useJourneyDisruptions(journeys);
   const removeJourneys = useRemoveJourneys();
+
+  const extraTags = new Map(
+    journeys.flatMap(({ id }, index) => {
+      // The banner speaks for the rows that have the state of the list.
+      const hasOwnState = dataStates[index].status !== loadState.status;
+      const tags = [
+        createDisruptionTag(disruptions[index]),
+        hasOwnState ? createDataAgeTag(dataStates[index], now) : null,
+      ].filter(tag => tag !== null);
+      return tags.length > 0 ? [[id, tags]] : [];
+    }),
+  );
 
   const openJourney = useCallback(
     (journey: Journey) => navigation.navigate('JourneyDetail', { journey }),
@@ -24,6 +40,7 @@ export function SavedScreen(): ReactElement {
   return (
     <SavedScreenView
       groups={groupSavedJourneys(journeys, now)}
+      extraTags={extraTags}
       places={places}
       loadState={loadState}
       now={now}

@@ -1,13 +1,14 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DataAgeBanner, retryLoad } from '../../../components/states';
 import {
   Button,
   List,
   SectionTitle,
   StateMessage,
+  type TagProps,
 } from '../../../components/ui';
 import {
   OLD_JOURNEY_AGE_DAYS,
@@ -15,11 +16,11 @@ import {
 } from '../../../domain/journeys/savedJourneys';
 import type { Journey, Place } from '../../../domain/types';
 import type { LoadState } from '../../../data/hooks/useLoadState';
+import { spacing } from '../../../theme';
 import {
   SavedJourneyRow,
   type SavedGroupName,
 } from '../components/SavedJourneyRow';
-import { useStyles } from './SavedScreen.styles';
 
 type ListItem =
   | { group: SavedGroupName; journey: Journey }
@@ -28,6 +29,8 @@ type ListItem =
 
 interface SavedScreenViewProps {
   groups: SavedJourneyGroups;
+  /** By journey id; a journey without tags has no entry. */
+  extraTags: Map<string, TagProps[]>;
   places: Place[];
   loadState: LoadState;
   now: number;
@@ -50,12 +53,12 @@ function createListItems(groups: SavedJourneyGroups): ListItem[] {
 
 export function SavedScreenView({
   groups,
+  extraTags,
   loadState,
   onPlan,
   ...rowProps
 }: SavedScreenViewProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const items = createListItems(groups);
 
   function renderItem({ group, journey }: ListItem): ReactElement {
@@ -64,7 +67,12 @@ export function SavedScreenView({
         <SectionTitle title={t(`saved.${group}`)} />
       </View>
     ) : (
-      <SavedJourneyRow {...rowProps} journey={journey} group={group} />
+      <SavedJourneyRow
+        {...rowProps}
+        journey={journey}
+        group={group}
+        extraTags={extraTags.get(journey.id)}
+      />
     );
   }
 
@@ -107,3 +115,8 @@ export function SavedScreenView({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: spacing.md },
+  heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -47,9 +47,8 @@ function listCaptionParts(
 
 function formatStreetNames(streetNames: string[], maxCount: number): string {
   const names = streetNames.slice(0, maxCount).join(', ');
-  const streetCount = streetNames.length - maxCount;
-  return streetCount > 0
-    ? i18n.t('journeyDetail.timeline.moreStreets', { names, streetCount })
+  return streetNames.length > maxCount
+    ? i18n.t('journeyDetail.timeline.moreStreets', { names })
     : i18n.t('journeyDetail.timeline.streets', { names });
 }
 
@@ -72,6 +71,11 @@ export function ConnectionRow({
         isSelected ? Infinity : COLLAPSED_STREET_COUNT,
       )
     : null;
+  const firstLinePartCount = transfer && transfer.risk !== 'missed' ? 1 : 2;
+  const details = joinCaptionParts([
+    ...captionParts.slice(firstLinePartCount),
+    streets,
+  ]);
 
   return (
     <TimelineRow strokeBelow={getWalkStroke(colors)} verticalPadding={0}>
@@ -93,11 +97,11 @@ export function ConnectionRow({
           />
           <View style={styles.texts}>
             <Text variant="caption" color="secondaryText">
-              {joinCaptionParts(captionParts)}
+              {joinCaptionParts(captionParts.slice(0, firstLinePartCount))}
             </Text>
-            {streets && (
+            {details !== '' && (
               <Text variant="caption" weight="regular" color="captionText">
-                {streets}
+                {details}
               </Text>
             )}
             <TagList tags={tags} style={styles.tags} />

@@ -62,6 +62,22 @@ export function FallbackRow({
   );
 }
 
+/** Reserves the height of a FallbackRow, so that no row moves when it arrives. */
+export function PendingFallbackRow(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.touchTarget}>
+      <View style={styles.surface}>
+        <Icon icon={CornerDownRight} size="sm" color="captionText" />
+        <Text variant="caption" color="captionText" style={styles.text}>
+          {t('journeyDetail.timeline.pendingFallback')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   surface: {

@@ -27,7 +27,7 @@ import { spacing, useTheme } from '../../../../theme';
 import { getStepFocus } from '../../journeyMapModel';
 import { ConnectionRow } from './ConnectionRow';
 import { DisclosureRow } from './DisclosureRow';
-import { FallbackRow } from './FallbackRow';
+import { FallbackRow, PendingFallbackRow } from './FallbackRow';
 import { getLegStroke, getWalkStroke } from './getLegStroke';
 import { StopRow } from './StopRow';
 import { TransitLegRows } from './TransitLegRows';
@@ -40,6 +40,7 @@ export interface TimelineHandlers {
 
 interface JourneyTimelineProps extends TimelineHandlers {
   journey: Journey;
+  pendingFallbackIndexes: number[];
   /** Null unless the traveller is under way. */
   progress: JourneyProgress | null;
   places: Place[];
@@ -51,6 +52,7 @@ interface JourneyTimelineProps extends TimelineHandlers {
 
 export function JourneyTimeline({
   journey,
+  pendingFallbackIndexes,
   progress,
   places,
   walkingSpeed,
@@ -148,6 +150,9 @@ export function JourneyTimeline({
               fallback={fallback}
               onPress={() => onTakeFallback(index, fallback)}
             />
+          )}
+          {!fallback && pendingFallbackIndexes.includes(index) && (
+            <PendingFallbackRow />
           )}
         </TransitLegRows>
         {nextLeg && isTransitLeg(nextLeg) && !isContinued && (

@@ -1,0 +1,65 @@
+import { getBounds } from 'geolib';
+import type { Coordinates } from '../../domain/types';
+
+type LabelSide = 'above' | 'below';
+
+/** The length of a degree of longitude at 52° north, in degrees of latitude. */
+const LONGITUDE_SCALE = 0.62;
+
+// Estimates in dp: the map does not report its projection.
+const FRAME_SIZE = { width: 250, height: 120 };
+const LABEL_SIZE = { width: 130, height: 26 };
+const LABEL_OFFSETS = { above: 28, below: -28 };
+/** A label above this height and outside this width is under the back or share button. */
+const BUTTON_AREA = { minY: 66, minAbsoluteX: 60 };
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/**
+ * Returns the side for the label of each of `points`, preferably away from the centre.
+ * It is undefined when both sides are taken by an earlier label, `pin` or a button.
+ */
+export function assignLabelSides(
+  points: Coordinates[],
+  framedCoordinates: Coordinates[],
+  pin: Coordinates,
+): (LabelSide | undefined)[] {
+  const { minLat, minLng, maxLat, maxLng } = getBounds(framedCoordinates);
+  const degreesPerDp = Math.max(
+    ((maxLng - minLng) * LONGITUDE_SCALE) / FRAME_SIZE.width,
+    (maxLat - minLat) / FRAME_SIZE.height,
+    Number.EPSILON,
+  );
+  const projectCoordinates = ({ lat, lon }: Coordinates): Point => ({
+    x: ((lon - (minLng + maxLng) / 2) * LONGITUDE_SCALE) / degreesPerDp,
+    y: (lat - (minLat + maxLat) / 2) / degreesPerDp,
+  });
+  const obstacles = [projectCoordinates(pin)];
+
+  function isFree({ x, y }: Point): boolean {
+    const isUnderButton =
+      y > BUTTON_AREA.minY && Math.abs(x) > BUTTON_AREA.minAbsoluteX;
+    return (
+      !isUnderButton &&
+      obstacles.every(
+        obstacle =>
+          Math.abs(obstacle.x - x) >= LABEL_SIZE.width ||
+          Math.abs(obstacle.y - y) >= LABEL_SIZE.height,
+      )
+    );
+  }
+
+  return points.map(projectCoordinates).map(({ x, y }) => {
+    const sides: LabelSide[] = y < 0 ? ['below', 'above'] : ['above', 'below'];
+    const side = sides.find(candidate =>
+      isFree({ x, y: y + LABEL_OFFSETS[candidate] }),
+    );
+    if (side) {
+      obstacles.push({ x, y: y + LABEL_OFFSETS[side] });
+    }
+    return side;
+  });
+}
