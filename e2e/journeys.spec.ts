@@ -6,8 +6,8 @@ async function getTop(element: Locator) {
   return (await element.boundingBox())!.y;
 }
 
-async function expectInitialSheetPosition(summary: Locator) {
-  await expect.poll(() => getTop(summary)).toBeCloseTo(300, -2);
+async function expectInitialSheetPosition(header: Locator) {
+  await expect.poll(() => getTop(header)).toBeCloseTo(300, -2);
 }
 
 test('a journey deleted by a swipe stays deleted after a reload', async ({
@@ -69,11 +69,28 @@ test('the sheet has its initial height after a visit to Alternatives', async ({
   page,
 }) => {
   await openPreview(page, { scenario: 'journeyCancelled' });
-  const summary = page.getByRole('heading', { name: /^Vertrek 10:23/ });
+  const warning = page.getByText('Dit reisadvies vervalt').last();
 
   await page.getByLabel('Bekijk alternatieven').click();
   await page.getByLabel(/^Vertrek 10:53/).click();
   await page.getByLabel('Ongedaan maken').click();
 
-  await expectInitialSheetPosition(summary);
+  await expectInitialSheetPosition(warning);
+});
+
+test('a collapsed sheet shows its instruction above the Offline banner', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'journeyConditions' });
+  const instruction = page.getByLabel(/^Instappen over/);
+  const banner = page.getByLabel('Opnieuw proberen').last();
+
+  await dragElement(instruction, { x: 0, y: 330 });
+
+  await expect
+    .poll(async () => {
+      const { y, height } = (await instruction.boundingBox())!;
+      return (await getTop(banner)) - (y + height);
+    })
+    .toBeCloseTo(9, -1);
 });

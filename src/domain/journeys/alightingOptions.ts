@@ -1,41 +1,42 @@
+import { getEffectiveTime } from '../time/time';
 import { findSelectedStop } from '../trips/trip';
-import type { TransitLeg, Trip, TripStop } from '../types';
-import { getLegArrivalTime } from './leg';
+import type { Coordinates, TransitLeg, Trip, TripStop } from '../types';
 
-/** Returns `leg` as it would end at each of `stops` that allows getting off. */
-function listLegEndings(leg: TransitLeg, stops: TripStop[]): TransitLeg[] {
-  return stops.flatMap((stop, index) =>
-    stop.cancelled || !stop.canAlight || stop.coordinates === null
-      ? []
-      : {
-          ...leg,
-          toName: stop.name,
-          to: { ...stop.coordinates, stopId: stop.stopId },
-          arrPlanned: stop.time,
-          arrExpected: stop.expectedTime,
-          arrivalPlatform: stop.platform,
-          plannedArrivalPlatform: stop.plannedPlatform,
-          stops: stops.slice(0, index),
-          geometry: null,
-          isToSkipped: false,
-          itineraryId: null,
-        },
-  );
+type AlightingStop = TripStop & { coordinates: Coordinates };
+
+function isAlightingStop(stop: TripStop): stop is AlightingStop {
+  return !stop.cancelled && stop.canAlight && stop.coordinates !== null;
 }
 
-/** Extends `leg` to the first served stop after its own last stop. */
-function extendLeg(leg: TransitLeg, trip: Trip): TransitLeg | undefined {
+/** Ends `leg` at `stop`, one of the `stops` after its boarding stop. */
+function changeLastStop(
+  leg: TransitLeg,
+  stops: TripStop[],
+  stop: AlightingStop,
+): TransitLeg {
+  return {
+    ...leg,
+    toName: stop.name,
+    to: { ...stop.coordinates, stopId: stop.stopId },
+    arrPlanned: stop.time,
+    arrExpected: stop.expectedTime,
+    arrivalPlatform: stop.platform,
+    plannedArrivalPlatform: stop.plannedPlatform,
+    stops: stops.slice(0, stops.indexOf(stop)),
+    geometry: null,
+    isToSkipped: false,
+    itineraryId: null,
+  };
+}
+
+/** Returns the stops of `trip` from the last stop of `leg` onwards. */
+function listLaterStops(leg: TransitLeg, trip: Trip): TripStop[] {
   const lastStop = findSelectedStop(trip, {
     stopId: leg.to.stopId,
     plannedTime: leg.arrPlanned,
     direction: 'arrivals',
   });
-  const laterStops = lastStop
-    ? trip.stops.slice(trip.stops.indexOf(lastStop))
-    : [];
-  return listLegEndings(leg, [...leg.stops, ...laterStops]).find(
-    ({ stops }) => stops.length > leg.stops.length,
-  );
+  return lastStop ? trip.stops.slice(trip.stops.indexOf(lastStop)) : [];
 }
 
 /**
@@ -47,19 +48,23 @@ export function listAlightingOptions(
   trip: Trip | undefined,
   now: number,
 ): TransitLeg[] {
-  const earlierEndings = listLegEndings(leg, leg.stops);
-  const endingsAhead = earlierEndings.filter(
-    ending => getLegArrivalTime(ending) > now,
+  const laterStops = trip ? listLaterStops(leg, trip) : [];
+  const createOption = (stop: AlightingStop): TransitLeg =>
+    changeLastStop(leg, [...leg.stops, ...laterStops], stop);
+  const stopsBefore = leg.stops.filter(isAlightingStop);
+  const stopsAhead = stopsBefore.filter(
+    stop => getEffectiveTime(stop.time, stop.expectedTime) > now,
   );
+  const stopsBeyond = laterStops.slice(1).filter(isAlightingStop);
+
   if (!leg.isToSkipped) {
-    return [...endingsAhead.slice(0, 1), leg];
+    return [...stopsAhead.slice(0, 1).map(createOption), leg];
   }
-  const extendedLeg = trip && extendLeg(leg, trip);
-  if (trip && !extendedLeg) {
+  if (trip && stopsBeyond.length === 0) {
     // The trip ends early, so everybody gets off at its last served stop.
-    return earlierEndings.slice(-1);
+    return stopsBefore.slice(-1).map(createOption);
   }
-  return [endingsAhead.at(-1), extendedLeg].filter(
-    ending => ending !== undefined,
+  return [...stopsAhead.slice(-1), ...stopsBeyond.slice(0, 1)].map(
+    createOption,
   );
 }

@@ -4,7 +4,8 @@ import { getRouteCoordinates } from '../../domain/places/geometry';
 import type { Coordinates, Leg } from '../../domain/types';
 import { formatLegEndName } from '../../i18n/formatLeg';
 import type { MapMarker, MapMarkerSymbol, MapPolyline } from '../../services';
-import { getLineColor, getVisibleStrokeColor, type Colors } from '../../theme';
+import type { Colors } from '../../theme/colors';
+import { getLineColor, getVisibleStrokeColor } from '../../theme/lineColors';
 import { assignLabelSides } from './assignLabelSides';
 
 /** The legs from `startIndex` up to `endIndex`. Without a leg, it is the start of `legs[startIndex]`. */

@@ -38,7 +38,6 @@ function listLabels(journey: Journey, clockTime: string, trip?: Trip) {
 
 describe('listRecoveryPoints', () => {
   test.each([
-    ['Kerkstraat 1, Amsterdam', '09:30'],
     ['Centraal Station', '09:50'],
     ['Centraal Station', '10:09'],
     ['Amsterdam Centraal', '10:10'],
@@ -48,6 +47,18 @@ describe('listRecoveryPoints', () => {
       expect(listLabels(missedTransferJourney, clockTime)).toEqual([
         expectedLabel,
       ]);
+    },
+  );
+
+  test.each([
+    ['Kerkstraat 1, Amsterdam', '09:30'],
+    ['Centraal Station', '09:50'],
+  ])(
+    'returns %s at %s for a cancelled connection and a departure at 09:42',
+    (expectedLabel, clockTime) => {
+      expect(
+        listLabels(createTransferJourney({}, { cancelled: true }), clockTime),
+      ).toEqual([expectedLabel]);
     },
   );
 

@@ -121,7 +121,7 @@ test('"Snelste" marks the earliest arrival', async () => {
   await runSteps([OPEN_ALTERNATIVES]);
 
   expect(await screen.findByLabelText(/Snelste$/)).toHaveAccessibleName(
-    /^Vertrek 10:46/,
+    /aankomst 10:52/,
   );
 });
 
