@@ -13,3 +13,8 @@ export function joinCaptionParts(parts: OptionalText[]): string {
 export function joinSpokenParts(parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Keeps "spoor 5b" or "1 u 4 min" on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   createCommuteSearch,
@@ -26,6 +27,11 @@ import {
   type ScreenQuery,
 } from './useProviderQuery';
 import { useRefreshedJourneys } from './useRefreshedJourneys';
+import { isBikeMissing } from '../../domain/journeys/bike';
+import {
+  findEndPlaces,
+  resolveStreetModes,
+} from '../../domain/journeys/streetModes';
 
 export interface CommuteState {
   commute: Commute;
@@ -33,6 +39,7 @@ export interface CommuteState {
   /** The next journey and the two after it. */
   journeys: Journey[];
   dataState: DataState;
+  isWalkingFallback: boolean;
   isPositionApproximate: boolean;
   retryRequest: () => void;
 }
@@ -42,10 +49,12 @@ function useQueryWithBackoff(
   query: ScreenQuery<Journey[]>,
 ): QueryResult<Journey[]> & Pick<CommuteState, 'retryRequest'> {
   const { clock } = useDataLayer().services;
-  const [errorTime, setErrorTime] = useState(-Infinity);
+  const [errorTimes, setErrorTimes] = useState<Record<string, number>>({});
+  const queryHash = hashKey(query.key);
+  const errorTime = errorTimes[queryHash] ?? -Infinity;
   const now = useExpiryTimer([errorTime + COMMUTE_INTERVAL_MS]);
   const isBackingOff = isRecent(errorTime, COMMUTE_INTERVAL_MS, now);
-  const retryRequest = (): void => setErrorTime(-Infinity);
+  const retryRequest = (): void => setErrorTimes({});
   if (!useIsOnline() && isBackingOff) {
     retryRequest();
   }
@@ -56,7 +65,7 @@ function useQueryWithBackoff(
       isEnabled: query.isEnabled && !isBackingOff,
       loadValue: context =>
         query.loadValue(context).catch(error => {
-          setErrorTime(clock.getCurrentTime());
+          setErrorTimes({ [queryHash]: clock.getCurrentTime() });
           throw error;
         }),
     },
@@ -99,6 +108,10 @@ export function useCommute(commutePlaces: CommutePlaces): CommuteState {
     search,
     journeys,
     dataState,
+    isWalkingFallback: isBikeMissing(
+      resolveStreetModes(search, findEndPlaces(search, places, position)),
+      value ?? [],
+    ),
     isPositionApproximate:
       commute.origin === null && position !== null && position.isApproximate,
     retryRequest,

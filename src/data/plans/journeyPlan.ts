@@ -1,8 +1,4 @@
-import {
-  getStreetModes,
-  hasBike,
-  WALKING_MODES,
-} from '../../domain/journeys/bike';
+import { isBikeMissing, WALKING_MODES } from '../../domain/journeys/bike';
 import {
   mergeJourneys,
   type PageDirection,
@@ -84,10 +80,7 @@ export async function requestPlan(
   signal?: AbortSignal,
 ): Promise<JourneyPlan> {
   const page = await requestJourneyPage(dataLayer, request, null, signal);
-  const hasBikeLeg = page.journeys.some(({ legs }) =>
-    hasBike(getStreetModes(legs)),
-  );
-  if (hasBikeLeg || !hasBike(request.streetModes)) {
+  if (!isBikeMissing(request.streetModes, page.journeys)) {
     return { ...page, request, pageDirections: [], isWalkingFallback: false };
   }
   const walkingPlan = await requestPlan(

@@ -55,6 +55,17 @@ export function hasBike({ from, to }: StreetModes): boolean {
   return from === 'bike' || to === 'bike';
 }
 
+/** True when the traveller asked for a bike, and none of `journeys` cycles. */
+export function isBikeMissing(
+  streetModes: StreetModes,
+  journeys: Journey[],
+): boolean {
+  return (
+    hasBike(streetModes) &&
+    !journeys.some(({ legs }) => hasBike(getStreetModes(legs)))
+  );
+}
+
 function reverseLeg(leg: StreetLeg): StreetLeg {
   return {
     ...leg,

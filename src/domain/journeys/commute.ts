@@ -8,17 +8,12 @@ import {
 import { getLocalMoment } from '../time/timeZone';
 import type { Coordinates, Journey, JourneySearch, Place } from '../types';
 import { getReturnStreetChoices } from './bike';
-import {
-  createJourney,
-  getJourneyArrivalTime,
-  getJourneyDepartureTime,
-} from './journey';
+import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
 import { getAvailableJourneys } from './journeyList';
-import { isStreetLeg, moveStreetLeg } from './leg';
 import { getNightEndTime } from './night';
 import { createJourneySearch, CURRENT_LOCATION } from './planForm';
 import { isSamePosition } from './planValidation';
-import { hasVehicle, sortJourneys } from './sensibleJourneys';
+import { postponeStreetJourney, sortJourneys } from './sensibleJourneys';
 import { findNearestPlace, PLACE_RADIUS_METERS } from './streetModes';
 
 const OUTBOUND_START_HOUR = 5;
@@ -170,28 +165,7 @@ export function createCommuteSearch(
     destination.slot === 'home'
       ? findJourneyFromHome(savedJourneys, destination, now)
       : undefined;
-  if (journey?.legs[0].mode !== 'bike') {
-    return search;
-  }
-  const { parkedBikeLeg } = getReturnStreetChoices(journey);
-  return {
-    ...search,
-    parkedBikeLeg,
-    streetModes: parkedBikeLeg ? { to: 'bike' } : { from: 'bike', to: 'walk' },
-  };
-}
-
-/** A walk or a ride for the whole way can start at any time. */
-function postponeStreetJourney(journey: Journey, now: number): Journey {
-  const [firstLeg, ...laterLegs] = journey.legs;
-  return isStreetLeg(firstLeg) &&
-    !hasVehicle(journey) &&
-    getJourneyDepartureTime(journey) < now
-    ? createJourney({
-        ...journey,
-        legs: [moveStreetLeg(firstLeg, now), ...laterLegs],
-      })
-    : journey;
+  return { ...search, ...(journey && getReturnStreetChoices(journey)) };
 }
 
 /** Returns the next journeys, without those that a later departure overtakes. */

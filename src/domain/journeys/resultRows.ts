@@ -4,7 +4,11 @@ import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
 import { findFastestJourney, getAvailableJourneys } from './journeyList';
 import { isJourneyFeasible } from './journeyStatus';
 import { isNightGap } from './night';
-import { hasVehicle, sortJourneys } from './sensibleJourneys';
+import {
+  postponeStreetJourney,
+  hasVehicle,
+  sortJourneys,
+} from './sensibleJourneys';
 
 export interface ResultRow {
   journey: Journey;
@@ -57,7 +61,11 @@ export function buildResultRows(
   { time, arriveBy, isLastJourney }: PlanTime,
   now: number,
 ): ResultRow[] {
-  const journeys = sortJourneys(liveJourneys);
+  const journeys = sortJourneys(
+    time === null
+      ? liveJourneys.map(journey => postponeStreetJourney(journey, now))
+      : liveJourneys,
+  );
   const getLateMinutes = (journey: Journey): number =>
     arriveBy
       ? Math.max(

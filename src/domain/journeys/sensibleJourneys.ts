@@ -1,8 +1,17 @@
 import { MINUTE_MS } from '../time/time';
 import type { Journey } from '../types';
-import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
+import {
+  createJourney,
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
+} from './journey';
 import { isJourneyFeasible } from './journeyStatus';
-import { calculateLegMinutes, isTransitLeg } from './leg';
+import {
+  isStreetLeg,
+  moveStreetLeg,
+  calculateLegMinutes,
+  isTransitLeg,
+} from './leg';
 
 export const MAX_STREET_JOURNEY_MINUTES = 60;
 const MIN_WALK_SAVING_MINUTES = 10;
@@ -39,6 +48,19 @@ export function selectCompetitiveJourneys(
     journey =>
       getCostMs(journey) - minCostMs <= MAX_STREET_JOURNEY_TIME_LOSS_MS,
   );
+}
+
+/** A walk or a ride for the whole way can start at any time. */
+export function postponeStreetJourney(journey: Journey, now: number): Journey {
+  const [firstLeg, ...laterLegs] = journey.legs;
+  return isStreetLeg(firstLeg) &&
+    !hasVehicle(journey) &&
+    getJourneyDepartureTime(journey) < now
+    ? createJourney({
+        ...journey,
+        legs: [moveStreetLeg(firstLeg, now), ...laterLegs],
+      })
+    : journey;
 }
 
 interface JourneyCost {

@@ -52,6 +52,7 @@ export const journeys = {
     later: 'Daarna',
     spokenLater: 'Daarna, vertrek om {{time}}',
     showAll: 'Alle reizen',
+    walkingFallback: 'Geen reis met de fiets gevonden',
     approximate: 'Je locatie is niet precies',
     offline: 'Geen reistijden zonder verbinding.',
     error: 'Reistijden laden is niet gelukt.',

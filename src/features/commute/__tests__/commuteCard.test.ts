@@ -3,7 +3,11 @@ import { getSampleLocation } from '../../../../dev/fakes/travel/sampleData';
 import { COMMUTER } from '../../../../dev/scenarios/commuter';
 import { createSavedJourney } from '../../../../dev/scenarios/journeysData';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { PARKED_BIKE_OPTIONS } from '../../../../dev/scenarios/commute';
+import {
+  CYCLIST_PLACES,
+  PARKED_BIKE_OPTIONS,
+} from '../../../../dev/scenarios/commute';
+import { removeBikeRoutes } from '../../../../dev/scenarios/journeysResults';
 
 const { places } = COMMUTER.userData;
 const userData = { places };
@@ -93,5 +97,16 @@ test('the journey home is planned to the parked bike, and ends with the ride', a
   );
   expect(
     screen.getByLabelText(/^Naar huis.*Intercity, dan 14 minuten fietsen/),
+  ).toBeOnTheScreen();
+});
+
+test('when cycling finds nothing, the card says that its journey walks', async () => {
+  await renderApp({
+    userData: { places: CYCLIST_PLACES },
+    configure: removeBikeRoutes,
+  });
+
+  expect(
+    screen.getByLabelText(/^Naar werk.*lopen.*Geen reis met de fiets/),
   ).toBeOnTheScreen();
 });

@@ -115,3 +115,14 @@ test('after an offline restart, the card has the platform change that the detail
     screen.getByLabelText(/^Naar werk.*perron Z.*Offline/),
   ).toBeOnTheScreen();
 });
+
+test('an error does not postpone the request for another commute', async () => {
+  const { advanceClock, setResponseMode } = await renderCommute('failing', {
+    clockStartTime: '2027-01-08T11:59:00+01:00',
+  });
+  setResponseMode('normal');
+
+  await advanceClock(MINUTE_MS);
+
+  expect(await screen.findByText(/^Vertrek ma 11 jan/)).toBeOnTheScreen();
+});

@@ -136,10 +136,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs + 2,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs / 2,
   },
-  action: { marginLeft: 'auto' },
+  action: { marginLeft: 'auto', paddingHorizontal: 0 },
 });

@@ -36,11 +36,16 @@ function listCommuteTags(state: CommuteState, now: number): TagProps[] {
       label: i18n.t('journeys.commute.approximate'),
       severity: 'warning',
     },
-    parkedBikeLeg && {
-      label: i18n.t('journeys.parkedBike', { name: parkedBikeLeg.fromName }),
-      severity: 'primary',
-      icon: Bike,
+    state.isWalkingFallback && {
+      label: i18n.t('journeys.commute.walkingFallback'),
+      severity: 'warning',
     },
+    parkedBikeLeg &&
+      !state.isWalkingFallback && {
+        label: i18n.t('journeys.parkedBike', { name: parkedBikeLeg.fromName }),
+        severity: 'primary',
+        icon: Bike,
+      },
   ];
   return tags.flatMap(tag => tag || []);
 }

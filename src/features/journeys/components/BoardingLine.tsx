@@ -12,7 +12,10 @@ import {
   MAX_LIVE_AGE_MS,
 } from '../../../domain/time/time';
 import type { TransitLeg } from '../../../domain/types';
-import { lowercaseFirstLetter } from '../../../i18n/formatText';
+import {
+  preventLineBreaks,
+  lowercaseFirstLetter,
+} from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay, formatPlatform } from '../../../i18n/formatTransit';
 import { spacing } from '../../../theme';
@@ -66,7 +69,7 @@ export function BoardingLine({
             weight={isNewPlatform ? 'bold' : 'medium'}
             color={isNewPlatform ? 'danger' : 'captionText'}
           >
-            {lowercaseFirstLetter(platform)}
+            {preventLineBreaks(lowercaseFirstLetter(platform))}
           </Text>
         )}
       </Text>

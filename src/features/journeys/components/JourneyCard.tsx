@@ -23,7 +23,7 @@ import {
   formatSpokenLegs,
   formatSpokenPeriod,
 } from '../../../i18n/formatJourney';
-import { joinSpokenParts } from '../../../i18n/formatText';
+import { preventLineBreaks, joinSpokenParts } from '../../../i18n/formatText';
 import { formatDistantDay, formatDuration } from '../../../i18n/formatTime';
 import { selectTravelOptions, useUserData } from '../../../store';
 import { createStylesHook, spacing } from '../../../theme';
@@ -85,7 +85,7 @@ export function JourneyCard({
         <Text variant="caption" color="captionText">
           {`${transfers} · `}
           <Text weight="bold" color={color}>
-            {formatDuration(minutes)}
+            {preventLineBreaks(formatDuration(minutes))}
           </Text>
         </Text>
       </CardRow>

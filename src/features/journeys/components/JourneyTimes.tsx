@@ -8,8 +8,7 @@ import type { Journey } from '../../../domain/types';
 import { getPeriodTimes } from '../../../i18n/formatJourney';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay } from '../../../i18n/formatTransit';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks } from '../../../i18n/formatText';
 
 interface JourneyTimesProps extends Pick<TextProps, 'color'> {
   journey: Journey;
@@ -47,7 +46,7 @@ export function JourneyTimes({
             weight="bold"
             color="danger"
           >
-            {NO_BREAK_SPACE + delay}
+            {preventLineBreaks(` ${delay}`)}
           </Text>
         )}
       </>

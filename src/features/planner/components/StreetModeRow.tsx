@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: '35%' },
+  texts: { flexGrow: 1, flexBasis: '35%', paddingVertical: spacing.xs },
 });

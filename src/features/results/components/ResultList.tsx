@@ -18,9 +18,11 @@ import {
 import type { Journey, JourneySearch } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme';
 import { UpdateTime } from '../../journeys';
 import { PageButton } from './PageButton';
+import { PlanNotices } from './PlanNotices';
 import { ResultListItem } from './ResultListItem';
 
 const CENTRE_VIEW_POSITION = 0.5;
@@ -38,6 +40,7 @@ export function ResultList({
 }: ResultListProps): ReactElement {
   const now = useCurrentTime();
   const paddingBottom = useBottomInset() + spacing.lg;
+  const hasLargeText = useHasLargeText();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [newJourney, setNewJourney] = useState<Journey | null>(null);
   const { loadState, paging } = plan;
@@ -70,43 +73,52 @@ export function ResultList({
     }
   }
 
+  // With large text, fixed notices would leave no room for the list.
+  const notices = <PlanNotices search={search} plan={plan} />;
+
   return (
-    <List
-      ref={listRef}
-      testID="journey-list"
-      data={rows}
-      keyExtractor={row => row.journey.id}
-      renderItem={({ item, index }) => (
-        <ResultListItem
-          {...item}
-          now={now}
-          isOffline={loadState.status === 'offline'}
-          onPress={onJourneyPress}
-        />
-      )}
-      ListHeaderComponent={
-        <PageButton
-          direction="earlier"
-          paging={paging.earlier}
-          onLoad={setNewJourney}
-        />
-      }
-      ListFooterComponent={
-        <>
-          <PageButton
-            direction="later"
-            paging={paging.later}
-            onLoad={setNewJourney}
+    <>
+      {!hasLargeText && notices}{' '}
+      <List
+        ref={listRef}
+        testID="journey-list"
+        data={rows}
+        keyExtractor={row => row.journey.id}
+        renderItem={({ item, index }) => (
+          <ResultListItem
+            {...item}
+            now={now}
+            isOffline={loadState.status === 'offline'}
+            onPress={onJourneyPress}
           />
-          <View style={[styles.updateTime, { paddingBottom }]}>
-            <UpdateTime dataState={loadState} now={now} />
-          </View>
-        </>
-      }
-      refreshing={loadState.isRefreshing}
-      onRefresh={() => retryLoad(loadState)}
-      onLoad={revealBestRow}
-    />
+        )}
+        ListHeaderComponent={
+          <>
+            {hasLargeText && notices}
+            <PageButton
+              direction="earlier"
+              paging={paging.earlier}
+              onLoad={setNewJourney}
+            />
+          </>
+        }
+        ListFooterComponent={
+          <>
+            <PageButton
+              direction="later"
+              paging={paging.later}
+              onLoad={setNewJourney}
+            />
+            <View style={[styles.updateTime, { paddingBottom }]}>
+              <UpdateTime dataState={loadState} now={now} />
+            </View>
+          </>
+        }
+        refreshing={loadState.isRefreshing}
+        onRefresh={() => retryLoad(loadState)}
+        onLoad={revealBestRow}
+      />
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Chip,
@@ -34,6 +34,9 @@ import {
 } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
 import { formatPlanTime } from '../../planner';
+
+/** In a narrower window, a long street name would not fit beside the other end. */
+const MIN_COLUMN_LAYOUT_WIDTH = 360;
 
 interface ResultsHeaderProps {
   search: JourneySearch;
@@ -64,6 +67,10 @@ export function ResultsHeader({
   // Only the name of the day depends on the current time.
   const now = useCurrentTime(HOUR_MS);
   const timeLabel = formatPlanTime(search, now, formatDayAndTime);
+  const viaLabel =
+    search.via && t('planner.via', { stopName: search.via.name });
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_COLUMN_LAYOUT_WIDTH;
 
   function renderEnd(field: JourneyEndField): ReactElement {
     return (
@@ -73,7 +80,7 @@ export function ResultsHeader({
           formatEndLabel(search[field]),
         ])}
         onPress={() => onEditEnd(field)}
-        style={[styles.end, field === 'to' && styles.destination]}
+        style={[styles.end, !isNarrow && styles[`${field}Column`]]}
       >
         <Text
           weight="semiBold"
@@ -98,7 +105,7 @@ export function ResultsHeader({
           onPress={onBack}
         />
         <View style={[styles.row, styles.route]}>
-          <View style={styles.ends}>
+          <View style={[styles.ends, isNarrow && styles.wrappingEnds]}>
             {renderEnd('from')}
             {renderEnd('to')}
           </View>
@@ -110,7 +117,11 @@ export function ResultsHeader({
           />
         </View>
       </View>
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         <Chip
           icon={Clock}
           label={timeLabel}
@@ -127,36 +138,29 @@ export function ResultsHeader({
           onPress={onToggleBike}
         />
         <Chip
-          icon={SlidersHorizontal}
-          label={t('journeys.results.options')}
-          accessibilityLabel={t('planner.options.spokenButton', {
-            count: activeOptionCount,
-          })}
+          icon={viaLabel ? Waypoints : SlidersHorizontal}
+          label={viaLabel ?? t('journeys.results.options')}
+          accessibilityLabel={joinSpokenParts([
+            t('planner.options.spokenButton', { count: activeOptionCount }),
+            viaLabel,
+          ])}
           isSelected={activeOptionCount > 0}
           onPress={onEditOptions}
         />
-        {search.via && (
-          <Chip
-            isSelected
-            icon={Waypoints}
-            label={t('planner.via', { stopName: search.via.name })}
-            onPress={onEditOptions}
-          />
-        )}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   header: {
-    paddingRight: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   route: {
     flex: 1,
+    marginRight: spacing.lg,
     paddingLeft: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.inputBackground,
@@ -164,9 +168,9 @@ const useStyles = createStylesHook(colors => ({
   ends: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: spacing.sm,
   },
+  wrappingEnds: { flexWrap: 'wrap' },
   end: {
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
@@ -175,12 +179,8 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  destination: { flexGrow: 1 },
+  fromColumn: { maxWidth: '54%' },
+  toColumn: { flex: 1 },
   endText: { flexShrink: 1 },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingLeft: spacing.lg,
-  },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -21,7 +21,6 @@ import { i18n } from '../../../i18n/i18n';
 import type { PermissionStatus } from '../../../services';
 import type { JourneyEndField } from '../../../types/navigation';
 import { JourneyCardSkeleton } from '../../journeys';
-import { PlanNotices } from '../components/PlanNotices';
 import { ResultList } from '../components/ResultList';
 
 interface ResultsScreenViewProps {
@@ -137,7 +136,6 @@ export function ResultsScreenView({
         plan.journeys.length === 0 ? createEmptyMessage(plan, timeAction) : null
       }
     >
-      <PlanNotices search={search} plan={plan} />
       <ResultList
         key={plan.id}
         search={search}
