@@ -32,14 +32,6 @@ export const nearbyScenarios: Scenario[] = [
   },
   {
     ...TAB,
-    name: 'nearbyAtNight',
-    description:
-      'After the last departures, with the first ones of the morning',
-    clockStartTime: '2027-01-09T02:30:00+01:00',
-    expectedText: /^Leidseplein, .* lopen\. .* naar /,
-  },
-  {
-    ...TAB,
     name: 'nearbyWithoutDepartures',
     description:
       'Offline without a cached response: only the favourites nearby',

@@ -10,6 +10,7 @@ import { MINUTE_MS } from '../domain/time/time';
 
 const POLLED_METHODS = [
   'getDepartures',
+  'getAreaDepartures',
   'getNearbyStops',
   'planJourney',
   'refreshJourney',

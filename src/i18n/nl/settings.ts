@@ -16,6 +16,7 @@ export const settings = {
   data: {
     title: 'Gegevens',
     clearRecentStops: 'Recente haltes wissen',
+    clearRecentStopsText: 'Ook opgeslagen vertrektijden en Dichtbij',
     recentStopsCleared: 'Recente haltes gewist',
     clearRecentSearches: 'Zoekgeschiedenis wissen',
     recentSearchesCleared: 'Zoekgeschiedenis gewist',

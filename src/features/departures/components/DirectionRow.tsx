@@ -1,6 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   LINE_BADGE_SIZE,
   LineBadge,
@@ -12,7 +17,7 @@ import { spacing } from '../../../theme';
 import type { DirectionRowModel } from '../directionRowModel';
 
 // In dp at font scale 1.
-const LETTER_WIDTH = 8;
+const LETTER_WIDTH = 7.5;
 const REACHABLE_TIME_WIDTH = 36;
 const LATER_TIMES_WIDTH = 64;
 
@@ -45,10 +50,7 @@ function DirectionTimes({
       <Text
         variant="caption"
         color="captionText"
-        style={[
-          styles.laterTimes,
-          earlierText === '' && { minWidth: laterWidth },
-        ]}
+        style={[styles.laterTimes, { minWidth: laterWidth }]}
       >
         {laterText}
       </Text>
@@ -63,9 +65,11 @@ export const DirectionRow = memo(
     const { fontScale } = useWindowDimensions();
     const hasLargeText = useHasLargeText();
     const { destination, delayText, tags, isCancelled, isScheduleOnly } = row;
+    // A no-break space keeps the delay with the last word.
+    const delaySuffix = delayText ? `\u00a0${delayText}` : '';
     // The times move to the next line before a word of the destination has to break.
     const letterCount = Math.max(
-      ...destination.split(/[ -]/).map(word => word.length),
+      ...(destination + delaySuffix).split(' ').map(word => word.length),
     );
 
     return (
@@ -82,10 +86,10 @@ export const DirectionRow = memo(
                 { flexBasis: letterCount * LETTER_WIDTH * fontScale },
               ]}
             >
-              {destination}
+              <NativeText>{destination}</NativeText>
               {delayText && (
                 <Text variant="caption" weight="bold" color="danger">
-                  {` ${delayText}`}
+                  {delaySuffix}
                 </Text>
               )}
             </Text>
@@ -144,7 +148,7 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
   },
   earlierTimes: { marginRight: 6 },
-  liveMark: { alignSelf: 'flex-start', marginHorizontal: 1 },
+  liveMark: { alignSelf: 'flex-start', marginLeft: 1, marginRight: 3 },
   laterTimes: { textAlign: 'right' },
   details: {
     flexDirection: 'row',

@@ -25,13 +25,13 @@ test('"Nog … richtingen" shows the other directions of the stop', async () => 
 
 test("the traveller's own line comes first", async () => {
   const lineFilter = [
-    { mode: 'bus', line: '397', destination: 'Schiphol Airport' },
+    { mode: 'bus', line: '397', destination: 'Elandsgracht' },
   ];
   await renderNearby({
     userData: { favourites: [createFavourite({ lineFilter })] },
   });
 
-  expect(getRowLabels()[0]).toMatch(/lopen\. Bus 397 naar Schiphol Airport/);
+  expect(getRowLabels()[0]).toMatch(/lopen\. Bus 397 naar Elandsgracht/);
 });
 
 test.each([

@@ -18,6 +18,7 @@ import { MODE_COLORS, spacing } from '../../../theme';
 const CAMERA_STOP_COUNT = 3;
 /** One name above its pin and one below, so that they cannot overlap. */
 const NAMED_STOP_COUNT = 2;
+const LABEL_MARGIN = spacing.md;
 
 interface NearbyMapProps {
   position: Coordinates;
@@ -86,7 +87,7 @@ export const NearbyMap = memo(function NearbyMap({
         deviceMarker,
         ...stops.map(stop => createStopMarker(stop, namedStops)),
       ]}
-      padding={{ top: 0, bottom: bottomPadding }}
+      padding={{ top: 0, bottom: bottomPadding + LABEL_MARGIN }}
       onMarkerPress={openMarker}
     >
       <IconButton

@@ -11,7 +11,6 @@ import {
 } from '../../../components/ui';
 
 export interface DataSectionProps {
-  hasRecentStops: boolean;
   hasRecentSearches: boolean;
   onClearRecentStops: () => void;
   onClearRecentSearches: () => void;
@@ -19,7 +18,6 @@ export interface DataSectionProps {
 }
 
 export function DataSection({
-  hasRecentStops,
   hasRecentSearches,
   onClearRecentStops,
   onClearRecentSearches,
@@ -34,8 +32,7 @@ export function DataSection({
         <ListRow
           leading={<IconTile icon={RotateCcwClock} />}
           title={t('settings.data.clearRecentStops')}
-          subtitle={hasRecentStops ? undefined : emptyText}
-          disabled={!hasRecentStops}
+          subtitle={t('settings.data.clearRecentStopsText')}
           onPress={onClearRecentStops}
         />
         <ListRow

@@ -17,7 +17,6 @@ export function SettingsScreen({
   const clearStopHistory = useClearRecentStops();
   const widgetFavourites = useWidgetFavourites();
   const places = useUserData(state => state.places);
-  const hasRecentStops = useUserData(state => state.recentStops.length > 0);
   const hasRecentSearches = useUserData(
     state => state.recentLocations.length > 0 || state.recentPlans.length > 0,
   );
@@ -45,7 +44,6 @@ export function SettingsScreen({
         places={places}
         widgetFavourites={widgetFavourites}
         version={appInfo.version}
-        hasRecentStops={hasRecentStops}
         hasRecentSearches={hasRecentSearches}
         onOpenPlace={slot => navigation.navigate('Places', { slot })}
         onClearRecentStops={clearRecentStops}
