@@ -79,7 +79,12 @@ const EXPECTATIONS = {
   'weekend-works-include-monday': {
     before: expectTexts(/za 16 en zo 17 jan/i),
   },
-  'works-phases-without-dates': { after: expectTexts(/12.* t\/m .*jan/) },
+  'works-phases-without-dates': {
+    after: expectTexts(
+      /12 jan 04:00 tot za 16 jan/,
+      /16 jan 04:00 tot zo 24 jan/,
+    ),
+  },
 };
 
 let server;

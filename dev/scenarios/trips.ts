@@ -42,6 +42,12 @@ export function cancelStops(
 
 export const OPEN_RIJKSMUSEUM: ScenarioStep = { press: /^Rijksmuseum,/ };
 export const FOLLOW_TRIP: ScenarioStep = { press: /^Volg deze rit tot/ };
+export const OPEN_LEG_MAP: ScenarioStep[] = [
+  OPEN_TRAM_2,
+  OPEN_RIJKSMUSEUM,
+  FOLLOW_TRIP,
+  { press: 'richting Nieuw Sloten' },
+];
 
 const UTRECHT_LINK = createStopLink(getSampleStop('utrecht-centraal'));
 const TRAM_2_TRIP = { link: LEIDSEPLEIN_LINK, steps: [OPEN_TRAM_2] };
@@ -205,11 +211,19 @@ export const tripsScenarios: Scenario[] = [
   {
     ...TRAM_2_MAP,
     name: 'vehicleMapWithoutKey',
-    description: 'A build without a Maps key',
+    description: 'A leg in a build without a Maps key',
+    steps: OPEN_LEG_MAP,
     configure: services => {
       services.MapView = null;
     },
     expectedText: /^Laatst bijgewerkt/,
+  },
+  {
+    ...TRAM_2_MAP,
+    name: 'vehicleMapShortened',
+    description: 'A trip that ends before the stop of the traveller',
+    configure: overrideTrips(trip => cancelStops(trip, index => index > 4)),
+    expectedText: 'Positie van Tram 2',
   },
   {
     ...TRAM_2_MAP,

@@ -20,19 +20,19 @@ interface HeaderTitleProps {
 function HeaderTitle({
   title,
   subtitle,
-  rightButtonCount = 1,
+  rightButtonCount = 0,
 }: HeaderTitleProps): ReactElement {
   // The native header does not limit the width of a custom title.
   const maxWidth =
     useWindowDimensions().width -
     2 * SIDE_BUTTON_WIDTH -
-    (rightButtonCount - 1) * sizes.touchTarget;
+    Math.max(0, rightButtonCount - 1) * sizes.touchTarget;
   const fitsOneLine = (variant: 'rowTitle' | 'label'): boolean =>
     title.length * typography[variant].fontSize * CHARACTER_WIDTH_RATIO <=
     maxWidth;
-  // Beside two buttons a long title gets smaller, and then takes the subtitle's line.
-  const isWrapped = rightButtonCount > 1 && !fitsOneLine('label');
-  const isSmall = rightButtonCount > 1 && !fitsOneLine('rowTitle');
+  // A long title gets smaller, and beside buttons then takes the subtitle's line.
+  const isWrapped = rightButtonCount > 0 && !fitsOneLine('label');
+  const isSmall = !fitsOneLine('rowTitle');
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,

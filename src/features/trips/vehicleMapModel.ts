@@ -48,6 +48,26 @@ export function getCameraCoordinates(
   return [vehicle, ...framedStops.map(({ stop }) => stop.coordinates)];
 }
 
+/** Splits the route at the vehicle and at the last served stop. */
+function splitRoute(
+  { coordinates, stops }: TripRoute,
+  vehicle: Coordinates | null,
+  vehicleProgress: number,
+): Record<'passed' | 'ahead' | 'cancelled', Coordinates[]> {
+  const terminus = stops.filter(({ stop }) => !stop.cancelled).at(-1);
+  const endIndex =
+    terminus === stops.at(-1)
+      ? coordinates.length
+      : Math.round(terminus?.progress ?? 0);
+  const startIndex = vehicle ? Math.floor(vehicleProgress) + 1 : 0;
+  const vehiclePoints = vehicle ? [vehicle] : [];
+  return {
+    passed: [...coordinates.slice(0, startIndex), ...vehiclePoints],
+    ahead: [...vehiclePoints, ...coordinates.slice(startIndex, endIndex + 1)],
+    cancelled: coordinates.slice(endIndex),
+  };
+}
+
 /** Returns the route, its stops and the vehicle; what the vehicle has passed is grey. */
 export function createMapOverlays({
   trip,
@@ -76,27 +96,22 @@ export function createMapOverlays({
       },
     }),
   );
+  const sections = splitRoute(route, vehicle, vehicleProgress);
+  const polylines = [
+    { id: 'passed', coordinates: sections.passed, color: passedColor },
+    {
+      id: 'cancelled',
+      coordinates: sections.cancelled,
+      color: passedColor,
+      isDotted: true,
+    },
+    { id: 'ahead', coordinates: sections.ahead, color },
+  ].filter(polyline => polyline.coordinates.length > 1);
   if (vehicle === null) {
-    return {
-      polylines: [{ id: 'ahead', coordinates: route.coordinates, color }],
-      markers: stopMarkers,
-    };
+    return { polylines, markers: stopMarkers };
   }
-
-  const splitIndex = Math.floor(vehicleProgress) + 1;
   return {
-    polylines: [
-      {
-        id: 'passed',
-        coordinates: [...route.coordinates.slice(0, splitIndex), vehicle],
-        color: passedColor,
-      },
-      {
-        id: 'ahead',
-        coordinates: [vehicle, ...route.coordinates.slice(splitIndex)],
-        color,
-      },
-    ],
+    polylines,
     markers: [
       ...stopMarkers,
       {

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import {
+  cancelStops,
   LEIDSEPLEIN_LINK,
+  OPEN_LEG_MAP,
   OPEN_TRAM_2,
   OPEN_VEHICLE_MAP,
   overrideTrips,
@@ -97,13 +99,32 @@ test('the recenter button resumes following after a gesture', async () => {
   expect(getMapProps().camera.key).not.toBe(camera.key);
 });
 
-test('a build without a map has no recenter button', async () => {
+test('a build without a map has no map button on a trip', async () => {
   const { runSteps } = await renderApp({
     link: LEIDSEPLEIN_LINK,
     overrideServices: () => ({ MapView: null }),
   });
-  await runSteps([...OPEN_VEHICLE_MAP, { waitFor: AGE_LABEL }]);
+  await runSteps([OPEN_TRAM_2, { waitFor: 'Jouw halte' }]);
+  expect(screen.queryByLabelText('Volg op de kaart')).toBeNull();
+});
+
+test('a build without a map has no recenter button for a leg', async () => {
+  const { runSteps } = await renderApp({
+    link: LEIDSEPLEIN_LINK,
+    overrideServices: () => ({ MapView: null }),
+  });
+  await runSteps([...OPEN_LEG_MAP, { waitFor: AGE_LABEL }]);
   expect(screen.queryByLabelText('Kaart centreren')).toBeNull();
+});
+
+test('the route of a shortened trip is coloured up to its last served stop', async () => {
+  const { getMapProps } = await openVehicleMap(
+    overrideTrips(trip => cancelStops(trip, index => index > 8)),
+  );
+  const { polylines, markers } = getMapProps();
+  expect(polylines.find(({ id }) => id === 'ahead').coordinates.at(-1)).toEqual(
+    markers[8].coordinates,
+  );
 });
 
 test('Back from the map of a second trip leads to the second trip', async () => {

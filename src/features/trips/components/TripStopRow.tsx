@@ -1,6 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import {
   PlatformTag,
   TimelineRow,
@@ -12,6 +17,7 @@ import {
   getVisibleStrokeColor,
   sizes,
   spacing,
+  typography,
   useTheme,
 } from '../../../theme';
 import {
@@ -19,6 +25,9 @@ import {
   formatStopRole,
   type TripStopModel,
 } from '../tripStopModel';
+
+/** An upper bound for the average width of a character of a stop name. */
+const CHARACTER_WIDTH = 0.62 * typography.rowTitle.fontSize;
 
 interface TripStopRowProps extends TripStopModel {
   onPress: (stopIndex: number) => void;
@@ -32,6 +41,11 @@ export const TripStopRow = memo(function TripStopRow({
 }: TripStopRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // The name wraps beside its tag, unless its longest word needs the whole line.
+  const longestWordLength = Math.max(
+    ...stop.name.split(' ').map(word => word.length),
+  );
   const isCancelled = stop.cancellationText !== null;
   const nameColor = stop.isPassed || isCancelled ? 'captionText' : 'text';
   const roleLabel = formatStopRole(stop);
@@ -58,12 +72,14 @@ export const TripStopRow = memo(function TripStopRow({
     >
       <TimelineRow
         time={
-          <TimelineTime
-            plannedTime={stop.plannedTime}
-            expectedTime={stop.expectedTime}
-            isCancelled={isCancelled}
-            isPassed={stop.isPassed}
-          />
+          <View style={styles.time}>
+            <TimelineTime
+              plannedTime={stop.plannedTime}
+              expectedTime={stop.expectedTime}
+              isCancelled={isCancelled}
+              isPassed={stop.isPassed}
+            />
+          </View>
         }
         node={getStroke(stop.isNodeActive)}
         strokeAbove={
@@ -80,7 +96,10 @@ export const TripStopRow = memo(function TripStopRow({
             weight={stop.isSelected || stop.isOpen ? 'bold' : 'medium'}
             color={stop.isOpen ? 'primaryText' : nameColor}
             isStruckThrough={isCancelled}
-            style={styles.name}
+            style={[
+              styles.name,
+              { flexBasis: longestWordLength * CHARACTER_WIDTH * fontScale },
+            ]}
           >
             {stop.name}
           </Text>
@@ -122,6 +141,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  title: { justifyContent: 'space-between', marginBottom: 2 },
-  name: { flexShrink: 1 },
+  title: { marginBottom: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  // The expected time under a planned time extends into the row's padding.
+  time: { marginBottom: -spacing.sm },
 });

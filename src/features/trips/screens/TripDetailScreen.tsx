@@ -18,8 +18,9 @@ import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { usePlanShortcut } from '../../planner';
 import { useSaveJourney } from '../../saved';
+import { PendingTripView } from '../components/PendingTripView';
 import { useTripNavigation } from '../hooks/useTripNavigation';
-import { PendingTripView, TripDetailScreenView } from './TripDetailScreen.view';
+import { TripDetailScreenView } from './TripDetailScreen.view';
 
 export function TripDetailScreen(
   props: ScreenProps<'TripDetail'>,

@@ -4,15 +4,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DataAgeBanner, ProviderContent } from '../../../components/states';
-import { TimelineRow } from '../../../components/transit';
-import {
-  Button,
-  IconButton,
-  ScreenHeader,
-  Skeleton,
-  SkeletonBlock,
-} from '../../../components/ui';
+import { DataAgeBanner } from '../../../components/states';
+import { useIsMapAvailable } from '../../../components/transit';
+import { Button, IconButton, ScreenHeader } from '../../../components/ui';
 import {
   createTripDeparture,
   findSelectedStop,
@@ -35,7 +29,7 @@ import {
   formatLineHeading,
 } from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
-import { createStylesHook, spacing, useTheme } from '../../../theme';
+import { createStylesHook, spacing } from '../../../theme';
 import { TripAlerts } from '../components/TripAlerts';
 import { TripStopList } from '../components/TripStopList';
 import {
@@ -75,38 +69,6 @@ function formatSubtitle(trip: Trip, loadState: LoadState): string {
   );
 }
 
-function TripSkeleton(): ReactElement {
-  const stroke = { color: useTheme().colors.border };
-  return (
-    <Skeleton repeatCount={14}>
-      <TimelineRow
-        time={<SkeletonBlock width={44} height={20} />}
-        node={stroke}
-        strokeAbove={stroke}
-        strokeBelow={stroke}
-        verticalPadding={spacing.lg}
-      >
-        <SkeletonBlock width="60%" height={20} />
-      </TimelineRow>
-    </Skeleton>
-  );
-}
-
-/** The screen while the trip is loading or has failed to load. */
-export function PendingTripView({
-  loadState,
-}: {
-  loadState: LoadState;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={useStyles().screen}>
-      <ScreenHeader title={t('trips.title')} />
-      <ProviderContent loadState={loadState} skeleton={<TripSkeleton />} />
-    </View>
-  );
-}
-
 export function TripDetailScreenView({
   trip,
   selection,
@@ -125,13 +87,18 @@ export function TripDetailScreenView({
   const [sheetHeight, setSheetHeight] = useState(0);
   const stops = createTripStopModels(trip, selection, now, openStop);
   const { continuation } = trip;
-  const hasMapButton = trip.mode !== 'train' && !trip.cancelled && !openStop;
+  const hasMapButton =
+    useIsMapAvailable() &&
+    trip.mode !== 'train' &&
+    !trip.cancelled &&
+    !openStop;
 
   return (
     <View style={styles.screen}>
       <ScreenHeader
         title={formatTitle(trip, selection)}
         subtitle={formatSubtitle(trip, loadState)}
+        rightButtonCount={1}
         rightButton={
           onSharePress ? (
             <IconButton
