@@ -20,7 +20,11 @@ import type {
 import { formatTimeUntil, getArrivalPlatformFields } from './formatJourney';
 import { createStatusTag, type StatusTag } from './formatJourneyStatus';
 import { formatLegEndName, formatStreetLegParts } from './formatLeg';
-import { joinCaptionParts, lowercaseFirstLetter } from './formatText';
+import {
+  joinCaptionParts,
+  lowercaseFirstLetter,
+  preventLineBreaks,
+} from './formatText';
 import { formatClockTime, formatDuration } from './formatTime';
 import {
   formatConditions,
@@ -44,8 +48,6 @@ export interface GuidanceText {
   platform?: PlatformFields;
   caption: string;
 }
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The statuses of its leg that each kind of step shows, most serious first. */
 const STATUS_KINDS_BY_STEP_KIND: Record<
@@ -97,10 +99,7 @@ export function describeStep({ kind, leg }: JourneyStep): StepText {
 }
 
 function formatLowercasePlatform(fields: PlatformFields): string {
-  return lowercaseFirstLetter(formatPlatform(fields) ?? '').replaceAll(
-    ' ',
-    NO_BREAK_SPACE,
-  );
+  return preventLineBreaks(lowercaseFirstLetter(formatPlatform(fields) ?? ''));
 }
 
 /** "Instappen over 4 min · spoor 5" */

@@ -9,16 +9,13 @@ import {
   type JourneyStatus,
 } from '../domain/journeys/journeyStatus';
 import { isStreetLeg } from '../domain/journeys/leg';
-import {
-  calculateDelayMinutes,
-  getDisplayedTime,
-  getEffectiveTime,
-} from '../domain/time/time';
-import type { Journey, Leg, StreetLeg, TransitLeg } from '../domain/types';
+import { calculateDelayMinutes, getDisplayedTime } from '../domain/time/time';
+import type { Journey, StreetLeg, TransitLeg } from '../domain/types';
 import {
   formatEndName,
   formatJourneyTransfers,
   getArrivalPlatformFields,
+  getPeriodTimes,
 } from './formatJourney';
 import {
   formatLegEndName,
@@ -35,16 +32,11 @@ import {
 import { formatConditions, formatDelay, formatPlatform } from './formatTransit';
 import { i18n } from './i18n';
 
-/** "10:00 +4" for a vehicle; the expected time for a street leg. */
-function formatLegTime(leg: Leg, event: 'dep' | 'arr'): string {
-  const plannedTime = leg[`${event}Planned`];
-  const expectedTime = leg[`${event}Expected`];
-  if (isStreetLeg(leg)) {
-    return formatClockTime(getEffectiveTime(plannedTime, expectedTime));
-  }
+/** "10:00 +4" */
+function formatTime(plannedTime: string, expectedTime: string | null): string {
   const time = formatClockTime(getDisplayedTime(plannedTime, expectedTime));
   const delay = formatDelay(calculateDelayMinutes(plannedTime, expectedTime));
-  return delay && !leg.cancelled ? `${time} ${delay}` : time;
+  return delay ? `${time} ${delay}` : time;
 }
 
 /** The reader knows neither the sender's position nor the sender's places. */
@@ -77,13 +69,13 @@ function formatTransitLeg(leg: TransitLeg, statuses: JourneyStatus[]): string {
       ...formatConditions(leg).map(({ text }) => text),
     ],
     [
-      `${formatLegTime(leg, 'dep')} ${leg.fromName}`,
+      `${formatTime(leg.depPlanned, leg.depExpected)} ${leg.fromName}`,
       hasStatus('boardingSkipped')
         ? i18n.t('transit.skipped')
         : formatPlatform(leg),
     ],
     [
-      `${formatLegTime(leg, 'arr')} ${leg.toName}`,
+      `${formatTime(leg.arrPlanned, leg.arrExpected)} ${leg.toName}`,
       hasStatus('alightingSkipped')
         ? i18n.t('transit.skipped')
         : formatPlatform(getArrivalPlatformFields(leg)),
@@ -95,6 +87,7 @@ function formatTransitLeg(leg: TransitLeg, statuses: JourneyStatus[]): string {
 /** The text names the date, since the recipient can read it on another day. */
 export function formatShareText(journey: Journey): string {
   const { departure, legs } = journey;
+  const period = getPeriodTimes(journey);
   const statuses = listJourneyStatuses(legs).filter(isBlockingStatus);
   const summaryLines = [
     i18n.t('journeyDetail.shareText.heading', {
@@ -103,7 +96,7 @@ export function formatShareText(journey: Journey): string {
     }),
     joinCaptionParts([
       formatDate(Date.parse(departure)),
-      `${formatLegTime(legs[0], 'dep')} – ${formatLegTime(legs[legs.length - 1], 'arr')}`,
+      `${formatTime(...period.departure)} – ${formatTime(...period.arrival)}`,
       formatDuration(calculateJourneyMinutes(journey)),
       formatJourneyTransfers(journey),
     ]),

@@ -18,3 +18,8 @@ export function joinSpokenParts(parts: OptionalText[]): string {
 export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00A0');
 }
+
+/** Keeps each number of a longer text on the line of the word after it. */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/\d( min)? [a-z]/g, preventLineBreaks);
+}

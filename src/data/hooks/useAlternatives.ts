@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { removeDuplicates } from '../../domain/collections';
 import {
+  getJourneyArrivalTime,
   getJourneyDepartureTime,
   getTransitKey,
 } from '../../domain/journeys/journey';
@@ -27,6 +28,8 @@ import { useProviderQueries } from './useProviderQuery';
 
 /** Every page is polled, and plan requests are limited. */
 const MAX_PAGE_COUNT = 3;
+/** With several points, a full page of the first would push the others out of view. */
+const SHARED_PAGE_SIZE = 2;
 
 export interface AlternativeGroup {
   point: RecoveryPoint;
@@ -45,6 +48,17 @@ export interface AlternativesState {
   loadLater: (() => void) | null;
   /** Plans again without restricting options; null when none applies. */
   ignoreOptions: (() => void) | null;
+}
+
+function selectEarliestArrivals(
+  journeys: Journey[],
+  maxCount: number,
+): Journey[] {
+  const earliestFirst = [...journeys].sort(
+    (first, second) =>
+      getJourneyArrivalTime(first) - getJourneyArrivalTime(second),
+  );
+  return sortJourneys(earliestFirst.slice(0, maxCount));
 }
 
 /** `listPoints` receives the trip of a boarded vehicle that skips the traveller's stop. */
@@ -82,6 +96,8 @@ export function useAlternatives(
     results.flatMap(({ value = [] }) => value),
   );
 
+  const maxCount =
+    points.length > 1 ? SHARED_PAGE_SIZE * pageTimes.length : Infinity;
   const groups = points.map(point => {
     const alternatives = liveResults
       .filter((_, index) => resultPoints[index] === point)
@@ -97,7 +113,10 @@ export function useAlternatives(
       );
     return {
       point,
-      alternatives: sortJourneys(removeDuplicates(alternatives, getTransitKey)),
+      alternatives: selectEarliestArrivals(
+        removeDuplicates(alternatives, getTransitKey),
+        maxCount,
+      ),
     };
   });
 

@@ -1,18 +1,21 @@
 import { getEffectiveTime } from '../time/time';
 import { findSelectedStop } from '../trips/trip';
-import type { Coordinates, TransitLeg, Trip, TripStop } from '../types';
+import {
+  hasCoordinates,
+  sliceTripGeometry,
+  type LocatedTripStop,
+} from '../trips/tripRoute';
+import type { EncodedPolyline, TransitLeg, Trip, TripStop } from '../types';
 
-type AlightingStop = TripStop & { coordinates: Coordinates };
-
-function isAlightingStop(stop: TripStop): stop is AlightingStop {
-  return !stop.cancelled && stop.canAlight && stop.coordinates !== null;
+function isAlightingStop(stop: TripStop): stop is LocatedTripStop {
+  return !stop.cancelled && stop.canAlight && hasCoordinates(stop);
 }
 
 /** Ends `leg` at `stop`, one of the `stops` after its boarding stop. */
 function changeLastStop(
   leg: TransitLeg,
   stops: TripStop[],
-  stop: AlightingStop,
+  stop: LocatedTripStop,
 ): TransitLeg {
   return {
     ...leg,
@@ -23,7 +26,6 @@ function changeLastStop(
     arrivalPlatform: stop.platform,
     plannedArrivalPlatform: stop.plannedPlatform,
     stops: stops.slice(0, stops.indexOf(stop)),
-    geometry: null,
     isToSkipped: false,
     itineraryId: null,
   };
@@ -39,6 +41,18 @@ function listLaterStops(leg: TransitLeg, trip: Trip): TripStop[] {
   return lastStop ? trip.stops.slice(trip.stops.indexOf(lastStop)) : [];
 }
 
+function sliceLegGeometry(trip: Trip, leg: TransitLeg): EncodedPolyline | null {
+  const from = findSelectedStop(trip, {
+    stopId: leg.from.stopId,
+    plannedTime: leg.depPlanned,
+    direction: 'departures',
+  });
+  const [to] = listLaterStops(leg, trip);
+  return from && to && hasCoordinates(from) && hasCoordinates(to)
+    ? sliceTripGeometry(trip, from, to)
+    : null;
+}
+
 /**
  * Returns the ways in which a traveller on board can end `leg`: at the next stop or
  * as planned, or else on either side of a skipped stop. `trip` has the stops beyond it.
@@ -49,13 +63,19 @@ export function listAlightingOptions(
   now: number,
 ): TransitLeg[] {
   const laterStops = trip ? listLaterStops(leg, trip) : [];
-  const createOption = (stop: AlightingStop): TransitLeg =>
-    changeLastStop(leg, [...leg.stops, ...laterStops], stop);
   const stopsBefore = leg.stops.filter(isAlightingStop);
   const stopsAhead = stopsBefore.filter(
     stop => getEffectiveTime(stop.time, stop.expectedTime) > now,
   );
   const stopsBeyond = laterStops.slice(1).filter(isAlightingStop);
+
+  function createOption(stop: LocatedTripStop): TransitLeg {
+    const option = changeLastStop(leg, [...leg.stops, ...laterStops], stop);
+    return {
+      ...option,
+      geometry: trip ? sliceLegGeometry(trip, option) : null,
+    };
+  }
 
   if (!leg.isToSkipped) {
     return [...stopsAhead.slice(0, 1).map(createOption), leg];

@@ -14,7 +14,7 @@ import {
   formatGuidanceTitle,
   listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
-import { joinSpokenParts } from '../../../i18n/formatText';
+import { bindNumbersToUnits, joinSpokenParts } from '../../../i18n/formatText';
 import {
   formatSpokenCountdown,
   getCountdownMinutes,
@@ -70,7 +70,7 @@ export function InstructionBanner({
       <View style={hasLargeText ? styles.stack : styles.columns}>
         <View style={!hasLargeText && styles.texts}>
           <Text variant="title" color="onPrimary">
-            {title}
+            {bindNumbersToUnits(title)}
           </Text>
           <Text weight="medium" color="onPrimary">
             {caption}

@@ -7,7 +7,11 @@ import { Button, Text } from '../../../components/ui';
 import { calculateJourneyMinutes } from '../../../domain/journeys/journey';
 import type { Journey } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
+import {
+  bindNumbersToUnits,
+  joinCaptionParts,
+  joinSpokenParts,
+} from '../../../i18n/formatText';
 import { formatDuration } from '../../../i18n/formatTime';
 import { createStylesHook, spacing } from '../../../theme';
 import {
@@ -59,7 +63,7 @@ export function JourneySummary({
       >
         <JourneyTimes journey={journey} isCancelled={isCancelled} />
         <Text variant="caption" color="captionText">
-          {joinCaptionParts(captionParts)}
+          {bindNumbersToUnits(joinCaptionParts(captionParts))}
         </Text>
       </View>
       <Button

@@ -13,7 +13,11 @@ import {
   formatStreetLegParts,
   formatTransfer,
 } from '../../../../i18n/formatLeg';
-import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
+import {
+  bindNumbersToUnits,
+  joinCaptionParts,
+  joinSpokenParts,
+} from '../../../../i18n/formatText';
 import { formatDistance } from '../../../../i18n/formatTransit';
 import { i18n } from '../../../../i18n/i18n';
 import { sizes, spacing, useTheme } from '../../../../theme';
@@ -72,6 +76,7 @@ export function ConnectionRow({
       )
     : null;
   const firstLinePartCount = transfer && transfer.risk !== 'missed' ? 1 : 2;
+  const firstLine = joinCaptionParts(captionParts.slice(0, firstLinePartCount));
   const details = joinCaptionParts([
     ...captionParts.slice(firstLinePartCount),
     streets,
@@ -97,7 +102,7 @@ export function ConnectionRow({
           />
           <View style={styles.texts}>
             <Text variant="caption" color="secondaryText">
-              {joinCaptionParts(captionParts.slice(0, firstLinePartCount))}
+              {bindNumbersToUnits(firstLine)}
             </Text>
             {details !== '' && (
               <Text variant="caption" weight="regular" color="captionText">
