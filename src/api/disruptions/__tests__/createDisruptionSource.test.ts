@@ -22,6 +22,9 @@ test.each([
 });
 
 test('the API key is sent to the disruptions address only', async () => {
+  for (const endpoint of ['disruptions', 'trip', 'vehiclePositions']) {
+    context.serveBody(endpoint, '', 404);
+  }
   const provider = createProvider();
   await Promise.allSettled([
     provider.getDisruptions('active'),

@@ -92,7 +92,7 @@ test('the detail says where the replacement buses leave from', async () => {
   const { runSteps } = await renderApp({ link });
   await runSteps([{ press: /^Storing, Zwolle/ }]);
   expect(
-    screen.getByLabelText('Meppel, Vanaf het busstation'),
+    await screen.findByLabelText('Meppel, Vanaf het busstation'),
   ).toBeOnTheScreen();
 });
 
@@ -101,7 +101,7 @@ test('the detail gives each phase its own dates and section', async () => {
     link,
     configure: serveWireEntries(PHASED_WORKS),
   });
-  await runSteps([{ press: /Zwolle – Groningen/ }]);
+  await runSteps([{ press: /Zwolle – Groningen/ }, { waitFor: 'Sluiten' }]);
   expect(
     screen
       .getAllByText(/ 04:00 tot |rijden er bussen/)

@@ -43,7 +43,12 @@ export const DisruptionRow = memo(function DisruptionRow({
         <IconTile {...getDisruptionAppearance(disruption, now)} />
       )}
       <View style={styles.texts}>
-        <Text variant="rowTitle">{heading}</Text>
+        <View style={styles.heading}>
+          <Text variant="rowTitle" style={styles.headingText}>
+            {heading}
+          </Text>
+          <Icon icon={ChevronRight} color="captionText" />
+        </View>
         {summary && <Text color="secondaryText">{summary}</Text>}
         {locationText && (
           <Text variant="caption" color="captionText">
@@ -59,7 +64,6 @@ export const DisruptionRow = memo(function DisruptionRow({
           </View>
         )}
       </View>
-      <Icon icon={ChevronRight} color="captionText" />
     </Touchable>
   );
 });
@@ -72,5 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md + 2,
   },
   texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', gap: spacing.xs },
+  headingText: { flex: 1 },
   relevance: { flexDirection: 'row', marginTop: spacing.xs },
 });
