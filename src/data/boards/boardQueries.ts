@@ -23,15 +23,14 @@ import {
   createFirstPageRequest,
   createNextPageRequest,
   createRefreshRequest,
-  createTrainCallsRequest,
   type BoardRequestFactory,
 } from './boardRequests';
+import { createTrainCallsRequest } from './trainCallsRequest';
 
 const REQUEST_GROUP = 'boardRequest';
 const LINES_GROUP = 'stopLines';
 
 const LATER_ROWS_REFRESH_INTERVAL_MS = MINUTE_MS;
-const TRAIN_CALLS_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_CONSECUTIVE_PAGE_COUNT = 4;
 /** What a favourite can show offline. */
 const FAVOURITE_PERIOD_MS = HOUR_MS;
@@ -149,8 +148,7 @@ export function createTrainCallsQuery(
       await requestRows(dataLayer, selection, createTrainCallsRequest);
       return null;
     },
-    refreshIntervalMs: TRAIN_CALLS_REFRESH_INTERVAL_MS,
-    isPolled: true,
+    refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
   };
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { BoardSelection } from '../../domain/boards/boardSelection';
 import { findFavourite } from '../../domain/boards/favourites';
+import { isMissingCalls } from '../../domain/boards/laterCalls';
 import { isCompleteStop } from '../../domain/boards/stopBoard';
 import { restoreStop } from '../../domain/places/stop';
 import { HOUR_MS } from '../../domain/time/time';
@@ -47,11 +48,13 @@ export function useStopBoard(selection: BoardSelection): StopBoard {
     isEnabled: details !== undefined,
   });
   useProviderQuery({
-    ...createTrainCallsQuery(dataLayer, boardSelection),
+    ...createTrainCallsQuery(dataLayer, { ...boardSelection, periodMs: 0 }),
+    isPolled: true,
     isEnabled:
-      selection.direction === 'departures' &&
       !selection.mode &&
-      board.rows.some(({ departure }) => departure.mode === 'train'),
+      board.rows
+        .slice(0, selection.rowCount)
+        .some(({ departure }) => isMissingCalls(departure)),
   });
 
   const { id } = dataLayer.stopIdRepair.applyCurrentId(reference);
