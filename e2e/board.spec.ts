@@ -12,7 +12,9 @@ for (const [rowPosition, distance] of [
   ['in', 30],
   ['above', 300],
 ] as const) {
-  test(`a scrolled board stays in position when a row ${rowPosition} the viewport departs`, async ({ page }) => {
+  test(`a scrolled board stays in position when a row ${rowPosition} the viewport departs`, async ({
+    page,
+  }) => {
     await page.clock.install();
     await openPreview(page, { scenario: 'board' });
     await scrollBoard(page, distance);
@@ -26,11 +28,15 @@ for (const [rowPosition, distance] of [
   });
 }
 
-test('the close button of a long line picker stays in view', async ({ page }) => {
+test('the close button of a long line picker stays in view', async ({
+  page,
+}) => {
   await openPreview(page, { scenario: 'boardLineFilter' });
 
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
 
-  await expect(page.getByLabel('Alle lijnen', { exact: true })).not.toBeInViewport();
+  await expect(
+    page.getByLabel('Alle lijnen', { exact: true }),
+  ).not.toBeInViewport();
   await expect(page.getByLabel('Sluiten', { exact: true })).toBeInViewport();
 });

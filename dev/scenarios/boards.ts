@@ -124,7 +124,7 @@ export const boardScenarios: Scenario[] = [
     ...STATION,
     name: 'boardStation',
     description: 'A station with its buses and trams in one list',
-    expectedText: /^via /,
+    expectedText: /^via\s/,
   },
   {
     ...STATION,
@@ -140,7 +140,7 @@ export const boardScenarios: Scenario[] = [
       },
     }),
     steps: [{ press: 'Trein' }],
-    expectedText: /^via /,
+    expectedText: /^via\s/,
   },
   {
     ...STATION,

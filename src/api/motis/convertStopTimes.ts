@@ -1,3 +1,4 @@
+import { isNoticeAboutLine } from '../../domain/boards/lineNotices';
 import { calculateDelayMinutes } from '../../domain/time/time';
 import type { Destination } from '../../domain/trips/destination';
 import type { BoardDirection, Departure, LaterCall } from '../../domain/types';
@@ -65,6 +66,7 @@ function convertStopTime(
     stopTime.realTime && reportedTime && !cancelled ? reportedTime : null;
   const { name, town } = splitStopName(place.name);
   const time = Date.parse(plannedTime);
+  const line = convertLine(stopTime);
   return {
     stopId: place.parentId || place.stopId,
     tripId: stopTime.tripId,
@@ -87,10 +89,10 @@ function convertStopTime(
     // The source of a timetabled trip is a file name and its line numbers.
     isAdded:
       stopTime.displayName === '?' || /^RT(:|$)/.test(stopTime.source ?? ''),
-    noticeTitles: parseNotices(place.alerts ?? [], time, time).map(
-      notice => notice.title,
-    ),
-    ...convertLine(stopTime),
+    noticeTitles: parseNotices(place.alerts ?? [], time, time)
+      .map(notice => notice.title)
+      .filter(title => isNoticeAboutLine(title, line)),
+    ...line,
     ...getPlatforms(place),
   };
 }

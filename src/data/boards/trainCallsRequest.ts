@@ -16,7 +16,11 @@ export const createTrainCallsRequest: BoardRequestFactory = (
   now,
 ) => {
   const { stop, direction, rowCount, periodMs = 0 } = selection;
-  const { rows, startTime, allDepartures } = selectBoard(responses, selection, now);
+  const { rows, startTime, allDepartures } = selectBoard(
+    responses,
+    selection,
+    now,
+  );
   const request = { stop, direction, mode: 'train', periodMs } as const;
   if (periodMs > 0) {
     return { ...request, startTime, rowCount: EXTRA_TRAIN_COUNT };

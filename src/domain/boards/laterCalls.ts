@@ -9,7 +9,11 @@ function getCallNames({ laterCalls, destination }: Departure): string[] {
   return laterCalls?.map(({ name }) => name) ?? [destination];
 }
 
-export function isMissingCalls({ mode, cancelled, laterCalls }: Departure): boolean {
+export function isMissingCalls({
+  mode,
+  cancelled,
+  laterCalls,
+}: Departure): boolean {
   return mode === 'train' && !cancelled && laterCalls === null;
 }
 

@@ -1,14 +1,10 @@
-import { removeDuplicates } from '../collections';
 import {
   MODES,
-  type Line,
   type Departure,
   type Mode,
   type Stop,
   type StopReference,
 } from '../types';
-import { getLineKey } from './lineFilter';
-import { compareLines } from './lineOptions';
 
 /** Excludes the id, which can change. Six decimals is the precision of a link. */
 export function getStopKey({ name, lat, lon }: StopReference): string {
@@ -31,13 +27,4 @@ export function listBoardModes(
       stopModes.includes(mode) ||
       departures.some(departure => departure.mode === mode),
   );
-}
-
-/** Returns the lines that the notice with `title` concerns. */
-export function listNoticeLines(
-  title: string,
-  departures: Departure[],
-): Line[] {
-  const rows = departures.filter(row => row.noticeTitles.includes(title));
-  return removeDuplicates(rows, getLineKey).sort(compareLines);
 }

@@ -4,7 +4,7 @@ export const board = {
     track: 'spoor',
     platform: 'perron',
     plannedPlatform: 'was {{plannedPlatform}}',
-    via: 'via {{stopNames}}',
+    via: 'via\u00a0{{stopNames}}',
     spokenNotice: 'met een melding',
     expired: { departures: 'Weg', arrivals: 'Binnen' },
   },

@@ -89,6 +89,6 @@ export function BoardSheet({
     case 'notices':
       return <NoticesSheet board={board} onClose={onClose} />;
     case 'boardingPoints':
-      return <BoardingPointsSheet {...sheetProps} />;
+      return <BoardingPointsSheet {...sheetProps} stopName={stop.name} />;
   }
 }

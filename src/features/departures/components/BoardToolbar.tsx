@@ -101,7 +101,11 @@ export function BoardToolbar({
       {hasCallChip && (
         <BoardChip
           variant={callName ? 'selected' : 'plain'}
-          icon={!callName && (hasRoomForAll || !hasCallLabel) && Search}
+          icon={
+            !callName &&
+            ((hasRoomForAll && !hasLineChip) || !hasCallLabel) &&
+            Search
+          }
           label={callName ?? (hasCallLabel && t('board.callFilter.title'))}
           accessibilityLabel={
             callName

@@ -26,11 +26,13 @@ const MAX_LABEL_COUNT = 8;
 
 interface BoardingPointsSheetProps {
   selection: ScreenSelection;
+  stopName: string;
   onClose: () => void;
 }
 
 export function BoardingPointsSheet({
   selection,
+  stopName,
   onClose,
 }: BoardingPointsSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +55,10 @@ export function BoardingPointsSheet({
     const { key, mode, platform } = point;
     const isSelected = key === selectedKey;
     const title = formatBoardingPoint(point);
-    const shortLabel = points.length <= MAX_LABEL_COUNT ? platform : null;
+    const lineNames = new Set(point.lines.map(({ line }) => line.line));
+    const label =
+      (platform && (isSelected ? title : platform)) ||
+      [...lineNames].join(', ');
     return {
       id: key,
       coordinates: point.point,
@@ -61,7 +66,9 @@ export function BoardingPointsSheet({
       symbol: {
         ...(isSelected ? { kind: 'stop', mode } : { kind: 'routeStop' }),
         color: getLineColor({ mode, lineColor: null }),
-        label: isSelected ? title : (shortLabel ?? undefined),
+        label:
+          isSelected || points.length <= MAX_LABEL_COUNT ? label : undefined,
+        isLabelBelow: isSelected,
         isLabelProminent: isSelected,
       },
     };
@@ -114,7 +121,7 @@ export function BoardingPointsSheet({
             <BoardingPointRow
               key={point.key}
               point={point}
-              stopName={selection.stop.name}
+              stopName={stopName}
               isSelected={isMapAvailable && point.key === selectedKey}
               onPress={
                 isMapAvailable ? () => setPressedKey(point.key) : undefined

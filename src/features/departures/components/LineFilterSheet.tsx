@@ -15,6 +15,7 @@ import {
   toggleLineOption,
 } from '../../../domain/boards/lineOptions';
 import type { Line, LineDirection } from '../../../domain/types';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../theme';
 import type { ScreenSelection } from '../hooks/useBoardControls';
 import type { FavouriteLines } from '../hooks/useFavouriteLines';
@@ -41,6 +42,7 @@ export function LineFilterSheet({
 }: LineFilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { direction, mode } = selection;
   // A line that is not running stays listed after it is unchecked.
   const [initialLineFilter] = useState(lineFilter);
@@ -80,9 +82,10 @@ export function LineFilterSheet({
   return (
     <DialogSheet
       title={t('board.lineFilter.title')}
-      fixedContent={storeSwitch}
+      fixedContent={!hasLargeText && storeSwitch}
       onClose={onClose}
     >
+      {hasLargeText && storeSwitch}
       <ListCard>
         <LineOptionRow
           option={null}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
 import { DialogSheet, ListCard, Text } from '../../../components/ui';
 import type { LiveBoard } from '../../../data/hooks/useBoards';
-import { listNoticeLines } from '../../../domain/boards/stopBoard';
+import { listNoticeLines } from '../../../domain/boards/lineNotices';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { formatLineName } from '../../../i18n/formatTransit';
 import { spacing } from '../../../theme';
