@@ -74,6 +74,12 @@ export const resultsScenarios: Scenario[] = [
     expectedText: 'Eerder',
   },
   {
+    name: 'resultsDisruption',
+    description: 'Journeys over a disrupted section',
+    link: createResultsLink('Domplein 9', 'Coolsingel 40'),
+    expectedText: /^Storing .*Gouda/,
+  },
+  {
     name: 'resultsNight',
     description: 'The last journey of the night, and the first of the morning',
     link: RESULTS_LINK,

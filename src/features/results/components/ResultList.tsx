@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -20,6 +21,7 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme';
+import { useJourneyDisruptions } from '../../disruptions';
 import { UpdateTime } from '../../journeys';
 import { PageButton } from './PageButton';
 import { PlanNotices } from './PlanNotices';
@@ -44,7 +46,13 @@ export function ResultList({
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [newJourney, setNewJourney] = useState<Journey | null>(null);
   const { loadState, paging } = plan;
-  const rows = buildResultRows(plan.journeys, search, now);
+  const rows = useMemo(
+    () => buildResultRows(plan.journeys, search, now),
+    [now, plan.journeys, search],
+  );
+  const disruptions = useJourneyDisruptions(
+    useMemo(() => rows.map(row => row.journey), [rows]),
+  );
 
   function scrollToRow(index: number, animated: boolean): void {
     listRef.current?.scrollToIndex({
@@ -87,6 +95,7 @@ export function ResultList({
         renderItem={({ item, index }) => (
           <ResultListItem
             {...item}
+            disruptions={disruptions[index]}
             now={now}
             isOffline={loadState.status === 'offline'}
             onPress={onJourneyPress}

@@ -3,6 +3,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, type TagProps } from '../../../components/ui';
+import type { DisruptionMatch } from '../../../domain/disruptions/disruptionMatches';
 import { getJourneyDepartureTime } from '../../../domain/journeys/journey';
 import { hasFirstVehicleDeparted } from '../../../domain/journeys/journeyList';
 import { getNightEndTime } from '../../../domain/journeys/night';
@@ -19,6 +20,7 @@ import {
 } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
 import { createStylesHook, spacing } from '../../../theme';
+import { createDisruptionTag } from '../../disruptions';
 import { JourneyCard } from '../../journeys';
 
 function listRowTags(row: ResultRow, now: number): TagProps[] {
@@ -96,24 +98,30 @@ function NightDivider({
 }
 
 interface ResultListItemProps extends ResultRow {
+  disruptions: DisruptionMatch[];
   now: number;
   isOffline: boolean;
   onPress: (journey: Journey) => void;
 }
 
 export const ResultListItem = memo(function ResultListItem({
+  disruptions,
   now,
   isOffline,
   onPress,
   ...row
 }: ResultListItemProps): ReactElement {
+  const disruptionTag = createDisruptionTag(disruptions);
   return (
     <>
       {row.nightGapMinutes > 0 && <NightDivider row={row} now={now} />}
       <JourneyCard
         journey={row.journey}
         now={now}
-        extraTags={listRowTags(row, now)}
+        extraTags={[
+          ...(disruptionTag ? [disruptionTag] : []),
+          ...listRowTags(row, now),
+        ]}
         isOffline={isOffline}
         isDimmed={
           row.lateMinutes > 0 || hasFirstVehicleDeparted(row.journey, now)
