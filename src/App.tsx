@@ -24,10 +24,7 @@ export function App({ services, dataLayer }: AppProps): ReactElement {
     planFormStore: createPlanFormStore(services.clock),
   }));
 
-  useEffect(
-    () => startCompanionSync(services, stores.userDataStore),
-    [services, stores],
-  );
+  useEffect(() => startCompanionSync(dataLayer), [dataLayer]);
 
   return (
     <ServicesContext value={services}>

@@ -1,24 +1,33 @@
+import { MAX_POSITION_AGE_SECONDS } from '../../src/companion';
 import {
   createFavouriteQuery,
+  createStopReference,
   type BoardQuery,
 } from '../../src/companion/snapshot/boardQuery';
 import { buildBoardSnapshot } from '../../src/companion/snapshot/buildBoardSnapshot';
+import { convertToEpochSeconds } from '../../src/companion/snapshot/payloadTime';
 import {
   PAYLOAD_VERSION,
   type BoardReply,
+  type GlanceReply,
   type WatchReply,
   type WatchReplyBody,
   type WatchRequest,
   type WatchState,
 } from '../../src/companion/types';
 import { buildDisruptionsReply } from '../../src/companion/watch/buildDisruptionsReply';
+import { buildGlanceConfiguration } from '../../src/companion/watch/buildGlanceConfiguration';
 import {
   buildErrorReply,
-  buildGlanceReply,
   buildNearbyReply,
+  formatNoNearbyStops,
 } from '../../src/companion/watch/buildReplies';
 import { buildWatchState } from '../../src/companion/watch/buildWatchState';
-import { buildFixtureSnapshot } from './buildWidgetFixtures';
+import { selectNearbyStops } from '../../src/domain/nearby/nearbyStops';
+import type { Disruption } from '../../src/domain/types';
+import { EMPTY_USER_DATA, type UserData } from '../../src/store/UserData';
+import { buildFixtureSnapshot, createBoardResult } from './buildWidgetFixtures';
+import { createClosedPhone } from './createClosedPhone';
 import {
   departuresByStopId,
   disruptions,
@@ -30,45 +39,69 @@ import {
 import { savedJourneys } from './fixtureJourneys';
 
 const version = PAYLOAD_VERSION;
+const epochSeconds = convertToEpochSeconds(FIXTURE_TIME);
 const query = createFavouriteQuery(favourites[0]);
+const fullUserData = { ...EMPTY_USER_DATA, favourites, savedJourneys };
 
 function buildBoardReply(
   overrides: Partial<BoardQuery>,
   departures = departuresByStopId[query.stop.id],
 ): BoardReply {
-  const boardQuery = { ...query, ...overrides };
-  const board = buildBoardSnapshot(boardQuery, departures, FIXTURE_TIME);
+  const board = buildBoardSnapshot(
+    { ...query, ...overrides },
+    createBoardResult(departures),
+  );
   return { type: 'board', board };
 }
 
-function buildStates(): Record<string, WatchState> {
-  return {
-    'state-full': buildWatchState(
-      { favourites, savedJourneys },
-      buildFixtureSnapshot(),
-      FIXTURE_TIME,
-    ),
-    'state-empty': buildWatchState(
-      { favourites: [], savedJourneys: [] },
-      buildFixtureSnapshot({ favourites: [] }),
-      FIXTURE_TIME,
-    ),
-  };
+function buildListReply(items: Disruption[]): WatchReplyBody {
+  const value = { disruptions: items, isComplete: true };
+  return buildDisruptionsReply(
+    { value, receivedAt: FIXTURE_TIME },
+    fullUserData,
+  );
+}
+
+function buildState(userData: UserData): WatchState {
+  const { travelProvider } = createClosedPhone().dataLayer.services;
+  return buildWatchState(
+    userData,
+    buildFixtureSnapshot({ favourites: userData.favourites }),
+    buildGlanceConfiguration(travelProvider, userData.favourites),
+    FIXTURE_TIME,
+  );
 }
 
 function buildRequests(): Record<string, WatchRequest> {
-  const { stop, direction } = query;
+  const stop = createStopReference(query.stop);
   return {
-    'request-board': { version, type: 'board', stop, direction },
+    'request-board': { version, type: 'board', stop, direction: 'departures' },
     'request-nearby': { version, type: 'nearby', position: watchPosition },
     'request-disruptions': { version, type: 'disruptions' },
-    'request-glance': { version, type: 'glance', position: watchPosition },
+    'request-journey': {
+      version,
+      type: 'journey',
+      journeyId: savedJourneys[1].id,
+    },
+    'request-glance': {
+      version,
+      type: 'glance',
+      position: { ...watchPosition, epochSeconds },
+    },
+    'request-glance-no-position': { version, type: 'glance', position: null },
     'request-state': { version, type: 'state' },
   };
 }
 
 function buildReplies(): Record<string, WatchReply> {
-  const { boards, disruptions: summary } = buildFixtureSnapshot();
+  const { snapshot, updatedAt, journeys } = buildState(fullUserData);
+  const glance: GlanceReply = {
+    type: 'glance',
+    positionExpiryEpochSeconds: epochSeconds + MAX_POSITION_AGE_SECONDS,
+    board: snapshot.boards[0],
+    emptyText: formatNoNearbyStops(),
+    disruptions: snapshot.disruptions,
+  };
   const bodies: Record<string, WatchReplyBody> = {
     'reply-board': buildBoardReply({}),
     'reply-board-arrivals': buildBoardReply({ direction: 'arrivals' }),
@@ -76,12 +109,17 @@ function buildReplies(): Record<string, WatchReply> {
       lineFilter: [{ mode: 'tram', line: '12', destination: 'Amstelstation' }],
     }),
     'reply-board-empty': buildBoardReply({}, []),
-    'reply-nearby': buildNearbyReply(nearbyStops, watchPosition, FIXTURE_TIME),
-    'reply-nearby-empty': buildNearbyReply([], watchPosition, FIXTURE_TIME),
-    'reply-disruptions': buildDisruptionsReply(disruptions, FIXTURE_TIME),
-    'reply-disruptions-empty': buildDisruptionsReply([], FIXTURE_TIME),
-    'reply-glance': buildGlanceReply(boards[0], summary, FIXTURE_TIME),
-    'reply-glance-no-stop': buildGlanceReply(null, summary, FIXTURE_TIME),
+    'reply-nearby': buildNearbyReply(
+      selectNearbyStops(nearbyStops, watchPosition),
+      FIXTURE_TIME,
+    ),
+    'reply-nearby-empty': buildNearbyReply([], FIXTURE_TIME),
+    'reply-disruptions': buildListReply(disruptions),
+    'reply-disruptions-empty': buildListReply([]),
+    'reply-journey': { type: 'journey', updatedAt, journey: journeys[1] },
+    'reply-glance': glance,
+    'reply-glance-station': { ...glance, board: snapshot.boards[1] },
+    'reply-glance-no-stop': { ...glance, board: null },
     'reply-state': { type: 'state' },
     'reply-error-offline': buildErrorReply('offline'),
     'reply-error-unavailable': buildErrorReply('unavailable'),
@@ -94,5 +132,10 @@ function buildReplies(): Record<string, WatchReply> {
 }
 
 export function buildWatchFixtures(): Record<string, unknown> {
-  return { ...buildStates(), ...buildRequests(), ...buildReplies() };
+  return {
+    'state-full': buildState(fullUserData),
+    'state-empty': buildState(EMPTY_USER_DATA),
+    ...buildRequests(),
+    ...buildReplies(),
+  };
 }

@@ -1,3 +1,5 @@
+import type { BoardRows } from '../../src/companion/snapshot/buildBoardSnapshot';
+import type { SourceResult } from '../../src/companion/snapshot/sourceResult';
 import {
   ProviderError,
   type ProviderErrorKind,
@@ -21,10 +23,11 @@ import {
   buildWidgetConfiguration,
   DISRUPTIONS_REQUEST_KEY,
 } from '../../src/companion/widgets/buildWidgetConfiguration';
-import { restoreStop } from '../../src/domain/places/stop';
 import type { Departure, Disruption } from '../../src/domain/types';
 import { createDeparture } from '../testing/factories';
+import { createClosedPhone } from './createClosedPhone';
 import {
+  conditionDepartures,
   createFixtureTime,
   departuresByStopId,
   disruptions,
@@ -38,33 +41,43 @@ function createRejection(kind: ProviderErrorKind): PromiseRejectedResult {
   return { status: 'rejected', reason };
 }
 
+export function createBoardResult(
+  departures: Departure[],
+  receivedAt: number = FIXTURE_TIME,
+): SourceResult<BoardRows> {
+  return {
+    status: 'fulfilled',
+    value: { value: { departures, endTime: null }, receivedAt },
+  };
+}
+
 /** A stop that is absent from `boards` fails, as do null `activeDisruptions`. */
 function createResults(
   boards: Record<string, Departure[]>,
   activeDisruptions: Disruption[] | null,
-  errorKind: ProviderErrorKind = 'server',
+  { errorKind = 'server' as ProviderErrorKind, clockTime = '09:56' } = {},
 ): WidgetResults {
   const rejection = createRejection(errorKind);
-  const results: WidgetResults = {
-    boards: new Map(),
+  const receivedAt = Date.parse(createFixtureTime(clockTime));
+  return {
+    boards: new Map(
+      favourites.map(favourite => [
+        getBoardKey(createFavouriteQuery(favourite)),
+        boards[favourite.stopId]
+          ? createBoardResult(boards[favourite.stopId], receivedAt)
+          : rejection,
+      ]),
+    ),
     disruptions: activeDisruptions
-      ? { status: 'fulfilled', value: activeDisruptions }
+      ? {
+          status: 'fulfilled',
+          value: {
+            value: { disruptions: activeDisruptions, isComplete: true },
+            receivedAt,
+          },
+        }
       : rejection,
   };
-  for (const favourite of favourites) {
-    const departures = boards[favourite.stopId];
-    const value = {
-      stop: restoreStop(favourite),
-      departures,
-      notices: [],
-      endTime: null,
-    };
-    results.boards.set(
-      getBoardKey(createFavouriteQuery(favourite)),
-      departures ? { status: 'fulfilled', value } : rejection,
-    );
-  }
-  return results;
 }
 
 export function buildFixtureSnapshot(
@@ -72,9 +85,9 @@ export function buildFixtureSnapshot(
 ): WidgetSnapshot {
   return buildWidgetSnapshot({
     favourites,
+    interests: { favourites, savedJourneys: [] },
     results: createResults(departuresByStopId, disruptions),
     previousSnapshot: null,
-    now: FIXTURE_TIME,
     ...overrides,
   });
 }
@@ -85,17 +98,9 @@ export function buildWidgetFixtures(): Record<string, unknown> {
     plannedTime: createFixtureTime('23:50'),
   });
   const configuration = buildWidgetConfiguration(
-    {
-      prepareBoardRequest: ({ stop }) => ({
-        url: `https://motis.example/api/v6/stoptimes?stopId=${stop.id}`,
-        headers: { 'User-Agent': 'Zometeen/1.0.0' },
-      }),
-      prepareDisruptionsRequest: () => ({
-        url: 'https://disruptions.example/v3?isActive=true',
-        headers: {},
-      }),
-    },
-    favourites,
+    createClosedPhone().dataLayer.services.travelProvider,
+    { favourites, savedJourneys: [] },
+    FIXTURE_TIME,
   );
   const scriptInput: WidgetScriptInput = {
     nowEpochSeconds: convertToEpochSeconds(FIXTURE_TIME),
@@ -115,25 +120,37 @@ export function buildWidgetFixtures(): Record<string, unknown> {
         [],
       ),
     }),
+    'snapshot-conditions': buildFixtureSnapshot({
+      favourites: favourites.slice(1, 2),
+      results: createResults(
+        { [favourites[1].stopId]: conditionDepartures },
+        [],
+      ),
+    }),
+    'snapshot-stop-gone': buildFixtureSnapshot({
+      results: createResults({}, [], { errorKind: 'notFound' }),
+      previousSnapshot: snapshot,
+    }),
     'snapshot-not-loaded': buildFixtureSnapshot({ results: NO_RESULTS }),
     'snapshot-unavailable': buildFixtureSnapshot({
       results: createResults({}, null),
     }),
     'snapshot-not-configured': buildFixtureSnapshot({
-      results: createResults({}, null, 'notConfigured'),
+      results: createResults({}, null, { errorKind: 'notConfigured' }),
     }),
     'snapshot-partial-failure': buildFixtureSnapshot({
       results: createResults(
         { [tramStop.id]: departuresByStopId[tramStop.id] },
         null,
+        { clockTime: '10:06' },
       ),
       previousSnapshot: snapshot,
-      now: Date.parse(createFixtureTime('10:06')),
     }),
     'snapshot-late-evening': buildFixtureSnapshot({
       favourites: favourites.slice(0, 1),
-      results: createResults({ [tramStop.id]: [lastDeparture] }, []),
-      now: Date.parse(createFixtureTime('23:40')),
+      results: createResults({ [tramStop.id]: [lastDeparture] }, [], {
+        clockTime: '23:40',
+      }),
     }),
   };
 }

@@ -121,6 +121,29 @@ export const departuresByStopId: Record<string, Departure[]> = {
   ],
 };
 
+export const conditionDepartures = [
+  createRow('IC', 'Zwolle', '10:01', {
+    ...intercity,
+    plannedDestination: 'Groningen',
+    platform: '11',
+  }),
+  createRow('515', 'Maarssen', '10:03', {
+    mode: 'bus',
+    isReservationRequired: true,
+    expectedTime: null,
+  }),
+  createRow('BUS', 'Gouda', '10:05', {
+    mode: 'bus',
+    trainCategory: 'Snelbus',
+    isReplacementBus: true,
+  }),
+  createRow('28', 'Vleuten', '10:06', {
+    mode: 'bus',
+    cancelled: true,
+    isSkipped: true,
+  }),
+];
+
 export const disruptions = [
   createDisruption({
     start: createFixtureTime('09:12'),

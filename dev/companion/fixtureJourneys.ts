@@ -1,4 +1,6 @@
-import type { Journey } from '../../src/domain/types';
+import { getTransitLegKey } from '../../src/domain/journeys/journey';
+import { isTransitLeg } from '../../src/domain/journeys/leg';
+import type { Fallback, Journey } from '../../src/domain/types';
 import {
   createLocation,
   createTestJourney,
@@ -26,7 +28,13 @@ const pastJourney = createTestJourney(
 
 const currentJourney = createTestJourney(
   [
-    createWalkLeg({ ...createLegTimes('09:40', '09:46'), toName: 'Rokin' }),
+    createWalkLeg({
+      ...createLegTimes('09:40', '09:46'),
+      mode: 'bike',
+      walkMeters: 1200,
+      parkingMinutes: 1,
+      toName: 'Rokin',
+    }),
     createTransitLeg({
       ...createLegTimes('09:46', '09:49'),
       mode: 'metro',
@@ -64,6 +72,21 @@ const currentJourney = createTestJourney(
   },
 );
 
+const trainLeg = currentJourney.legs.filter(isTransitLeg)[1];
+const fallback: Fallback = {
+  legKey: getTransitLegKey(trainLeg),
+  legs: [
+    {
+      ...trainLeg,
+      ...createLegTimes('10:17', '10:36'),
+      depExpected: null,
+      arrExpected: null,
+    },
+  ],
+  isLastConnection: false,
+  plannedAt: lastRefreshedAt,
+};
+
 const cancelledJourney = createTestJourney(
   [createTransitLeg({ ...createLegTimes('17:10', '17:37'), cancelled: true })],
   { lastRefreshedAt },
@@ -71,6 +94,6 @@ const cancelledJourney = createTestJourney(
 
 export const savedJourneys: Journey[] = [
   pastJourney,
-  currentJourney,
+  { ...currentJourney, fallbacks: [fallback] },
   cancelledJourney,
 ];

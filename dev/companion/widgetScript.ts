@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 import type {
   WidgetScriptInput,
-  WidgetSnapshot,
+  WidgetScriptOutput,
 } from '../../src/companion/types';
 
 const BUILD_SCRIPT = join(__dirname, '../../scripts/build-widget-bundle.mjs');
@@ -29,7 +29,7 @@ export function buildWidgetScript(): string {
 export function evaluateWidgetScript(
   source: string,
   input: WidgetScriptInput,
-): WidgetSnapshot {
+): WidgetScriptOutput {
   const context = createContext({});
   runInContext('delete globalThis.console', context);
   runInContext(source, context);

@@ -1,14 +1,16 @@
-import { handleWatchRequest, refreshWidgets } from '../../src/companion';
-import { buildWidgetConfiguration } from '../../src/companion/widgets/buildWidgetConfiguration';
 import {
-  readSnapshot,
-  storeConfiguration,
-} from '../../src/companion/widgets/widgetStore';
+  CONFIGURATION_KEY,
+  handleWatchRequest,
+  SNAPSHOT_KEY,
+  updateCompanions,
+} from '../../src/companion';
+import { createDataLayer } from '../../src/data/createDataLayer';
 import {
   buildWidgetScript,
   evaluateWidgetScript,
 } from '../companion/widgetScript';
 import { createFakeServices } from '../fakes/createFakeServices';
+import '../testing/configureTimers';
 import { createFavourite } from '../testing/factories';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
 import { readRecording, startRecordingServer } from './recordingServer';
@@ -35,23 +37,23 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-function createServices(now) {
+function launchDataLayer(now) {
   const clock = { getCurrentTime: () => now };
-  return {
-    ...createFakeServices(),
+  return createDataLayer({
+    ...createFakeServices({ userData: { favourites: [utrechtCentraal] } }),
     clock,
     travelProvider: server.createProvider(clock),
-  };
+  });
 }
 
 async function refreshSnapshot(now) {
-  const services = createServices(now);
-  const configuration = buildWidgetConfiguration(services.travelProvider, [
-    utrechtCentraal,
-  ]);
-  await storeConfiguration(services, configuration);
-  await refreshWidgets(services);
-  return { configuration, snapshot: await readSnapshot(services.sharedStore) };
+  const dataLayer = launchDataLayer(now);
+  await updateCompanions(dataLayer, 'background');
+  const records = dataLayer.services.sharedStore.getRecords();
+  return {
+    configuration: JSON.parse(records[CONFIGURATION_KEY]),
+    snapshot: JSON.parse(records[SNAPSHOT_KEY]),
+  };
 }
 
 test('Widget C counts 1 for disruptions/2025-05-27.json', async () => {
@@ -63,18 +65,18 @@ test('the cancelled train to Venlo precedes its replacement', async () => {
   const { snapshot } = await refreshSnapshot(BOARD_TIME);
   const { rows } = snapshot.boards[0];
   const index = rows.findIndex(
-    row => row.destination === 'Venlo' && row.isCancelled,
+    row => row.destination === 'Venlo' && row.status === 'cancelled',
   );
   expect(rows.slice(index, index + 2)).toMatchObject([
     { statusText: 'Rijdt niet' },
-    { statusText: 'Vervangende trein', destination: 'Venlo' },
+    { note: { text: 'Vervangende trein' }, destination: 'Venlo' },
   ]);
 });
 
 test("the extension's script builds the same snapshot as the app", async () => {
   const { configuration, snapshot } = await refreshSnapshot(BOARD_TIME);
   const [boardRequest, disruptionsRequest] = configuration.requests;
-  const scriptSnapshot = evaluateWidgetScript(buildWidgetScript(), {
+  const { snapshotJson } = evaluateWidgetScript(buildWidgetScript(), {
     nowEpochSeconds: BOARD_TIME / 1000,
     configurationJson: JSON.stringify(configuration),
     responseBodies: {
@@ -82,13 +84,13 @@ test("the extension's script builds the same snapshot as the app", async () => {
       [disruptionsRequest.key]: readRecording(DISRUPTIONS_FILE).toString(),
     },
   });
-  expect(scriptSnapshot).toEqual(snapshot);
+  expect(JSON.parse(snapshotJson)).toEqual(snapshot);
 });
 
 test("the watch's list starts with the counted disruption", async () => {
   const reply = await handleWatchRequest(
-    createServices(DISRUPTIONS_TIME),
-    '{"version":1,"type":"disruptions"}',
+    launchDataLayer(DISRUPTIONS_TIME),
+    '{"version":2,"type":"disruptions"}',
   );
   const kinds = JSON.parse(reply).items.map(item => item.kind);
   expect(kinds.lastIndexOf('disruption')).toBe(0);

@@ -1,10 +1,4 @@
+export * from './contract';
 export { startCompanionSync } from './startCompanionSync';
-export {
-  handleWatchRequest,
-  type WatchServices,
-} from './watch/handleWatchRequest';
-export {
-  refreshInstalledWidgets,
-  refreshWidgets,
-} from './widgets/refreshWidgets';
-export { SNAPSHOT_KEY } from './widgets/widgetStore';
+export { updateCompanions } from './updateCompanions';
+export { handleWatchRequest } from './watch/handleWatchRequest';

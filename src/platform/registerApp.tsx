@@ -31,5 +31,5 @@ export function registerApp(
 
   AppRegistry.registerComponent(appName, () => Root);
   // A launch by a widget, the watch or a background fetch renders no component.
-  registerBackgroundTasks(services);
+  registerBackgroundTasks(dataLayer);
 }

@@ -1,4 +1,4 @@
-export { loadCollection, loadUserData } from './persistence/userDataStorage';
+export { loadUserData } from './persistence/userDataStorage';
 export * from './planFormStore';
 export * from './StoresContext';
 export {

@@ -27,13 +27,18 @@ describe('startCompanionSync watch state', () => {
 
   test('holds the favourites, the saved journeys and the last snapshot', () => {
     expect(phone.getWatchStates().at(-1)).toMatchObject({
-      version: 1,
+      version: 2,
       favourites: [
         { stop: { name: 'Leidseplein' }, mode: 'tram', caption: 'Amsterdam' },
         { stop: { name: 'Utrecht Centraal' }, mode: 'train', caption: null },
       ],
       journeys: [{ id: journey.id }],
-      snapshot: phone.getSnapshot(),
+      snapshot: {
+        boards: [
+          phone.getSnapshot().boards[0],
+          { stop: { name: 'Utrecht Centraal' } },
+        ],
+      },
     });
   });
 

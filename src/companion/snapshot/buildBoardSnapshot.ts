@@ -1,3 +1,4 @@
+import type { Timestamped } from '../../data/responseCache';
 import {
   buildBoardRows,
   getDepartureTime,
@@ -5,29 +6,29 @@ import {
 } from '../../domain/boards/board';
 import { applyLineFilter } from '../../domain/boards/lineFilter';
 import { createStopLink } from '../../domain/links';
-import { getExpiryTime } from '../../domain/time/time';
-import type { Departure } from '../../domain/types';
+import { getExpiryTime, MINUTE_MS } from '../../domain/time/time';
+import type { Board } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 import type { BoardSnapshot } from '../types';
-import { getBoardKey, MAX_ROW_COUNT, type BoardQuery } from './boardQuery';
+import {
+  createStopReference,
+  getBoardKey,
+  MAX_ROW_COUNT,
+  type BoardQuery,
+} from './boardQuery';
 import { buildRowSnapshot } from './buildRowSnapshot';
 import { createUpdateTime, formatDayPrefix } from './payloadTime';
+import {
+  buildSnapshotWithoutResponse,
+  type SourceResult,
+} from './sourceResult';
 
-function filterDepartures(
-  departures: Departure[],
-  { direction, lineFilter }: BoardQuery,
-): Departure[] {
-  if (direction === 'departures' || lineFilter.length === 0) {
-    return applyLineFilter(departures, lineFilter);
-  }
-  // The `destination` of an arrival is its origin, so only the line can match.
-  return departures.filter(arrival =>
-    lineFilter.some(
-      ({ mode, line }) => mode === arrival.mode && line === arrival.line,
-    ),
-  );
-}
+/** A board keeps the rows of this period, or MIN_ROW_COUNT rows when that is more. */
+const MAX_PERIOD_MS = 90 * MINUTE_MS;
+const MIN_ROW_COUNT = 40;
+
+export type BoardRows = Pick<Board, 'departures' | 'endTime'>;
 
 /** A cancelled train stays on the board for as long as its replacement does. */
 function getRowExpiryTime(row: BoardRow, nextRow?: BoardRow): number {
@@ -37,30 +38,28 @@ function getRowExpiryTime(row: BoardRow, nextRow?: BoardRow): number {
 
 function formatEmptyText(
   { direction, lineFilter }: BoardQuery,
-  departures: Departure[],
+  endTime: number | null,
   now: number,
 ): string {
-  if (lineFilter.length === 0 || departures.length === 0) {
+  if (lineFilter.length === 0 || endTime === null) {
     return i18n.t(`companion.board.empty.${direction}`);
   }
-  // At a hub the response spans less than an hour, and a chosen line can run later.
-  const lastTime = Math.max(
-    ...departures.map(({ plannedTime }) => Date.parse(plannedTime)),
-  );
+  // A chosen line can run after the end of the response.
   return i18n.t(`companion.board.emptyForFilter.${direction}`, {
-    time: formatDayPrefix(lastTime, now) + formatClockTime(lastTime),
+    time: formatDayPrefix(endTime, now) + formatClockTime(endTime),
   });
 }
 
-export function buildBoardWithoutData(
+function buildBoardWithoutData(
   query: BoardQuery,
   emptyText: string,
 ): BoardSnapshot {
   return {
     key: getBoardKey(query),
-    stop: query.stop,
+    stop: createStopReference(query.stop),
     link: createStopLink(query.stop),
     updatedAt: null,
+    refreshErrorText: null,
     rows: [],
     filterText:
       query.lineFilter.length > 0 ? i18n.t('companion.board.filter') : null,
@@ -69,19 +68,40 @@ export function buildBoardWithoutData(
   };
 }
 
+function buildBoardFromResponse(
+  query: BoardQuery,
+  { value: { departures, endTime }, receivedAt: now }: Timestamped<BoardRows>,
+): BoardSnapshot {
+  const { direction, lineFilter } = query;
+  const rows = buildBoardRows(applyLineFilter(departures, lineFilter), now);
+  return {
+    ...buildBoardWithoutData(query, formatEmptyText(query, endTime, now)),
+    updatedAt: createUpdateTime(now),
+    rows: rows.slice(0, MAX_ROW_COUNT).flatMap((row, index) => {
+      const expiryTime = getRowExpiryTime(row, rows[index + 1]);
+      return index < MIN_ROW_COUNT || expiryTime <= now + MAX_PERIOD_MS
+        ? buildRowSnapshot(row, { direction, expiryTime, now })
+        : [];
+    }),
+  };
+}
+
+/** Depends on no clock, so equal responses give equal snapshots. */
 export function buildBoardSnapshot(
   query: BoardQuery,
-  departures: Departure[],
-  now: number,
+  result: SourceResult<BoardRows>,
+  previousBoard?: BoardSnapshot,
 ): BoardSnapshot {
-  const { direction } = query;
-  const rows = buildBoardRows(filterDepartures(departures, query), now);
+  if (result?.status === 'fulfilled') {
+    return buildBoardFromResponse(query, result.value);
+  }
+  const board = buildSnapshotWithoutResponse(result, previousBoard, emptyText =>
+    buildBoardWithoutData(query, emptyText),
+  );
+  // The stop id can have been repaired since `previousBoard` was built.
   return {
-    ...buildBoardWithoutData(query, formatEmptyText(query, departures, now)),
-    updatedAt: createUpdateTime(now),
-    rows: rows.slice(0, MAX_ROW_COUNT).map((row, index) => {
-      const expiryTime = getRowExpiryTime(row, rows[index + 1]);
-      return buildRowSnapshot(row, { direction, expiryTime, now });
-    }),
+    ...board,
+    stop: createStopReference(query.stop),
+    link: createStopLink(query.stop),
   };
 }

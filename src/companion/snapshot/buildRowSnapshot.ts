@@ -1,16 +1,16 @@
 import type { BoardRow } from '../../domain/boards/board';
-import { hasPlatformChanged } from '../../domain/places/stop';
 import { getDisplayedTime } from '../../domain/time/time';
-import type { BoardDirection } from '../../domain/types';
+import type { BoardDirection, Departure } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import {
+  formatCancellation,
+  formatConditions,
   formatDelay,
-  formatPlatform,
   formatSpokenBoardRow,
 } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
-import { getContrastingTextColor, getLineColor } from '../../theme/lineColors';
-import type { RowSnapshot } from '../types';
+import type { RowNote, RowSnapshot } from '../types';
+import { buildBadge, buildPlatform } from './buildVehicleParts';
 import { convertToEpochSeconds, formatDayPrefix } from './payloadTime';
 
 interface RowContext {
@@ -19,14 +19,34 @@ interface RowContext {
   now: number;
 }
 
-function formatStatus({ departure, isReplacement }: BoardRow): string | null {
+function buildStatus(
+  departure: Departure,
+): Pick<RowSnapshot, 'status' | 'statusText'> {
   if (departure.cancelled) {
-    return i18n.t('transit.cancelled');
+    return { status: 'cancelled', statusText: formatCancellation(departure) };
   }
+  return departure.realtime
+    ? { status: 'live', statusText: null }
+    : { status: 'scheduled', statusText: i18n.t('transit.scheduleOnly') };
+}
+
+function formatCompactNote(departure: Departure): string {
+  if (departure.plannedDestination !== null) {
+    return i18n.t('companion.notes.shortened');
+  }
+  return departure.isReservationRequired
+    ? i18n.t('companion.notes.reservation')
+    : i18n.t('companion.notes.replacement');
+}
+
+function buildNote({ departure, isReplacement }: BoardRow): RowNote | null {
+  const texts = formatConditions(departure).map(({ text }) => text);
   if (isReplacement) {
-    return i18n.t('transit.replacementTrain');
+    texts.push(i18n.t('transit.replacementTrain'));
   }
-  return departure.realtime ? null : i18n.t('transit.scheduleOnly');
+  return texts.length > 0
+    ? { text: texts.join(' · '), compactText: formatCompactNote(departure) }
+    : null;
 }
 
 export function buildRowSnapshot(
@@ -34,28 +54,23 @@ export function buildRowSnapshot(
   { direction, expiryTime, now }: RowContext,
 ): RowSnapshot {
   const { departure } = row;
-  const { destination, platform, plannedPlatform, cancelled } = departure;
-  const badgeColor = getLineColor(departure);
+  const { destination, cancelled } = departure;
   const time = getDisplayedTime(departure.plannedTime, departure.expectedTime);
   const dayPrefix = formatDayPrefix(time, now);
   const clockText = formatClockTime(time);
   const spokenTime = dayPrefix + i18n.t('time.spokenAt', { time: clockText });
   return {
     expiryEpochSeconds: convertToEpochSeconds(expiryTime),
-    mode: departure.mode,
-    line: departure.line,
-    badgeColor,
-    badgeTextColor: getContrastingTextColor(badgeColor),
+    badge: buildBadge(departure),
     destination:
       direction === 'arrivals'
         ? i18n.t('transit.origin', { origin: destination })
         : destination,
     timeText: dayPrefix + clockText,
     delayText: cancelled ? null : formatDelay(departure.delayMin),
-    platformText: formatPlatform(departure),
-    hasPlatformChanged: hasPlatformChanged(platform, plannedPlatform),
-    statusText: formatStatus(row),
-    isCancelled: cancelled,
+    platform: cancelled ? null : buildPlatform(departure),
+    ...buildStatus(departure),
+    note: buildNote(row),
     spokenLabel: formatSpokenBoardRow(row, direction, spokenTime),
   };
 }

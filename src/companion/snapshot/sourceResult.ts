@@ -1,9 +1,16 @@
-import { ProviderError } from '../../services/ProviderError';
+import type { Timestamped } from '../../data/responseCache';
 import { i18n } from '../../i18n/i18n';
-import type { WatchErrorCode } from '../types';
+import { ProviderError } from '../../services/ProviderError';
+import type { UpdateTime, WatchErrorCode } from '../types';
 
 /** The outcome of one provider request; undefined when none was sent. */
-export type SourceResult<Value> = PromiseSettledResult<Value> | undefined;
+export type SourceResult<Value> =
+  PromiseSettledResult<Timestamped<Value>> | undefined;
+
+interface SourceSnapshot {
+  updatedAt: UpdateTime | null;
+  refreshErrorText: string | null;
+}
 
 export function getErrorCode(error: unknown): WatchErrorCode {
   const kind = error instanceof ProviderError ? error.kind : null;
@@ -13,15 +20,24 @@ export function getErrorCode(error: unknown): WatchErrorCode {
   return kind === 'notFound' || kind === 'notConfigured' ? kind : 'unavailable';
 }
 
-/** Explains why a source has no data. */
-export function formatMissingData(
+/** Keeps the previous data of a source without a new response, unless the source is gone. */
+export function buildSnapshotWithoutResponse<Snapshot extends SourceSnapshot>(
   result: PromiseRejectedResult | undefined,
-): string {
+  previousSnapshot: Snapshot | undefined,
+  buildWithoutData: (explanation: string) => Snapshot,
+): Snapshot {
   if (result === undefined) {
-    return i18n.t('companion.notLoaded');
+    return previousSnapshot ?? buildWithoutData(i18n.t('companion.notLoaded'));
   }
-  // The cause of a failure, such as being offline, can end before the text is drawn.
-  return getErrorCode(result.reason) === 'notConfigured'
-    ? i18n.t('companion.errors.notConfigured')
-    : i18n.t('companion.errors.unavailable');
+  const errorCode = getErrorCode(result.reason);
+  if (errorCode === 'notFound' || errorCode === 'notConfigured') {
+    return buildWithoutData(i18n.t(`companion.errors.${errorCode}`));
+  }
+  // The text omits the cause, such as being offline, which can end before it is drawn.
+  return previousSnapshot?.updatedAt
+    ? {
+        ...previousSnapshot,
+        refreshErrorText: i18n.t('companion.refreshError'),
+      }
+    : buildWithoutData(i18n.t('companion.errors.unavailable'));
 }

@@ -3,7 +3,7 @@
 import type { Mode, StopReference } from '../../domain/types';
 
 /** Increment it for a change that existing native code cannot decode. */
-export const PAYLOAD_VERSION = 1;
+export const PAYLOAD_VERSION = 2;
 
 export interface UpdateTime {
   epochSeconds: number;
@@ -17,27 +17,47 @@ export interface UpdateTime {
   datedText: string;
 }
 
+export interface BadgeSnapshot {
+  mode: Mode;
+  /** When it is empty, the badge has only the mode icon. */
+  text: string;
+  /** "#RRGGBB", like `textColor`. */
+  color: string;
+  textColor: string;
+  /** True draws `color` as a border, around text in the theme's text colour. */
+  isOutlined: boolean;
+}
+
+export interface PlatformSnapshot {
+  /** "Spoor 9" or "Spoor 7a (was 5)" */
+  text: string;
+  /** "9" or "7a" */
+  compactText: string;
+  hasChanged: boolean;
+}
+
+export interface RowNote {
+  /** "Reserveren verplicht" or "Vervangende trein"; " · " joins several. */
+  text: string;
+  /** One word for the most important of them: "Reserveren". */
+  compactText: string;
+}
+
 export interface RowSnapshot {
   /** From this instant the row is hidden. Rows are sorted by it. */
   expiryEpochSeconds: number;
-  mode: Mode;
-  /** The badge text; when it is empty, the badge has only the mode icon. */
-  line: string;
-  /** "#RRGGBB", like `badgeTextColor`. */
-  badgeColor: string;
-  badgeTextColor: string;
+  badge: BadgeSnapshot;
   /** "Nieuw Sloten"; on an arrivals board, "uit Nieuw Sloten". */
   destination: string;
   /** "10:00" or "za 06:10": the planned time, or the expected time when early. */
   timeText: string;
   /** "+4" */
   delayText: string | null;
-  /** "Spoor 9" or "Spoor 7a (was 5)" */
-  platformText: string | null;
-  hasPlatformChanged: boolean;
-  /** "Rijdt niet", "Vervangende trein" or "Dienstregeling" */
+  platform: PlatformSnapshot | null;
+  status: 'live' | 'scheduled' | 'cancelled';
+  /** Null for "live"; else "Dienstregeling", "Rijdt niet" or "Stopt hier niet". */
   statusText: string | null;
-  isCancelled: boolean;
+  note: RowNote | null;
   spokenLabel: string;
 }
 
@@ -48,10 +68,12 @@ export interface BoardSnapshot {
   link: string;
   /** Null when no response has been received for this board. */
   updatedAt: UpdateTime | null;
+  /** "Vernieuwen mislukt" when a request after `updatedAt` has failed. */
+  refreshErrorText: string | null;
   rows: RowSnapshot[];
   /** "Alleen jouw lijnen" when a line filter applies. */
   filterText: string | null;
-  /** Explains an empty `rows`: "Geen vertrekken", "Niet beschikbaar". */
+  /** Explains an empty `rows`: "Geen vertrekken", "Halte niet gevonden". */
   emptyText: string;
   outOfDateText: string;
 }
@@ -67,10 +89,12 @@ export interface DisruptionSummary {
   link: string;
   /** Null when no response has been received, like `count` and `expiryEpochSeconds`. */
   updatedAt: UpdateTime | null;
+  /** "Vernieuwen mislukt" when a request after `updatedAt` has failed. */
+  refreshErrorText: string | null;
   count: number | null;
   /** From this instant `outOfDateText` replaces the count and the headlines. */
   expiryEpochSeconds: number | null;
-  /** The first 2 counted disruptions. */
+  /** The first 2 counted disruptions, in the phone's order. */
   headlines: DisruptionHeadline[];
   /** "2 treinstoringen", "Geen treinstoringen" or "Niet beschikbaar" */
   summaryText: string;

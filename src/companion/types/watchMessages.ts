@@ -9,13 +9,19 @@ import type {
   DisruptionSummary,
   UpdateTime,
 } from './snapshot';
-import type { WatchStop } from './watchState';
+import type { WatchJourney, WatchStop } from './watchState';
+
+export interface WatchPosition extends Coordinates {
+  /** The instant at which the position was measured. */
+  epochSeconds: number;
+}
 
 export type WatchRequest = { version: number } & (
   | { type: 'board'; stop: StopReference; direction: BoardDirection }
   | { type: 'nearby'; position: Coordinates }
   | { type: 'disruptions' }
-  | { type: 'glance'; position: Coordinates }
+  | { type: 'journey'; journeyId: string }
+  | { type: 'glance'; position: WatchPosition | null }
   | { type: 'state' }
 );
 
@@ -49,12 +55,27 @@ export interface DisruptionsReply {
   /** "Nog 85 op je telefoon" when `items` is truncated. */
   overflowText: string | null;
   emptyText: string;
+  /** Replaces `emptyText` once the reply is stale or a later request has failed. */
+  outOfDateText: string;
 }
 
+export interface JourneyReply {
+  type: 'journey';
+  /** The time of the reply. A state that is pushed later replaces it. */
+  updatedAt: UpdateTime;
+  /** Null when the journey is no longer saved. */
+  journey: WatchJourney | null;
+}
+
+/** Wear OS requests it from the phone. Apple Watch builds it from its own download. */
 export interface GlanceReply {
   type: 'glance';
-  updatedAt: UpdateTime;
-  /** The board of the nearest stop; null shows `emptyText`. */
+  /**
+   * Until this instant `board` is that of the nearest stop. Null when it is that
+   * of the widgets' first favourite.
+   */
+  positionExpiryEpochSeconds: number | null;
+  /** Null shows `emptyText`. */
   board: BoardSnapshot | null;
   emptyText: string;
   disruptions: DisruptionSummary;
@@ -84,6 +105,7 @@ export type WatchReplyBody =
   | BoardReply
   | NearbyReply
   | DisruptionsReply
+  | JourneyReply
   | GlanceReply
   | StateReply
   | ErrorReply;

@@ -1,21 +1,31 @@
+import type { Timestamped } from '../../data/responseCache';
 import {
-  findCurrentPhase,
-  isInEffect,
-} from '../../domain/disruptions/disruptions';
-import type { Disruption } from '../../domain/types';
-import { formatDisruptionText } from '../../i18n/describeDisruption';
+  buildDisruptionEntries,
+  type DisruptionEntry,
+  type TravellerInterests,
+} from '../../domain/disruptions/disruptionList';
+import type { DisruptionCategory } from '../../domain/disruptions/disruptions';
+import type { DisruptionList } from '../../domain/types';
+import {
+  describeDisruption,
+  formatDisruptionText,
+} from '../../i18n/describeDisruption';
+import { formatDatedPeriod } from '../../i18n/formatPeriod';
 import { i18n } from '../../i18n/i18n';
 import { buildHeadline } from '../snapshot/buildDisruptionSummary';
-import { createUpdateTime, formatDateAndTime } from '../snapshot/payloadTime';
-import type { DisruptionsReply, WatchDisruption } from '../types';
+import { createUpdateTime } from '../snapshot/payloadTime';
+import type { DisruptionsReply, ErrorReply, WatchDisruption } from '../types';
+import { buildErrorReply } from './buildReplies';
 import { MAX_REPLY_BYTES, takeWithinSize } from './payloadSize';
 
 const MAX_TEXT_LENGTH = 1000;
-const KINDS_BY_PRIORITY: WatchDisruption['kind'][] = [
-  'disruption',
-  'announcement',
-  'works',
-];
+const KINDS_BY_CATEGORY: Record<DisruptionCategory, WatchDisruption['kind']> = {
+  disruption: 'disruption',
+  announcement: 'announcement',
+  resolved: 'announcement',
+  currentWorks: 'works',
+  plannedWorks: 'works',
+};
 
 function truncateText(text: string): string {
   // Swift rejects JSON with half a surrogate pair, so this counts code points.
@@ -25,57 +35,46 @@ function truncateText(text: string): string {
     : text;
 }
 
-/** The end of a disruption is an estimate, so only works show their end. */
-function formatPeriod({ type, start, end }: Disruption): string | null {
-  if (type === 'works' && end !== null) {
-    const time = formatDateAndTime(Date.parse(end));
-    return i18n.t('companion.disruptions.until', { time });
-  }
-  if (start !== null) {
-    const time = formatDateAndTime(Date.parse(start));
-    return i18n.t('companion.disruptions.since', { time });
-  }
-  return null;
-}
-
 function buildWatchDisruption(
-  disruption: Disruption,
+  entry: DisruptionEntry,
   now: number,
 ): WatchDisruption {
-  const kind = disruption.isAnnouncement ? 'announcement' : disruption.type;
-  const phase = findCurrentPhase(disruption, now);
   return {
-    id: disruption.id,
-    kind,
-    kindText: i18n.t(`companion.disruptions.kind.${kind}`),
-    ...buildHeadline(disruption),
-    periodText: formatPeriod(disruption),
-    text: truncateText(formatDisruptionText({ disruption, phase })),
+    id: entry.disruption.id,
+    kind: KINDS_BY_CATEGORY[entry.category],
+    kindText: describeDisruption(entry, now).typeText,
+    ...buildHeadline(entry, now),
+    periodText: formatDatedPeriod(entry, now),
+    text: truncateText(formatDisruptionText(entry)),
   };
 }
 
+/** Lists what is in effect or concerns the traveller, in the phone's order. */
 export function buildDisruptionsReply(
-  disruptions: Disruption[],
-  now: number,
-): DisruptionsReply {
-  const currentItems = disruptions
-    .filter(disruption => isInEffect(disruption, now))
-    .map(disruption => buildWatchDisruption(disruption, now));
-  const items = takeWithinSize(
-    KINDS_BY_PRIORITY.flatMap(kind =>
-      currentItems.filter(item => item.kind === kind),
-    ),
-    MAX_REPLY_BYTES,
-  );
-  const remainingCount = currentItems.length - items.length;
+  {
+    value: { disruptions, isComplete },
+    receivedAt,
+  }: Timestamped<DisruptionList>,
+  interests: TravellerInterests,
+): DisruptionsReply | ErrorReply {
+  const allItems = buildDisruptionEntries(disruptions, interests, receivedAt)
+    .filter(({ group }) => group !== 'planned')
+    .map(entry => buildWatchDisruption(entry, receivedAt));
+  // The row that could not be read may be a disruption.
+  if (allItems.length === 0 && !isComplete) {
+    return buildErrorReply('unavailable');
+  }
+  const items = takeWithinSize(allItems, MAX_REPLY_BYTES);
+  const remainingCount = allItems.length - items.length;
   return {
     type: 'disruptions',
-    updatedAt: createUpdateTime(now),
+    updatedAt: createUpdateTime(receivedAt),
     items,
     overflowText:
       remainingCount > 0
         ? i18n.t('companion.disruptions.overflow', { remainingCount })
         : null,
     emptyText: i18n.t('disruptions.none'),
+    outOfDateText: i18n.t('companion.outOfDate'),
   };
 }

@@ -1,34 +1,70 @@
+import { getGuidanceEndTime } from '../../domain/journeys/guidance';
 import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
 } from '../../domain/journeys/journey';
-import { listJourneyStatuses } from '../../domain/journeys/journeyStatus';
+import { findBlockingStatus } from '../../domain/journeys/journeyStatus';
 import { buildJourneySteps } from '../../domain/journeys/journeySteps';
-import type { Journey } from '../../domain/types';
+import { getRefreshTime } from '../../domain/journeys/legUpdates';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+import type { Journey, WalkingSpeed } from '../../domain/types';
+import { describeBlockingStatus } from '../../i18n/describeGuidance';
+import { formatEndName } from '../../i18n/formatJourney';
 import { formatClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
-import { createUpdateTime, formatDateAndTime } from '../snapshot/payloadTime';
+import type { UserData } from '../../store';
+import {
+  convertToEpochSeconds,
+  createUpdateTime,
+  formatDateAndTime,
+} from '../snapshot/payloadTime';
 import type { WatchJourney } from '../types';
 import { buildWatchStep } from './buildWatchStep';
-import { formatJourneyWarning } from './formatWarnings';
 
-export function buildWatchJourney(journey: Journey): WatchJourney {
-  const statuses = listJourneyStatuses(journey.legs);
-  const steps = buildJourneySteps(journey).map(step =>
-    buildWatchStep(step, statuses),
-  );
+type JourneyDetails = Omit<WatchJourney, 'title' | 'caption' | 'updatedAt'>;
+
+// A poll replaces one saved journey; the cache avoids formatting the other 49.
+const detailsCache = new WeakMap<
+  Journey,
+  { walkingSpeed: WalkingSpeed; details: JourneyDetails }
+>();
+
+function buildDetails(
+  journey: Journey,
+  walkingSpeed: WalkingSpeed,
+): JourneyDetails {
+  const blockingStatus = findBlockingStatus(journey.legs);
   const departureText = formatDateAndTime(getJourneyDepartureTime(journey));
   const arrivalText = formatClockTime(getJourneyArrivalTime(journey));
-  const updateTime = journey.lastRefreshedAt ?? journey.savedAt;
   return {
     id: journey.id,
-    title: journey.to.label,
-    caption: i18n.t('guidance.from', { name: journey.from.label }),
     timeText: `${departureText} – ${arrivalText}`,
-    warningText: formatJourneyWarning(statuses),
-    endEpochSeconds: steps[steps.length - 1].endEpochSeconds,
-    updatedAt:
-      updateTime === null ? null : createUpdateTime(Date.parse(updateTime)),
-    steps,
+    warningText: blockingStatus && describeBlockingStatus(blockingStatus).title,
+    endEpochSeconds: convertToEpochSeconds(getGuidanceEndTime(journey)),
+    steps: buildJourneySteps(journey).map(step =>
+      buildWatchStep(journey, step, walkingSpeed),
+    ),
+  };
+}
+
+export function buildWatchJourney(
+  journey: Journey,
+  { places, travelOptions }: Pick<UserData, 'places' | 'travelOptions'>,
+  now: number,
+): WatchJourney {
+  const { walkingSpeed } = travelOptions.at(0) ?? DEFAULT_TRAVEL_OPTIONS;
+  const entry = detailsCache.get(journey);
+  const details =
+    entry?.walkingSpeed === walkingSpeed
+      ? entry.details
+      : buildDetails(journey, walkingSpeed);
+  detailsCache.set(journey, { walkingSpeed, details });
+  return {
+    title: formatEndName(journey, 'to', places),
+    caption: i18n.t('guidance.from', {
+      name: formatEndName(journey, 'from', places),
+    }),
+    updatedAt: createUpdateTime(getRefreshTime(journey, now)),
+    ...details,
   };
 }

@@ -1,5 +1,4 @@
 import { getDistinctTown, restoreStop } from '../../domain/places/stop';
-import type { Journey } from '../../domain/types';
 import type { UserData } from '../../store';
 import {
   convertToEpochSeconds,
@@ -7,6 +6,7 @@ import {
 } from '../snapshot/payloadTime';
 import {
   PAYLOAD_VERSION,
+  type GlanceConfiguration,
   type WatchJourney,
   type WatchState,
   type WidgetSnapshot,
@@ -14,22 +14,20 @@ import {
 import { buildWatchJourney } from './buildWatchJourney';
 import { buildWatchStop } from './buildWatchStop';
 import {
+  limitRows,
+  MAX_GLANCE_BYTES,
   MAX_STATE_BYTES,
   serializePayload,
   takeWithinSize,
 } from './payloadSize';
 
-export type WatchUserData = Pick<UserData, 'favourites' | 'savedJourneys'>;
+/** The rows that the second and third board keep for when the phone is out of reach. */
+const FALLBACK_ROW_COUNT = 20;
 
-// A poll replaces one saved journey; the cache avoids formatting the other 49.
-const watchJourneyCache = new WeakMap<Journey, WatchJourney>();
-
-function getWatchJourney(journey: Journey): WatchJourney {
-  const watchJourney =
-    watchJourneyCache.get(journey) ?? buildWatchJourney(journey);
-  watchJourneyCache.set(journey, watchJourney);
-  return watchJourney;
-}
+type WatchUserData = Pick<
+  UserData,
+  'favourites' | 'savedJourneys' | 'places' | 'travelOptions'
+>;
 
 /** Beyond `maxBytes`, omits the oldest past journeys and then the latest ones. */
 function limitJourneys(
@@ -48,8 +46,9 @@ function limitJourneys(
 }
 
 export function buildWatchState(
-  { favourites, savedJourneys }: WatchUserData,
+  { favourites, savedJourneys, places, travelOptions }: WatchUserData,
   snapshot: WidgetSnapshot,
+  glanceConfiguration: GlanceConfiguration,
   now: number,
 ): WatchState {
   const state: WatchState = {
@@ -59,9 +58,22 @@ export function buildWatchState(
       .map(restoreStop)
       .map(stop => buildWatchStop(stop, getDistinctTown(stop.name, stop.town))),
     journeys: [],
-    snapshot,
+    snapshot: {
+      ...snapshot,
+      // The glance shows the first board, so that one keeps its whole hour.
+      boards: snapshot.boards.map((board, index) =>
+        limitRows(
+          board,
+          MAX_GLANCE_BYTES,
+          index === 0 ? Infinity : FALLBACK_ROW_COUNT,
+        ),
+      ),
+    },
+    glanceConfiguration,
   };
   const availableBytes = MAX_STATE_BYTES - serializePayload(state).length;
-  const journeys = savedJourneys.map(getWatchJourney);
+  const journeys = savedJourneys.map(journey =>
+    buildWatchJourney(journey, { places, travelOptions }, now),
+  );
   return { ...state, journeys: limitJourneys(journeys, availableBytes, now) };
 }

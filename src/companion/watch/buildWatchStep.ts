@@ -1,94 +1,83 @@
-import type { JourneyStatus } from '../../domain/journeys/journeyStatus';
-import type { JourneyStep } from '../../domain/journeys/journeySteps';
-import { calculateLegMinutes } from '../../domain/journeys/leg';
-import { hasPlatformChanged } from '../../domain/places/stop';
+import {
+  getAlightingAlertTime,
+  type JourneyStep,
+} from '../../domain/journeys/journeySteps';
+import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
 import {
   calculateDelayMinutes,
   getDisplayedTime,
+  truncateToMinute,
 } from '../../domain/time/time';
-import type { StreetLeg } from '../../domain/types';
-import { formatClockTime, formatDuration } from '../../i18n/formatTime';
+import type { Journey, WalkingSpeed } from '../../domain/types';
 import {
-  formatDelay,
-  formatLineDestination,
-  formatPlatform,
-  type PlatformFields,
-} from '../../i18n/formatTransit';
-import { i18n } from '../../i18n/i18n';
+  describeStep,
+  formatStepFallback,
+  listStepWarnings,
+} from '../../i18n/describeGuidance';
+import { joinCaptionParts } from '../../i18n/formatText';
+import { formatClockTime } from '../../i18n/formatTime';
+import { formatDelay } from '../../i18n/formatTransit';
+import { buildBadge, buildPlatform } from '../snapshot/buildVehicleParts';
 import { convertToEpochSeconds } from '../snapshot/payloadTime';
 import type { WatchJourneyStep } from '../types';
-import { formatStepWarning } from './formatWarnings';
 
-interface StepDescription {
-  text: string;
-  caption?: string;
-  platform?: PlatformFields;
-}
-
-function formatWalk(leg: StreetLeg): string {
-  return i18n.t('companion.journey.walk', {
-    duration: formatDuration(Math.max(1, calculateLegMinutes(leg))),
-  });
-}
-
-function describeStep({ kind, leg }: JourneyStep): StepDescription {
-  switch (kind) {
-    case 'depart':
-      return {
-        text: i18n.t(`guidance.goTo.${leg.mode}`, { name: leg.toName }),
-        caption: formatWalk(leg),
-      };
-    case 'board':
-      return {
-        text: formatLineDestination(leg, leg.direction),
-        caption: i18n.t('guidance.from', { name: leg.fromName }),
-        platform: leg,
-      };
-    case 'staySeated':
-      return {
-        text: i18n.t('transit.staySeated'),
-        caption: i18n.t('companion.journey.continuesAs', {
-          line: formatLineDestination(leg, leg.direction),
-        }),
-      };
-    case 'alight':
-      return {
-        text: i18n.t('companion.journey.alight', { name: leg.toName }),
-        platform: {
-          mode: leg.mode,
-          platform: leg.arrivalPlatform,
-          plannedPlatform: leg.plannedArrivalPlatform,
-        },
-      };
-    case 'arrive':
-      return {
-        text: i18n.t('companion.journey.arrive', { name: leg.toName }),
-        caption: formatWalk(leg),
-      };
+/** A delay belongs to a vehicle, so a street leg has one expected time. */
+function formatStepTime({
+  kind,
+  leg,
+  time,
+}: JourneyStep): Pick<WatchJourneyStep, 'timeText' | 'delayText'> {
+  if (isStreetLeg(leg)) {
+    return { timeText: formatClockTime(time), delayText: null };
   }
+  const [plannedTime, expectedTime] =
+    kind === 'alight'
+      ? [leg.arrPlanned, leg.arrExpected]
+      : [leg.depPlanned, leg.depExpected];
+  return {
+    timeText: formatClockTime(getDisplayedTime(plannedTime, expectedTime)),
+    delayText: formatDelay(calculateDelayMinutes(plannedTime, expectedTime)),
+  };
+}
+
+function isStepCancelled({ kind, leg }: JourneyStep): boolean {
+  return (
+    isTransitLeg(leg) &&
+    (leg.cancelled || (kind === 'alight' ? leg.isToSkipped : leg.isFromSkipped))
+  );
 }
 
 export function buildWatchStep(
+  journey: Journey,
   step: JourneyStep,
-  statuses: JourneyStatus[],
+  walkingSpeed: WalkingSpeed,
 ): WatchJourneyStep {
   const { kind, leg } = step;
-  const [plannedTime, expectedTime] =
-    kind === 'alight' || kind === 'arrive'
-      ? [leg.arrPlanned, leg.arrExpected]
-      : [leg.depPlanned, leg.depExpected];
   const { text, caption, platform } = describeStep(step);
+  const warnings = listStepWarnings(journey, step, walkingSpeed);
+  const formatWarnings = (isDanger: boolean): string | null =>
+    joinCaptionParts(
+      warnings
+        .filter(({ severity }) => (severity === 'danger') === isDanger)
+        .map(({ label }) => label),
+    ) || null;
+  const alertTime = getAlightingAlertTime(journey, step);
   return {
     startEpochSeconds: convertToEpochSeconds(step.startTime),
     endEpochSeconds: convertToEpochSeconds(step.endTime),
-    timeText: formatClockTime(getDisplayedTime(plannedTime, expectedTime)),
-    delayText: formatDelay(calculateDelayMinutes(plannedTime, expectedTime)),
-    platformText: platform ? formatPlatform(platform) : null,
-    hasPlatformChanged:
-      platform !== undefined &&
-      hasPlatformChanged(platform.platform, platform.plannedPlatform),
+    countdownEpochSeconds: isStepCancelled(step)
+      ? null
+      : convertToEpochSeconds(truncateToMinute(step.time)),
+    alertEpochSeconds:
+      alertTime === null ? null : convertToEpochSeconds(alertTime),
+    badge: kind === 'board' || kind === 'staySeated' ? buildBadge(leg) : null,
+    streetMode: isStreetLeg(leg) ? leg.mode : null,
+    ...formatStepTime(step),
+    platform: platform && buildPlatform(platform),
     text,
-    caption: caption ?? null,
-    warningText: formatStepWarning(step, statuses),
+    caption,
+    warningText: formatWarnings(true),
+    noteText: formatWarnings(false),
+    fallbackText: formatStepFallback(journey, step),
   };
 }

@@ -1,135 +1,114 @@
-import { findFavourite } from '../../domain/boards/favourites';
-import { NEARBY_RADIUS_METERS } from '../../domain/limits';
-import type {
-  BoardDirection,
-  Coordinates,
-  StopReference,
-} from '../../domain/types';
-import type { Services } from '../../services';
-import { loadCollection, loadUserData, type UserData } from '../../store';
-import {
-  createBoardRequest,
-  createStopReference,
-} from '../snapshot/boardQuery';
+import type { DataLayer } from '../../data/DataLayer';
+import { createDisruptionsQuery } from '../../data/disruptions/disruptionsQuery';
+import { fetchLiveJourney } from '../../data/journeys/journeyQuery';
+import { fetchResponse } from '../../data/providerQuery';
+import { isJourneyRefreshable } from '../../domain/journeys/guidance';
+import { fetchRows, type BoardExtent } from '../boardSource';
+import { createStopQuery, type BoardQuery } from '../snapshot/boardQuery';
 import { buildBoardSnapshot } from '../snapshot/buildBoardSnapshot';
-import { buildDisruptionSummary } from '../snapshot/buildDisruptionSummary';
+import { createUpdateTime } from '../snapshot/payloadTime';
 import { getErrorCode } from '../snapshot/sourceResult';
 import {
   PAYLOAD_VERSION,
-  type BoardSnapshot,
+  type BoardReply,
+  type JourneyReply,
   type WatchReplyBody,
 } from '../types';
-import { refreshWidgets } from '../widgets/refreshWidgets';
-import { SNAPSHOT_KEY } from '../widgets/widgetStore';
+import { updateCompanions, updateWatch } from '../updateCompanions';
 import { buildDisruptionsReply } from './buildDisruptionsReply';
-import {
-  buildErrorReply,
-  buildGlanceReply,
-  buildNearbyReply,
-} from './buildReplies';
+import { buildErrorReply, buildNearbyReply } from './buildReplies';
+import { buildWatchJourney } from './buildWatchJourney';
+import { fetchGlance } from './fetchGlance';
+import { fetchNearbyStops } from './fetchNearbyStops';
 import { parseWatchRequest } from './parseWatchRequest';
-import { serializePayload } from './payloadSize';
-import { pushWatchState } from './pushWatchState';
+import { limitRows, MAX_REPLY_BYTES, serializePayload } from './payloadSize';
 
-export type WatchServices = Pick<
-  Services,
-  'travelProvider' | 'storage' | 'sharedStore' | 'watchChannel' | 'clock'
->;
+/** The watch repeats a board request every 5 minutes, so one page is enough. */
+const BOARD_EXTENT: BoardExtent = { rowCount: 20, periodMs: 0 };
+const MAX_BOARD_ROW_COUNT = 40;
 
-async function requestBoard(
-  { travelProvider, storage, clock }: WatchServices,
-  stop: StopReference,
-  direction: BoardDirection,
-): Promise<BoardSnapshot> {
-  const favourites = await loadCollection(storage, 'favourites');
-  const favourite = findFavourite(favourites, stop);
-  const query = { stop, direction, lineFilter: favourite?.lineFilter ?? [] };
-  const board = await travelProvider.getDepartures(createBoardRequest(query));
-  return buildBoardSnapshot(query, board.departures, clock.getCurrentTime());
+async function fetchBoardReply(
+  dataLayer: DataLayer,
+  query: BoardQuery,
+): Promise<BoardReply> {
+  const value = await fetchRows(dataLayer, query, BOARD_EXTENT);
+  const board = buildBoardSnapshot(query, { status: 'fulfilled', value });
+  return {
+    type: 'board',
+    board: limitRows(board, MAX_REPLY_BYTES, MAX_BOARD_ROW_COUNT),
+  };
 }
 
-async function requestNearestBoard(
-  services: WatchServices,
-  position: Coordinates,
-): Promise<BoardSnapshot | null> {
-  const stops = await services.travelProvider.getNearbyStops(
-    position,
-    NEARBY_RADIUS_METERS,
+async function fetchJourneyReply(
+  dataLayer: DataLayer,
+  journeyId: string,
+): Promise<JourneyReply> {
+  const { clock } = dataLayer.services;
+  const userData = dataLayer.userDataStore.getState();
+  const savedJourney = userData.savedJourneys.find(
+    ({ id }) => id === journeyId,
   );
-  return stops.length === 0
-    ? null
-    : requestBoard(services, createStopReference(stops[0]), 'departures');
-}
-
-/** A glance without a position shows the snapshot, which may have no widget to refresh it. */
-async function sendState(services: WatchServices): Promise<void> {
-  const getUserData = (): Promise<UserData> => loadUserData(services.storage);
-  const sentSnapshotJson = await services.sharedStore.readItem(SNAPSHOT_KEY);
-  await pushWatchState(services, getUserData, { isForced: true });
-  await refreshWidgets(services);
-  if (
-    (await services.sharedStore.readItem(SNAPSHOT_KEY)) !== sentSnapshotJson
-  ) {
-    await pushWatchState(services, getUserData);
-  }
+  const journey =
+    savedJourney && isJourneyRefreshable(savedJourney, clock.getCurrentTime())
+      ? await fetchLiveJourney(dataLayer, savedJourney)
+      : savedJourney;
+  // The watch's list of journeys comes from the state.
+  await updateWatch(dataLayer);
+  const now = clock.getCurrentTime();
+  return {
+    type: 'journey',
+    updatedAt: createUpdateTime(now),
+    journey: journey ? buildWatchJourney(journey, userData, now) : null,
+  };
 }
 
 async function buildReply(
-  services: WatchServices,
+  dataLayer: DataLayer,
   requestJson: string,
 ): Promise<WatchReplyBody> {
-  const { travelProvider, clock } = services;
+  await dataLayer.hydration;
+  const userData = dataLayer.userDataStore.getState();
   const request = parseWatchRequest(requestJson);
+  const needsUserData = request.type === 'state' || request.type === 'journey';
+  if (needsUserData && userData.hydrationStatus !== 'hydrated') {
+    return buildErrorReply('unavailable');
+  }
   switch (request.type) {
-    case 'board': {
-      const board = await requestBoard(
-        services,
-        request.stop,
-        request.direction,
+    case 'board':
+      return fetchBoardReply(
+        dataLayer,
+        createStopQuery(request.stop, request.direction, userData.favourites),
       );
-      return { type: 'board', board };
-    }
-    case 'nearby': {
-      const stops = await travelProvider.getNearbyStops(
-        request.position,
-        NEARBY_RADIUS_METERS,
+    case 'nearby':
+      return buildNearbyReply(
+        await fetchNearbyStops(dataLayer, request.position),
+        dataLayer.services.clock.getCurrentTime(),
       );
-      return buildNearbyReply(stops, request.position, clock.getCurrentTime());
-    }
     case 'disruptions': {
-      const { disruptions } = await travelProvider.getDisruptions('active');
-      return buildDisruptionsReply(disruptions, clock.getCurrentTime());
-    }
-    case 'glance': {
-      const [board, [disruptions]] = await Promise.all([
-        requestNearestBoard(services, request.position),
-        Promise.allSettled([
-          travelProvider
-            .getDisruptions('active')
-            .then(list => list.disruptions),
-        ]),
-      ]);
-      const now = clock.getCurrentTime();
-      return buildGlanceReply(
-        board,
-        buildDisruptionSummary(disruptions, now),
-        now,
+      const query = createDisruptionsQuery(dataLayer, 'active');
+      return buildDisruptionsReply(
+        await fetchResponse(dataLayer, query),
+        userData,
       );
     }
+    case 'journey':
+      return fetchJourneyReply(dataLayer, request.journeyId);
+    case 'glance':
+      return fetchGlance(dataLayer, request.position);
     case 'state':
-      await sendState(services);
+      await updateCompanions(dataLayer, 'watch');
       return { type: 'state' };
     case 'error':
       return request;
   }
 }
 
-/** Resolves with the JSON of a WatchReply; a failure becomes an error reply. */
+/** Resolves with the JSON of a WatchReply; an error becomes an error reply. */
 export async function handleWatchRequest(
-  services: WatchServices,
+  dataLayer: DataLayer,
   requestJson: string,
 ): Promise<string> {
-  const body = await buildReply(services, requestJson).catch(error =>
+  const body = await buildReply(dataLayer, requestJson).catch(error =>
     buildErrorReply(getErrorCode(error)),
   );
   return serializePayload({ version: PAYLOAD_VERSION, ...body });

@@ -21,7 +21,13 @@ const requestSchema: z.ZodType<WatchRequest> = versionSchema.and(
     }),
     z.object({ type: z.literal('nearby'), position: positionSchema }),
     z.object({ type: z.literal('disruptions') }),
-    z.object({ type: z.literal('glance'), position: positionSchema }),
+    z.object({ type: z.literal('journey'), journeyId: textSchema }),
+    z.object({
+      type: z.literal('glance'),
+      position: positionSchema
+        .extend({ epochSeconds: z.number().int().safe() })
+        .nullable(),
+    }),
     z.object({ type: z.literal('state') }),
   ]),
 );

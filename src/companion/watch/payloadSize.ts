@@ -1,7 +1,11 @@
+import type { BoardSnapshot } from '../types';
+
 // WatchConnectivity allows 262,144 bytes for the application context and 65,536
 // bytes for a message. These values leave room for the enclosing fields.
 export const MAX_STATE_BYTES = 250_000;
 export const MAX_REPLY_BYTES = 60_000;
+// Only Wear OS requests a glance, and its messages can have 100 KB.
+export const MAX_GLANCE_BYTES = 95_000;
 
 /**
  * Returns ASCII-only JSON, whose length is its size in bytes. A property list
@@ -24,4 +28,16 @@ export function takeWithinSize<Item>(items: Item[], maxBytes: number): Item[] {
     }
   }
   return items;
+}
+
+/** Keeps the leading rows of `board`, within both limits. */
+export function limitRows(
+  board: BoardSnapshot,
+  maxBytes: number,
+  maxRowCount: number = Infinity,
+): BoardSnapshot {
+  return {
+    ...board,
+    rows: takeWithinSize(board.rows.slice(0, maxRowCount), maxBytes),
+  };
 }

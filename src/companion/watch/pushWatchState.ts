@@ -1,4 +1,5 @@
-import type { Services, WatchChannel } from '../../services';
+import type { DataLayer } from '../../data/DataLayer';
+import type { WatchChannel } from '../../services';
 import { createTaskQueue } from '../../store/createTaskQueue';
 import {
   buildWidgetSnapshot,
@@ -6,7 +7,8 @@ import {
 } from '../snapshot/buildWidgetSnapshot';
 import type { WatchState } from '../types';
 import { readSnapshot } from '../widgets/widgetStore';
-import { buildWatchState, type WatchUserData } from './buildWatchState';
+import { buildGlanceConfiguration } from './buildGlanceConfiguration';
+import { buildWatchState } from './buildWatchState';
 import { serializePayload } from './payloadSize';
 
 // Shared by the app and its background tasks, so that an older state never
@@ -15,36 +17,37 @@ const enqueuePush = createTaskQueue();
 const sentContentByChannel = new WeakMap<WatchChannel, string>();
 
 /** Omits the times that change with each push and each poll of a saved journey. */
-function serializeContent({
-  favourites,
-  journeys,
-  snapshot,
-}: WatchState): string {
-  return JSON.stringify([
-    favourites,
-    journeys.map(journey => ({ ...journey, updatedAt: null })),
-    snapshot,
-  ]);
+function serializeContent(state: WatchState): string {
+  const journeys = state.journeys.map(journey => ({
+    ...journey,
+    updatedAt: null,
+  }));
+  return JSON.stringify({ ...state, updatedAt: null, journeys });
 }
 
 /** Sends the state when its content has changed, or when `isForced`. */
 export function pushWatchState(
-  services: Pick<Services, 'watchChannel' | 'sharedStore' | 'clock'>,
-  readUserData: () => WatchUserData | Promise<WatchUserData>,
-  { isForced } = { isForced: false },
+  { services, userDataStore }: DataLayer,
+  isForced: boolean,
 ): Promise<void> {
-  const { watchChannel, sharedStore, clock } = services;
+  const { watchChannel, sharedStore, travelProvider, clock } = services;
   return enqueuePush(async () => {
-    const now = clock.getCurrentTime();
+    const storedSnapshot = await readSnapshot(sharedStore);
+    const userData = userDataStore.getState();
     const snapshot =
-      (await readSnapshot(sharedStore)) ??
+      storedSnapshot ??
       buildWidgetSnapshot({
         favourites: [],
+        interests: userData,
         results: NO_RESULTS,
         previousSnapshot: null,
-        now,
       });
-    const state = buildWatchState(await readUserData(), snapshot, now);
+    const state = buildWatchState(
+      userData,
+      snapshot,
+      buildGlanceConfiguration(travelProvider, userData.favourites),
+      clock.getCurrentTime(),
+    );
     const content = serializeContent(state);
     if (isForced || content !== sentContentByChannel.get(watchChannel)) {
       await watchChannel.sendState(serializePayload(state));

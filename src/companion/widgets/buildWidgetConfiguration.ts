@@ -1,6 +1,8 @@
-import type { TravelProvider } from '../../services/TravelProvider';
-import { MAX_WIDGET_FAVOURITE_COUNT } from '../../domain/limits';
-import type { Favourite } from '../../domain/types';
+import type { RequestFactory } from '../../services/TravelProvider';
+import { selectWidgetFavourites } from '../../domain/boards/favourites';
+import type { TravellerInterests } from '../../domain/disruptions/disruptionList';
+import { listTrainsAhead } from '../../domain/disruptions/disruptionMatches';
+import type { UserData } from '../../store';
 import {
   createBoardRequest,
   createFavouriteQuery,
@@ -10,24 +12,33 @@ import { PAYLOAD_VERSION, type WidgetConfiguration } from '../types';
 
 export const DISRUPTIONS_REQUEST_KEY = 'disruptions';
 
-type RequestFactory = Pick<
-  TravelProvider,
-  'prepareBoardRequest' | 'prepareDisruptionsRequest'
->;
+const MAX_JOURNEY_COUNT = 5;
 
-/** Returns the favourites chosen for the widgets, else the first favourite. */
-function selectWidgetFavourites(favourites: Favourite[]): Favourite[] {
-  const chosenFavourites = favourites.filter(({ inWidget }) => inWidget);
-  return chosenFavourites.length > 0
-    ? chosenFavourites.slice(0, MAX_WIDGET_FAVOURITE_COUNT)
-    : favourites.slice(0, 1);
+type WidgetUserData = Pick<UserData, 'favourites' | 'savedJourneys'>;
+
+/** The extension has little memory, so it gets only the trains of the next journeys. */
+function selectInterests(
+  { favourites, savedJourneys }: WidgetUserData,
+  now: number,
+): TravellerInterests {
+  return {
+    favourites,
+    savedJourneys: savedJourneys
+      .map(journey => ({
+        departure: journey.departure,
+        legs: listTrainsAhead(journey, now),
+      }))
+      .filter(({ legs }) => legs.length > 0)
+      .slice(0, MAX_JOURNEY_COUNT),
+  };
 }
 
 export function buildWidgetConfiguration(
   travelProvider: RequestFactory,
-  allFavourites: Favourite[],
+  userData: WidgetUserData,
+  now: number,
 ): WidgetConfiguration {
-  const favourites = selectWidgetFavourites(allFavourites);
+  const favourites = selectWidgetFavourites(userData.favourites);
   const sources = [
     ...favourites.map(createFavouriteQuery).map(query => ({
       key: getBoardKey(query),
@@ -41,5 +52,10 @@ export function buildWidgetConfiguration(
   const requests = sources.flatMap(({ key, request }) =>
     request === null ? [] : [{ key, ...request }],
   );
-  return { version: PAYLOAD_VERSION, requests, favourites };
+  return {
+    version: PAYLOAD_VERSION,
+    requests,
+    favourites,
+    interests: selectInterests(userData, now),
+  };
 }

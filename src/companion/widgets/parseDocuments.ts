@@ -12,7 +12,7 @@ const versionSchema = z.object({ version: z.literal(PAYLOAD_VERSION) });
  * Only src/companion produces the documents and each write is atomic, so a
  * document with the current version has the current shape.
  */
-function parseDocument<Document>(json?: string | null): Document | null {
+export function parseDocument<Document>(json?: string | null): Document | null {
   const document = parseJson(json);
   return versionSchema.safeParse(document).success
     ? (document as Document)
@@ -21,3 +21,8 @@ function parseDocument<Document>(json?: string | null): Document | null {
 
 export const parseSnapshot = parseDocument<WidgetSnapshot>;
 export const parseConfiguration = parseDocument<WidgetConfiguration>;
+
+/** The shared-store key of the ExtensionResponse for the request at `requestIndex`. */
+export function getResponseStoreKey(requestIndex: number): string {
+  return `widgetResponse${requestIndex}`;
+}

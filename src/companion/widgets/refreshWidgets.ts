@@ -1,62 +1,55 @@
-import type { TravelProvider } from '../../services/TravelProvider';
-import type { Services } from '../../services';
+import type { DataLayer } from '../../data/DataLayer';
+import { createDisruptionsQuery } from '../../data/disruptions/disruptionsQuery';
 import {
-  createBoardRequest,
+  fetchResponse,
+  LIVE_REFRESH_INTERVAL_MS,
+} from '../../data/providerQuery';
+import { selectWidgetFavourites } from '../../domain/boards/favourites';
+import { fetchRows } from '../boardSource';
+import {
+  createFavouriteQuery,
   getBoardKey,
   type BoardQuery,
 } from '../snapshot/boardQuery';
-import type { WidgetResults } from '../snapshot/buildWidgetSnapshot';
-import { claimRefresh, storeResults } from './widgetStore';
+import type { UpdateTrigger } from '../UpdateTrigger';
+import { claimRefresh, storeSnapshot } from './widgetStore';
 
-type RefreshServices = Pick<
-  Services,
-  'travelProvider' | 'sharedStore' | 'clock'
->;
-
-async function requestBoards(
-  travelProvider: TravelProvider,
-  queries: BoardQuery[],
-): Promise<WidgetResults['boards']> {
-  const results = await Promise.allSettled(
-    queries.map(query =>
-      travelProvider.getDepartures(createBoardRequest(query)),
-    ),
-  );
-  return new Map(
-    queries.map((query, index) => [getBoardKey(query), results[index]]),
-  );
-}
-
-/**
- * Requests every source when the last refresh is at least 5 minutes old, and
- * otherwise only `addedBoards`.
- */
+/** Requests every source when a refresh is due, and otherwise only `addedBoards`. */
 export async function refreshWidgets(
-  services: RefreshServices,
-  addedBoards: BoardQuery[] = [],
+  dataLayer: DataLayer,
+  trigger: UpdateTrigger,
+  addedBoards: BoardQuery[],
 ): Promise<void> {
-  const { travelProvider } = services;
-  const dueBoards = await claimRefresh(services);
-  if (dueBoards !== null) {
-    const [boards, [disruptions]] = await Promise.all([
-      requestBoards(travelProvider, dueBoards),
-      Promise.allSettled([
-        travelProvider.getDisruptions('active').then(list => list.disruptions),
-      ]),
-    ]);
-    await storeResults(services, { boards, disruptions });
-  } else if (addedBoards.length > 0) {
-    const boards = await requestBoards(travelProvider, addedBoards);
-    await storeResults(services, { boards, disruptions: undefined });
+  const { services, userDataStore } = dataLayer;
+  const isRequested = trigger === 'watch' || trigger === 'button';
+  if (!isRequested && !(await services.sharedStore.hasWidgets())) {
+    return;
   }
-}
+  const isDue = await claimRefresh(services, trigger === 'button');
+  if (!isDue && addedBoards.length === 0) {
+    return;
+  }
 
-/** Sends no request without a widget. A watch asks for its own refresh. */
-export async function refreshInstalledWidgets(
-  services: RefreshServices,
-  addedBoards: BoardQuery[] = [],
-): Promise<void> {
-  if (await services.sharedStore.hasWidgets()) {
-    await refreshWidgets(services, addedBoards);
-  }
+  const queries = isDue
+    ? selectWidgetFavourites(userDataStore.getState().favourites).map(
+        createFavouriteQuery,
+      )
+    : addedBoards;
+  const disruptionsQuery = {
+    ...createDisruptionsQuery(dataLayer, 'active'),
+    // The list's own interval of 2 minutes would make the button seem broken.
+    ...(trigger === 'button' && {
+      refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
+    }),
+  };
+  const [boardResults, [disruptions]] = await Promise.all([
+    Promise.allSettled(queries.map(query => fetchRows(dataLayer, query))),
+    Promise.allSettled(
+      isDue ? [fetchResponse(dataLayer, disruptionsQuery)] : [],
+    ),
+  ]);
+  const boards = new Map(
+    queries.map((query, index) => [getBoardKey(query), boardResults[index]]),
+  );
+  await storeSnapshot(dataLayer, { boards, disruptions });
 }

@@ -9,11 +9,20 @@ import {
 } from '../snapshot/boardQuery';
 import { buildWidgetSnapshot } from '../snapshot/buildWidgetSnapshot';
 import type { SourceResult } from '../snapshot/sourceResult';
-import { PAYLOAD_VERSION, type WidgetScriptInput } from '../types';
+import {
+  PAYLOAD_VERSION,
+  type ExtensionResponse,
+  type WidgetScriptInput,
+  type WidgetScriptOutput,
+} from '../types';
 import { DISRUPTIONS_REQUEST_KEY } from './buildWidgetConfiguration';
-import { parseConfiguration, parseSnapshot } from './parseDocuments';
+import {
+  getResponseStoreKey,
+  parseConfiguration,
+  parseSnapshot,
+} from './parseDocuments';
 
-/** Converts a WidgetScriptInput to a WidgetSnapshot, both as JSON. */
+/** Converts a WidgetScriptInput to a WidgetScriptOutput, both as JSON. */
 export function runWidgetScript(inputJson: string): string {
   const input: WidgetScriptInput = JSON.parse(inputJson);
   const configuration = parseConfiguration(input.configurationJson);
@@ -22,14 +31,16 @@ export function runWidgetScript(inputJson: string): string {
       `configurationJson is not a WidgetConfiguration of version ${PAYLOAD_VERSION}`,
     );
   }
-  const { favourites, requests } = configuration;
+  const { favourites, interests, requests } = configuration;
   const now = input.nowEpochSeconds * SECOND_MS;
+  const responseJsons: WidgetScriptOutput['responseJsons'] = {};
 
   function parseResponse<Value>(
     key: string,
     parseBody: (body: unknown) => Value,
   ): SourceResult<Value> {
-    if (!requests.some(request => request.key === key)) {
+    const requestIndex = requests.findIndex(request => request.key === key);
+    if (requestIndex === -1) {
       const message = `The configuration has no request with key "${key}"`;
       return {
         status: 'rejected',
@@ -39,7 +50,15 @@ export function runWidgetScript(inputJson: string): string {
     try {
       // A failed download has no body, for which JSON.parse throws too.
       const value = parseBody(JSON.parse(input.responseBodies[key]));
-      return { status: 'fulfilled', value };
+      const response: ExtensionResponse<Value> = {
+        version: PAYLOAD_VERSION,
+        key,
+        value,
+        receivedAt: now,
+      };
+      responseJsons[getResponseStoreKey(requestIndex)] =
+        JSON.stringify(response);
+      return { status: 'fulfilled', value: response };
     } catch (reason) {
       return { status: 'rejected', reason };
     }
@@ -55,16 +74,18 @@ export function runWidgetScript(inputJson: string): string {
       ];
     }),
   );
-  const disruptions = parseResponse(
-    DISRUPTIONS_REQUEST_KEY,
-    body => parseDisruptionsResponse(body, now).disruptions,
+  const disruptions = parseResponse(DISRUPTIONS_REQUEST_KEY, body =>
+    parseDisruptionsResponse(body, now),
   );
-  return JSON.stringify(
-    buildWidgetSnapshot({
-      favourites,
-      results: { boards, disruptions },
-      previousSnapshot: parseSnapshot(input.snapshotJson),
-      now,
-    }),
-  );
+  const snapshot = buildWidgetSnapshot({
+    favourites,
+    interests,
+    results: { boards, disruptions },
+    previousSnapshot: parseSnapshot(input.snapshotJson),
+  });
+  const output: WidgetScriptOutput = {
+    snapshotJson: JSON.stringify(snapshot),
+    responseJsons,
+  };
+  return JSON.stringify(output);
 }

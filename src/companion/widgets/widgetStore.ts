@@ -1,6 +1,18 @@
 // The widgets' documents in the shared store.
+import type { DataLayer } from '../../data/DataLayer';
+import { createDisruptionsQuery } from '../../data/disruptions/disruptionsQuery';
+import { getCachedResponse } from '../../data/providerQuery';
+import type { Timestamped } from '../../data/responseCache';
+import { isRecent, SECOND_MS } from '../../domain/time/time';
 import type { Services, SharedStore } from '../../services';
 import { createTaskQueue } from '../../store/createTaskQueue';
+import { getCachedRows } from '../boardSource';
+import {
+  CONFIGURATION_KEY,
+  MIN_REFRESH_INTERVAL_SECONDS,
+  REFRESH_TIME_KEY,
+  SNAPSHOT_KEY,
+} from '../contract';
 import {
   createFavouriteQuery,
   getBoardKey,
@@ -12,17 +24,13 @@ import {
   type WidgetResults,
 } from '../snapshot/buildWidgetSnapshot';
 import { convertToEpochSeconds } from '../snapshot/payloadTime';
-import type { WidgetConfiguration, WidgetSnapshot } from '../types';
+import type { SourceResult } from '../snapshot/sourceResult';
+import type { WidgetSnapshot } from '../types';
+import { buildWidgetConfiguration } from './buildWidgetConfiguration';
+import { importExtensionResponses } from './importExtensionResponses';
 import { parseConfiguration, parseSnapshot } from './parseDocuments';
 
-// Swift and Kotlin use the same keys.
-export const SNAPSHOT_KEY = 'widgetSnapshot';
-const CONFIGURATION_KEY = 'widgetConfiguration';
-const REFRESH_TIME_KEY = 'widgetRefreshEpochSeconds';
-
-const MIN_REFRESH_INTERVAL_SECONDS = 300;
-
-type StoreServices = Pick<Services, 'sharedStore' | 'clock'>;
+const MIN_REFRESH_INTERVAL_MS = MIN_REFRESH_INTERVAL_SECONDS * SECOND_MS;
 
 // The app and its background tasks share one runtime, so one queue orders all
 // of their read-modify-write sequences.
@@ -34,80 +42,106 @@ export async function readSnapshot(
   return parseSnapshot(await sharedStore.readItem(SNAPSHOT_KEY));
 }
 
-async function readConfiguration(
-  sharedStore: SharedStore,
-): Promise<WidgetConfiguration | null> {
-  return parseConfiguration(await sharedStore.readItem(CONFIGURATION_KEY));
-}
-
-async function rebuildSnapshot(
-  { sharedStore, clock }: StoreServices,
-  results: WidgetResults,
-): Promise<void> {
-  const configuration = await readConfiguration(sharedStore);
-  const previousJson = await sharedStore.readItem(SNAPSHOT_KEY);
-  const json = JSON.stringify(
-    buildWidgetSnapshot({
-      favourites: configuration?.favourites ?? [],
-      results,
-      previousSnapshot: parseSnapshot(previousJson),
-      now: clock.getCurrentTime(),
-    }),
-  );
-  // Each write redraws the widgets, which the system limits.
-  if (json !== previousJson) {
-    await sharedStore.writeItem(SNAPSHOT_KEY, json);
+/** Gives a source without a result the response that a screen or the watch has just received. */
+function addRecentResponses(
+  dataLayer: DataLayer,
+  queries: BoardQuery[],
+  { boards, disruptions }: WidgetResults,
+): WidgetResults {
+  const now = dataLayer.services.clock.getCurrentTime();
+  function selectRecent<Value>(
+    response?: Timestamped<Value>,
+  ): SourceResult<Value> {
+    return response &&
+      isRecent(response.receivedAt, MIN_REFRESH_INTERVAL_MS, now)
+      ? { status: 'fulfilled', value: response }
+      : undefined;
   }
+  const disruptionsQuery = createDisruptionsQuery(dataLayer, 'active');
+  return {
+    boards: new Map(
+      queries.map(query => {
+        const key = getBoardKey(query);
+        return [
+          key,
+          boards.get(key) ?? selectRecent(getCachedRows(dataLayer, query)),
+        ];
+      }),
+    ),
+    disruptions:
+      disruptions ??
+      selectRecent(getCachedResponse(dataLayer, disruptionsQuery)),
+  };
 }
 
-/** Updates the snapshot without a request, and returns the boards new to it. */
-export function storeConfiguration(
-  services: StoreServices,
-  configuration: WidgetConfiguration,
+/**
+ * Stores the configuration and the snapshot for the current favourites, which can
+ * be newer than the requests behind `results`. Returns the boards that are new.
+ */
+export function storeSnapshot(
+  dataLayer: DataLayer,
+  results: WidgetResults = NO_RESULTS,
 ): Promise<BoardQuery[]> {
-  const { sharedStore } = services;
+  const { sharedStore, travelProvider, clock } = dataLayer.services;
+
+  // Each write of the snapshot redraws the widgets, which the system limits.
+  async function writeIfChanged(
+    key: string,
+    document: unknown,
+    previousJson: string | null,
+  ): Promise<void> {
+    const json = JSON.stringify(document);
+    if (json !== previousJson) {
+      await sharedStore.writeItem(key, json);
+    }
+  }
+
   return enqueueStoreUpdate(async () => {
-    const previousSnapshot = await readSnapshot(sharedStore);
-    const previousKeys = new Set(
-      previousSnapshot?.boards.map(({ key }) => key),
+    const configurationJson = await sharedStore.readItem(CONFIGURATION_KEY);
+    const previousConfiguration = parseConfiguration(configurationJson);
+    if (previousConfiguration) {
+      await importExtensionResponses(dataLayer, previousConfiguration);
+    }
+    const userData = dataLayer.userDataStore.getState();
+    const configuration = buildWidgetConfiguration(
+      travelProvider,
+      userData,
+      clock.getCurrentTime(),
     );
-    await sharedStore.writeItem(
-      CONFIGURATION_KEY,
-      JSON.stringify(configuration),
-    );
-    await rebuildSnapshot(services, NO_RESULTS);
-    return configuration.favourites
-      .map(createFavouriteQuery)
-      .filter(query => !previousKeys.has(getBoardKey(query)));
+    await writeIfChanged(CONFIGURATION_KEY, configuration, configurationJson);
+
+    const queries = configuration.favourites.map(createFavouriteQuery);
+    const snapshotJson = await sharedStore.readItem(SNAPSHOT_KEY);
+    const previousSnapshot = parseSnapshot(snapshotJson);
+    const snapshot = buildWidgetSnapshot({
+      favourites: configuration.favourites,
+      interests: userData,
+      results: addRecentResponses(dataLayer, queries, results),
+      previousSnapshot,
+    });
+    await writeIfChanged(SNAPSHOT_KEY, snapshot, snapshotJson);
+
+    const previousKeys = previousSnapshot?.boards.map(({ key }) => key) ?? [];
+    return queries.filter(query => !previousKeys.includes(getBoardKey(query)));
   });
 }
 
-/** Applies `results` to the stored favourites, which can be newer than the requests. */
-export function storeResults(
-  services: StoreServices,
-  results: WidgetResults,
-): Promise<void> {
-  return enqueueStoreUpdate(() => rebuildSnapshot(services, results));
-}
-
-/** Records the start of a due refresh and returns its boards; null when none is due. */
-export function claimRefresh({
-  sharedStore,
-  clock,
-}: StoreServices): Promise<BoardQuery[] | null> {
+/** Records the start of a refresh and returns true, unless an automatic one is not due. */
+export function claimRefresh(
+  { sharedStore, clock }: Pick<Services, 'sharedStore' | 'clock'>,
+  isManual: boolean,
+): Promise<boolean> {
   return enqueueStoreUpdate(async () => {
-    const configuration = await readConfiguration(sharedStore);
-    const refreshSeconds = Number(await sharedStore.readItem(REFRESH_TIME_KEY));
-    const nowSeconds = convertToEpochSeconds(clock.getCurrentTime());
-    // The absolute value lets refreshes continue after the clock is set back.
-    const elapsedSeconds = Math.abs(nowSeconds - refreshSeconds);
-    if (
-      configuration === null ||
-      elapsedSeconds < MIN_REFRESH_INTERVAL_SECONDS
-    ) {
-      return null;
+    const refreshTime =
+      Number(await sharedStore.readItem(REFRESH_TIME_KEY)) * SECOND_MS;
+    const now = clock.getCurrentTime();
+    if (!isManual && isRecent(refreshTime, MIN_REFRESH_INTERVAL_MS, now)) {
+      return false;
     }
-    await sharedStore.writeItem(REFRESH_TIME_KEY, String(nowSeconds));
-    return configuration.favourites.map(createFavouriteQuery);
+    await sharedStore.writeItem(
+      REFRESH_TIME_KEY,
+      String(convertToEpochSeconds(now)),
+    );
+    return true;
   });
 }

@@ -46,11 +46,12 @@ export type BoardRequestFactory = (
 
 function selectRecentResponses(
   responses: BoardResponse[],
+  { maxAgeMs = MAX_COVERAGE_AGE_MS }: BoardSelection,
   now: number,
 ): BoardResponse[] {
   return responses.filter(
     ({ isPartial, receivedAt }) =>
-      !isPartial && isRecent(receivedAt, MAX_COVERAGE_AGE_MS, now),
+      !isPartial && isRecent(receivedAt, maxAgeMs, now),
   );
 }
 
@@ -64,7 +65,7 @@ export function createFirstPageRequest(
   const startTime = getSelectionStartTime(selection, now);
   const isPeriodCovered =
     getCoverageEndTime(
-      selectRecentResponses(responses, now),
+      selectRecentResponses(responses, selection, now),
       mode,
       startTime,
     ) >=
@@ -111,7 +112,7 @@ export const createNextPageRequest: BoardRequestFactory = (
 ) => {
   const { stop, direction, rowCount, periodMs = 0 } = selection;
   const { lineFilter = [], callName } = selection;
-  const recentResponses = selectRecentResponses(responses, now);
+  const recentResponses = selectRecentResponses(responses, selection, now);
   const board = selectBoard(recentResponses, selection, now);
   const { rows, mode, startTime, endTime } = board;
   if (endTime - startTime >= MAX_BOARD_PERIOD_MS) {

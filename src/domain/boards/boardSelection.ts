@@ -25,6 +25,8 @@ export interface BoardSelection {
   rowCount: number;
   /** The period for which all rows must be known, whatever `rowCount` is. */
   periodMs?: number;
+  /** Requests the rows of `periodMs` again at this age. The default is 15 minutes. */
+  maxAgeMs?: number;
   mode?: Mode | null;
   /** Null, or a time that has passed, starts at the current time. */
   startTime?: number | null;

@@ -2,6 +2,12 @@ export const companion = {
   noFavourites: 'Kies een favoriete halte in Zometeen',
   notLoaded: 'Nog niet bijgewerkt',
   outOfDate: 'Niet meer actueel',
+  refreshError: 'Vernieuwen mislukt',
+  notes: {
+    shortened: 'Ingekort',
+    reservation: 'Reserveren',
+    replacement: 'Vervangend',
+  },
   errors: {
     offline: 'Telefoon heeft geen internet',
     notFound: 'Halte niet gevonden',
@@ -25,18 +31,5 @@ export const companion = {
     count_one: '{{count}} treinstoring',
     count_other: '{{count}} treinstoringen',
     overflow: 'Nog {{remainingCount}} op je telefoon',
-    since: 'Sinds {{time}}',
-    until: 'Tot {{time}}',
-    kind: {
-      disruption: 'Storing',
-      works: 'Werkzaamheden',
-      announcement: 'Mededeling',
-    },
-  },
-  journey: {
-    continuesAs: 'verder als {{line}}',
-    alight: 'Uitstappen: {{name}}',
-    arrive: 'Aankomst: {{name}}',
-    walk: '{{duration}} lopen',
   },
 } as const;

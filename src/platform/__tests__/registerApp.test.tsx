@@ -30,7 +30,8 @@ jest.mock('react-native-maps', () => ({}));
 jest.useFakeTimers();
 
 beforeAll(() => {
-  // The TurboModule must exist before the platform modules load.
+  // The TurboModules must exist before the platform modules load.
+  NativeModules.NativeWatchSession = {};
   NativeModules.NativeSharedStore = {
     readItem: async () => null,
     writeItem: async () => {},

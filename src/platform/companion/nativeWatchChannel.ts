@@ -1,14 +1,11 @@
 // Wear OS. On iOS, Metro resolves nativeWatchChannel.ios.ts instead.
 import { AppRegistry } from 'react-native';
+import {
+  WATCH_REQUEST_TASK_NAME,
+  type WatchRequestTaskData,
+} from '../../companion';
 import type { WatchChannel } from '../../services';
 import NativeWearChannel from './specs/NativeWearChannel';
-
-const WATCH_REQUEST_TASK = 'ZometeenWatchRequest';
-
-interface WatchRequestTaskData {
-  requestId: string;
-  payload: string;
-}
 
 let requestHandler: ((json: string) => Promise<string>) | null = null;
 
@@ -23,7 +20,10 @@ export const nativeWatchChannel: WatchChannel = {
   sendState: json => NativeWearChannel.sendState(json),
   addRequestHandler(handler) {
     requestHandler = handler;
-    AppRegistry.registerHeadlessTask(WATCH_REQUEST_TASK, () => answerRequest);
+    AppRegistry.registerHeadlessTask(
+      WATCH_REQUEST_TASK_NAME,
+      () => answerRequest,
+    );
     return () => {
       requestHandler = null;
     };

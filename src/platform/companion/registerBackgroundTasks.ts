@@ -2,36 +2,25 @@ import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {
   handleWatchRequest,
-  refreshInstalledWidgets,
-  refreshWidgets,
-  type WatchServices,
+  updateCompanions,
+  WIDGET_REFRESH_TASK_NAME,
+  type WidgetRefreshTaskData,
 } from '../../companion';
-import type { AppStateMonitor, Services } from '../../services';
+import type { DataLayer } from '../../data/DataLayer';
+import type { AppStateMonitor } from '../../services';
 
-const WIDGET_REFRESH_TASK = 'ZometeenWidgetRefresh';
 // The shortest interval that either system accepts.
 const FETCH_INTERVAL_MINUTES = 15;
 
-type BackgroundServices = WatchServices & Pick<Services, 'appStateMonitor'>;
-
-/** React Native never finishes a headless task that rejects, so tasks log failures. */
-function logRefreshError(error: unknown): void {
-  console.warn('The background refresh of the widgets failed', error);
-}
-
 async function runFetchTask(
-  services: BackgroundServices,
+  dataLayer: DataLayer,
   taskId: string,
 ): Promise<void> {
-  try {
-    await refreshInstalledWidgets(services);
-  } catch (error) {
-    logRefreshError(error);
-  }
+  await updateCompanions(dataLayer, 'background');
   BackgroundFetch.finish(taskId);
 }
 
-function scheduleFetchTask(services: BackgroundServices): void {
+function scheduleFetchTask(dataLayer: DataLayer): void {
   BackgroundFetch.configure(
     {
       minimumFetchInterval: FETCH_INTERVAL_MINUTES,
@@ -40,7 +29,7 @@ function scheduleFetchTask(services: BackgroundServices): void {
       startOnBoot: true,
       enableHeadless: true,
     },
-    taskId => runFetchTask(services, taskId),
+    taskId => runFetchTask(dataLayer, taskId),
     taskId => BackgroundFetch.finish(taskId),
   ).catch(() => {
     // iOS rejects when Background App Refresh is off. The widget extension
@@ -65,22 +54,24 @@ function runOnceWhenActive(
 }
 
 /** Call it once from the entry module: a background launch renders no component. */
-export function registerBackgroundTasks(services: BackgroundServices): void {
-  const { watchChannel, appStateMonitor } = services;
-  watchChannel.addRequestHandler(json => handleWatchRequest(services, json));
+export function registerBackgroundTasks(dataLayer: DataLayer): void {
+  const { watchChannel, appStateMonitor } = dataLayer.services;
+  watchChannel.addRequestHandler(json => handleWatchRequest(dataLayer, json));
 
   if (Platform.OS === 'ios') {
-    scheduleFetchTask(services);
+    scheduleFetchTask(dataLayer);
     return;
   }
 
   AppRegistry.registerHeadlessTask(
-    WIDGET_REFRESH_TASK,
-    () => () => refreshWidgets(services).catch(logRefreshError),
+    WIDGET_REFRESH_TASK_NAME,
+    () =>
+      ({ isManual }: WidgetRefreshTaskData) =>
+        updateCompanions(dataLayer, isManual ? 'button' : 'background'),
   );
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
-    timeout ? BackgroundFetch.finish(taskId) : runFetchTask(services, taskId),
+    timeout ? BackgroundFetch.finish(taskId) : runFetchTask(dataLayer, taskId),
   );
   // Scheduling cancels a running job, such as the one that started this process.
-  runOnceWhenActive(appStateMonitor, () => scheduleFetchTask(services));
+  runOnceWhenActive(appStateMonitor, () => scheduleFetchTask(dataLayer));
 }

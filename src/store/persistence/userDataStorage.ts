@@ -20,28 +20,14 @@ function decodeCollection<Name extends CollectionName>(
   return sortItems(name, items);
 }
 
-async function readRecords(
-  storage: KeyValueStorage,
-  keyPrefix: string,
-): Promise<Record<string, string | null>> {
-  const keys = await storage.getAllKeys();
-  return storage.getMany(keys.filter(key => key.startsWith(keyPrefix)));
-}
-
-/** Reads one collection without the cost of validating the others. */
-export async function loadCollection<Name extends CollectionName>(
-  storage: KeyValueStorage,
-  name: Name,
-): Promise<ItemByCollection[Name][]> {
-  const records = await readRecords(storage, getCollectionPrefix(name));
-  return decodeCollection(name, records);
-}
-
 /** Reads every record. An unreadable record is skipped and stays in storage. */
 export async function loadUserData(
   storage: KeyValueStorage,
 ): Promise<UserData> {
-  const records = await readRecords(storage, RECORD_KEY_PREFIX);
+  const keys = await storage.getAllKeys();
+  const records = await storage.getMany(
+    keys.filter(key => key.startsWith(RECORD_KEY_PREFIX)),
+  );
   return {
     favourites: decodeCollection('favourites', records),
     places: decodeCollection('places', records),

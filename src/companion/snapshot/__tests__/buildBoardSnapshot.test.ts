@@ -12,14 +12,27 @@ import { buildBoardSnapshot } from '../buildBoardSnapshot';
 const query = createFavouriteQuery(createFavourite());
 const lineFilter = [{ mode: 'tram', line: '2', destination: 'Nieuw Sloten' }];
 
-function buildBoard(departures, { now = '09:56', ...overrides } = {}) {
+function buildBoard(
+  rows,
+  { now = '09:56', endTime = null, ...overrides } = {},
+) {
+  const departures = rows.map((fields, index) =>
+    createDeparture({ tripId: `trip-${index}`, ...fields }),
+  );
+  const value = {
+    value: { departures, endTime },
+    receivedAt: parseTestTime(now),
+  };
   return buildBoardSnapshot(
     { ...query, ...overrides },
-    departures.map((fields, index) =>
-      createDeparture({ tripId: `trip-${index}`, ...fields }),
-    ),
-    parseTestTime(now),
+    { status: 'fulfilled', value },
   );
+}
+
+function listDepartures(count, intervalMs) {
+  return Array.from({ length: count }, (_, index) => ({
+    plannedTime: formatIsoTime(parseTestTime('10:01') + index * intervalMs),
+  }));
 }
 
 function buildRow(fields, options) {
@@ -102,16 +115,19 @@ describe('buildBoardSnapshot times', () => {
     expect(row).toMatchObject({ timeText: '23:58', delayText: '+10' });
   });
 
-  test('keeps the first 40 rows after sorting by expected time', () => {
-    const onTimeDepartures = Array.from({ length: 40 }, (_, index) => ({
-      plannedTime: formatIsoTime(parseTestTime('10:01') + index * MINUTE_MS),
-    }));
+  test('keeps the first 185 rows after sorting by expected time', () => {
     const { rows } = buildBoard([
-      createTimes('10:00', '11:00'),
-      ...onTimeDepartures,
+      createTimes('10:00', '11:20'),
+      ...listDepartures(200, MINUTE_MS / 3),
     ]);
-    expect(rows).toHaveLength(40);
-    expect([rows[0].timeText, rows[39].timeText]).toEqual(['10:01', '10:40']);
+    expect(rows).toHaveLength(185);
+    expect([rows[0].timeText, rows[184].timeText]).toEqual(['10:01', '11:02']);
+  });
+
+  test('keeps 40 rows of a quiet stop', () => {
+    expect(buildBoard(listDepartures(185, 10 * MINUTE_MS)).rows).toHaveLength(
+      40,
+    );
   });
 });
 
@@ -120,14 +136,41 @@ describe('buildBoardSnapshot row details', () => {
     expect(
       buildRow({ ...createTimes('10:00', '10:04'), cancelled: true }),
     ).toMatchObject({
-      isCancelled: true,
+      status: 'cancelled',
       statusText: 'Rijdt niet',
       delayText: null,
     });
   });
 
   test('returns "Dienstregeling" when realtime is false', () => {
-    expect(buildRow({ realtime: false }).statusText).toBe('Dienstregeling');
+    expect(buildRow({ realtime: false })).toMatchObject({
+      status: 'scheduled',
+      statusText: 'Dienstregeling',
+    });
+  });
+
+  test('returns "Stopt hier niet" for a skipped stop', () => {
+    expect(buildRow({ cancelled: true, isSkipped: true }).statusText).toBe(
+      'Stopt hier niet',
+    );
+  });
+
+  test.each([
+    ['Niet naar Groningen', 'Ingekort', { plannedDestination: 'Groningen' }],
+    ['Reserveren verplicht', 'Reserveren', { isReservationRequired: true }],
+    [
+      'Snelbus vervangt trein',
+      'Vervangend',
+      { isReplacementBus: true, trainCategory: 'Snelbus' },
+    ],
+  ])('returns the note "%s"', (text, compactText, fields) => {
+    expect(buildRow(fields).note).toEqual({ text, compactText });
+  });
+
+  test('outlines the badge of a stopping train', () => {
+    expect(buildRow({ mode: 'train', line: 'SPR' }).badge.isOutlined).toBe(
+      true,
+    );
   });
 
   test('expires a cancelled train with its replacement', () => {
@@ -138,7 +181,7 @@ describe('buildBoardSnapshot row details', () => {
     const expiryEpochSeconds = getEpochSeconds('10:07');
     expect(rows).toMatchObject([
       { statusText: 'Rijdt niet', expiryEpochSeconds },
-      { statusText: 'Vervangende trein', expiryEpochSeconds },
+      { note: { text: 'Vervangende trein' }, expiryEpochSeconds },
     ]);
   });
 
@@ -146,17 +189,20 @@ describe('buildBoardSnapshot row details', () => {
     expect(
       buildRow({ mode: 'train', platform: '7a', plannedPlatform: '5' }),
     ).toMatchObject({
-      platformText: 'Spoor 7a (was 5)',
-      hasPlatformChanged: true,
+      platform: {
+        text: 'Spoor 7a (was 5)',
+        compactText: '7a',
+        hasChanged: true,
+      },
     });
   });
 
-  test.each([null, ''])('returns no platformText for platform %p', platform => {
-    expect(buildRow({ platform }).platformText).toBeNull();
+  test.each([null, ''])('returns no platform for platform %p', platform => {
+    expect(buildRow({ platform }).platform).toBeNull();
   });
 
   test('returns black badge text for a white line colour', () => {
-    expect(buildRow({ lineColor: '#FFFFFF' }).badgeTextColor).toBe('#000000');
+    expect(buildRow({ lineColor: '#FFFFFF' }).badge.textColor).toBe('#000000');
   });
 
   test('names the origin on an arrivals board', () => {
@@ -187,20 +233,13 @@ describe('buildBoardSnapshot line filter', () => {
   test('keeps the departures with a chosen line and direction', () => {
     expect(buildBoard(departures, { lineFilter })).toMatchObject({
       filterText: 'Alleen jouw lijnen',
-      rows: [{ line: '2', destination: 'Nieuw Sloten' }],
+      rows: [{ badge: { text: '2' }, destination: 'Nieuw Sloten' }],
     });
-  });
-
-  test('keeps the arrivals of a chosen line from every origin', () => {
-    const { rows } = buildBoard(departures, {
-      lineFilter,
-      direction: 'arrivals',
-    });
-    expect(rows.map(row => row.line)).toEqual(['2', '2']);
   });
 
   test('names the end of the response when no departure matches', () => {
-    const board = buildBoard([{ line: '12', ...createTimes('10:40') }], {
+    const board = buildBoard([{ line: '12', ...createTimes('10:39') }], {
+      endTime: parseTestTime('10:40'),
       lineFilter,
     });
     expect(board).toMatchObject({

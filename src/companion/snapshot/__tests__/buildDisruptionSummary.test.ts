@@ -1,24 +1,34 @@
 import {
+  createWireEntry,
+  getStationCoordinates,
+  parseWireEntry,
+} from '../../../../dev/testing/disruptionFactories';
+import {
   createDisruption,
+  createFavourite,
   createIsoTime,
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { ProviderError } from '../../../services/ProviderError';
 import { buildDisruptionSummary } from '../buildDisruptionSummary';
 
-const now = parseTestTime('10:00');
+const receivedAt = parseTestTime('10:00');
 
-function buildSummary(disruptions) {
-  const value = disruptions.map(createDisruption);
-  return buildDisruptionSummary({ status: 'fulfilled', value }, now);
+function buildSummary(items, { favourites = [], isComplete = true } = {}) {
+  const value = { disruptions: items.map(createDisruption), isComplete };
+  return buildDisruptionSummary(
+    { status: 'fulfilled', value: { value, receivedAt } },
+    { favourites, savedJourneys: [] },
+  );
 }
 
 describe('buildDisruptionSummary', () => {
-  test('does not count works, announcements or future disruptions', () => {
+  test('does not count works, announcements, or resolved or future disruptions', () => {
     const summary = buildSummary([
       {},
       { type: 'works' },
       { isAnnouncement: true },
+      { isResolved: true },
       { start: createIsoTime('18:00') },
     ]);
     expect(summary).toMatchObject({ count: 1, summaryText: '1 treinstoring' });
@@ -49,6 +59,28 @@ describe('buildDisruptionSummary', () => {
     });
   });
 
+  test('does not claim an absence when a row was invalid', () => {
+    expect(buildSummary([], { isComplete: false })).toMatchObject({
+      count: null,
+      summaryText: 'Tijdelijk niet beschikbaar',
+    });
+  });
+
+  test('leads with the disruption at a favourite station', () => {
+    const items = [
+      createWireEntry(),
+      createWireEntry({ stationNames: ['Zwolle', 'Meppel'] }),
+    ].map(parseWireEntry);
+    const favourite = createFavourite({
+      stopName: 'Meppel',
+      modes: ['train'],
+      ...getStationCoordinates('Meppel'),
+    });
+    expect(
+      buildSummary(items, { favourites: [favourite] }).headlines[0].title,
+    ).toBe('Zwolle – Meppel');
+  });
+
   test('expires 2 hours after the update', () => {
     expect(buildSummary([]).expiryEpochSeconds).toBe(
       parseTestTime('12:00') / 1000,
@@ -62,7 +94,10 @@ describe('buildDisruptionSummary', () => {
   ])('returns no count for a %s failure', (kind, summaryText) => {
     const reason = new ProviderError(kind, 'Simulated failure');
     expect(
-      buildDisruptionSummary({ status: 'rejected', reason }, now),
+      buildDisruptionSummary(
+        { status: 'rejected', reason },
+        { favourites: [], savedJourneys: [] },
+      ),
     ).toMatchObject({
       count: null,
       updatedAt: null,

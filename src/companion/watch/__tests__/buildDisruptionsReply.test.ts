@@ -1,20 +1,43 @@
 import {
+  createTrainLeg,
+  createWireEntry,
+  createWireTransport,
+  createWireWorks,
+  parseWireEntry,
+} from '../../../../dev/testing/disruptionFactories';
+import {
   createDisruption,
-  createIsoTime,
+  createTestJourney,
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { buildDisruptionsReply } from '../buildDisruptionsReply';
 
-function buildItems(...disruptions) {
+const disruption = parseWireEntry(createWireEntry());
+
+function createWorks(start, end, options = {}) {
+  const periods = [
+    [`2027-01-08T${start}:00+0100`, `2027-01-08T${end}:00+0100`],
+  ];
+  return parseWireEntry(createWireWorks({ periods, ...options }));
+}
+
+function buildReply(
+  disruptions,
+  { savedJourneys = [], isComplete = true } = {},
+) {
   return buildDisruptionsReply(
-    disruptions.map(createDisruption),
-    parseTestTime('10:00'),
-  ).items;
+    { value: { disruptions, isComplete }, receivedAt: parseTestTime('10:00') },
+    { favourites: [], savedJourneys },
+  );
 }
 
 describe('buildDisruptionsReply', () => {
   test('lists disruptions, then announcements, then works', () => {
-    const items = buildItems({ type: 'works' }, { isAnnouncement: true }, {});
+    const { items } = buildReply([
+      createWorks('01:00', '23:00'),
+      createDisruption({ isAnnouncement: true }),
+      disruption,
+    ]);
     expect(items.map(item => item.kind)).toEqual([
       'disruption',
       'announcement',
@@ -22,40 +45,53 @@ describe('buildDisruptionsReply', () => {
     ]);
   });
 
+  test('leads with the works that affect a saved journey', () => {
+    const savedJourneys = [
+      createTestJourney([createTrainLeg(['Zwolle', 'Meppel'])]),
+    ];
+    const { items } = buildReply([disruption, createWorks('01:00', '23:00')], {
+      savedJourneys,
+    });
+    expect(items.map(item => item.kind)).toEqual(['works', 'disruption']);
+  });
+
   test('omits works that have ended or not started', () => {
     expect(
-      buildItems(
-        { type: 'works', end: createIsoTime('09:30') },
-        { type: 'works', start: createIsoTime('22:00') },
-      ),
+      buildReply([createWorks('01:00', '09:30'), createWorks('22:00', '23:30')])
+        .items,
     ).toEqual([]);
   });
 
-  test.each([
-    ['Sinds vr 8 jan 09:12', { end: createIsoTime('11:00') }],
-    ['Tot vr 8 jan 23:00', { type: 'works', end: createIsoTime('23:00') }],
-    [null, { start: null }],
-  ])('returns periodText %p', (periodText, fields) => {
-    expect(buildItems(fields)[0].periodText).toBe(periodText);
+  test('does not claim an absence when a row was invalid', () => {
+    expect(buildReply([], { isComplete: false }).code).toBe('unavailable');
   });
 
-  test('appends the alternative transport, the extra time and the advices to the text', () => {
-    const [item] = buildItems({
-      text: 'Geen treinen.',
-      alternativeTransport: 'Er rijden bussen.',
-      additionalTravelTime: 'De extra reistijd is 30 minuten.',
-      advices: ['Reis via Leiden.'],
+  test.each([
+    [/^Sinds vr 8 jan 09:12/, disruption],
+    [/^Vr 8 jan 01:00 tot 23:00$/, createWorks('01:00', '23:00')],
+  ])('names the date in the period %p', (expectedText, item) => {
+    expect(buildReply([item]).items[0].periodText).toMatch(expectedText);
+  });
+
+  test('includes the replacement buses, their stops and the advices in the text', () => {
+    const works = createWorks('01:00', '23:00', {
+      advices: ['Reis via Assen.'],
+      alternativeTransportTimespans: createWireTransport(
+        'er rijden snelbussen',
+        { Zwolle: 'Busstation' },
+      ),
     });
-    expect(item.text.split('\n\n')).toEqual([
-      'Geen treinen.',
-      'Er rijden bussen.',
-      'De extra reistijd is 30 minuten.',
-      'Reis via Leiden.',
+    expect(buildReply([works]).items[0].text.split('\n\n').slice(1)).toEqual([
+      'Er rijden snelbussen.',
+      'Reis via Assen.',
+      'Zwolle: Busstation',
     ]);
   });
 
   test('truncates text after 1000 characters without splitting a surrogate pair', () => {
-    const [item] = buildItems({ text: `${'a'.repeat(999)}🚆🚆` });
-    expect(item.text).toBe(`${'a'.repeat(999)}🚆…`);
+    const { items } = buildReply([
+      createDisruption({ text: `${'a'.repeat(999)}🚆🚆` }),
+    ]);
+    expect(items[0].text).toBe(`${'a'.repeat(999)}🚆…`);
   });
 });

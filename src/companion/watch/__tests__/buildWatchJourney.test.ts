@@ -1,8 +1,10 @@
 import {
   createIsoTime,
+  createLocation,
   createTestJourney,
   createTransitLeg,
   createWalkLeg,
+  parseTestTime,
 } from '../../../../dev/testing/factories';
 import { buildJourneySteps } from '../../../domain/journeys/journeySteps';
 import { buildWatchJourney } from '../buildWatchJourney';
@@ -12,8 +14,16 @@ const nextLegTimes = {
   arrPlanned: createIsoTime('10:50'),
 };
 
+function buildJourney(journey) {
+  return buildWatchJourney(
+    journey,
+    { places: [], travelOptions: [] },
+    parseTestTime('09:58'),
+  );
+}
+
 function buildFromLegs(...legFields) {
-  return buildWatchJourney(createTestJourney(legFields.map(createTransitLeg)));
+  return buildJourney(createTestJourney(legFields.map(createTransitLeg)));
 }
 
 describe('buildWatchJourney', () => {
@@ -24,19 +34,19 @@ describe('buildWatchJourney', () => {
   ]);
 
   test('describes each step from the first walk to the arrival', () => {
-    const { steps } = buildWatchJourney(journey);
+    const { steps } = buildJourney(journey);
     expect(steps.map(step => [step.timeText, step.text, step.caption])).toEqual(
       [
-        ['09:57', 'Loop naar Amsterdam Centraal', '3 min lopen'],
+        ['09:57', 'Loop naar Amsterdam Centraal', '3 min lopen · 220 m'],
         ['10:00', 'Intercity naar Nijmegen', 'vanaf Amsterdam Centraal'],
         ['10:27', 'Uitstappen: Utrecht Centraal', null],
-        ['10:30', 'Aankomst: Domplein 9', '3 min lopen'],
+        ['10:30', 'Aankomst: Domplein 9', '3 min lopen · 220 m'],
       ],
     );
   });
 
   test("uses the intervals of the phone's steps", () => {
-    const { steps } = buildWatchJourney(journey);
+    const { steps } = buildJourney(journey);
     expect(
       steps.map(step => [step.startEpochSeconds, step.endEpochSeconds]),
     ).toEqual(
@@ -48,15 +58,14 @@ describe('buildWatchJourney', () => {
   });
 
   test('names the date instead of a relative day', () => {
-    expect(buildWatchJourney(journey).timeText).toBe('vr 8 jan 09:57 – 10:30');
+    expect(buildJourney(journey).timeText).toBe('vr 8 jan 09:57 – 10:30');
   });
 
   test('returns "Spoor 7a (was 5)" for a changed platform', () => {
     expect(
       buildFromLegs({ platform: '7a', plannedPlatform: '5' }).steps[0],
     ).toMatchObject({
-      platformText: 'Spoor 7a (was 5)',
-      hasPlatformChanged: true,
+      platform: { text: 'Spoor 7a (was 5)', hasChanged: true },
     });
   });
 
@@ -74,8 +83,74 @@ describe('buildWatchJourney', () => {
   test('marks a cancelled leg and its journey', () => {
     expect(buildFromLegs({ cancelled: true })).toMatchObject({
       warningText: 'Dit reisadvies vervalt',
-      steps: [{ warningText: 'Rijdt niet' }, { warningText: 'Rijdt niet' }],
+      steps: [
+        { warningText: 'Intercity rijdt niet' },
+        { warningText: 'Intercity rijdt niet' },
+      ],
     });
+  });
+
+  test('names the first stop instead of the current location', () => {
+    const from = createLocation({ type: 'gps', label: 'Huidige locatie' });
+    expect(buildJourney({ ...journey, from }).caption).toBe(
+      'vanaf Amsterdam Centraal',
+    );
+  });
+
+  test('gives only the boarding step a badge', () => {
+    expect(buildJourney(journey).steps.map(step => step.badge?.text)).toEqual([
+      undefined,
+      'IC',
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('marks a bike leg', () => {
+    const legs = [createWalkLeg({ mode: 'bike' }), createTransitLeg()];
+    expect(buildJourney(createTestJourney(legs)).steps[0]).toMatchObject({
+      streetMode: 'bike',
+      text: 'Fiets naar Leidseplein',
+    });
+  });
+
+  test('gives a walk its expected time and no delay', () => {
+    const legs = [
+      createTransitLeg({ arrExpected: createIsoTime('10:31') }),
+      createWalkLeg(),
+    ];
+    expect(buildJourney(createTestJourney(legs)).steps.at(-1)).toMatchObject({
+      timeText: '10:34',
+      delayText: null,
+    });
+  });
+
+  test('counts down to the expected time', () => {
+    const { steps } = buildFromLegs({ depExpected: createIsoTime('10:04') });
+    expect(steps[0].countdownEpochSeconds).toBe(parseTestTime('10:04') / 1000);
+  });
+
+  test('alerts only before getting off', () => {
+    expect(buildFromLegs({}).steps.map(step => step.alertEpochSeconds)).toEqual(
+      [null, parseTestTime('10:24') / 1000],
+    );
+  });
+
+  test('has no countdown and no alert for a cancelled leg', () => {
+    const expectedStep = {
+      countdownEpochSeconds: null,
+      alertEpochSeconds: null,
+    };
+    expect(buildFromLegs({ cancelled: true }).steps).toMatchObject([
+      expectedStep,
+      expectedStep,
+    ]);
+  });
+
+  test('names a boarding condition', () => {
+    expect(
+      buildFromLegs({ isReservationRequired: true }).steps[0].noteText,
+    ).toBe('Reserveren verplicht');
   });
 
   test('marks a skipped stop', () => {
@@ -99,7 +174,7 @@ describe('buildWatchJourney', () => {
       nextLegTimes,
     );
     expect(warningText).toBeNull();
-    expect(steps[2].warningText).toBe('Krappe overstap · 1 min');
+    expect(steps[2].noteText).toBe('Krappe overstap · 1 min over');
   });
 
   test('returns "Blijf zitten" when bus 3 continues as bus 4', () => {
@@ -110,7 +185,7 @@ describe('buildWatchJourney', () => {
     );
     expect(steps[1]).toMatchObject({
       text: 'Blijf zitten',
-      caption: 'verder als Bus 4 naar Nijmegen',
+      caption: 'Vanaf Amsterdam Centraal verder als Bus 4 naar Nijmegen',
     });
   });
 });

@@ -13,12 +13,13 @@ import { runWidgetScript } from '../runWidgetScript';
 const MAX_SCRIPT_BYTES = 400_000;
 
 const favourite = createFavourite();
+const userData = { favourites: [favourite], savedJourneys: [] };
 const preparedRequest = { url: 'https://provider.example', headers: {} };
 const provider = {
   prepareBoardRequest: () => preparedRequest,
   prepareDisruptionsRequest: () => preparedRequest,
 };
-const configuration = buildWidgetConfiguration(provider, [favourite]);
+const configuration = buildWidgetConfiguration(provider, userData, 0);
 const [boardKey, disruptionsKey] = configuration.requests.map(({ key }) => key);
 
 const place = {
@@ -60,6 +61,10 @@ const input = {
 describe('the widget script in an empty JavaScript context', () => {
   let source;
 
+  function buildSnapshot(scriptInput) {
+    return JSON.parse(evaluateWidgetScript(source, scriptInput).snapshotJson);
+  }
+
   beforeAll(() => {
     source = buildWidgetScript();
   });
@@ -73,7 +78,7 @@ describe('the widget script in an empty JavaScript context', () => {
   });
 
   test('builds the snapshot from the response bodies', () => {
-    expect(evaluateWidgetScript(source, input)).toMatchObject({
+    expect(buildSnapshot(input)).toMatchObject({
       boards: [
         {
           updatedAt: { clockText: '09:56' },
@@ -102,14 +107,19 @@ describe('the widget script in an empty JavaScript context', () => {
   ])(
     'keeps the previous board and updates the count when its body is %s',
     (_, body) => {
-      const previousSnapshot = evaluateWidgetScript(source, input);
-      const snapshot = evaluateWidgetScript(source, {
+      const previousSnapshot = buildSnapshot(input);
+      const snapshot = buildSnapshot({
         ...input,
         nowEpochSeconds: parseTestTime('10:01') / 1000,
         snapshotJson: JSON.stringify(previousSnapshot),
         responseBodies: { [boardKey]: body, [disruptionsKey]: '[]' },
       });
-      expect(snapshot.boards).toEqual(previousSnapshot.boards);
+      expect(snapshot.boards).toEqual([
+        {
+          ...previousSnapshot.boards[0],
+          refreshErrorText: 'Vernieuwen mislukt',
+        },
+      ]);
       expect(snapshot.disruptions.count).toBe(0);
     },
   );
@@ -118,10 +128,11 @@ describe('the widget script in an empty JavaScript context', () => {
     const configurationJson = JSON.stringify(
       buildWidgetConfiguration(
         { ...provider, prepareDisruptionsRequest: () => null },
-        [favourite],
+        userData,
+        0,
       ),
     );
-    const { disruptions } = evaluateWidgetScript(source, {
+    const { disruptions } = buildSnapshot({
       ...input,
       configurationJson,
     });
@@ -132,9 +143,9 @@ describe('the widget script in an empty JavaScript context', () => {
   });
 
   test('throws for a configuration of another version', () => {
-    const configurationJson = JSON.stringify({ ...configuration, version: 2 });
-    expect(() =>
-      evaluateWidgetScript(source, { ...input, configurationJson }),
-    ).toThrow('configurationJson is not a WidgetConfiguration of version 1');
+    const configurationJson = JSON.stringify({ ...configuration, version: 1 });
+    expect(() => buildSnapshot({ ...input, configurationJson })).toThrow(
+      'configurationJson is not a WidgetConfiguration of version 2',
+    );
   });
 });

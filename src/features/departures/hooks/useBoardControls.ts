@@ -10,7 +10,7 @@ import { useUserData } from '../../../store';
 
 export const PAGE_ROW_COUNT = 16;
 
-export type ScreenSelection = Required<BoardSelection>;
+export type ScreenSelection = Required<Omit<BoardSelection, 'maxAgeMs'>>;
 type BoardFilters = Pick<
   ScreenSelection,
   'direction' | 'mode' | 'startTime' | 'callName'

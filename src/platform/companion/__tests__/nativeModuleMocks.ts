@@ -16,6 +16,13 @@ export const watchConnectivityModule = {
   removeListeners: jest.fn(),
 };
 
+export const watchSessionModule = {
+  beginBackgroundWork: jest.fn(),
+  endBackgroundWork: jest.fn(),
+  activateSession: jest.fn(),
+};
+
+NativeModules.NativeWatchSession = watchSessionModule;
 NativeModules.NativeSharedStore = sharedStoreModule;
 NativeModules.NativeWearChannel = wearChannelModule;
 NativeModules.WatchConnectivity = watchConnectivityModule;

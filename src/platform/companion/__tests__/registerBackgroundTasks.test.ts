@@ -1,7 +1,7 @@
 import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import configuration from '../../../../dev/companion/fixtures/configuration.json';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createDataLayer } from '../../../data/createDataLayer';
 import { registerBackgroundTasks } from '../registerBackgroundTasks';
 
 jest.mock('react-native-background-fetch', () => ({
@@ -14,20 +14,16 @@ const registerHeadlessTask = jest
   .spyOn(AppRegistry, 'registerHeadlessTask')
   .mockImplementation();
 
-async function launchInBackground(platform) {
+function launchInBackground(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
   const services = createFakeServices();
   services.appStateMonitor.setActive(false);
-  await services.sharedStore.writeItem(
-    'widgetConfiguration',
-    JSON.stringify(configuration),
-  );
-  registerBackgroundTasks(services);
+  registerBackgroundTasks(createDataLayer(services));
   return services;
 }
 
-function hasSnapshot({ sharedStore }) {
-  return 'widgetSnapshot' in sharedStore.getRecords();
+function hasRefreshed({ sharedStore }) {
+  return 'widgetRefreshEpochSeconds' in sharedStore.getRecords();
 }
 
 function runHeadlessFetch(timeout = false) {
@@ -36,63 +32,74 @@ function runHeadlessFetch(timeout = false) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
+  jest.useFakeTimers().clearAllMocks();
 });
 
 describe('registerBackgroundTasks', () => {
   test.each(['ios', 'android'])(
     'answers the watch on %s without a rendered app',
     async platform => {
-      const { watchChannel } = await launchInBackground(platform);
+      const { watchChannel } = launchInBackground(platform);
       const reply = await watchChannel.sendRequest(
-        '{"version":1,"type":"disruptions"}',
+        '{"version":2,"type":"disruptions"}',
       );
       expect(JSON.parse(reply).type).toBe('disruptions');
     },
   );
 
   test('refreshes and finishes a fetch event on iOS', async () => {
-    const services = await launchInBackground('ios');
+    const services = launchInBackground('ios');
     const [, handleEvent] = BackgroundFetch.configure.mock.lastCall;
     await handleEvent('fetch');
-    expect(hasSnapshot(services)).toBe(true);
+    expect(hasRefreshed(services)).toBe(true);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
-  test('refreshes in the ZometeenWidgetRefresh task', async () => {
-    const services = await launchInBackground('android');
-    const getTask = new Map(registerHeadlessTask.mock.calls).get(
-      'ZometeenWidgetRefresh',
-    );
-    await getTask()({});
-    expect(hasSnapshot(services)).toBe(true);
-  });
+  test.each([
+    [true, '09:59'],
+    [false, '09:58'],
+  ])(
+    'gives a second ZometeenWidgetRefresh task with isManual %p the time %s',
+    async (isManual, expectedText) => {
+      const { clock, sharedStore } = launchInBackground('android');
+      const getTask = new Map(registerHeadlessTask.mock.calls).get(
+        'ZometeenWidgetRefresh',
+      );
+      await getTask()({ isManual: false });
+      clock.advanceTime(60_000);
+      await getTask()({ isManual });
+      const { disruptions } = JSON.parse(
+        sharedStore.getRecords().widgetSnapshot,
+      );
+      expect(disruptions.updatedAt.clockText).toBe(expectedText);
+    },
+  );
 
   test('refreshes and finishes a headless fetch', async () => {
-    const services = await launchInBackground('android');
+    const services = launchInBackground('android');
     await runHeadlessFetch();
-    expect(hasSnapshot(services)).toBe(true);
+    expect(hasRefreshed(services)).toBe(true);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
   test('finishes a fetch without a refresh when no widget is installed', async () => {
-    const services = await launchInBackground('android');
+    const services = launchInBackground('android');
     services.sharedStore.hasWidgets = async () => false;
     await runHeadlessFetch();
-    expect(hasSnapshot(services)).toBe(false);
+    expect(hasRefreshed(services)).toBe(false);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
   test('finishes a timeout event without a refresh', async () => {
-    const services = await launchInBackground('android');
+    const services = launchInBackground('android');
     await runHeadlessFetch(true);
-    expect(hasSnapshot(services)).toBe(false);
+    expect(hasRefreshed(services)).toBe(false);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
   test('logs a failed refresh and finishes the fetch', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
-    const services = await launchInBackground('android');
+    const services = launchInBackground('android');
     services.sharedStore.setWritesFailing(true);
     await runHeadlessFetch();
     expect(warn).toHaveBeenCalledTimes(1);
@@ -100,7 +107,7 @@ describe('registerBackgroundTasks', () => {
   });
 
   test('schedules the fetch on Android only at the first activation', async () => {
-    const { appStateMonitor } = await launchInBackground('android');
+    const { appStateMonitor } = launchInBackground('android');
     expect(BackgroundFetch.configure).not.toHaveBeenCalled();
     [true, false, true].forEach(appStateMonitor.setActive);
     expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);

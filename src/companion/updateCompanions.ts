@@ -1,0 +1,55 @@
+import type { DataLayer } from '../data/DataLayer';
+import { fetchLiveJourney } from '../data/journeys/journeyQuery';
+import { isJourneyPolled } from '../domain/journeys/guidance';
+import type { UpdateTrigger } from './UpdateTrigger';
+import { pushWatchState } from './watch/pushWatchState';
+import { refreshWidgets } from './widgets/refreshWidgets';
+import { storeSnapshot } from './widgets/widgetStore';
+
+/** A failed step is logged, so that the other steps run. The next update repeats it. */
+function logError(error: unknown): void {
+  console.warn('Updating the widgets or the watch failed', error);
+}
+
+export function updateWatch(
+  dataLayer: DataLayer,
+  isForced: boolean = false,
+): Promise<void> {
+  return pushWatchState(dataLayer, isForced).catch(logError);
+}
+
+/** Resolves with true when the provider has answered for a journey. */
+async function refreshSavedJourneys(dataLayer: DataLayer): Promise<boolean> {
+  const now = dataLayer.services.clock.getCurrentTime();
+  const results = await Promise.allSettled(
+    dataLayer.userDataStore
+      .getState()
+      .savedJourneys.filter(journey => isJourneyPolled(journey, now))
+      .map(journey => fetchLiveJourney(dataLayer, journey)),
+  );
+  return results.some(({ status }) => status === 'fulfilled');
+}
+
+/** Brings the widgets and the watch up to date. Never rejects, as a headless task requires. */
+export async function updateCompanions(
+  dataLayer: DataLayer,
+  trigger: UpdateTrigger,
+): Promise<void> {
+  await dataLayer.hydration;
+  // The empty lists of an unreadable store would clear the widgets and the watch.
+  if (dataLayer.userDataStore.getState().hydrationStatus !== 'hydrated') {
+    return;
+  }
+  const addedBoards = await storeSnapshot(dataLayer).catch(logError);
+  const [hasRefreshedJourney] = await Promise.all([
+    // The open app refreshes the journeys that it shows.
+    trigger !== 'app' && refreshSavedJourneys(dataLayer),
+    // A traveller who is waiting gets the stored data before any response.
+    (trigger === 'app' || trigger === 'watch') &&
+      updateWatch(dataLayer, trigger === 'watch'),
+    addedBoards &&
+      refreshWidgets(dataLayer, trigger, addedBoards).catch(logError),
+  ]);
+  // The update time of a refreshed journey is news, even when nothing else is.
+  await updateWatch(dataLayer, hasRefreshedJourney);
+}
