@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runInNewContext } from 'node:vm';
+import { apple } from '../../companion/fixtures/contract.json';
 import {
   getBuildSettings,
   getResourcePaths,
@@ -25,13 +26,8 @@ function getAssetNames(targetName: string) {
     .map(fileName => path.parse(fileName).name);
 }
 
-/** Runs the script phase for the resource with `extension` that Swift loads, and returns its text. */
-function buildResource(targetName: string, extension: string, variables = {}) {
-  const [resourceName] = findCaptures(
-    readSources(targetName),
-    new RegExp(`forResource: "(.+)", withExtension: "${extension}"`, 'g'),
-  );
-  const fileName = `${resourceName}.${extension}`;
+/** Runs the script phase that writes `fileName`, and returns the file's text. */
+function buildResource(targetName: string, fileName: string, variables = {}) {
   const phase = getScriptPhases(targetName).find(({ outputPaths }) =>
     outputPaths?.[0]?.endsWith(`/${fileName}`),
   );
@@ -74,10 +70,7 @@ describe.each(TARGET_NAMES)('%s', targetName => {
 test.each(['ZometeenWidgets', 'ZometeenWatch', 'ZometeenComplication'])(
   '%s registers the fonts that its views use',
   targetName => {
-    const expectedFontNames = findCaptures(
-      readSources(targetName),
-      /"(ZometeenLatin-\w+)"/g,
-    ).map(name => `${name}.otf`);
+    const expectedFontNames = apple.fontNames.map(name => `${name}.otf`);
 
     expect(readInfoPlist(targetName).UIAppFonts).toEqual(
       expectedFontNames.sort(),
@@ -130,7 +123,7 @@ test('the scene manifest names an existing class', () => {
 });
 
 test('the Maps phase writes GOOGLE_MAPS_API_KEY and no other variable', () => {
-  const resourceText = buildResource('Zometeen', 'txt', {
+  const resourceText = buildResource('Zometeen', apple.mapsKeyFileName, {
     GOOGLE_MAPS_API_KEY: 'maps-key',
     DISRUPTIONS_API_KEY: 'disruptions-key',
   });
@@ -139,13 +132,12 @@ test('the Maps phase writes GOOGLE_MAPS_API_KEY and no other variable', () => {
 });
 
 test('the widget phase writes a script with the function that Swift calls', () => {
-  const [functionName] = findCaptures(
-    readSources('ZometeenWidgets'),
-    /objectForKeyedSubscript\("(\w+)"\)/g,
-  );
   const globalObject: Record<string, unknown> = {};
 
-  runInNewContext(buildResource('ZometeenWidgets', 'js'), globalObject);
+  runInNewContext(
+    buildResource('ZometeenWidgets', apple.widgetScriptFileName),
+    globalObject,
+  );
 
-  expect(typeof globalObject[functionName]).toBe('function');
+  expect(typeof globalObject[apple.widgetScriptFunctionName]).toBe('function');
 });

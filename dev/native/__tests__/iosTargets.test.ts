@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { PBXCopyFilesBuildPhase } from '@bacons/xcode';
 import { version } from '../../../package.json';
+import contract from '../../companion/fixtures/contract.json';
 import {
   fileReferences,
   getBuildSettings,
@@ -110,20 +111,13 @@ describe.each(TARGET_NAMES)('%s', targetName => {
   });
 
   test('is entitled to the App Group that AppGroupStore opens', () => {
-    const expectedGroupIds = findCaptures(
-      readText(
-        'ios/ZometeenCore/Sources/ZometeenCore/Storage/AppGroupStore.swift',
-      ),
-      /suiteName: "(.+)"/g,
-    );
     const entitlements = readText(
       `ios/${buildSettings.CODE_SIGN_ENTITLEMENTS}`,
     );
 
-    expect(expectedGroupIds).toHaveLength(1);
-    expect(findCaptures(entitlements, /<string>(group\..+)</g)).toEqual(
-      expectedGroupIds,
-    );
+    expect(findCaptures(entitlements, /<string>(group\..+)</g)).toEqual([
+      contract.apple.appGroupId,
+    ]);
   });
 
   test('is the first target of its shared scheme', () => {
