@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { openPreview, test } from './previewTest';
 
 async function scrollBoard(page: Page, distance: number): Promise<void> {
@@ -8,9 +8,9 @@ async function scrollBoard(page: Page, distance: number): Promise<void> {
   await expect(list).toHaveJSProperty('scrollTop', distance);
 }
 
-for (const [rowPosition, distance] of [
-  ['in', 30],
-  ['above', 300],
+for (const [rowPosition, distance, minutes] of [
+  ['in', 30, 6],
+  ['far above', 900, 12],
 ] as const) {
   test(`a scrolled board stays in position when a row ${rowPosition} the viewport departs`, async ({
     page,
@@ -18,13 +18,14 @@ for (const [rowPosition, distance] of [
     await page.clock.install();
     await openPreview(page, { scenario: 'board' });
     await scrollBoard(page, distance);
-    const row = page.getByLabel(/^Tram 2 naar Nieuw Sloten, over [56] minuten/);
-    const expectedBox = await row.boundingBox();
+    await page.clock.runFor(1000);
+    const getRow = (count: number): Locator =>
+      page.getByLabel(`Tram 2 naar Nieuw Sloten, over ${count} minuten`);
+    const expectedBox = await getRow(minutes).boundingBox();
 
     await page.clock.fastForward('01:00');
 
-    await expect(row).toHaveAccessibleName(/over 5 minuten/);
-    expect(await row.boundingBox()).toEqual(expectedBox);
+    expect(await getRow(minutes - 1).boundingBox()).toEqual(expectedBox);
   });
 }
 

@@ -4,6 +4,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
+import { TextInput } from 'react-native';
 import { App } from '../../src/App';
 import { SECOND_MS } from '../../src/domain/time/time';
 import { formatClockTime } from '../../src/i18n/formatTime';
@@ -11,6 +12,9 @@ import { runScenarioSteps } from '../scenarios/runScenarioSteps';
 import { createBrowserDriver } from './createBrowserDriver';
 import type { Preview } from './createPreview';
 import { ErrorMessage } from './ErrorMessage';
+
+// BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 function subscribeToSeconds(onTick: () => void): () => void {
   const intervalId = setInterval(onTick, SECOND_MS);

@@ -75,16 +75,16 @@ describe('delft-stoptimes-departures.json at 07:58', () => {
     const texts = (await readBoardRows()).map(row => row.text);
 
     expect(texts.slice(16, 19)).toEqual([
-      '19 Leidschendam 08:10 Perron C Dienstregeling 12 min',
-      'SPR Den Haag Centraal 08:04 +7 → 08:11 Spoor 2 13 min',
-      "455 's-Gravenzande 08:11 +1 → 08:12 Perron G 14 min",
+      '08:10 12 min Leidschendam 19 Dienstregeling perron C',
+      '08:04 +7 08:11 Den Haag Centraal SPR spoor 2',
+      "08:11 +1 08:12 's-Gravenzande 455 perron G",
     ]);
   });
 
   test.each([
-    ['IC Vlissingen 08:06 Spoor 4 (was 3) 8 min', false],
-    ['455 Zoetermeer Centrum West 08:05 → 08:03 Perron F 5 min', false],
-    ['SPR Dordrecht 08:10 Rijdt niet', true],
+    ['08:06 8 min Vlissingen IC was 3 4', false],
+    ['08:05 → 08:03 Zoetermeer Centrum West 455 perron F', false],
+    ['08:10 Dordrecht SPR Rijdt niet', true],
   ])(
     'the board has the row "%s" with isStruckThrough %s',
     async (text, isStruckThrough) => {
@@ -105,7 +105,7 @@ describe('delft-stoptimes-departures.json at 07:58', () => {
 
     expect(
       screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel),
-    ).toEqual(['Alle', 'Bus', 'Tram', 'Trein']);
+    ).toEqual(['Alle', 'Trein', 'Bus', 'Tram']);
   });
 });
 
@@ -121,8 +121,8 @@ test('the added train to Venlo follows the cancelled train as its replacement', 
   });
 
   expect(rows.slice(21, 23)).toEqual([
-    { text: 'IC Venlo 10:24 Rijdt niet', isStruckThrough: true },
-    { text: 'IC Venlo 10:24 Vervangende trein 17 min', isStruckThrough: false },
+    { text: '10:24 Venlo IC Rijdt niet', isStruckThrough: true },
+    { text: '10:24 17 min Venlo IC Vervangende trein', isStruckThrough: false },
   ]);
 });
 

@@ -141,3 +141,20 @@ test.each(listRecordings('stop'))(
     expect(lines.map(({ line }) => line)).toEqual(['IC', 'SPR']);
   },
 );
+
+test.each([
+  ['den-haag-centraal', ['bus', 'metro', 'train', 'tram'], 20],
+  ['rotterdam-centraal', ['bus', 'metro', 'train'], 20],
+  ['rijswijk', ['bus', 'train'], 9],
+])(
+  'the board of %s has the modes %j in %i of the 20 rows within 300 m',
+  async (name, expectedModes, expectedCount) => {
+    const { departures } = await replayBoard(
+      `motis-options/stoptimes-${name}-radius-300.json`,
+    );
+    expect(new Set(departures.map(({ mode }) => mode))).toEqual(
+      new Set(expectedModes),
+    );
+    expect(departures).toHaveLength(expectedCount);
+  },
+);

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Text } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
-import { DepartureConditions, DepartureTitle } from './DepartureTitle';
+import {
+  DepartureConditions,
+  DepartureSubtitle,
+  DepartureTitle,
+} from './DepartureTitle';
 import { PlatformTag } from './PlatformTag';
 
 /** The destination, and under it "10:00 +4 → 10:04" with the tags. */
@@ -17,7 +21,7 @@ export function DepartureDetails({
   return (
     <>
       <DepartureTitle row={row} />
-      <View style={styles.details}>
+      <DepartureSubtitle>
         <View style={styles.times}>
           <Text
             variant="caption"
@@ -54,20 +58,12 @@ export function DepartureDetails({
             {t('transit.scheduleOnly')}
           </Text>
         )}
-      </View>
+      </DepartureSubtitle>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-    marginTop: 2,
-  },
   times: {
     maxWidth: '100%',
     flexDirection: 'row',

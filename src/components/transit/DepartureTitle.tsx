@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
@@ -27,7 +27,14 @@ export function DepartureTitle({ row }: RowPartProps): ReactElement {
   );
 }
 
-/** What the traveller must know before boarding, as items of a wrapping row. */
+/** The wrapping line under the title. */
+export function DepartureSubtitle({
+  children,
+}: PropsWithChildren): ReactElement {
+  return <View style={styles.subtitle}>{children}</View>;
+}
+
+/** What the traveller must know before boarding, as items of a DepartureSubtitle. */
 export function DepartureConditions({ row }: RowPartProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -52,5 +59,13 @@ export function DepartureConditions({ row }: RowPartProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+    marginTop: 2,
+  },
   text: { flexShrink: 1 },
 });

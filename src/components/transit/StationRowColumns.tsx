@@ -7,7 +7,11 @@ import { joinCaptionParts } from '../../i18n/formatText';
 import { spacing } from '../../theme';
 import { Tag, Text } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
-import { DepartureConditions, DepartureTitle } from './DepartureTitle';
+import {
+  DepartureConditions,
+  DepartureSubtitle,
+  DepartureTitle,
+} from './DepartureTitle';
 import { LineBadge } from './LineBadge';
 import { LiveMark } from './LiveMark';
 import { PlatformSign } from './PlatformSign';
@@ -71,7 +75,7 @@ export function StationRowColumns({
   const details = (
     <>
       <DepartureTitle row={row} />
-      <View style={styles.details}>
+      <DepartureSubtitle>
         <LineBadge {...row} style={styles.badge} />
         {isNarrow && cancellationTag}
         <DepartureConditions row={row} />
@@ -86,7 +90,7 @@ export function StationRowColumns({
             {caption}
           </Text>
         )}
-      </View>
+      </DepartureSubtitle>
     </>
   );
 
@@ -113,14 +117,6 @@ const styles = StyleSheet.create({
   narrowColumns: { gap: spacing.xs, marginHorizontal: -spacing.xs },
   time: { flexDirection: 'row', gap: 1 },
   timeCaption: { flexDirection: 'row', gap: spacing.xs },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-    marginTop: 2,
-  },
   badge: { minWidth: 48, minHeight: 24 },
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },

@@ -6,6 +6,8 @@ import { getExpiryTime } from '../../../domain/time/time';
 
 /** Up to this offset in dp, the list counts as not scrolled. */
 const TOP_OFFSET = 8;
+/** During a scroll, the row to which the list is anchored can lie above the viewport. */
+const ANCHOR_MARGIN_ROW_COUNT = 8;
 const POSITION_OPTIONS = { autoscrollToTopThreshold: TOP_OFFSET };
 
 interface AnchoredRows {
@@ -34,7 +36,10 @@ export function useAnchoredRows(
     const range =
       isScrolledRef.current && listRef.current?.computeVisibleIndices();
     const visibleRows = range
-      ? renderedRowsRef.current.slice(range.startIndex, range.endIndex + 1)
+      ? renderedRowsRef.current.slice(
+          Math.max(0, range.startIndex - ANCHOR_MARGIN_ROW_COUNT),
+          range.endIndex + 1,
+        )
       : [];
     const rows = visibleRows.filter(
       ({ departure }) => getExpiryTime(getDepartureTime(departure)) <= now,
