@@ -72,11 +72,16 @@ function useLastingErrorKind(pollState: DataState): LoadErrorKind | null {
     : pollState.errorKind;
 }
 
-/** A stop whose rows all follow the live period has the state of the response for that period. */
 function getStopState(
   { firstResponse, dataState }: LiveBoard,
+  pollState: DataState,
   now: number,
 ): DataState {
+  // The poll has ended, so the request for this stop's circle has failed.
+  if (dataState.status === 'loading' && pollState.status === 'fresh') {
+    return getDataState(undefined, 'network');
+  }
+  // A stop whose rows all follow the live period has the state of that period's response.
   const updatedAt = firstResponse?.receivedAt ?? -Infinity;
   return dataState.status === 'stale' &&
     isRecent(updatedAt, MAX_LIVE_AGE_MS, now)
@@ -114,7 +119,7 @@ export function useNearbyStops(position: Coordinates | null): NearbyState {
     ...nearbyStops[index],
     rows: board.rows,
     endTime: board.endTime,
-    dataState: getStopState(board, now),
+    dataState: getStopState(board, pollState, now),
   }));
 
   const loadState = useLoadState(

@@ -70,15 +70,15 @@ async function requestAreaRows(
     getCachedResponse(dataLayer, stopsQuery) ??
       fetchResponse(dataLayer, stopsQuery),
   ]);
-  const responses = splitDeparturesByStop(area.departures, stops, request)
-    .filter(({ departures, isPartial }) => departures.length > 0 || !isPartial)
-    .map(response => ({
+  const responses = splitDeparturesByStop(area.departures, stops, request).map(
+    response => ({
       ...response,
       notices: [],
       mode: null,
       startTime: request.startTime,
       endTime: area.endTime,
-    }));
+    }),
+  );
   addResponses(responses, stops);
   return area;
 }

@@ -39,7 +39,7 @@ export function findDepartureStop(
   );
 }
 
-/** Gives each of `stops` the rows that a request for its own board returns. */
+/** Gives each of `stops` in the circle the rows that a request for its own board returns. */
 export function splitDeparturesByStop(
   departures: Departure[],
   stops: Stop[],
@@ -53,7 +53,7 @@ export function splitDeparturesByStop(
     point: rows[0].boardingPoint,
     ownStop: findDepartureStop(rows[0], stops),
   }));
-  return stops.map(stop => {
+  return stops.flatMap(stop => {
     const isStation = stop.kind === 'station';
     const stopRadius = isStation ? STATION_RADIUS_METERS : STOP_RADIUS_METERS;
     const stopPoints = points.filter(
@@ -63,10 +63,15 @@ export function splitDeparturesByStop(
           ? isPartOfStation(point, stop)
           : isWithinDistance(point, stop, STOP_RADIUS_METERS)),
     );
+    const isInCircle = (marginMeters: number): boolean =>
+      isWithinDistance(stop, center, radiusMeters - marginMeters);
+    if (stopPoints.length === 0 && !isInCircle(STOP_RADIUS_METERS)) {
+      return [];
+    }
     return {
       stop,
       departures: stopPoints.flatMap(({ rows }) => rows),
-      isPartial: !isWithinDistance(stop, center, radiusMeters - stopRadius),
+      isPartial: !isInCircle(stopRadius),
     };
   });
 }

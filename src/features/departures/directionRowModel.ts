@@ -2,8 +2,9 @@ import type { TagProps } from '../../components/ui';
 import type { LiveRow } from '../../data/hooks/useBoards';
 import { getDepartureTime } from '../../domain/boards/board';
 import { selectNextRuns, type Direction } from '../../domain/boards/directions';
+import { groupItems } from '../../domain/collections';
 import { hasPlatformChanged } from '../../domain/places/stop';
-import type { Departure, Line } from '../../domain/types';
+import type { Line } from '../../domain/types';
 import { joinSpokenParts, lowercaseFirstLetter } from '../../i18n/formatText';
 import {
   formatClockTime,
@@ -20,6 +21,9 @@ import {
   formatSpokenBoardRow,
 } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
+
+/** A smaller delay of another vehicle than the emphasised one shows only in its countdown. */
+const MIN_TAGGED_DELAY_MINUTES = 3;
 
 /** "1, 6, 12 min" in three parts, of which the middle one is emphasised. */
 interface TimeTexts {
@@ -99,7 +103,11 @@ function listVehicleTags({ departure, isReplacement }: LiveRow): TagProps[] {
 }
 
 function listDifferenceTags(row: LiveRow, mainRow: LiveRow): TagProps[] {
-  const { destination, plannedDestination } = row.departure;
+  const { destination, plannedDestination, delayMin } = row.departure;
+  const cancellationText = formatCancellation(row.departure);
+  if (cancellationText) {
+    return [{ label: cancellationText, severity: 'danger' }];
+  }
   const mainLabels = listVehicleTags(mainRow).map(({ label }) => label);
   const tags = listVehicleTags(row).filter(
     ({ label, severity }) =>
@@ -108,13 +116,25 @@ function listDifferenceTags(row: LiveRow, mainRow: LiveRow): TagProps[] {
   if (!plannedDestination && destination !== mainRow.departure.destination) {
     tags.unshift({ label: i18n.t('departures.summary.to', { destination }) });
   }
+  const delayText = formatDelay(delayMin);
+  if (row !== mainRow && delayText && delayMin >= MIN_TAGGED_DELAY_MINUTES) {
+    tags.push({ label: delayText, severity: 'danger' });
+  }
   return tags;
 }
 
-/** "10:03 rijdt niet" */
-function addClockTime(tag: TagProps, departure: Departure): TagProps {
-  const time = formatClockTime(getDepartureTime(departure));
-  return { ...tag, label: `${time} ${lowercaseFirstLetter(tag.label)}` };
+/** "10:03 rijdt niet", "10:09, 10:24 naar Hoofddorpplein" or "10:12 +4" */
+function listOtherRunTags(rows: LiveRow[], mainRow: LiveRow): TagProps[] {
+  const runTags = rows.flatMap(row =>
+    listDifferenceTags(row, mainRow).map(tag => ({
+      ...tag,
+      time: formatClockTime(Date.parse(row.departure.plannedTime)),
+    })),
+  );
+  return groupItems(runTags, ({ label }) => label).map(tags => ({
+    label: `${tags.map(({ time }) => time).join(', ')} ${lowercaseFirstLetter(tags[0].label)}`,
+    severity: tags[0].severity,
+  }));
 }
 
 export function createDirectionRowModel(
@@ -140,19 +160,7 @@ export function createDirectionRowModel(
     (row, index) => index <= mainIndex || getDay(row) === getDay(mainRow),
   );
   const laterRows = rows.slice(mainIndex + 1);
-  const otherTags = [
-    ...cancelledRows.map(row =>
-      addClockTime(
-        { label: formatCancellation(row.departure) ?? '', severity: 'danger' },
-        row.departure,
-      ),
-    ),
-    ...rows.flatMap(row =>
-      listDifferenceTags(row, mainRow).map(tag =>
-        addClockTime(tag, row.departure),
-      ),
-    ),
-  ];
+  const otherTags = listOtherRunTags([...cancelledRows, ...rows], mainRow);
   const formatSpokenTime = (row: LiveRow): string =>
     formatSpokenCountdown(getTime(row), now);
 

@@ -102,3 +102,17 @@ test('a later run that ends earlier shows its own destination', () => {
     getTagLabels(['10:02', { time: '10:09', destination: 'Hoofddorpplein' }]),
   ).toEqual(['10:09 naar Hoofddorpplein']);
 });
+
+test('later runs with one difference share a tag', () => {
+  const runs = ['10:09', '10:17'].map(time => ({ time, cancelled: true }));
+  expect(getTagLabels(['10:02', ...runs])).toEqual(['10:09, 10:17 rijdt niet']);
+});
+
+test('the delay of a later run follows its planned time', () => {
+  expect(
+    getTagLabels([
+      '10:02',
+      { time: '10:12', expectedTime: createIsoTime('10:16') },
+    ]),
+  ).toEqual(['10:12 +4']);
+});

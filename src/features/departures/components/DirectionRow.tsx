@@ -29,6 +29,8 @@ function DirectionTimes({
 }: DirectionRowModel): ReactElement {
   const { fontScale } = useWindowDimensions();
   const laterWidth = LATER_TIMES_WIDTH * fontScale;
+  // A text that starts with the unit belongs to the emphasised number.
+  const textAlign = /^\d/.test(laterText) || !reachableText ? 'right' : 'left';
   return (
     <View
       style={[
@@ -50,7 +52,7 @@ function DirectionTimes({
       <Text
         variant="caption"
         color="captionText"
-        style={[styles.laterTimes, { minWidth: laterWidth }]}
+        style={{ minWidth: laterWidth, textAlign }}
       >
         {laterText}
       </Text>
@@ -149,7 +151,6 @@ const styles = StyleSheet.create({
   },
   earlierTimes: { marginRight: 6 },
   liveMark: { alignSelf: 'flex-start', marginLeft: 1, marginRight: 3 },
-  laterTimes: { textAlign: 'right' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import { createFavourite } from '../../../../dev/testing/factories';
 import { LIVE_REFRESH_INTERVAL_MS } from '../../../data/providerQuery';
 import { createTabLink } from '../../../domain/links';
 import { MAX_LIVE_AGE_MS, MINUTE_MS } from '../../../domain/time/time';
+import { ProviderError } from '../../../services/ProviderError';
 import { getRowLabels, renderNearby } from './renderNearby';
 
 const link = createTabLink('nearby');
@@ -72,6 +73,24 @@ test('failed polls raise the banner, outside the list, once the data is no longe
     within(screen.getByTestId('nearby-stop-list')).queryByText(OFFLINE_BANNER),
   ).toBeNull();
   expect(screen.queryByTestId('live-mark')).toBeNull();
+});
+
+test('a stop whose request fails is marked alone', async () => {
+  await renderNearby({
+    configure: ({ travelProvider }) => {
+      const { getAreaDepartures } = travelProvider;
+      travelProvider.getAreaDepartures = request =>
+        request.radiusMeters > 1000
+          ? Promise.reject(new ProviderError('timeout', 'Simulated timeout'))
+          : getAreaDepartures(request);
+    },
+  });
+
+  expect(getRowLabels()[0]).toMatch(/^Leidseplein.*Tram 2 naar/);
+  expect(
+    screen.getByLabelText(/^Vijzelgracht.*Vertrektijden niet geladen$/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Opnieuw proberen')).toBeNull();
 });
 
 test('after a return, old rows show their age until the refresh arrives', async () => {
@@ -147,4 +166,9 @@ test('clearing the recent stops clears the list, also without a recent stop', as
     await services.storage.getAllKeys(),
   );
   expect(JSON.stringify(records)).not.toContain('Leidseplein');
+  await runSteps([
+    { run: () => services.deepLinkService.openLink(link) },
+    { waitFor: 'Je bent offline' },
+  ]);
+  expect(screen.queryByLabelText(/ lopen/)).toBeNull();
 });

@@ -87,7 +87,7 @@ export const NearbyMap = memo(function NearbyMap({
         deviceMarker,
         ...stops.map(stop => createStopMarker(stop, namedStops)),
       ]}
-      padding={{ top: 0, bottom: bottomPadding + LABEL_MARGIN }}
+      padding={{ top: LABEL_MARGIN, bottom: bottomPadding + LABEL_MARGIN }}
       onMarkerPress={openMarker}
     >
       <IconButton

@@ -1,0 +1,62 @@
+import { createDeparture, parseTestTime } from '../../../dev/testing/factories';
+import { SECOND_MS } from '../../domain/time/time';
+import {
+  createAreaRequest,
+  isLaterPageDue,
+  listLivePages,
+  summarizePage,
+} from '../nearby/areaRequests';
+
+const NOW = parseTestTime('09:58');
+const POSITION = { lat: 52.01151, lon: 4.3586 };
+
+function summarizeUntil(clockTime) {
+  return summarizePage(
+    { departures: [createDeparture()], endTime: parseTestTime(clockTime) },
+    NOW,
+  );
+}
+
+describe('at a hub', () => {
+  const summaries = {
+    inner: summarizeUntil('10:20'),
+    outer: summarizeUntil('10:10'),
+  };
+
+  test.each([
+    [30, ['inner']],
+    [60, ['inner', 'outer']],
+  ])('a poll %i s after both pages requests %j', (seconds, expectedPages) => {
+    expect(listLivePages(summaries, NOW + seconds * SECOND_MS)).toEqual(
+      expectedPages,
+    );
+  });
+
+  test('the later page starts where the outer page ends', () => {
+    expect(createAreaRequest('later', summaries, POSITION, NOW).startTime).toBe(
+      parseTestTime('10:10'),
+    );
+  });
+});
+
+describe('in a quiet area', () => {
+  const summaries = { outer: summarizeUntil('23:00') };
+
+  test('a poll requests only the outer page', () => {
+    expect(listLivePages(summaries, NOW)).toEqual(['outer']);
+    expect(isLaterPageDue(summaries, NOW)).toBe(false);
+  });
+
+  test('the request shrinks to the rows of the coming hours', () => {
+    expect(createAreaRequest('outer', summaries, POSITION, NOW).rowCount).toBe(
+      31,
+    );
+  });
+});
+
+test('a request does not hold the exact position', () => {
+  expect(createAreaRequest('inner', {}, POSITION, NOW).center).toEqual({
+    lat: 52.012,
+    lon: 4.3584,
+  });
+});
