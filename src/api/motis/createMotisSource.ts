@@ -10,6 +10,7 @@ import { nameUnknownStops, type StopNameCache } from './nameUnknownStops';
 import { planJourney } from './planJourney';
 import { refreshJourney } from './refreshJourney';
 import { findNearestAddress, searchLocations } from './search';
+import { verifyShortenedTrains } from './verifyShortenedTrains';
 
 type MotisSource = Omit<
   TravelProvider,
@@ -24,7 +25,7 @@ export function createMotisSource(
   const stopNameCache: StopNameCache = new Map();
   const createClient = (signal?: AbortSignal): MotisClient =>
     nameUnknownStops(
-      createMotisClient(httpClient, baseUrl, signal),
+      verifyShortenedTrains(createMotisClient(httpClient, baseUrl, signal)),
       stopNameCache,
     );
 

@@ -1,14 +1,10 @@
 // The Dutch feed names some parent stops "Onbekend", and MOTIS gives that name
 // to their platforms in the responses of every endpoint.
-import { getBoundsOfDistance } from 'geolib';
-import { sortByDistance } from '../../domain/places/geometry';
 import type { Coordinates } from '../../domain/types';
-import { parseRows } from '../http/validation';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
-import { parseStopModes } from './modes';
+import { getNearbyStops } from './getNearbyStops';
 import { coordinatesSchema, stopSchema, type MotisPlace } from './schemas';
-import { isPlaceholderName } from './stopNames';
-import { isSameStopArea } from './stops';
+import { isPlaceholderName, UNNAMED_STOP_NAME } from './stopNames';
 
 const SEARCH_RADIUS_METERS = 250;
 
@@ -32,26 +28,18 @@ function collectUnnamedPlaces(
   return places;
 }
 
-/** Returns the name of the station at `position`, else that of the nearest stop. */
+/** Returns the MOTIS name of the station at `position`, else that of the nearest stop. */
 async function findNeighbourName(
   client: MotisClient,
   position: Coordinates,
 ): Promise<string | null> {
-  const [min, max] = getBoundsOfDistance(position, SEARCH_RADIUS_METERS).map(
-    corner =>
-      formatCoordinates({ lat: corner.latitude, lon: corner.longitude }),
-  );
-  const body = await client.getJson('mapStops', { min, max, grouped: true });
-  const stops = sortByDistance(
-    parseRows(stopSchema, body, 'map stops'),
-    position,
-  ).filter(
-    stop => !isPlaceholderName(stop.name) && isSameStopArea(stop, position),
-  );
-  const station = stops.find(stop =>
-    parseStopModes(stop.modes ?? []).includes('train'),
-  );
-  return (station ?? stops.at(0))?.name ?? null;
+  const stops = (
+    await getNearbyStops(client, position, SEARCH_RADIUS_METERS)
+  ).filter(stop => stop.name !== UNNAMED_STOP_NAME);
+  const neighbour = stops.find(stop => stop.kind === 'station') ?? stops.at(0);
+  return neighbour
+    ? [neighbour.town, neighbour.name].filter(Boolean).join(', ')
+    : null;
 }
 
 /** Returns a client whose responses name each unnamed stop after its neighbour. */

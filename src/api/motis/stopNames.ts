@@ -4,7 +4,7 @@ import type { Stop } from '../../domain/types';
 import { cleanFeedText, removeTranslation } from './feedText';
 
 const PLACEHOLDER_NAME_PATTERN = /^(.*, )?\s*(onbekend|unknown)\s*$/i;
-const UNNAMED_STOP_NAME = 'Naamloze halte';
+export const UNNAMED_STOP_NAME = 'Naamloze halte';
 
 /** Matches the country and mode in "Maastricht (NL)", "Emmerich(D)" and "Station (Bus)". */
 const QUALIFIER_PATTERN =

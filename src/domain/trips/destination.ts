@@ -1,5 +1,5 @@
 import { expandPlaceNameAliases } from '../search/placeNameAliases';
-import { matchesQuery, normalizeText } from '../search/text';
+import { normalizeText } from '../search/text';
 import type { Departure, Trip, TripStop } from '../types';
 
 export type Destination = Pick<Departure, 'destination' | 'plannedDestination'>;
@@ -9,8 +9,22 @@ export interface NamedCall {
   cancelled?: boolean;
 }
 
-function normalizeName(name: string): string {
-  return normalizeText(expandPlaceNameAliases(name));
+/** Matches "Den Haag C" and "Oude Waalsd.weg". */
+const ABBREVIATION_PATTERN = /\.| [A-Z]$/;
+
+function splitWords(name: string): string[] {
+  return normalizeText(expandPlaceNameAliases(name)).split(' ');
+}
+
+/** Only the words of an abbreviated `destination` match as prefixes. */
+function includesWords(stopName: string, destination: string): boolean {
+  const stopWords = splitWords(stopName);
+  const isAbbreviated = ABBREVIATION_PATTERN.test(destination);
+  return splitWords(destination).every(word =>
+    stopWords.some(stopWord =>
+      isAbbreviated ? stopWord.startsWith(word) : stopWord === word,
+    ),
+  );
 }
 
 /** True for "Utrecht, CS Centrumzijde" and "Utrecht CS via Uithof" or "Zeist/Utrecht". */
@@ -18,8 +32,7 @@ export function isNamedByHeadsign(stopName: string, headsign: string): boolean {
   const destinations = headsign.split(/ via /i)[0].split('/');
   return destinations.some(
     destination =>
-      destination === stopName ||
-      matchesQuery(normalizeName(stopName), normalizeName(destination)),
+      destination === stopName || includesWords(stopName, destination),
   );
 }
 

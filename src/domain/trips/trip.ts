@@ -51,7 +51,11 @@ export function findSelectedStop(
 }
 
 export function isStopPassed(stop: TripStop, now: number): boolean {
-  const time = getEffectiveTime(stop.departureTime, stop.expectedDepartureTime);
+  // Where a vehicle changes its trip id, only the arrival may have its delay.
+  const time = Math.max(
+    getEffectiveTime(stop.time, stop.expectedTime),
+    getEffectiveTime(stop.departureTime, stop.expectedDepartureTime),
+  );
   return now >= getExpiryTime(time);
 }
 
