@@ -43,7 +43,13 @@ export function List<Item>(
   itemCountRef.current = props.data?.length ?? 0;
   return (
     <ItemCountContext value={itemCountRef}>
-      <FlashList {...props} CellRendererComponent={ListCell} />
+      <FlashList
+        {...props}
+        CellRendererComponent={ListCell}
+        // An idle cell can keep an index beyond the end of shorter data, and
+        // FlashList throws when it renders that cell.
+        maxItemsInRecyclePool={0}
+      />
     </ItemCountContext>
   );
 }
