@@ -16,7 +16,7 @@ export interface Timestamped<Value> {
 
 export interface CachePolicy<Value> {
   /** A stored value that does not match is discarded. */
-  schema: z.ZodType<Value>;
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>;
   /** The number of unpinned responses that the key's group keeps. */
   maxCount: number;
   isPinned?: (key: ResponseKey) => boolean;
@@ -33,7 +33,7 @@ export interface ResponseCache {
   listKeys(group: string): ResponseKey[];
   readResponse<Value>(
     key: ResponseKey,
-    schema: z.ZodType<Value>,
+    schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
   ): Timestamped<Value> | undefined;
   writeResponse<Value>(
     key: ResponseKey,

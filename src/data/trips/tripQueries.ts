@@ -7,8 +7,8 @@ import {
   isoTimeSchema,
   lineSchema,
   noticeSchema,
+  tripStopSchema,
 } from '../../store/persistence/commonSchemas';
-import { tripStopsSchema } from '../../store/persistence/tripStopsSchema';
 import type { DataLayer } from '../DataLayer';
 import { LIVE_REFRESH_INTERVAL_MS, type ProviderQuery } from '../providerQuery';
 
@@ -25,7 +25,7 @@ const tripSchema = lineSchema.extend({
   id: z.string(),
   destination: z.string(),
   operator: z.string().nullable(),
-  stops: tripStopsSchema,
+  stops: z.array(tripStopSchema),
   continuation: continuationSchema.nullable(),
   geometry: geometrySchema.nullable(),
   cancelled: z.boolean(),

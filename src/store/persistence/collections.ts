@@ -12,7 +12,7 @@ import {
 import { journeySchema } from './journeySchema';
 
 interface CollectionDefinition<Item> {
-  schema: z.ZodType<Item>;
+  schema: z.ZodType<Item, z.ZodTypeDef, unknown>;
   /** The last part of the storage key. It excludes stop ids, which change. */
   getItemKey: (item: Item) => string;
   compareItems?: (first: Item, second: Item) => number;

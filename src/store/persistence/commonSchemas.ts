@@ -1,11 +1,9 @@
 import { z } from 'zod/v3';
 import { MODES } from '../../domain/types';
 
-export function isIsoTime(value: unknown): boolean {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
-}
-
-export const isoTimeSchema = z.custom<string>(isIsoTime);
+export const isoTimeSchema = z.custom<string>(
+  value => typeof value === 'string' && !Number.isNaN(Date.parse(value)),
+);
 
 export const modeSchema = z.enum(MODES);
 
@@ -26,6 +24,21 @@ export const stopDetailsSchema = coordinatesSchema.extend({
 export const stopSchema = stopDetailsSchema.extend({
   id: z.string(),
   name: z.string(),
+});
+
+export const tripStopSchema = z.object({
+  name: z.string(),
+  stopId: z.string().nullable(),
+  coordinates: coordinatesSchema.nullable(),
+  time: isoTimeSchema,
+  expectedTime: isoTimeSchema.nullable(),
+  departureTime: isoTimeSchema,
+  expectedDepartureTime: isoTimeSchema.nullable(),
+  platform: z.string().nullable(),
+  plannedPlatform: z.string().nullable(),
+  cancelled: z.boolean(),
+  canBoard: z.boolean(),
+  canAlight: z.boolean(),
 });
 
 export const lineSchema = z.object({

@@ -1,5 +1,9 @@
 import { z } from 'zod/v3';
-import { STREET_MODES } from '../../domain/types';
+import {
+  STREET_MODES,
+  type TransitLeg,
+  type TripStop,
+} from '../../domain/types';
 import {
   coordinatesSchema,
   geometrySchema,
@@ -7,8 +11,8 @@ import {
   lineSchema,
   locationSchema,
   noticeSchema,
+  tripStopSchema,
 } from './commonSchemas';
-import { tripStopsSchema } from './tripStopsSchema';
 
 const optionalTextSchema = z.string().nullable();
 const optionalTimeSchema = isoTimeSchema.nullable();
@@ -45,7 +49,7 @@ const transitLegSchema = baseLegSchema.extend({
   plannedPlatform: optionalTextSchema,
   arrivalPlatform: optionalTextSchema,
   plannedArrivalPlatform: optionalTextSchema,
-  stops: tripStopsSchema,
+  stops: z.array(z.unknown()),
   cancelled: z.boolean(),
   isFromSkipped: z.boolean(),
   isToSkipped: z.boolean(),
@@ -56,8 +60,29 @@ const transitLegSchema = baseLegSchema.extend({
   caughtAt: isoTimeSchema.optional(),
 });
 
+const legStopsSchema = z.array(tripStopSchema).catch([]);
+
+/**
+ * Validates `stops` when it is first read: saved journeys hold thousands of stops,
+ * and the first screen needs few. With an invalid stop, `stops` is empty until a refresh.
+ */
+function deferStopValidation(
+  leg: z.infer<typeof transitLegSchema>,
+): TransitLeg {
+  let stops: TripStop[] | undefined;
+  return {
+    ...leg,
+    get stops() {
+      stops ??= legStopsSchema.parse(leg.stops);
+      return stops;
+    },
+  };
+}
+
 const legsSchema = z.array(
-  z.discriminatedUnion('mode', [streetLegSchema, transitLegSchema]),
+  z
+    .discriminatedUnion('mode', [streetLegSchema, transitLegSchema])
+    .transform(leg => ('stops' in leg ? deferStopValidation(leg) : leg)),
 );
 
 const fallbackSchema = z.object({
