@@ -25,11 +25,15 @@ function canBeShortened(
   { mode, realTime }: Run,
   tripTo: MotisTerminus,
 ): boolean {
-  const { departureTimestampReason, pickupType } = tripTo;
+  const { arrivalTimestampReason, departureTimestampReason, pickupType } =
+    tripTo;
   if (departureTimestampReason !== undefined) {
     return realTime === true || departureTimestampReason !== 'NO_RT_DATA';
   }
-  return realTime === true && mode === 'train' && pickupType !== 'NOT_ALLOWED';
+  if (arrivalTimestampReason !== undefined || !realTime) {
+    return false;
+  }
+  return pickupType === undefined ? mode === 'train' : pickupType === 'NORMAL';
 }
 
 /** Returns the planned calls of this trip. `nextStops` also holds the vehicle's later trips. */

@@ -3,7 +3,7 @@
 import type { Coordinates } from '../../domain/types';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
 import { getNearbyStops } from './getNearbyStops';
-import { coordinatesSchema, stopSchema, type MotisPlace } from './schemas';
+import { coordinatesSchema, type MotisPlace } from './schemas';
 import { isPlaceholderName, UNNAMED_STOP_NAME } from './stopNames';
 
 const SEARCH_RADIUS_METERS = 250;

@@ -55,6 +55,7 @@ const terminusSchema = coordinatesSchema.extend({
   stopId: z.string().nullish(),
   cancelled: z.boolean().optional(),
   pickupType: z.string().optional(),
+  arrivalTimestampReason: z.string().optional(),
   departureTimestampReason: z.string().optional(),
 });
 

@@ -146,6 +146,21 @@ test.each([
     'Dorp',
     null,
   ],
+  [
+    'a live train of a feed that allows boarding at the last stop',
+    {
+      ...TRAIN,
+      headsign: 'Luik',
+      tripTo: {
+        name: 'Liège-Guillemins',
+        ...GRONINGEN,
+        pickupType: 'NORMAL',
+        arrivalTimestampReason: 'PREDICTED',
+      },
+    },
+    'Luik',
+    null,
+  ],
   ['a row without a headsign', { headsign: '' }, 'Rotterdam Centraal', null],
 ])(
   '%s names where the vehicle goes',
