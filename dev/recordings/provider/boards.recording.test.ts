@@ -20,7 +20,7 @@ test.each(
     readRecordingJson(file).stopTimes.map(row => ({
       tripId: row.tripId,
       cancelled: row.cancelled,
-      realtime: row.realTime,
+      realtime: row.realTime && !row.cancelled,
       line: expect.stringMatching(/^\w{0,4}$/),
       destination: expect.stringMatching(/\w/),
     })),

@@ -2,9 +2,6 @@ import { getExpiryTime, truncateToMinute } from '../../domain/time/time';
 import type { BoardRequest } from '../../services/TravelProvider';
 import type { MotisStopTime } from './schemas';
 
-/** By default, MOTIS ends a `window` at this number of rows. */
-const MAX_ROW_COUNT = 1024;
-
 /**
  * Returns the time until which a response holds every row, or null when the
  * timetable has no later rows. MOTIS ends a page with a complete minute.
@@ -23,10 +20,7 @@ export function getBoardEndTime(
     return time ? getExpiryTime(Date.parse(time)) : [];
   });
   const endTime = Math.max(...rowEndTimes);
-  if (endTime <= startTime) {
-    return null;
-  }
-  return stopTimes.length < MAX_ROW_COUNT
+  return endTime > startTime
     ? Math.max(endTime, startTime + request.periodMs)
-    : endTime;
+    : null;
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 import { getLineDirectionKey } from '../../domain/boards/lineFilter';
 import { isPartOfStation } from '../../domain/places/stationArea';
-import type { Board, BoardStop, Stop, StopReference } from '../../domain/types';
+import type { Board, BoardStop, Stop } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
 import { groupItems, removeDuplicates } from '../../domain/collections';
 import { parseTripId } from '../http/parseTripId';
@@ -44,13 +44,18 @@ function selectOwnRows(
   );
 }
 
-function identifyStop(
-  reference: StopReference,
-  stopTimes: MotisStopTime[],
-): Stop {
+function identifyStop(reference: BoardStop, stopTimes: MotisStopTime[]): Stop {
   const rowStops = stopTimes.map(row => convertStop(row.place, [row.mode]));
   const candidates = groupStopCopies(rowStops).map(mergeStopCopies);
-  const stop = findMatchingStop(reference, candidates);
+  const isStation = reference.kind === 'station';
+  const stop = findMatchingStop(
+    reference,
+    candidates.filter(({ kind }) => !isStation || kind === 'station'),
+  );
+  // A page without a train does not give a station's id, so the old one stays.
+  if (stop === null && isStation && stopTimes.length > 0) {
+    return { town: '', modes: ['train'], ...reference, kind: 'station' };
+  }
   if (stop === null) {
     throw createUnknownStopError(reference.id);
   }

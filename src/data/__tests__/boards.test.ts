@@ -78,6 +78,16 @@ test('the search for a line that does not run is not repeated at the next poll',
   expect(getDepartures).toHaveBeenCalledTimes(1);
 });
 
+test('a period of 4 hours is requested in pages of at most 90 minutes', async () => {
+  const { dataLayer, getDepartures } = setUpHub();
+
+  await fetchBoard(dataLayer, { ...SELECTION, periodMs: 4 * HOUR_MS });
+
+  expect(
+    getDepartures.mock.calls.map(([{ periodMs }]) => periodMs / MINUTE_MS),
+  ).toEqual([90, 90, 60]);
+});
+
 test('a stop with other coordinates 30 m away has the same rows', async () => {
   const { dataLayer } = setUpHub();
   await fetchBoard(dataLayer, SELECTION);
@@ -128,6 +138,7 @@ test('the 60 stops of an area request survive a restart and evict no board', asy
     stops.map(stop =>
       createBoardResponse({ stop, departures: [TIMETABLE[0]] }),
     ),
+    stops,
   );
 
   expect(await getRowsAfterRestart()).toHaveLength(21);

@@ -12,13 +12,14 @@ import {
 } from '../../domain/boards/boardSelection';
 import { hasEveryLine } from '../../domain/boards/lineFilter';
 import { DAY_MS, isRecent, MINUTE_MS } from '../../domain/time/time';
+import type { Departure } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
 
 const PAGE_ROW_COUNT = 30;
 /** One screen of rows, and those that expire between two polls. */
 const SHORT_PAGE_ROW_COUNT = 20;
-/** For the trains that join a board between two requests for their calls. */
-const EXTRA_TRAIN_COUNT = 6;
+/** MOTIS rejects a period that holds more than 1,024 rows. */
+const MAX_PAGE_PERIOD_MS = 90 * MINUTE_MS;
 
 /** Until this age, a response says which vehicles run in its period. */
 const MAX_COVERAGE_AGE_MS = 15 * MINUTE_MS;
@@ -79,7 +80,9 @@ export function createFirstPageRequest(
       selection.rowCount < SHORT_PAGE_ROW_COUNT
         ? SHORT_PAGE_ROW_COUNT
         : PAGE_ROW_COUNT,
-    periodMs: isPeriodCovered ? 0 : periodMs + MAX_COVERAGE_AGE_MS,
+    periodMs: isPeriodCovered
+      ? 0
+      : Math.min(MAX_PAGE_PERIOD_MS, periodMs + MAX_COVERAGE_AGE_MS),
   };
 }
 
@@ -104,6 +107,28 @@ export const createRefreshRequest: BoardRequestFactory = (
   return { stop, direction, mode, startTime, rowCount: 1, periodMs };
 };
 
+/** Returns the size of a search's next page, after `results` in `readRowCount` rows; 0 ends it. */
+function calculateSearchRowCount(
+  { rowCount, lineFilter = [] }: BoardSelection,
+  results: Departure[],
+  readRowCount: number,
+): number {
+  const isLineMissing =
+    results.length === 0 || !hasEveryLine(results, lineFilter);
+  if (isLineMissing && readRowCount < MAX_SEARCH_ROW_COUNT) {
+    return SEARCH_PAGE_ROW_COUNT;
+  }
+  if (readRowCount >= rowCount * MAX_SEARCH_ROWS_PER_RESULT) {
+    return 0;
+  }
+  const missingResultCount = Math.max(0, rowCount - results.length);
+  const rowsPerResult = readRowCount / Math.max(1, results.length);
+  return Math.min(
+    SEARCH_PAGE_ROW_COUNT,
+    Math.ceil(missingResultCount * rowsPerResult),
+  );
+}
+
 /** Asks for the rows that follow the known period, while the selection lacks rows. */
 export const createNextPageRequest: BoardRequestFactory = (
   responses,
@@ -119,29 +144,14 @@ export const createNextPageRequest: BoardRequestFactory = (
     return null;
   }
 
-  function countMissingRows(): number {
-    if (lineFilter.length === 0 && !callName) {
-      return rowCount - rows.length;
-    }
-    const departures = rows.map(({ departure }) => departure);
-    const hasResults = rows.length > 0 && hasEveryLine(departures, lineFilter);
-    const limit = Math.max(
-      hasResults ? 0 : MAX_SEARCH_ROW_COUNT,
-      rows.length < rowCount ? rowCount * MAX_SEARCH_ROWS_PER_RESULT : 0,
-    );
-    const unfilteredBoard = selectBoard(
-      recentResponses,
-      { mode, startTime },
-      now,
-    );
-    const unreadCount = limit - unfilteredBoard.rows.length;
-    // The extra page spares a request each time that a few rows expire.
-    return unreadCount > 0
-      ? Math.min(SEARCH_PAGE_ROW_COUNT, unreadCount + PAGE_ROW_COUNT)
-      : 0;
-  }
-
-  const missingRowCount = countMissingRows();
+  const missingRowCount =
+    lineFilter.length > 0 || callName
+      ? calculateSearchRowCount(
+          selection,
+          rows.map(({ departure }) => departure),
+          selectBoard(recentResponses, { mode, startTime }, now).rows.length,
+        )
+      : rowCount - rows.length;
   const missingPeriodMs = Math.max(0, startTime + periodMs - endTime);
   if (missingRowCount <= 0 && missingPeriodMs === 0) {
     return null;
@@ -152,23 +162,6 @@ export const createNextPageRequest: BoardRequestFactory = (
     mode,
     startTime: endTime,
     rowCount: Math.max(PAGE_ROW_COUNT, missingRowCount),
-    periodMs: missingPeriodMs,
-  };
-};
-
-/** Asks for the trains among the selected rows, because such a response has their calls. */
-export const createTrainCallsRequest: BoardRequestFactory = (
-  responses,
-  selection,
-  now,
-) => {
-  const trainRows = selectBoard(responses, selection, now)
-    .rows.slice(0, selection.rowCount)
-    .filter(({ departure }) => departure.mode === 'train');
-  return {
-    ...createFirstPageRequest(responses, selection, now),
-    mode: 'train',
-    rowCount: trainRows.length + EXTRA_TRAIN_COUNT,
-    periodMs: selection.periodMs ?? 0,
+    periodMs: Math.min(MAX_PAGE_PERIOD_MS, missingPeriodMs),
   };
 };

@@ -120,6 +120,22 @@ describe('getDepartures', () => {
       ]);
     });
 
+    test('does not take the id of its bus stop when its own id is unknown', async () => {
+      const place = createCall('10:00', {
+        stopId: 'nl_bus',
+        name: 'Station Delft',
+      });
+      context.serveBody(
+        'stopTimes',
+        createBoardResponse([createStopTime({ mode: 'BUS', place })], {
+          place: { name: 'center', ...DELFT },
+        }),
+      );
+      const { stop } =
+        await context.provider.getDepartures(createBoardRequest());
+      expect(stop).toMatchObject({ id: 'nl_delft', kind: 'station' });
+    });
+
     test('ends the page after the last row of the response, also an omitted one', async () => {
       expect((await getStationBoard()).endTime).toBe(parseTestTime('10:08'));
     });
