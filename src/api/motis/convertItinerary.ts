@@ -83,6 +83,24 @@ function connectStreetLegs(
   });
 }
 
+/** A stop end is requested by its coordinates, so MOTIS also cycles to its own platform. */
+function isRideWithinStop(
+  leg: Leg,
+  legs: Leg[],
+  { from, to }: PlanRequest,
+): boolean {
+  const [stopId, endStopId] =
+    leg === legs[0]
+      ? [leg.to.stopId, from.stopId]
+      : [leg.from.stopId, to.stopId];
+  return (
+    leg.mode === 'bike' &&
+    legs.length > 1 &&
+    stopId !== null &&
+    stopId === endStopId
+  );
+}
+
 export function convertItinerary(
   itinerary: MotisItinerary,
   request: PlanRequest,
@@ -102,7 +120,12 @@ export function convertItinerary(
   return createJourney({
     from: request.from,
     to: request.to,
-    legs: addParkingTime(connectStreetLegs(legs, request), request.arriveBy),
+    legs: addParkingTime(
+      connectStreetLegs(
+        legs.filter(leg => !isRideWithinStop(leg, legs, request)),
+        request,
+      ),
+    ),
     lastRefreshedAt: refreshedAt,
   });
 }

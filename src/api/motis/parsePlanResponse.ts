@@ -1,7 +1,11 @@
 import { z } from 'zod/v3';
-import { selectCompetitiveJourneys } from '../../domain/journeys/sensibleJourneys';
+import { hasBike } from '../../domain/journeys/bike';
+import {
+  scheduleStreetJourney,
+  selectCompetitiveJourneys,
+} from '../../domain/journeys/sensibleJourneys';
 import { getStopReference } from '../../domain/places/stop';
-import type { Coordinates, Location } from '../../domain/types';
+import type { Coordinates, Journey, Location } from '../../domain/types';
 import type { PlanRequest } from '../../services/TravelProvider';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';
 import { convertItinerary } from './convertItinerary';
@@ -38,6 +42,22 @@ function getVisitedPlaces({ legs }: MotisItinerary): Coordinates[] {
   ]);
 }
 
+/** The time of a request with a bike is shifted, which a direct itinerary must not be. */
+function convertDirectItinerary(
+  itinerary: MotisItinerary,
+  request: PlanRequest,
+  now: number,
+): Journey {
+  const journey = convertItinerary(itinerary, request, now);
+  return hasBike(request.streetModes)
+    ? scheduleStreetJourney(
+        journey,
+        Date.parse(request.dateTime),
+        request.arriveBy,
+      )
+    : journey;
+}
+
 /**
  * Converts the parsed JSON body of /api/v6/plan. Throws a ProviderError, of
  * kind "notFound" when a stop id of `request` is located elsewhere.
@@ -62,7 +82,7 @@ export function parsePlanResponse(
   const directRows = request.via || pageCursor ? [] : plan.direct;
   const streetJourneys = selectCompetitiveJourneys(
     parseRows(itinerarySchema, directRows, 'direct itineraries').map(row =>
-      convertItinerary(row, request, now),
+      convertDirectItinerary(row, request, now),
     ),
     transitJourneys,
     request.arriveBy,

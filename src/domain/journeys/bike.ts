@@ -26,8 +26,8 @@ export function getParkingMinutes(
     : DEFAULT_PARKING_MINUTES;
 }
 
-/** Lengthens each bike leg by its parking time, at its start when the arrival is fixed. */
-export function addParkingTime(legs: Leg[], arriveBy: boolean): Leg[] {
+/** Lengthens each bike leg by its parking time; createJourney then aligns it with its vehicle. */
+export function addParkingTime(legs: Leg[]): Leg[] {
   return legs.map((leg, index) => {
     if (leg.mode !== 'bike') {
       return leg;
@@ -37,10 +37,8 @@ export function addParkingTime(legs: Leg[], arriveBy: boolean): Leg[] {
     const parkingMinutes = nextLeg
       ? getParkingMinutes(nextLeg.mode, nextLeg.fromName)
       : getParkingMinutes(previousLeg?.mode, previousLeg?.toName);
-    const timeField = arriveBy ? 'depPlanned' : 'arrPlanned';
-    const offsetMs = (arriveBy ? -parkingMinutes : parkingMinutes) * MINUTE_MS;
-    const time = formatIsoTime(Date.parse(leg[timeField]) + offsetMs);
-    return { ...leg, parkingMinutes, [timeField]: time };
+    const arrivalTime = Date.parse(leg.arrPlanned) + parkingMinutes * MINUTE_MS;
+    return { ...leg, parkingMinutes, arrPlanned: formatIsoTime(arrivalTime) };
   });
 }
 

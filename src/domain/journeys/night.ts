@@ -2,6 +2,8 @@ import { getNextLocalTime, HOUR_MS, NIGHT_END_HOUR } from '../time/time';
 
 /** Hourly night trains are not a gap. */
 const MIN_NIGHT_GAP_MS = 2 * HOUR_MS;
+/** The first journey of the morning can start this long before NIGHT_END_HOUR. */
+const MAX_EARLY_START_MS = HOUR_MS;
 
 /** Returns the first NIGHT_END_HOUR at or after `time`. */
 export function getNightEndTime(time: number): number {
@@ -12,6 +14,6 @@ export function getNightEndTime(time: number): number {
 export function isNightGap(earlierTime: number, laterTime: number): boolean {
   return (
     laterTime - earlierTime >= MIN_NIGHT_GAP_MS &&
-    laterTime >= getNightEndTime(earlierTime)
+    laterTime >= getNightEndTime(earlierTime) - MAX_EARLY_START_MS
   );
 }

@@ -56,16 +56,35 @@ function findNightGaps(
   return gaps;
 }
 
+/** A journey of the next morning does not compete with those of tonight. */
+function takeUntilGap(journeys: Journey[], gaps: NightGaps): Journey[] {
+  const gapIndex = journeys.findIndex(
+    (journey, index) => index > 0 && gaps.minutesByJourney.has(journey),
+  );
+  return gapIndex === -1 ? journeys : journeys.slice(0, gapIndex);
+}
+
+/** A walk or a ride for the whole way can start now, and is never the last journey. */
+function selectJourneys(
+  journeys: Journey[],
+  { time, isLastJourney }: PlanTime,
+  now: number,
+): Journey[] {
+  if (time === null) {
+    return journeys.map(journey => postponeStreetJourney(journey, now));
+  }
+  return isLastJourney && journeys.some(hasVehicle)
+    ? journeys.filter(hasVehicle)
+    : journeys;
+}
+
 export function buildResultRows(
   liveJourneys: Journey[],
-  { time, arriveBy, isLastJourney }: PlanTime,
+  planTime: PlanTime,
   now: number,
 ): ResultRow[] {
-  const journeys = sortJourneys(
-    time === null
-      ? liveJourneys.map(journey => postponeStreetJourney(journey, now))
-      : liveJourneys,
-  );
+  const { time, arriveBy, isLastJourney } = planTime;
+  const journeys = sortJourneys(selectJourneys(liveJourneys, planTime, now));
   const getLateMinutes = (journey: Journey): number =>
     arriveBy
       ? Math.max(
@@ -78,8 +97,11 @@ export function buildResultRows(
   );
   const nextJourney = getAvailableJourneys(journeys, now).find(hasVehicle);
   const latestJourney = getAvailableJourneys(punctualJourneys, now).at(-1);
-  const fastestJourney = findFastestJourney(punctualJourneys, now);
   const gaps = findNightGaps(journeys, arriveBy ? null : (time ?? now));
+  const fastestJourney = findFastestJourney(
+    takeUntilGap(getAvailableJourneys(punctualJourneys, now), gaps),
+    now,
+  );
 
   return journeys.map(journey => ({
     journey,

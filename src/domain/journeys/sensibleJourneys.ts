@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '../time/time';
+import { MINUTE_MS, truncateToMinute } from '../time/time';
 import type { Journey } from '../types';
 import {
+  calculateJourneyMinutes,
   createJourney,
   getJourneyArrivalTime,
   getJourneyDepartureTime,
@@ -50,17 +51,31 @@ export function selectCompetitiveJourneys(
   );
 }
 
-/** A walk or a ride for the whole way can start at any time. */
-export function postponeStreetJourney(journey: Journey, now: number): Journey {
+/** A walk or a ride for the whole way can start at any time. Other journeys do not move. */
+function moveStreetJourney(journey: Journey, startTime: number): Journey {
   const [firstLeg, ...laterLegs] = journey.legs;
-  return isStreetLeg(firstLeg) &&
-    !hasVehicle(journey) &&
-    getJourneyDepartureTime(journey) < now
+  return isStreetLeg(firstLeg) && !hasVehicle(journey)
     ? createJourney({
         ...journey,
-        legs: [moveStreetLeg(firstLeg, now), ...laterLegs],
+        legs: [moveStreetLeg(firstLeg, startTime), ...laterLegs],
       })
     : journey;
+}
+
+export function postponeStreetJourney(journey: Journey, now: number): Journey {
+  return getJourneyDepartureTime(journey) < now
+    ? moveStreetJourney(journey, now)
+    : journey;
+}
+
+/** Makes a walk or a ride for the whole way start at `time`, or end at it. */
+export function scheduleStreetJourney(
+  journey: Journey,
+  time: number,
+  arriveBy: boolean,
+): Journey {
+  const offsetMs = arriveBy ? calculateJourneyMinutes(journey) * MINUTE_MS : 0;
+  return moveStreetJourney(journey, truncateToMinute(time) - offsetMs);
 }
 
 interface JourneyCost {

@@ -9,6 +9,7 @@ import {
   hasVehicle,
   MAX_STREET_JOURNEY_MINUTES,
   omitNeedlessWalks,
+  scheduleStreetJourney,
   selectCompetitiveJourneys,
   sortJourneys,
 } from '../../../../src/domain/journeys/sensibleJourneys';
@@ -115,15 +116,13 @@ function listStreetJourneys(request: PlanRequest, now: number): Journey[] {
   if (via !== null || minutes > MAX_STREET_JOURNEY_MINUTES) {
     return [];
   }
-  const departureMinute =
-    getRequestedMinute(request) - (arriveBy ? minutes : 0);
-  const arrivalMinute = departureMinute + minutes;
+  const journey = buildJourney(
+    { path: [], runs: [], departureMinute: 0, arrivalMinute: minutes },
+    { ...request, streetModes: { from: mode, to: mode } },
+    now,
+  );
   return [
-    buildJourney(
-      { path: [], runs: [], departureMinute, arrivalMinute },
-      { ...request, streetModes: { from: mode, to: mode } },
-      now,
-    ),
+    scheduleStreetJourney(journey, Date.parse(request.dateTime), arriveBy),
   ];
 }
 
@@ -157,12 +156,12 @@ function buildJourney(
   request: PlanRequest,
   now: number,
 ): Journey {
-  const { from, to, arriveBy } = request;
+  const { from, to } = request;
   const refreshedAt = formatIsoTime(now);
   return createJourney({
     from,
     to,
-    legs: addParkingTime(createLegs(itinerary, request), arriveBy).map(leg =>
+    legs: addParkingTime(createLegs(itinerary, request)).map(leg =>
       isTransitLeg(leg) ? { ...leg, refreshedAt } : leg,
     ),
     lastRefreshedAt: refreshedAt,

@@ -11,6 +11,7 @@ import {
   createPlanRequest,
   createPlanResponse,
   DELFT,
+  ROTTERDAM,
 } from './motisFactories';
 
 const context = setUpProvider();
@@ -92,16 +93,35 @@ test('a train that leaves no time to park is on the earlier page', async () => {
   });
 });
 
-test('a ride for the whole way arrives by the requested time, parking included', async () => {
-  const direct = [createItinerary([createRide('09:46', '10:00')], '')];
-  const { journeys } = await planJourney(
-    { ...BIKE_FIRST, arriveBy: true },
-    [],
-    direct,
-  );
-  expect(journeys).toMatchObject([
-    { departure: createIsoTime('09:45'), arrival: createIsoTime('10:00') },
+test.each([
+  [false, ['10:01', '10:15'], ['10:00', '10:15']],
+  [true, ['09:46', '10:00'], ['09:45', '10:00']],
+])(
+  'with arriveBy %s, a ride for the whole way at %j is listed as %j',
+  async (arriveBy, rideTimes, expectedTimes) => {
+    const direct = [createItinerary([createRide(...rideTimes)], '')];
+    const { journeys } = await planJourney(
+      { ...BIKE_FIRST, arriveBy },
+      [],
+      direct,
+    );
+    expect([journeys[0].departure, journeys[0].arrival]).toEqual(
+      expectedTimes.map(createIsoTime),
+    );
+  },
+);
+
+test('a journey to a station has no ride from its own platform', async () => {
+  const to = createLocation({
+    type: 'stop',
+    stopId: 'nl_rotterdam',
+    ...ROTTERDAM,
+  });
+  const train = createMotisLeg();
+  const { journeys } = await planJourney({ ...BIKE_LAST, to }, [
+    [train, createRide('10:12', '10:14', { from: train.to })],
   ]);
+  expect(journeys[0].legs).toMatchObject([{ mode: 'train' }]);
 });
 
 test('a street leg names each street once, without those that it only crosses', async () => {

@@ -1,4 +1,6 @@
 import {
+  createTestJourney,
+  createWalkLeg,
   createIsoTime,
   parseTestTime,
 } from '../../../../dev/testing/factories';
@@ -26,6 +28,11 @@ describe('at night', () => {
     ];
     const rows = buildResultRows(journeys, DEPART_NOW, NOW);
     expect(rows.map(row => row.isLastOfNight)).toEqual([true, false, false]);
+  });
+
+  test('a faster journey after the gap is not marked as the fastest', () => {
+    const journeys = [createDirectJourney('00:11', '01:46'), firstTrain];
+    expect(buildResultRows(journeys, DEPART_NOW, NOW)[1].isFastest).toBe(false);
   });
 
   test('a search after the last journey starts with the gap', () => {
@@ -70,5 +77,25 @@ describe('with an arrival by 09:00', () => {
   ])('at %s the best row has index %i', (clockTime, expectedIndex) => {
     const rows = buildResultRows(journeys, planTime, parseTestTime(clockTime));
     expect(findBestRowIndex(rows, planTime)).toBe(expectedIndex);
+  });
+});
+
+describe('a walk for the whole way', () => {
+  const walk = createTestJourney([createWalkLeg()]);
+
+  test('moves with the clock in a search for now', () => {
+    const [row] = buildResultRows([walk], DEPART_NOW, parseTestTime('10:10'));
+    expect(row.journey.arrival).toBe(createIsoTime('10:13'));
+  });
+
+  test('is omitted from a search for the last journey', () => {
+    const planTime = {
+      time: parseTestTime('04:00'),
+      arriveBy: true,
+      isLastJourney: true,
+    };
+    expect(buildResultRows([walk, firstTrain], planTime, NOW)).toMatchObject([
+      { journey: firstTrain },
+    ]);
   });
 });
