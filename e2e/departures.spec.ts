@@ -18,7 +18,7 @@ test('scrolling a board loads rows that are more than an hour ahead', async ({
 
 test('dragging the Nearby sheet up reveals further stops', async ({ page }) => {
   await openPreview(page, { scenario: 'nearby' });
-  const row = page.getByLabel(/ lopen\. /).nth(3);
+  const row = page.getByLabel(/ lopen\. /).nth(4);
   await expect(row).not.toBeInViewport();
 
   await dragElement(page.getByText('200 m · 3 min'), { x: 0, y: -280 });

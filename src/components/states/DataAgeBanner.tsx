@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { LoadState } from '../../data/hooks/useLoadState';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../services';
 import { createStylesHook, sizes, spacing, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
@@ -33,6 +34,7 @@ export function DataAgeBanner({
   const { colors } = useTheme();
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const hasLargeText = useHasLargeText();
   // An unknown stop concerns only its own row.
   const label =
     showsError &&
@@ -51,12 +53,13 @@ export function DataAgeBanner({
     <View
       style={[
         styles.banner,
+        !hasLargeText && styles.columns,
         isOffline && styles.offline,
         position === 'overlay' && styles.overlay,
         position !== 'inline' && { paddingBottom: bottomInset },
       ]}
     >
-      <View style={styles.status}>
+      <View style={[styles.status, !hasLargeText && styles.flexible]}>
         {loadState.isRefreshing ? (
           <ActivityIndicator color={colors[color]} />
         ) : (
@@ -67,7 +70,7 @@ export function DataAgeBanner({
           weight="semiBold"
           color={color}
           aria-live="polite"
-          style={styles.statusText}
+          style={styles.flexible}
         >
           {label}
         </Text>
@@ -92,10 +95,8 @@ export function DataAgeBanner({
 }
 
 const useStyles = createStylesHook(colors => ({
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
@@ -104,15 +105,13 @@ const useStyles = createStylesHook(colors => ({
   offline: { backgroundColor: colors.warningBackground },
   overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   status: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  statusText: { flex: 1 },
+  flexible: { flex: 1 },
   retryButton: {
-    maxWidth: '45%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
