@@ -124,14 +124,6 @@ export function formatSpokenPeriod(journey: Journey): string {
   });
 }
 
-/** "Tram 2, dan Intercity" */
-export function formatSpokenLines({ legs }: Journey): string {
-  return legs
-    .filter(isTransitLeg)
-    .map(formatLineName)
-    .join(i18n.t('journeys.spokenLineSeparator'));
-}
-
 /** "9 minuten fietsen, dan Intercity"; null without a vehicle. */
 export function formatSpokenLegs({ legs }: Journey): string | null {
   if (!legs.some(isTransitLeg)) {

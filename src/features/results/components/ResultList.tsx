@@ -45,7 +45,6 @@ export function ResultList({
   const hasLargeText = useHasLargeText();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [newJourney, setNewJourney] = useState<Journey | null>(null);
-  const [isAtTop, setIsAtTop] = useState(true);
   const { loadState, paging } = plan;
   const rows = useMemo(
     () => buildResultRows(plan.journeys, search, now),
@@ -127,9 +126,8 @@ export function ResultList({
         refreshing={loadState.isRefreshing}
         onRefresh={() => retryLoad(loadState)}
         onLoad={revealBestRow}
-        onScroll={event => setIsAtTop(event.nativeEvent.contentOffset.y <= 0)}
         // At the top, a refresh must not put a new first journey out of view.
-        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
       />
     </>
   );
