@@ -20,7 +20,9 @@ for (const [rowPosition, distance, minutes] of [
     await scrollBoard(page, distance);
     await page.clock.runFor(1000);
     const getRow = (count: number): Locator =>
-      page.getByLabel(`Tram 2 naar Nieuw Sloten, over ${count} minuten`);
+      page
+        .getByTestId('board-list')
+        .getByLabel(`Tram 2 naar Nieuw Sloten, over ${count} minuten`);
     const expectedBox = await getRow(minutes).boundingBox();
 
     await page.clock.fastForward('01:00');

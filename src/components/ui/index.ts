@@ -21,6 +21,7 @@ export * from './SectionTitle';
 export * from './SegmentedControl';
 export * from './Skeleton';
 export * from './StateMessage';
+export * from './Switch';
 export * from './Tag';
 export * from './TagList';
 export * from './Text';

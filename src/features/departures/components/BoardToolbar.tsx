@@ -10,7 +10,7 @@ import type { LiveBoard } from '../../../data/hooks/useBoards';
 import type { BoardDirection } from '../../../domain/types';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { joinSpokenParts } from '../../../i18n/formatText';
-import { formatDayAndTime } from '../../../i18n/formatTime';
+import { formatClockTime, formatDayAndTime } from '../../../i18n/formatTime';
 import { createStylesHook, spacing } from '../../../theme';
 import type { BoardControls } from '../hooks/useBoardControls';
 import { BoardChip } from './BoardChip';
@@ -66,7 +66,11 @@ export function BoardToolbar({
       />
       <BoardChip
         variant={startTime ? 'selected' : 'plain'}
-        label={timeLabel}
+        label={
+          startTime && (hasNotices || isNarrow)
+            ? formatClockTime(startTime)
+            : timeLabel
+        }
         trailingIcon={!isNarrow && !startTime && ChevronDown}
         accessibilityLabel={t('board.startTime.spokenChip', {
           time: timeLabel,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DataAgeBanner } from '../../../components/states';
 import { DepartureRowSkeleton } from '../../../components/transit';
 import {
@@ -8,6 +8,7 @@ import {
   ListCard,
   ListRow,
   Skeleton,
+  Switch,
 } from '../../../components/ui';
 import {
   getSelectedOptionKeys,
@@ -16,7 +17,6 @@ import {
 } from '../../../domain/boards/lineOptions';
 import type { Line, LineDirection } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { useTheme } from '../../../theme';
 import type { ScreenSelection } from '../hooks/useBoardControls';
 import type { FavouriteLines } from '../hooks/useFavouriteLines';
 import { useStopDepartures } from '../hooks/useStopDepartures';
@@ -41,7 +41,6 @@ export function LineFilterSheet({
   onClose,
 }: LineFilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const { direction, mode } = selection;
   // A line that is not running stays listed after it is unchecked.
@@ -67,11 +66,7 @@ export function LineFilterSheet({
       aria-checked={isStored}
       trailing={
         <View aria-hidden style={styles.switch}>
-          <Switch
-            value={isStored}
-            trackColor={{ false: colors.inactive, true: colors.primary }}
-            thumbColor={colors.onPrimary}
-          />
+          <Switch value={isStored} />
         </View>
       }
       onPress={() => setIsStored(!isStored)}

@@ -1,11 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
-import { SegmentedControl, Text, Touchable } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import {
+  SegmentedControl,
+  Text,
+  Touchable,
+  Switch,
+} from '../../../components/ui';
 import { EXTRA_TRANSFER_MINUTE_CHOICES } from '../../../domain/journeys/travelOptions';
 import { WALKING_SPEEDS, type TravelOptions } from '../../../domain/types';
 import { formatDuration } from '../../../i18n/formatTime';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { ModePicker } from './ModePicker';
 
 function Section({
@@ -33,7 +38,6 @@ export function TravelOptionFields({
   onChange,
 }: TravelOptionFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { isDirectOnly } = options;
 
   return (
@@ -76,11 +80,7 @@ export function TravelOptionFields({
             {t('planner.options.directOnly')}
           </Text>
           <View aria-hidden style={styles.switch}>
-            <Switch
-              value={isDirectOnly}
-              trackColor={{ false: colors.inactive, true: colors.primary }}
-              thumbColor={colors.onPrimary}
-            />
+            <Switch value={isDirectOnly} />
           </View>
         </Touchable>
       </Section>

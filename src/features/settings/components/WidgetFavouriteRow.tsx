@@ -1,21 +1,15 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, Text, Touchable, Switch } from '../../../components/ui';
 import {
   createLocationLabel,
   getDistinctTown,
 } from '../../../domain/places/stop';
 import type { Favourite } from '../../../domain/types';
-import {
-  createStylesHook,
-  radii,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../../theme';
+import { createStylesHook, radii, sizes, spacing } from '../../../theme';
 
 interface WidgetFavouriteRowProps {
   favourite: Favourite;
@@ -35,7 +29,6 @@ export function WidgetFavouriteRow({
 }: WidgetFavouriteRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const startDrag = useReorderableDrag();
   const isFirst = index === 0;
   const isLast = index === rowCount - 1;
@@ -90,8 +83,6 @@ export function WidgetFavouriteRow({
         <Switch
           value={favourite.inWidget}
           onValueChange={inWidget => onChangeInWidget(favourite, inWidget)}
-          trackColor={{ false: colors.inactive, true: colors.primary }}
-          thumbColor={colors.onPrimary}
         />
       </View>
     </View>
