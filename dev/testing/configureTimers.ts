@@ -1,16 +1,7 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 const FAKE_WAIT_TIMEOUT_MS = 2000;
 const REAL_WAIT_TIMEOUT_MS = 15_000;
-
-// The query cache's garbage collection timers outlive a test and would keep Node running.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: timeout => clearTimeout(timeout),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: interval => clearInterval(interval),
-});
 
 function setActEnvironment(isEnabled: boolean): void {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: isEnabled });

@@ -1,5 +1,3 @@
-import './reduceRenderCost';
-
 // The test renderer creates no native views, so findNodeHandle returns nothing,
 // and a bottom sheet then cannot register its scroll view.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
