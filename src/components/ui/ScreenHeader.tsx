@@ -22,13 +22,16 @@ function HeaderTitle({
   subtitle,
   rightButtonCount = 0,
 }: HeaderTitleProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const characterWidthRatio =
+    CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   // The native header does not limit the width of a custom title.
   const maxWidth =
-    useWindowDimensions().width -
+    width -
     2 * SIDE_BUTTON_WIDTH -
     Math.max(0, rightButtonCount - 1) * sizes.touchTarget;
   const fitsOneLine = (variant: 'rowTitle' | 'label'): boolean =>
-    title.length * typography[variant].fontSize * CHARACTER_WIDTH_RATIO <=
+    title.length * typography[variant].fontSize * characterWidthRatio <=
     maxWidth;
   // A long title gets smaller, and beside buttons then takes the subtitle's line.
   const isWrapped = rightButtonCount > 0 && !fitsOneLine('label');

@@ -1,14 +1,14 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { NoticeList } from '../../../components/transit';
 import { Callout } from '../../../components/ui';
 import { getTripChanges } from '../../../domain/trips/trip';
 import type { Trip } from '../../../domain/types';
 import { formatConditions } from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
-import { spacing } from '../../../theme';
+import { createStylesHook, spacing } from '../../../theme';
 
 function formatTripChanges(trip: Trip): string[] {
   if (trip.cancelled) {
@@ -32,6 +32,7 @@ function formatTripChanges(trip: Trip): string[] {
 }
 
 export function TripAlerts({ trip }: { trip: Trip }): ReactElement | null {
+  const styles = useStyles();
   const messages = formatTripChanges(trip);
   const conditions = formatConditions({ ...trip, plannedDestination: null });
   if (messages.length + conditions.length + trip.notices.length === 0) {
@@ -55,12 +56,18 @@ export function TripAlerts({ trip }: { trip: Trip }): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   // The alerts stay in view while the stop list scrolls to the traveller's stop.
-  scrollView: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '40%',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   alerts: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-});
+}));

@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  title: { marginBottom: 2 },
+  title: { alignItems: 'baseline', marginBottom: 2 },
   name: { flexGrow: 1, flexShrink: 1 },
   // The expected time under a planned time extends into the row's padding.
   time: { marginBottom: -spacing.sm },
