@@ -7,7 +7,7 @@ import { getPlatforms } from './calls';
 import { convertLine } from './convertLine';
 import { getDestination, hasTripEnded } from './getDestination';
 import { mergeVehicleCopies } from './mergeVehicleCopies';
-import { parseNotices } from './parseNotices';
+import { createNoticeSelector, type NoticeSelector } from './parseNotices';
 import type { MotisStopTime } from './schemas';
 import { formatStopName, splitStopName } from './stopNames';
 
@@ -50,6 +50,7 @@ function getLaterCalls(
 function convertStopTime(
   stopTime: MotisStopTime,
   isArrival: boolean,
+  selectNotices: NoticeSelector,
 ): Departure | null {
   const { place } = stopTime;
   const [plannedTime, reportedTime] = isArrival
@@ -89,7 +90,7 @@ function convertStopTime(
     // The source of a timetabled trip is a file name and its line numbers.
     isAdded:
       stopTime.displayName === '?' || /^RT(:|$)/.test(stopTime.source ?? ''),
-    noticeTitles: parseNotices(place.alerts ?? [], time, time)
+    noticeTitles: selectNotices(time, time)
       .map(notice => notice.title)
       .filter(title => isNoticeAboutLine(title, line)),
     ...line,
@@ -107,8 +108,19 @@ export function convertStopTimes(
   stopTimes: MotisStopTime[],
   direction: BoardDirection,
 ): BoardEntry[] {
+  // Every row of a line repeats the same alerts.
+  const selectorsByAlerts = new Map<string, NoticeSelector>();
   const entries = stopTimes.flatMap(stopTime => {
-    const departure = convertStopTime(stopTime, direction === 'arrivals');
+    const alerts = stopTime.place.alerts ?? [];
+    const alertsKey = JSON.stringify(alerts);
+    const selectNotices =
+      selectorsByAlerts.get(alertsKey) ?? createNoticeSelector(alerts);
+    selectorsByAlerts.set(alertsKey, selectNotices);
+    const departure = convertStopTime(
+      stopTime,
+      direction === 'arrivals',
+      selectNotices,
+    );
     return departure ? [{ departure, stopTime }] : [];
   });
   if (entries.length === 0 && stopTimes.length > 0) {

@@ -1,5 +1,5 @@
 /** Some operators append an English translation after "--". */
-const TRANSLATION_SEPARATOR_PATTERN = /[\s|]-{2,}(?![>-])|-{2,}[\s|]/;
+const TRANSLATION_SEPARATOR_PATTERN = /[\s|]--(?!-*>)|--[\s|]/;
 
 export function removeTranslation(text: string): string {
   return (

@@ -50,20 +50,29 @@ function convertAlert(alert: Alert): Notice {
   return text.startsWith(title) ? { title: text, text: '' } : { title, text };
 }
 
-/**
- * Returns the distinct valid `alerts` that are in effect between both times.
- * The newest is first, because a collapsed list shows only one.
- */
+/** Returns the distinct notices that are in effect between both times, newest first. */
+export type NoticeSelector = (startTime: number, endTime: number) => Notice[];
+
+/** Converts the valid `alerts` once, for any number of periods. */
+export function createNoticeSelector(alerts: unknown[]): NoticeSelector {
+  const entries = alerts
+    .flatMap(alert => alertSchema.safeParse(alert).data ?? [])
+    .sort((first, second) => getStartTime(second) - getStartTime(first))
+    .map(alert => ({ alert, notice: convertAlert(alert) }))
+    .filter(({ notice }) => notice.title !== '');
+  return (startTime, endTime) =>
+    removeDuplicates(
+      entries
+        .filter(({ alert }) => isInEffect(alert, startTime, endTime))
+        .map(({ notice }) => notice),
+      ({ title, text }) => `${title}\n${text}`,
+    );
+}
+
 export function parseNotices(
   alerts: unknown[],
   startTime: number,
   endTime: number,
 ): Notice[] {
-  const notices = alerts
-    .flatMap(alert => alertSchema.safeParse(alert).data ?? [])
-    .filter(alert => isInEffect(alert, startTime, endTime))
-    .sort((first, second) => getStartTime(second) - getStartTime(first))
-    .map(convertAlert)
-    .filter(notice => notice.title !== '');
-  return removeDuplicates(notices, ({ title, text }) => `${title}\n${text}`);
+  return createNoticeSelector(alerts)(startTime, endTime);
 }
