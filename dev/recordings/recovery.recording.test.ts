@@ -1,4 +1,5 @@
 import { createFallback } from '../../src/domain/journeys/fallbacks';
+import { correctFirstWalk } from '../../src/domain/journeys/firstWalk';
 import {
   getLegDepartureTime,
   isTransitLeg,
@@ -22,27 +23,30 @@ function formatBoardingTime(legs: Leg[]) {
 }
 
 test.each([
-  ['08:36', 0],
-  ['08:42', 5],
+  ['coordinates', '08:36', 0],
+  ['coordinates', '08:42', 5],
+  ['stop-id', '08:36', 0],
 ])(
-  'plan-recovery-by-coordinates first offers a walk to the %s with %i extra transfer minutes',
-  async (expectedTime, extraTransferMinutes) => {
+  'plan-recovery-by-%s first offers a walk to the %s with %i extra transfer minutes',
+  async (name, expectedTime, extraTransferMinutes) => {
     const journey = createTestJourney([tramLeg]);
     const point = createRecoveryPoint(journey, [tramLeg]);
     const page = await replayPlan(
-      'motis-options/plan-recovery-by-coordinates.json',
+      `motis-options/plan-recovery-by-${name}.json`,
     );
 
-    const [{ legs }] = page.journeys.flatMap(
-      result =>
-        createAlternative(
-          journey,
-          point,
-          result,
-          extraTransferMinutes,
-          RECORDING_TIME,
-        ) ?? [],
-    );
+    const [{ legs }] = page.journeys
+      .map(result => correctFirstWalk(result, point.location, 'normal'))
+      .flatMap(
+        result =>
+          createAlternative(
+            journey,
+            point,
+            result,
+            extraTransferMinutes,
+            RECORDING_TIME,
+          ) ?? [],
+      );
 
     expect([legs[0].mode, formatBoardingTime(legs)]).toEqual([
       'walk',

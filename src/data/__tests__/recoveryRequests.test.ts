@@ -8,7 +8,9 @@ import { setUpProvider } from '../../api/http/__tests__/setUpProvider';
 import {
   createItinerary,
   createMotisLeg,
+  createMotisWalk,
   createPlanResponse,
+  DELFT,
   TRIP_ID,
 } from '../../api/motis/__tests__/motisFactories';
 import { createRecoveryPoint } from '../../domain/journeys/recoveryPoints';
@@ -19,7 +21,8 @@ import { createAlternativesQuery } from '../recovery/alternativesQuery';
 import { createFallbackQuery } from '../recovery/fallbackQuery';
 
 const context = setUpProvider();
-const leg = createTransitLeg({ tripId: TRIP_ID });
+const PLATFORM = { stopId: 'nl_delft', ...DELFT };
+const leg = createTransitLeg({ tripId: TRIP_ID, from: PLATFORM, to: PLATFORM });
 const journey = createTestJourney([leg]);
 
 function createHttpDataLayer() {
@@ -41,30 +44,58 @@ async function fetchFallback() {
   return (await fetchResponse(dataLayer, query)).value;
 }
 
-test('alternatives start at the coordinates of the platform, after the extra transfer time, with transfers allowed', async () => {
-  context.serveBody('plan', createPlanResponse([]));
+async function fetchAlternatives(options = DEFAULT_TRAVEL_OPTIONS) {
   const dataLayer = createHttpDataLayer();
-
+  const point = createRecoveryPoint(journey, [leg]);
   await fetchResponse(
     dataLayer,
     createAlternativesQuery(dataLayer, {
       journey,
-      point: createRecoveryPoint(journey, [leg]),
-      options: {
-        ...DEFAULT_TRAVEL_OPTIONS,
-        extraTransferMinutes: 5,
-        isDirectOnly: true,
-      },
+      point,
+      options,
       pageTime: null,
     }),
   );
+  return context.getQueries('plan');
+}
 
-  const [{ fromPlace, time, maxTransfers }] = context.getQueries('plan');
-  expect({ fromPlace, time, maxTransfers }).toEqual({
-    fromPlace: '52.08940,5.11000',
-    time: createIsoTime('10:32'),
-    maxTransfers: undefined,
+test('alternatives start at the coordinates of the platform, after the extra transfer time', async () => {
+  const walk = createMotisWalk('10:32', '10:36');
+  context.serveBody(
+    'plan',
+    createPlanResponse([
+      createItinerary([walk, createMotisLeg('10:36', '10:50')]),
+    ]),
+  );
+
+  const queries = await fetchAlternatives({
+    ...DEFAULT_TRAVEL_OPTIONS,
+    extraTransferMinutes: 5,
   });
+
+  expect(queries).toMatchObject([
+    { fromPlace: '52.00650,4.35650', time: createIsoTime('10:32') },
+  ]);
+});
+
+test('alternatives are also requested by stop id when the coordinates give no walk', async () => {
+  context.serveBody('plan', createPlanResponse([]));
+
+  expect(await fetchAlternatives()).toMatchObject([
+    {},
+    { fromPlace: 'nl_delft' },
+  ]);
+});
+
+test('alternatives ignore isDirectOnly', async () => {
+  context.serveBody('plan', createPlanResponse([]));
+
+  const [query] = await fetchAlternatives({
+    ...DEFAULT_TRAVEL_OPTIONS,
+    isDirectOnly: true,
+  });
+
+  expect(query.maxTransfers).toBeUndefined();
 });
 
 test('a fallback is one small request for the minute after the departure', async () => {
@@ -74,7 +105,7 @@ test('a fallback is one small request for the minute after the departure', async
 
   expect(context.getQueries('plan')).toMatchObject([
     {
-      fromPlace: '52.37890,4.90040',
+      fromPlace: 'nl_delft',
       time: createIsoTime('10:01'),
       timetableView: 'false',
       detailedLegs: 'false',

@@ -1,24 +1,28 @@
 import {
   createFallback,
-  startsWithTrip,
+  isConnectionUsable,
   type Boarding,
 } from '../../domain/journeys/fallbacks';
-import {
-  getJourneyDepartureTime,
-  getTransitLegKey,
-} from '../../domain/journeys/journey';
-import { getLegDepartureTime } from '../../domain/journeys/leg';
+import { correctFirstWalk } from '../../domain/journeys/firstWalk';
+import { getTransitLegKey } from '../../domain/journeys/journey';
+import { getLegDepartureTime, isTransitLeg } from '../../domain/journeys/leg';
+import { applyLegUpdate } from '../../domain/journeys/legUpdates';
 import { createRecoveryPoint } from '../../domain/journeys/recoveryPoints';
 import { getExpiryTime, MINUTE_MS } from '../../domain/time/time';
-import type { Fallback, Journey, TravelOptions } from '../../domain/types';
+import type {
+  Fallback,
+  Journey,
+  TransitLeg,
+  TravelOptions,
+} from '../../domain/types';
 import type { DataLayer } from '../DataLayer';
-import { getLiveJourney } from '../journeys/journeyQuery';
 import { requestJourneyPage } from '../plans/requestJourneyPage';
 import type { ProviderQuery } from '../providerQuery';
 import { createRecoveryRequest } from './recoveryRequest';
 
 /** A public server allows 20 plan requests a minute; the rest is for the traveller's searches. */
 export const MAX_FALLBACK_REQUESTS_PER_MINUTE = 8;
+const MAX_RETRY_COUNT = 2;
 const MIN_REQUEST_INTERVAL_MS = 3 * MINUTE_MS;
 
 /** Journeys with the same vehicle and destination share one query. */
@@ -28,18 +32,33 @@ export function createFallbackQuery(
   { leg, legIndex }: Boarding,
   options: TravelOptions,
 ): ProviderQuery<Fallback> {
+  const { fallbackRateLimiter, legUpdateStore, services } = dataLayer;
+  const legKey = getTransitLegKey(leg);
   const point = createRecoveryPoint(journey, journey.legs.slice(0, legIndex));
 
+  function getLiveLeg(): TransitLeg {
+    return applyLegUpdate(
+      leg,
+      legUpdateStore.getState().updates.get(legKey) ?? leg,
+    );
+  }
+
+  /** A vehicle that the traveller cannot take hides the connections after it. */
   async function requestJourneysAfter(
-    getTime: () => number,
+    missedLeg: TransitLeg,
+    retryCount: number,
     signal?: AbortSignal,
   ): Promise<Journey[]> {
-    await dataLayer.fallbackRateLimiter.waitForSlot(signal);
+    await fallbackRateLimiter.waitForSlot(signal);
+    const time = Math.max(
+      getLegDepartureTime(missedLeg),
+      getLegDepartureTime(getLiveLeg()),
+    );
     const request = createRecoveryRequest(
       journey,
       point,
       options,
-      getExpiryTime(getTime()),
+      getExpiryTime(time),
     );
     const page = await requestJourneyPage(
       dataLayer,
@@ -47,38 +66,30 @@ export function createFallbackQuery(
       null,
       signal,
     );
-    return page.journeys;
+    const results = page.journeys.map(result =>
+      correctFirstWalk(result, point.location, options.walkingSpeed),
+    );
+    const isUsable = ({ legs }: Journey): boolean =>
+      isConnectionUsable(legs, getLiveLeg());
+    const unusableLeg = results
+      .find(result => !isUsable(result))
+      ?.legs.find(isTransitLeg);
+    return unusableLeg && retryCount < MAX_RETRY_COUNT
+      ? [
+          ...results.filter(isUsable),
+          ...(await requestJourneysAfter(unusableLeg, retryCount + 1, signal)),
+        ]
+      : results;
   }
 
   return {
-    key: [
-      'fallback',
-      getTransitLegKey(leg),
-      journey.to,
-      point.parkedBikeLeg?.from,
-      options,
-    ],
+    key: ['fallback', legKey, journey.to, point.parkedBikeLeg?.from, options],
     async loadValue({ signal }) {
-      const results = await requestJourneysAfter(
-        () =>
-          getLegDepartureTime(
-            getLiveJourney(dataLayer, journey).legs[legIndex],
-          ),
-        signal,
-      );
-      // With a new delay, or from a later stop, the missed vehicle hides the next one.
-      const sameTripResult = results.find(({ legs }) =>
-        startsWithTrip(legs, leg.tripId),
-      );
+      const results = await requestJourneysAfter(leg, 0, signal);
       return createFallback(
-        leg,
-        sameTripResult
-          ? await requestJourneysAfter(
-              () => getJourneyDepartureTime(sameTripResult),
-              signal,
-            )
-          : results,
-        dataLayer.services.clock.getCurrentTime(),
+        getLiveLeg(),
+        results,
+        services.clock.getCurrentTime(),
       );
     },
     refreshIntervalMs: MIN_REQUEST_INTERVAL_MS,

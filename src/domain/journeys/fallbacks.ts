@@ -5,7 +5,6 @@ import { getTransitLegKey } from './journey';
 import { findCaughtLegIndex, isJourneyFeasible } from './journeyStatus';
 import { getLegArrivalTime, getLegDepartureTime, isTransitLeg } from './leg';
 import { isNightGap } from './night';
-import { removeEmptyWalk } from './recovery';
 
 /** A traveller learns of a missed vehicle only after its departure. */
 const GRACE_PERIOD_MS = 5 * MINUTE_MS;
@@ -37,13 +36,14 @@ export function listComingBoardings(
   );
 }
 
-export function startsWithTrip(legs: Leg[], tripId: string): boolean {
-  return legs.find(isTransitLeg)?.tripId === tripId;
-}
-
-function isConnectionUsable(legs: Leg[], missedLeg: Leg): boolean {
+/** Reports whether a traveller who has just missed `missedLeg` can take `legs`. */
+export function isConnectionUsable(
+  legs: Leg[],
+  missedLeg: TransitLeg,
+): boolean {
   return (
     legs.length > 0 &&
+    legs.find(isTransitLeg)?.tripId !== missedLeg.tripId &&
     getLegDepartureTime(legs[0]) > getLegDepartureTime(missedLeg) &&
     isJourneyFeasible(legs)
   );
@@ -69,14 +69,10 @@ export function createFallback(
   const getArrivalTime = (legs: Leg[]): number =>
     getLegArrivalTime(legs[legs.length - 1]);
   const connections = results
-    .map(result => removeEmptyWalk(result.legs))
+    .map(result => result.legs)
     .filter(legs => !hasOvernightWait(legs, missedLeg));
   const [legs = []] = connections
-    .filter(
-      connection =>
-        isConnectionUsable(connection, missedLeg) &&
-        !startsWithTrip(connection, missedLeg.tripId),
-    )
+    .filter(connection => isConnectionUsable(connection, missedLeg))
     .sort(
       (first, second) =>
         getArrivalTime(first) - getArrivalTime(second) ||
@@ -92,9 +88,9 @@ export function createFallback(
 
 function findStoredFallback(
   { fallbacks }: Journey,
-  leg: Leg,
+  leg: TransitLeg,
 ): Fallback | undefined {
-  const legKey = isTransitLeg(leg) && getTransitLegKey(leg);
+  const legKey = getTransitLegKey(leg);
   return fallbacks.find(fallback => fallback.legKey === legKey);
 }
 
@@ -107,6 +103,9 @@ export function getFallback(
   legIndex: number,
 ): Fallback | null {
   const leg = journey.legs[legIndex];
+  if (!isTransitLeg(leg)) {
+    return null;
+  }
   const fallback = findStoredFallback(journey, leg);
   return fallback &&
     (fallback.isLastConnection || isConnectionUsable(fallback.legs, leg))

@@ -1,6 +1,6 @@
-import { calculateDistanceMeters } from '../places/geometry';
 import { MINUTE_MS } from '../time/time';
-import type { Coordinates, Journey, Leg } from '../types';
+import type { Journey, Leg } from '../types';
+import { isSamePlatform, MIN_TRANSFER_MINUTES } from './firstWalk';
 import {
   createJourney,
   getJourneyDepartureTime,
@@ -17,9 +17,6 @@ import {
 } from './leg';
 import type { RecoveryPoint } from './recoveryPoints';
 
-const MIN_TRANSFER_MS = 2 * MINUTE_MS;
-const MAX_SAME_PLATFORM_METERS = 5;
-
 /** Returns when the traveller can leave `point`. */
 export function getEarliestStartTime(
   { retainedLegs }: RecoveryPoint,
@@ -34,18 +31,6 @@ export function getEarliestStartTime(
     ? extraTransferMinutes * MINUTE_MS
     : 0;
   return Math.max(now, getLegArrivalTime(previousLeg) + extraMs);
-}
-
-function isSamePlatform(first: Coordinates, second: Coordinates): boolean {
-  return calculateDistanceMeters(first, second) <= MAX_SAME_PLATFORM_METERS;
-}
-
-/** A plan from the coordinates of a platform starts with a walk, also to that same platform. */
-export function removeEmptyWalk(legs: Leg[]): Leg[] {
-  const [firstLeg, ...laterLegs] = legs;
-  const isEmpty =
-    isStreetLeg(firstLeg) && isSamePlatform(firstLeg.from, firstLeg.to);
-  return isEmpty && laterLegs.length > 0 ? laterLegs : legs;
 }
 
 /** A street route can be shorter than the timetable's transfer between the same platforms. */
@@ -77,7 +62,7 @@ export function createAlternative(
   now: number,
 ): Journey | null {
   const { retainedLegs } = point;
-  const legs = removeEmptyWalk(result.legs);
+  const { legs } = result;
   const vehicleLeg = legs.find(isTransitLeg);
   if (!vehicleLeg) {
     const [firstLeg, ...laterLegs] = legs.filter(isStreetLeg);
@@ -100,7 +85,8 @@ export function createAlternative(
     !previousVehicleLeg ||
     (vehicleLeg.tripId !== previousVehicleLeg.tripId &&
       getLegDepartureTime(vehicleLeg) >=
-        getLegArrivalTime(previousVehicleLeg) + MIN_TRANSFER_MS);
+        getLegArrivalTime(previousVehicleLeg) +
+          MIN_TRANSFER_MINUTES * MINUTE_MS);
   const isInTime =
     getJourneyDepartureTime(alternative) >=
     getEarliestStartTime(point, extraTransferMinutes, now);

@@ -24,7 +24,6 @@ const MAX_STOP_DISTANCE_METERS = 100;
 export interface RecoveryPoint {
   /** The legs that bring the traveller to `location`. */
   retainedLegs: Leg[];
-  /** It has no stop id, since a plan from one omits the walk to neighbouring stops. */
   location: Location;
   /** "bike" only while the traveller has the bike at hand. */
   streetMode: StreetMode;
@@ -37,13 +36,13 @@ export function createRecoveryPoint(
   retainedLegs: Leg[],
 ): RecoveryPoint {
   const previousLeg = retainedLegs.at(-1);
-  const { lat, lon } = previousLeg?.to ?? legs[0].from;
+  const start = previousLeg?.to ?? legs[0].from;
   const lastLeg = legs[legs.length - 1];
   return {
     retainedLegs,
     location: previousLeg
-      ? { label: previousLeg.toName, type: 'stop', lat, lon, stopId: null }
-      : { ...from, lat, lon, stopId: null },
+      ? { ...start, label: previousLeg.toName, type: 'stop' }
+      : { ...from, ...start },
     streetMode: previousLeg ? 'walk' : getStreetModes(legs).from,
     parkedBikeLeg:
       lastLeg.mode === 'bike' && legs.length > 1 ? lastLeg : undefined,

@@ -7,6 +7,7 @@ import {
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import type { Leg } from '../../types';
+import { correctFirstWalk } from '../firstWalk';
 import { getLegArrivalTime, getLegDepartureTime } from '../leg';
 import { createAlternative, replaceRemainingLegs } from '../recovery';
 import { createRecoveryPoint } from '../recoveryPoints';
@@ -104,14 +105,6 @@ describe('createAlternative after an arrival at 10:56 with a 4-minute walk', () 
     ).toBeNull();
   });
 
-  test('removes the walk to the same platform', () => {
-    const train = createTrain('11:08', TRACK_19);
-
-    expect(
-      findAlternative([createWalk('11:07', '11:08', TRACK_19), train])?.legs,
-    ).toEqual([train]);
-  });
-
   test('returns null for the vehicle that the traveller leaves', () => {
     expect(
       findAlternative([
@@ -129,6 +122,29 @@ describe('createAlternative after an arrival at 10:56 with a 4-minute walk', () 
     expect(getPeriod(alternative!.legs[0])).toEqual(
       ['11:04', '11:21'].map(parseTestTime),
     );
+  });
+});
+
+describe('correctFirstWalk', () => {
+  function correctLegs(legs: Leg[]) {
+    return correctFirstWalk(createTestJourney(legs), point.location, 'normal')
+      .legs;
+  }
+
+  test('removes the walk to the same platform', () => {
+    const train = createTrain('11:08', TRACK_19);
+
+    expect(
+      correctLegs([createWalk('11:07', '11:08', TRACK_19), train]),
+    ).toEqual([train]);
+  });
+
+  test('adds the walk to a platform 200 m away', () => {
+    expect(correctLegs([createTrain('11:08')])[0]).toMatchObject({
+      from: TRACK_19,
+      to: TRACK_5,
+      depPlanned: createIsoTime('11:03'),
+    });
   });
 });
 
