@@ -71,15 +71,20 @@ export function createFallbackQuery(
     );
     const isUsable = ({ legs }: Journey): boolean =>
       isConnectionUsable(legs, getLiveLeg());
+    if (results.every(isUsable) || retryCount === MAX_RETRY_COUNT) {
+      return results;
+    }
     const unusableLeg = results
-      .find(result => !isUsable(result))
-      ?.legs.find(isTransitLeg);
-    return unusableLeg && retryCount < MAX_RETRY_COUNT
-      ? [
-          ...results.filter(isUsable),
-          ...(await requestJourneysAfter(unusableLeg, retryCount + 1, signal)),
-        ]
-      : results;
+      .flatMap(result => (isUsable(result) ? [] : result.legs))
+      .find(isTransitLeg);
+    return [
+      ...results.filter(isUsable),
+      ...(await requestJourneysAfter(
+        unusableLeg ?? missedLeg,
+        retryCount + 1,
+        signal,
+      )),
+    ];
   }
 
   return {
