@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashScreen } from './components/states';
 import { showToast, ToastHost } from './components/ui';
 import { useDataLayer } from './data/hooks/DataLayerContext';
+import { useStationPrefetch } from './data/hooks/useStations';
 import { useAlightingVibration } from './features/journeyDetail';
 import { AppNavigation } from './navigation/AppNavigation';
 import { useUserData } from './store';
@@ -31,6 +32,7 @@ export function AppContent(): ReactElement {
   const { queryClient, responseCache } = useDataLayer();
   useStorageErrorToast();
   useAlightingVibration();
+  useStationPrefetch();
 
   function clearCache(): void {
     responseCache.removeAll();

@@ -7,6 +7,7 @@ import { nearbyScenarios } from './nearby';
 import { placesScenarios } from './places';
 import { plannerScenarios } from './planner';
 import type { Scenario } from './Scenario';
+import { searchScenarios } from './search';
 import { settingsScenarios } from './settings';
 import { startScenarios } from './start';
 import { tripsScenarios } from './trips';
@@ -14,6 +15,7 @@ import { tripsScenarios } from './trips';
 export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
   Start: startScenarios,
   Planner: plannerScenarios,
+  Search: searchScenarios,
   Places: placesScenarios,
   Journeys: journeysScenarios,
   Departures: departuresScenarios,

@@ -1,5 +1,3 @@
-import { MAX_SEARCH_TEXT_LENGTH } from '../../src/domain/limits';
-import type { ResponseMode } from '../fakes/travel/createFakeTravelProvider';
 import { COMMUTER } from './commuter';
 import type { Scenario, ScenarioStep } from './Scenario';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
@@ -20,10 +18,6 @@ const LOCATE_STEPS: ScenarioStep[] = [
   { waitFor: 'Plan je reis' },
   { press: 'Huidige locatie' },
 ];
-
-function createResponseModeStep(mode: ResponseMode): ScenarioStep {
-  return { run: ({ travelProvider }) => travelProvider.setResponseMode(mode) };
-}
 
 const formScenarios: Scenario[] = [
   {
@@ -147,75 +141,7 @@ const currentLocationScenarios: Scenario[] = [
   },
 ];
 
-const searchScenarios: Scenario[] = [
-  {
-    ...COMMUTER,
-    name: 'searchStart',
-    description: 'Location search with shortcuts, recents and favourites',
-    steps: [{ press: /^Naar,/ }],
-    expectedText: 'Recent',
-  },
-  {
-    name: 'searchFirstUse',
-    description: 'Location search without stored locations',
-    steps: [{ press: /^Van,/ }],
-    expectedText: /^Typ een adres/,
-  },
-  {
-    ...COMMUTER,
-    name: 'searchResults',
-    description: 'Stored locations followed by the provider’s results',
-    steps: createSearchSteps('utrecht dom'),
-    expectedText: 'Domtoren',
-  },
-  {
-    name: 'searchLoading',
-    description: 'The first response has not arrived',
-    steps: [createResponseModeStep('pending'), ...createSearchSteps('utrecht')],
-    expectedText: 'Bezig met laden',
-  },
-  {
-    name: 'searchTwoCharacters',
-    description: 'Two characters without a match',
-    steps: createSearchSteps('qx'),
-    expectedText: 'Typ nog even door',
-  },
-  {
-    name: 'searchPostcode',
-    description: 'A postcode without street and town',
-    steps: createSearchSteps('2741 jv 12'),
-    expectedText: 'Zoek op straat en plaats',
-  },
-  {
-    name: 'searchNoResults',
-    description: 'Text without a match',
-    steps: createSearchSteps('qqqqxxxx'),
-    expectedText: 'Niets gevonden',
-  },
-  {
-    name: 'searchTooLong',
-    description: 'Text longer than MAX_SEARCH_TEXT_LENGTH',
-    steps: createSearchSteps('a'.repeat(MAX_SEARCH_TEXT_LENGTH + 1)),
-    expectedText: 'Je zoektekst is te lang',
-  },
-  {
-    name: 'searchTimeout',
-    description: 'The search request times out',
-    steps: [createResponseModeStep('timeout'), ...createSearchSteps('utrecht')],
-    expectedText: 'Het duurt te lang',
-  },
-  {
-    ...COMMUTER,
-    name: 'searchOffline',
-    description: 'Offline, stored locations are still found',
-    isOffline: true,
-    steps: createSearchSteps('centraal'),
-    expectedText: /^Utrecht Centraal.*favoriet$/,
-  },
-];
-
 export const plannerScenarios: Scenario[] = [
   ...formScenarios,
   ...currentLocationScenarios,
-  ...searchScenarios,
 ];

@@ -9,6 +9,7 @@ import type {
   Location,
   Mode,
   SearchResult,
+  Station,
   Stop,
   StopReference,
   StreetModes,
@@ -22,6 +23,8 @@ export interface SearchRequest {
   /** The text as the traveller typed it. */
   text: string;
   scope: 'all' | 'stops' | 'addresses';
+  /** Matches near this position rank higher. */
+  position?: Coordinates;
 }
 
 export interface BoardRequest {
@@ -98,6 +101,8 @@ export interface TravelProvider extends RequestFactory {
     request: SearchRequest,
     signal?: AbortSignal,
   ): Promise<SearchResult[]>;
+  /** Returns every railway station. */
+  getStations(signal?: AbortSignal): Promise<Station[]>;
   findNearestAddress(
     position: Coordinates,
     signal?: AbortSignal,

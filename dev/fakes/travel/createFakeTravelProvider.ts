@@ -6,7 +6,7 @@ import { getDisruptions } from './disruptions';
 import { findNearbyStops, resolveStop } from './network';
 import { refreshLegs } from './planner/legs';
 import { EMPTY_JOURNEY_PAGE, planJourney } from './planner/planJourney';
-import { findNearestAddress, searchLocations } from './search';
+import { findNearestAddress, searchLocations, STATIONS } from './search';
 import { getTrip } from './trips';
 import { getVehiclePositions } from './vehiclePositions';
 
@@ -67,6 +67,11 @@ export function createFakeTravelProvider(clock: Clock): FakeTravelProvider {
     searchLocations: request =>
       sendResponse(
         () => searchLocations(request),
+        () => [],
+      ),
+    getStations: () =>
+      sendResponse(
+        () => STATIONS,
         () => [],
       ),
     findNearestAddress: position =>

@@ -1,30 +1,44 @@
-import { buildGeocoderText } from '../../../src/api/motis/searchText';
+import { buildGeocoderQuery } from '../../../src/api/motis/searchText';
 import type { SearchRequest } from '../../../src/services/TravelProvider';
 import {
   calculateDistanceMeters,
   sortByDistance,
 } from '../../../src/domain/places/geometry';
+import { normalizePlaceName } from '../../../src/domain/search/placeNameAliases';
 import { matchesQuery, normalizeText } from '../../../src/domain/search/text';
 import type {
   Coordinates,
   Location,
   SearchResult,
+  Station,
 } from '../../../src/domain/types';
+import { STATION_CODES } from './data/stops';
+import { STOPS } from './network';
 import { ADDRESS_RESULTS, SEARCH_RESULTS } from './searchIndex';
 
 const MAX_RESULT_COUNT = 12;
 const MAX_ADDRESS_DISTANCE_METERS = 500;
 
+export const STATIONS: Station[] = STOPS.filter(
+  stop => stop.kind === 'station',
+).map((stop, index) => ({
+  stop,
+  code: STATION_CODES[stop.name] ?? null,
+  importance: 1 / (index + 1),
+}));
+
 /** Applies the adapter's aliases. Text that is too short for them still matches. */
 function normalizeSearchText(text: string): string {
-  return normalizeText(buildGeocoderText(text) ?? text);
+  return normalizeText(buildGeocoderQuery(text)?.text ?? text);
 }
 
 const SEARCH_ENTRIES = SEARCH_RESULTS.map(result => {
   const prefix = result.stop?.kind === 'station' ? 'station' : '';
   return {
     result,
-    text: normalizeSearchText(`${prefix} ${result.location.label}`),
+    text: normalizePlaceName(
+      `${prefix} ${result.location.label} ${result.address?.postcode ?? ''}`,
+    ),
   };
 });
 

@@ -1,9 +1,10 @@
-import { createStopResult } from '../../../src/domain/search/searchSuggestions';
+import { createStopResult } from '../../../src/domain/search/searchResults';
 import { createLocationLabel } from '../../../src/domain/places/stop';
 import type { SearchResult, StreetAddress } from '../../../src/domain/types';
 import {
   ADDRESSES_BY_TOWN,
   POINTS_OF_INTEREST_BY_TOWN,
+  SHOP_BRANCHES,
   STREETS_BY_TOWN,
 } from './data/addresses';
 import type { PointRow } from './data/types';
@@ -54,10 +55,21 @@ const POINT_OF_INTEREST_RESULTS = Object.entries(
   rows.map(row => createPointResult('pointOfInterest', town, row, null)),
 );
 
+const BRANCH_RESULTS = SHOP_BRANCHES.map(([qualifier, lat, lon]) => ({
+  ...createPointResult(
+    'pointOfInterest',
+    'Amsterdam',
+    ['HEMA', lat, lon],
+    null,
+  ),
+  qualifier,
+}));
+
 /** In ranking order; STOPS starts with the stations. */
 export const SEARCH_RESULTS = [
   ...STOPS.map(createStopResult),
   ...ADDRESS_RESULTS,
   ...STREET_RESULTS,
   ...POINT_OF_INTEREST_RESULTS,
+  ...BRANCH_RESULTS,
 ];

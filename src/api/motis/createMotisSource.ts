@@ -5,11 +5,16 @@ import { getDepartures, getStopLines, prepareBoardRequest } from './boards';
 import { createMotisClient, type MotisClient } from './createMotisClient';
 import { getAreaDepartures } from './getAreaDepartures';
 import { getNearbyStops, prepareNearbyStopsRequest } from './getNearbyStops';
+import { getStations } from './getStations';
 import { getTrip } from './getTrip';
 import { nameUnknownStops, type StopNameCache } from './nameUnknownStops';
 import { planJourney } from './planJourney';
 import { refreshJourney } from './refreshJourney';
-import { findNearestAddress, searchLocations } from './search';
+import {
+  findNearestAddress,
+  searchLocations,
+  type AddressCache,
+} from './search';
 import { verifyShortenedTrains } from './verifyShortenedTrains';
 
 type MotisSource = Omit<
@@ -23,6 +28,7 @@ export function createMotisSource(
   baseUrl: string,
 ): MotisSource {
   const stopNameCache: StopNameCache = new Map();
+  const addressCache: AddressCache = new Map();
   const createClient = (signal?: AbortSignal): MotisClient =>
     nameUnknownStops(
       verifyShortenedTrains(createMotisClient(httpClient, baseUrl, signal)),
@@ -31,7 +37,8 @@ export function createMotisSource(
 
   return {
     searchLocations: (request, signal) =>
-      searchLocations(createClient(signal), request),
+      searchLocations(createClient(signal), request, addressCache),
+    getStations: signal => getStations(createClient(signal)),
     findNearestAddress: (position, signal) =>
       findNearestAddress(createClient(signal), position),
     getDepartures: (request, signal) =>

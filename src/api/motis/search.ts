@@ -1,17 +1,31 @@
 import { sortByDistance } from '../../domain/places/geometry';
-import { matchesQuery, normalizeText } from '../../domain/search/text';
-import type { Coordinates, Location, SearchResult } from '../../domain/types';
+import { matchesHouseNumber } from '../../domain/search/addressMatching';
+import { findPostcode } from '../../domain/search/postcode';
+import type {
+  Coordinates,
+  Location,
+  SearchResult,
+  StreetAddress,
+} from '../../domain/types';
 import type { SearchRequest } from '../../services/TravelProvider';
-import type { QueryParameters } from '../http/buildUrl';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
-import { getMotisModes } from './modes';
-import { mergeSearchResults, parseSearchResponse } from './parseSearchResponse';
-import { buildGeocoderText, extractStationName } from './searchText';
+import {
+  mergeSearchMatches,
+  parseSearchResponse,
+  type SearchMatch,
+} from './parseSearchResponse';
+import { listAmbiguousPlaces, qualifyMatches } from './qualifyMatches';
+import { buildGeocoderQuery, type GeocoderQuery } from './searchText';
 import { getStopNameKey } from './stopNames';
 
 type Scope = SearchRequest['scope'];
 
-const NETHERLANDS_BOUNDS = { min: '50.7,3.3', max: '53.6,7.3' };
+/** The nearest address, or null, of each position that was looked up. */
+export type AddressCache = Map<string, StreetAddress | null>;
+
+export const NETHERLANDS_BOUNDS = { min: '50.7,3.3', max: '53.6,7.3' };
+/** A bias of 10 loses exact matches in other cities. */
+const POSITION_BIAS = 3;
 
 const MATCH_TYPES: Record<Scope, string | undefined> = {
   all: undefined,
@@ -19,74 +33,130 @@ const MATCH_TYPES: Record<Scope, string | undefined> = {
   addresses: 'ADDRESS',
 };
 
-async function geocodeText(
-  client: MotisClient,
-  parameters: QueryParameters,
-): Promise<SearchResult[]> {
-  return parseSearchResponse(
-    await client.getJson('geocode', { ...parameters, ...NETHERLANDS_BOUNDS }),
-  );
-}
-
-function isStation({ stop }: SearchResult): boolean {
-  return stop?.kind === 'station';
-}
-
 function isInScope({ stop, address }: SearchResult, scope: Scope): boolean {
   return scope === 'all' || (scope === 'stops' ? stop : address) !== null;
 }
 
-/** "Station Delft" does not match the railway station, which is named "Delft". */
-async function searchStations(
+async function geocodeText(
   client: MotisClient,
-  stationName: string,
-): Promise<SearchResult[]> {
-  const results = await geocodeText(client, {
-    text: stationName,
-    type: MATCH_TYPES.stops,
-    mode: getMotisModes('train'),
+  { text, scope, position }: SearchRequest,
+): Promise<SearchMatch[]> {
+  const body = await client.getJson('geocode', {
+    text,
+    type: MATCH_TYPES[scope],
+    ...NETHERLANDS_BOUNDS,
+    ...(position && {
+      place: formatCoordinates(position),
+      placeBias: POSITION_BIAS,
+    }),
   });
-  const query = normalizeText(stationName);
-  return results
-    .filter(isStation)
-    .filter(({ location }) =>
-      matchesQuery(normalizeText(location.label), query),
+  return parseSearchResponse(body).filter(({ result }) =>
+    isInScope(result, scope),
+  );
+}
+
+async function findNearestResult(
+  client: MotisClient,
+  position: Coordinates,
+): Promise<SearchResult | undefined> {
+  const body = await client.getJson('reverseGeocode', {
+    place: formatCoordinates(position),
+    type: MATCH_TYPES.addresses,
+  });
+  const addresses = parseSearchResponse(body)
+    .filter(({ result }) => isInScope(result, 'addresses'))
+    .map(({ result }) => ({ ...result.location, result }));
+  return sortByDistance(addresses, position).at(0)?.result;
+}
+
+/** The geocoder gives the branches of a shop no address. */
+async function addNearestAddress(
+  client: MotisClient,
+  match: SearchMatch,
+  cache: AddressCache,
+): Promise<void> {
+  const { location } = match.result;
+  const key = formatCoordinates(location);
+  if (!cache.has(key)) {
+    const nearestResult = await findNearestResult(client, location);
+    cache.set(key, nearestResult?.address ?? null);
+  }
+  match.nearestAddress = cache.get(key) ?? null;
+}
+
+function hasPostcode({ address }: SearchResult, postcode: string): boolean {
+  return [address?.postcode, findPostcode(address?.street ?? '')].includes(
+    postcode,
+  );
+}
+
+/** The geocoder can rank a town above its station, and "23-I" above the typed "23-II". */
+function selectExactMatches(
+  matches: SearchMatch[],
+  { text, address }: GeocoderQuery,
+): SearchMatch[] {
+  const nameKey = getStopNameKey(text);
+  const bestStreet = matches.find(({ result }) => result.address)?.result
+    .address?.street;
+  return matches.filter(({ result }) =>
+    result.stop
+      ? result.stop.kind === 'station' &&
+        getStopNameKey(result.name) === nameKey
+      : address.houseNumber !== '' &&
+        result.address?.street === bestStreet &&
+        matchesHouseNumber(address, result),
+  );
+}
+
+async function findMatches(
+  client: MotisClient,
+  request: SearchRequest,
+  query: GeocoderQuery,
+): Promise<SearchMatch[]> {
+  const { text, fallbackText, requiredPostcode, isStopRequested } = query;
+  const scope =
+    isStopRequested && request.scope === 'all' ? 'stops' : request.scope;
+  const findText = async (geocoderText: string): Promise<SearchMatch[]> =>
+    (
+      await geocodeText(client, { ...request, scope, text: geocoderText })
+    ).filter(
+      ({ result }) =>
+        requiredPostcode === null || hasPostcode(result, requiredPostcode),
     );
+
+  const matches = await findText(text);
+  // The geocoder misses a suffix such as "6-I", but lists it for the bare number.
+  return fallbackText && selectExactMatches(matches, query).length === 0
+    ? [...(await findText(fallbackText)), ...matches]
+    : matches;
 }
 
 export async function searchLocations(
   client: MotisClient,
-  { text: typedText, scope }: SearchRequest,
+  request: SearchRequest,
+  addressCache: AddressCache,
 ): Promise<SearchResult[]> {
-  const text = buildGeocoderText(typedText);
-  if (text === null) {
+  const query = buildGeocoderQuery(request.text);
+  if (query === null) {
     return [];
   }
-  const stationName = scope === 'addresses' ? null : extractStationName(text);
-  const responses = await Promise.all([
-    stationName === null ? [] : searchStations(client, stationName),
-    geocodeText(client, { text, type: MATCH_TYPES[scope] }),
+  const allMatches = await findMatches(client, request, query);
+  const matches = mergeSearchMatches([
+    ...selectExactMatches(allMatches, query),
+    ...allMatches,
   ]);
-  const results = responses.flat().filter(result => isInScope(result, scope));
-
-  // The geocoder can rank a town above the station of the same name.
-  const nameKey = getStopNameKey(stationName ?? text);
-  const exactStations = results.filter(
-    result => isStation(result) && getStopNameKey(result.name) === nameKey,
+  // After a failed lookup, qualifyMatches uses the position instead.
+  await Promise.allSettled(
+    listAmbiguousPlaces(matches).map(match =>
+      addNearestAddress(client, match, addressCache),
+    ),
   );
-  return mergeSearchResults([...exactStations, ...results]);
+  return qualifyMatches(matches);
 }
 
 export async function findNearestAddress(
   client: MotisClient,
   position: Coordinates,
 ): Promise<Location | null> {
-  const body = await client.getJson('reverseGeocode', {
-    place: formatCoordinates(position),
-    type: MATCH_TYPES.addresses,
-  });
-  const locations = parseSearchResponse(body)
-    .filter(result => isInScope(result, 'addresses'))
-    .map(result => result.location);
-  return sortByDistance(locations, position).at(0) ?? null;
+  return (await findNearestResult(client, position))?.location ?? null;
 }

@@ -1,38 +1,73 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '../../domain/limits';
+import {
+  parseAddress,
+  separateHouseNumber,
+  type ParsedAddress,
+} from '../../domain/search/addressParsing';
 import { expandPlaceNameAliases } from '../../domain/search/placeNameAliases';
-import { containsPostcode, removePostcode } from '../../domain/search/postcode';
+import { findPostcode, removePostcode } from '../../domain/search/postcode';
 
 /** The geocoder returns an empty array for shorter text. */
 const MIN_GEOCODER_TEXT_LENGTH = 3;
 
-const STATION_WORD_PATTERN = /(^| )(ns[- ]?|trein)?station( |$)/i;
+/** Matches "12" and "12a Delft", but not the street "2e Oosterparkstraat". */
+const STREETLESS_TEXT_PATTERN = /^\d\S*(?: \D*)?$|^(?!.*[a-z]{3})/i;
+const STOP_WORD_PATTERN = /\b(?:bus|tram|metro)?halte\b ?/i;
 
-function getSearchableText(text: string): string | null {
-  return text.length >= MIN_GEOCODER_TEXT_LENGTH ? text : null;
+export interface GeocoderQuery {
+  text: string;
+  /** `text` without the suffix of its house number; null when it has no suffix. */
+  fallbackText: string | null;
+  address: ParsedAddress;
+  /** Set when the text has a postcode in place of a street. */
+  requiredPostcode: string | null;
+  /** True for "halte Markt". No stop has that word in its name. */
+  isStopRequested: boolean;
 }
 
-/** Returns the text to send, or null when the geocoder cannot match anything. */
-export function buildGeocoderText(typedText: string): string | null {
-  const text = typedText
-    .trim()
-    .slice(0, MAX_SEARCH_TEXT_LENGTH)
-    // No name holds an emoji, and encodeURIComponent throws for half of one.
-    .replace(/[\ud800-\udfff]/g, '')
-    .normalize('NFC')
-    .replace(/[‘’ʼ`´]/g, "'")
-    .replace(/[‐‑–—]/g, '-')
-    .replace(/\s+/g, ' ');
-  // The geocoder does not index postcodes, and one in the text spoils the match.
-  const remainingText = removePostcode(text);
-  if (containsPostcode(text) && !/[a-z]{3}/i.test(remainingText)) {
-    return null;
-  }
-  return getSearchableText(expandPlaceNameAliases(remainingText));
+function cleanTypedText(typedText: string): string {
+  return (
+    typedText
+      .trim()
+      .slice(0, MAX_SEARCH_TEXT_LENGTH)
+      // No name holds an emoji, and encodeURIComponent throws for half of one.
+      .replace(/[\ud800-\udfff]/g, '')
+      .replace(/[‘’ʼ`´]/g, "'")
+      .replace(/[‐‑–—]/g, '-')
+      .normalize('NFKC')
+      .replace(/\s+/g, ' ')
+  );
 }
 
-/** Returns "delft" for "station delft"; null when `text` asks for no station. */
-export function extractStationName(text: string): string | null {
-  return STATION_WORD_PATTERN.test(text)
-    ? getSearchableText(text.replace(STATION_WORD_PATTERN, ' ').trim())
+/** The geocoder reads a house number as one word: "48f" for "48 f", "12-3" for "12 / 3". */
+function joinSuffix(suffix: string): string {
+  return suffix.replace(/[ /-]+/g, '-').replace(/^-(?=[a-z]\b)/i, '');
+}
+
+/** Returns null when the geocoder cannot match anything. */
+export function buildGeocoderQuery(typedText: string): GeocoderQuery | null {
+  const fullText = separateHouseNumber(cleanTypedText(typedText));
+  // Beside a street, a postcode spoils the match.
+  const text = expandPlaceNameAliases(
+    removePostcode(fullText.replace(STOP_WORD_PATTERN, '')),
+  );
+  const requiredPostcode = STREETLESS_TEXT_PATTERN.test(text)
+    ? findPostcode(fullText)
     : null;
+  // A server that indexes postcodes has them as street names.
+  const address = parseAddress(requiredPostcode ? `postcode ${text}` : text);
+  const { houseNumber, houseNumberSuffix } = address;
+  const buildText = (suffix: string): string =>
+    `${requiredPostcode ?? ''} ${text.replace(houseNumber + houseNumberSuffix, houseNumber + suffix)}`.trim();
+
+  const geocoderText = buildText(joinSuffix(houseNumberSuffix));
+  return geocoderText.length < MIN_GEOCODER_TEXT_LENGTH
+    ? null
+    : {
+        text: geocoderText,
+        fallbackText: houseNumberSuffix === '' ? null : buildText(''),
+        address,
+        requiredPostcode,
+        isStopRequested: STOP_WORD_PATTERN.test(fullText),
+      };
 }

@@ -1,4 +1,4 @@
-import { expandPlaceNameAliases } from '../search/placeNameAliases';
+import { normalizePlaceName } from '../search/placeNameAliases';
 import { matchesQuery, normalizeText } from '../search/text';
 import type { Departure } from '../types';
 
@@ -38,10 +38,7 @@ export function searchCallNames(
   const names = departures
     .filter(({ mode, laterCalls }) => mode === 'train' && laterCalls !== null)
     .flatMap(getCallNames);
-  const queryKey = normalizeText(expandPlaceNameAliases(query)).replace(
-    /\bstation\b/,
-    '',
-  );
+  const queryKey = normalizePlaceName(query).replace(/\bstation\b/, '');
   return [...new Set(names)]
     .map(name => ({ name, key: normalizeText(name) }))
     .filter(({ key }) => matchesQuery(key, queryKey))

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../collections';
-import { expandPlaceNameAliases } from '../search/placeNameAliases';
+import { normalizePlaceName } from '../search/placeNameAliases';
 import { matchesQuery, normalizeText } from '../search/text';
 import { DAY_MS } from '../time/time';
 import type { Disruption, DisruptionPhase, Favourite, Journey } from '../types';
@@ -155,7 +155,7 @@ export function searchDisruptionEntries(
   entries: DisruptionEntry[],
   searchText: string,
 ): DisruptionSearchResult {
-  const query = normalizeText(expandPlaceNameAliases(searchText));
+  const query = normalizePlaceName(searchText);
   const matches = new Set(
     entries.filter(
       ({ disruption: { section, title, stationNames } }) =>

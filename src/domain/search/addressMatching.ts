@@ -1,5 +1,5 @@
 import type { ParsedAddress } from './addressParsing';
-import { expandPlaceNameAliases } from './placeNameAliases';
+import { normalizePlaceName } from './placeNameAliases';
 import { normalizeText } from './text';
 import type { SearchResult } from '../types';
 
@@ -25,11 +25,22 @@ function getStreetKey(street: string): string {
 }
 
 function getTownKey(town: string): string {
-  return normalizeText(expandPlaceNameAliases(town));
+  return normalizePlaceName(town);
 }
 
 function getHouseNumberKey(houseNumber: string | null | undefined): string {
   return normalizeText(houseNumber ?? '').replace(/ (?=[a-z])/g, '');
+}
+
+/** Compares the number and its suffix: "48 f" equals "48F", but not "48". */
+export function matchesHouseNumber(
+  { houseNumber, houseNumberSuffix }: ParsedAddress,
+  { address }: SearchResult,
+): boolean {
+  return (
+    getHouseNumberKey(address?.houseNumber) ===
+    getHouseNumberKey(houseNumber + houseNumberSuffix)
+  );
 }
 
 function matchesBuilding(

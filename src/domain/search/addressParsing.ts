@@ -31,6 +31,14 @@ const STREET_LINE_PATTERN = new RegExp(
   'i',
 );
 
+/** Returns "mekelweg 4 delft" for "mekelweg4delft". */
+export function separateHouseNumber(text: string): string {
+  return text
+    .replace(/([a-zà-ÿ]{3}\.?)(\d)/i, '$1 $2')
+    .replace(/( \d+)([a-z]{4})/i, '$1 $2')
+    .replace(POSTCODE_LIKE_NUMBER_PATTERN, '$1-$2');
+}
+
 function splitAddressLines(text: string): string[] {
   return removePostcode(text)
     .split(', ')
@@ -57,9 +65,7 @@ function parseLines(
 
 /** Parses a Dutch address on one or more lines; drops its addressee and country. */
 export function parseAddress(text: string, knownTown = ''): ParsedAddress {
-  const separatedText = text
-    .replace(/[\r\n]+/g, ',')
-    .replace(POSTCODE_LIKE_NUMBER_PATTERN, '$1-$2');
+  const separatedText = separateHouseNumber(text.replace(/[\r\n]+/g, ','));
   return {
     ...parseLines(splitAddressLines(separatedText), knownTown.trim()),
     postcode: findPostcode(separatedText) ?? '',

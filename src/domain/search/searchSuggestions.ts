@@ -1,21 +1,27 @@
-import { expandPlaceNameAliases } from './placeNameAliases';
-import { createStopLocation, isSameStop, restoreStop } from '../places/stop';
-import { matchesQuery, normalizeText } from './text';
+import { restoreStop } from '../places/stop';
+import type { Place, SearchResult, Stop, StoredStop } from '../types';
+import { normalizePlaceName } from './placeNameAliases';
 import {
-  PLACE_SLOTS,
-  type Place,
-  type PlaceSlot,
-  type SearchResult,
-  type Stop,
-  type StoredStop,
-} from '../types';
+  createLocationResult,
+  createStopResult,
+  isSameResult,
+} from './searchResults';
+import { matchesQuery } from './text';
 
 /** Keeps the provider's first results above the keyboard. */
-export const MAX_STORED_SUGGESTION_COUNT = 4;
+const MAX_STORED_SUGGESTION_COUNT = 4;
 
 export interface SearchSuggestion {
   result: SearchResult;
-  source: PlaceSlot | 'favourite' | 'recent' | 'provider';
+  source: 'place' | 'favourite' | 'recent' | 'stationList' | 'provider';
+  /** Set when `source` is "place". */
+  place?: Place;
+}
+
+/** The rows on screen, and the text for which they are shown. */
+export interface SuggestionRows {
+  text: string;
+  suggestions: SearchSuggestion[];
 }
 
 export interface StoredLocations {
@@ -25,29 +31,6 @@ export interface StoredLocations {
   recentStops: StoredStop[];
 }
 
-export function isPlaceSlot(
-  source: SearchSuggestion['source'],
-): source is PlaceSlot {
-  return PLACE_SLOTS.some(slot => slot === source);
-}
-
-export function createStopResult(stop: Stop): SearchResult {
-  const { name, town } = stop;
-  const location = createStopLocation(stop);
-  return { category: 'stop', name, town, location, stop, address: null };
-}
-
-function createPlaceResult({ location }: Place, name: string): SearchResult {
-  return {
-    category: 'address',
-    name,
-    town: '',
-    location,
-    stop: null,
-    address: null,
-  };
-}
-
 export function createSuggestions(
   results: SearchResult[],
   source: SearchSuggestion['source'],
@@ -55,80 +38,121 @@ export function createSuggestions(
   return results.map(result => ({ result, source }));
 }
 
-/** Returns places, then favourites, then the other recents. */
-export function listStoredSuggestions(
-  { places, favourites, recentLocations, recentStops }: StoredLocations,
-  getPlaceName: (slot: PlaceSlot) => string,
-): SearchSuggestion[] {
-  return removeRepeatedResults([
-    ...places.map(place => ({
-      result: createPlaceResult(place, getPlaceName(place.slot)),
-      source: place.slot,
-    })),
-    ...createSuggestions(
-      favourites.map(restoreStop).map(createStopResult),
-      'favourite',
-    ),
-    ...createSuggestions(recentLocations, 'recent'),
-    ...createSuggestions(
-      recentStops.map(restoreStop).map(createStopResult),
-      'recent',
-    ),
+function findSuggestion(
+  suggestions: SearchSuggestion[],
+  result: SearchResult,
+): SearchSuggestion | undefined {
+  return suggestions.find(other => isSameResult(other.result, result));
+}
+
+/** Concatenates `lists`, omitting each result that an earlier list has. */
+function joinSuggestions(...lists: SearchSuggestion[][]): SearchSuggestion[] {
+  return lists.reduce((suggestions, list) => [
+    ...suggestions,
+    ...list.filter(({ result }) => !findSuggestion(suggestions, result)),
   ]);
 }
 
-function isSameResult(first: SearchResult, second: SearchResult): boolean {
-  return first.stop && second.stop
-    ? isSameStop(first.stop, second.stop)
-    : first.category === second.category &&
-        first.name === second.name &&
-        first.town === second.town;
-}
-
-function removeRepeatedResults(
-  suggestions: SearchSuggestion[],
+/** Returns places, then favourites, then the other recents. */
+export function listStoredSuggestions(
+  { places, favourites, recentLocations, recentStops }: StoredLocations,
+  getPlaceName: (place: Place) => string,
 ): SearchSuggestion[] {
-  return suggestions.filter(
-    ({ result }, index) =>
-      suggestions.findIndex(other => isSameResult(other.result, result)) ===
-      index,
+  return joinSuggestions(
+    places.map(place => ({
+      result: createLocationResult(getPlaceName(place), place.location),
+      source: 'place',
+      place,
+    })),
+    createSuggestions(
+      favourites.map(restoreStop).map(createStopResult),
+      'favourite',
+    ),
+    createSuggestions(recentLocations, 'recent'),
+    createSuggestions(
+      recentStops.map(restoreStop).map(createStopResult),
+      'recent',
+    ),
   );
 }
 
-function normalizeSearchText(text: string): string {
-  return normalizeText(expandPlaceNameAliases(text));
-}
-
 /** A town alone is no match: it would put every stored location above its station. */
-function matchesStoredResult(
+function matchesResult(
   { name, location, stop }: SearchResult,
   query: string,
 ): boolean {
   const [labelWithoutTown] = location.label.split(',');
-  const nameText = normalizeSearchText(`${name} ${labelWithoutTown}`);
+  const nameText = normalizePlaceName(`${name} ${labelWithoutTown}`);
   const stationKeyword = stop?.kind === 'station' ? 'station' : '';
-  const fullText = normalizeSearchText(
+  const fullText = normalizePlaceName(
     `${stationKeyword} ${name} ${location.label}`,
   );
   return (
+    query !== '' &&
     matchesQuery(fullText, query) &&
     query.split(' ').some(word => matchesQuery(nameText, word))
   );
 }
 
-/** Lists the stored suggestions that match `text`, then the other provider results. */
-export function mergeSuggestions(
+/** Lists what needs no request: the stored suggestions that match `text`, then `stations`. */
+export function listLocalSuggestions(
   text: string,
   storedSuggestions: SearchSuggestion[],
-  providerResults: SearchResult[],
+  stations: Stop[],
 ): SearchSuggestion[] {
-  const query = normalizeSearchText(text);
-  const storedMatches = storedSuggestions
-    .filter(({ result }) => query !== '' && matchesStoredResult(result, query))
-    .slice(0, MAX_STORED_SUGGESTION_COUNT);
-  // The provider has already merged its own results.
-  const otherResults = providerResults.filter(
-    result => !storedMatches.some(match => isSameResult(match.result, result)),
+  const query = normalizePlaceName(text);
+  return joinSuggestions(
+    storedSuggestions
+      .filter(({ result }) => matchesResult(result, query))
+      .slice(0, MAX_STORED_SUGGESTION_COUNT),
+    stations.map(createStopResult).map(
+      result =>
+        findSuggestion(storedSuggestions, result) ?? {
+          result,
+          source: 'stationList',
+        },
+    ),
   );
-  return [...storedMatches, ...createSuggestions(otherResults, 'provider')];
+}
+
+/** Returns the provider's rows that also match the longer `text`. */
+function selectRetainedSuggestions(
+  previousRows: SuggestionRows,
+  text: string,
+): SearchSuggestion[] {
+  const query = normalizePlaceName(text);
+  // A number must match whole, or "48A" would keep its row above "48".
+  const numbers = query.match(/\b\d\w*/g) ?? [];
+  return previousRows.suggestions.filter(
+    ({ result, source }) =>
+      source === 'provider' &&
+      text.startsWith(previousRows.text) &&
+      matchesResult(result, query) &&
+      numbers.every(number =>
+        normalizePlaceName(result.name).split(' ').includes(number),
+      ),
+  );
+}
+
+/**
+ * Returns the rows for `text`. Only a change of text moves or removes a row:
+ * what arrives later is appended, so a row never changes under a finger.
+ * `providerResults` is undefined until the provider has answered `text`.
+ */
+export function updateSuggestionRows(
+  previousRows: SuggestionRows,
+  text: string,
+  localSuggestions: SearchSuggestion[],
+  providerResults: SearchResult[] | undefined,
+): SuggestionRows {
+  return {
+    text,
+    suggestions: joinSuggestions(
+      text === previousRows.text ? previousRows.suggestions : [],
+      localSuggestions,
+      providerResults
+        ? createSuggestions(providerResults, 'provider')
+        : selectRetainedSuggestions(previousRows, text),
+    ),
+  };
 }

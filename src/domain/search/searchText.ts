@@ -12,7 +12,12 @@ export function isSearchTextTooLong(text: string): boolean {
   return text.trim().length > MAX_SEARCH_TEXT_LENGTH;
 }
 
-/** The geocoder indexes no postcodes, and needs more than the minimum text length. */
+/** Returns one form for texts that differ only in case and spaces. */
+export function getSearchTextKey(text: string): string {
+  return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** A geocoder rarely indexes postcodes, and needs more than the minimum text length. */
 export function getEmptySearchReason(text: string): EmptySearchReason {
   if (isSearchTextTooLong(text)) {
     return 'tooLong';

@@ -1,10 +1,32 @@
+/** The Latin letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ŋ: 'n',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ŧ: 't',
+  þ: 'th',
+};
+const NON_BASE_LETTER_PATTERN = new RegExp(
+  `[\\u0300-\\u036f${Object.keys(BASE_LETTERS).join('')}]`,
+  'g',
+);
+/** The two ranges hold the scripts other than Latin. */
+const SEPARATOR_PATTERN = /[^a-z0-9\u0370-\u1fff\u3040-\ud7ff]+/g;
+
 /** Returns a comparison form: lower case, without accents or punctuation. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[^a-z0-9]+/g, ' ')
+    .replace(NON_BASE_LETTER_PATTERN, letter => BASE_LETTERS[letter] ?? '')
+    .replace(SEPARATOR_PATTERN, ' ')
     .trim();
 }
 

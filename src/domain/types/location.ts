@@ -18,6 +18,14 @@ export interface Stop extends StopReference {
   modes: Mode[];
 }
 
+export interface Station {
+  stop: Stop;
+  /** The railway's abbreviation in lower case: "rtd". */
+  code: string | null;
+  /** Higher for a station with more service. */
+  importance: number;
+}
+
 export interface Location extends Coordinates {
   label: string;
   type: 'stop' | 'address' | 'gps' | 'contact';
@@ -42,6 +50,8 @@ export interface SearchResult {
   /** The name without its town; `location.label` includes the town. */
   name: string;
   town: string;
+  /** Distinguishes results with one name and town: a province or a street. */
+  qualifier?: string;
   location: Location;
   /** Set when `category` is "stop". */
   stop: Stop | null;

@@ -20,7 +20,7 @@ export const search = {
   },
   postcode: {
     title: 'Zoek op straat en plaats',
-    text: 'Op postcode zoeken kan niet. Typ de straat en de plaatsnaam.',
+    text: 'Deze postcode kunnen we niet vinden. Typ de straat en de plaatsnaam.',
   },
   noResults: {
     title: 'Niets gevonden',

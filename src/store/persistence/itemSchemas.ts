@@ -41,6 +41,7 @@ export const recentLocationSchema = z.object({
   category: z.enum(['stop', 'address', 'street', 'pointOfInterest']),
   name: z.string(),
   town: z.string(),
+  qualifier: z.string().optional(),
   location: locationSchema,
   stop: stopSchema.nullable(),
   address: z

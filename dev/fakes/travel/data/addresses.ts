@@ -74,3 +74,10 @@ export const POINTS_OF_INTEREST_BY_TOWN: Record<string, PointRow[]> = {
   'Den Haag': [['Mauritshuis', 52.0804, 4.3143]],
   "'s-Hertogenbosch": [['Sint-Janskathedraal', 51.6881, 5.3083]],
 };
+
+/** The branches of HEMA in Amsterdam, by street. */
+export const SHOP_BRANCHES: PointRow[] = [
+  ['Nieuwendijk', 52.3752, 4.8937],
+  ['Kinkerstraat', 52.3651, 4.8655],
+  ['Ferdinand Bolstraat', 52.3541, 4.8909],
+];

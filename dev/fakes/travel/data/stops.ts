@@ -38,6 +38,16 @@ export const STATIONS_BY_TOWN: Record<string, PointRow[]> = {
   Zandvoort: [['Zandvoort aan Zee', 52.3753, 4.5328]],
 };
 
+export const STATION_CODES: Record<string, string> = {
+  'Amsterdam Centraal': 'asd',
+  'Amsterdam Zuid': 'asdz',
+  'Den Haag Centraal': 'gvc',
+  'Leiden Centraal': 'ledn',
+  'Rotterdam Centraal': 'rtd',
+  'Schiphol Airport': 'shl',
+  'Utrecht Centraal': 'ut',
+};
+
 export const STOPS_BY_TOWN: Record<string, PointRow[]> = {
   Amsterdam: [
     ['Leidseplein', 52.3641, 4.8829],

@@ -32,6 +32,11 @@ const CALLS = [
     validBody: [createAddressMatch()],
   },
   {
+    method: 'getStations',
+    parameters: [],
+    validBody: [createPlace({ modes: ['REGIONAL_RAIL'] })],
+  },
+  {
     method: 'findNearestAddress',
     parameters: [DELFT],
     validBody: [createAddressMatch()],

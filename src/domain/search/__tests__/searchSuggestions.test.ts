@@ -4,11 +4,12 @@ import {
   createLocation,
   createStop,
 } from '../../../../dev/testing/factories';
+import { createStopResult } from '../searchResults';
 import {
-  createStopResult,
+  createSuggestions,
+  listLocalSuggestions,
   listStoredSuggestions,
-  MAX_STORED_SUGGESTION_COUNT,
-  mergeSuggestions,
+  updateSuggestionRows,
   type StoredLocations,
 } from '../searchSuggestions';
 import type { Stop } from '../../types';
@@ -28,16 +29,17 @@ function getMergedRows(
     },
     () => 'Thuis',
   );
-  return mergeSuggestions(
+  return updateSuggestionRows(
+    { text: '', suggestions: [] },
     text,
-    storedSuggestions,
+    listLocalSuggestions(text, storedSuggestions, []),
     providerStops.map(createStopResult),
-  ).map(({ result, source }) => `${source}: ${result.name}`);
+  ).suggestions.map(({ result, source }) => `${source}: ${result.name}`);
 }
 
 const favourites = [createFavourite()];
 
-test('mergeSuggestions lists stored matches before provider results', () => {
+test('the search lists stored matches before provider results', () => {
   const providerStops = [createStop({ id: 'leiden', name: 'Leiden Centraal' })];
 
   expect(getMergedRows('leid', { favourites }, providerStops)).toEqual([
@@ -46,7 +48,7 @@ test('mergeSuggestions lists stored matches before provider results', () => {
   ]);
 });
 
-test('mergeSuggestions lists a stop once when the provider gives it a new id', () => {
+test('the search lists a stop once when the provider gives it a new id', () => {
   expect(
     getMergedRows('leid', { favourites, recentStops: favourites }, [
       createStop({ id: 'new-id' }),
@@ -54,7 +56,7 @@ test('mergeSuggestions lists a stop once when the provider gives it a new id', (
   ).toEqual(['favourite: Leidseplein']);
 });
 
-test('mergeSuggestions keeps distant stops that share a name', () => {
+test('the search keeps distant stops that share a name', () => {
   expect(
     getMergedRows('leid', { favourites }, [
       createStop({ id: 'other', town: 'Haarlem', lon: 4.62 }),
@@ -63,7 +65,7 @@ test('mergeSuggestions keeps distant stops that share a name', () => {
 });
 
 test.each(['thuis', 'KERKSTR', 'amsterdam kerk'])(
-  'mergeSuggestions finds a place for text "%s"',
+  'the search finds a place for text "%s"',
   text => {
     const places = [
       {
@@ -73,7 +75,7 @@ test.each(['thuis', 'KERKSTR', 'amsterdam kerk'])(
       },
     ];
 
-    expect(getMergedRows(text, { places })).toEqual(['home: Thuis']);
+    expect(getMergedRows(text, { places })).toEqual(['place: Thuis']);
   },
 );
 
@@ -83,30 +85,84 @@ test.each([
   ['Mariënberg', 'marienberg'],
   ['Utrecht Centraal', 'utrecht cs'],
   ['Delft', 'station delft'],
-])(
-  'mergeSuggestions finds the stored station %s for text "%s"',
-  (stopName, text) => {
-    expect(
-      getMergedRows(text, {
-        favourites: [createFavourite({ stopName, kind: 'station' })],
-      }),
-    ).toEqual([`favourite: ${stopName}`]);
-  },
-);
+])('the search finds the stored station %s for text "%s"', (stopName, text) => {
+  expect(
+    getMergedRows(text, {
+      favourites: [createFavourite({ stopName, kind: 'station' })],
+    }),
+  ).toEqual([`favourite: ${stopName}`]);
+});
 
 test.each(['amsterdam', '??'])(
-  'mergeSuggestions omits a stored stop when text "%s" matches no word of its name',
+  'the search omits a stored stop when text "%s" matches no word of its name',
   text => {
     expect(getMergedRows(text, { favourites })).toEqual([]);
   },
 );
 
-test('mergeSuggestions limits the number of stored matches', () => {
+test('the search limits the number of stored matches', () => {
   const matchingFavourites = Array.from({ length: 20 }, (_, index) =>
     createFavourite({ stopId: `stop-${index}`, stopName: `Plein ${index}` }),
   );
 
   expect(
     getMergedRows('plein', { favourites: matchingFavourites }),
-  ).toHaveLength(MAX_STORED_SUGGESTION_COUNT);
+  ).toHaveLength(4);
+});
+
+test('a recent branch does not hide another branch of that shop', () => {
+  const [recentBranch, otherBranch] = [52.01, 52.012].map(lat => ({
+    category: 'pointOfInterest',
+    name: 'Albert Heijn',
+    town: 'Delft',
+    location: createLocation({ lat }),
+  }));
+
+  const { suggestions } = updateSuggestionRows(
+    { text: '', suggestions: [] },
+    'albert',
+    createSuggestions([recentBranch], 'recent'),
+    [recentBranch, otherBranch],
+  );
+
+  expect(suggestions.map(({ source }) => source)).toEqual([
+    'recent',
+    'provider',
+  ]);
+});
+
+describe('updateSuggestionRows', () => {
+  const createResults = names =>
+    names?.map(name => createStopResult(createStop({ id: name, name })));
+  const previousRows = {
+    text: 'markt 4',
+    suggestions: createSuggestions(
+      createResults(['Markt 4', 'Markt 48A', 'Markt 48']),
+      'provider',
+    ),
+  };
+  const getNames = (text, providerNames?) =>
+    updateSuggestionRows(
+      previousRows,
+      text,
+      [],
+      createResults(providerNames),
+    ).suggestions.map(({ result }) => result.name);
+
+  test('retains only the rows that match an extended text', () => {
+    expect(getNames('markt 48')).toEqual(['Markt 48']);
+  });
+
+  test('retains no row after a correction', () => {
+    expect(getNames('mark')).toEqual([]);
+  });
+
+  test('appends a late response below the visible rows', () => {
+    expect(getNames('markt 4', ['Markt 40', 'Markt 4'])).toEqual([
+      'Markt 4',
+      'Markt 48A',
+      'Markt 48',
+      'Markt 40',
+    ]);
+  });
 });

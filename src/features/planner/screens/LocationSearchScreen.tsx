@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { isPlaceSlot } from '../../../domain/search/searchSuggestions';
 import { usePlanFormState, useUserDataActions } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { createPlaceEnd } from '../../places';
@@ -20,19 +19,18 @@ export function LocationSearchScreen({
   const [text, setText] = useState('');
 
   const selectResult = useCallback<SelectResult>(
-    (result, source) => {
-      const isPlace = isPlaceSlot(source);
+    (result, place) => {
       if (field !== 'via') {
         const { location } = result;
         fillJourneyEnd(
           field,
-          isPlace ? createPlaceEnd(source, location) : location,
+          place ? createPlaceEnd(place.slot, location) : location,
         );
       } else if (navigation.isFocused()) {
         setDraftVia(result.stop);
         navigation.goBack();
       }
-      if (!isPlace) {
+      if (!place) {
         void addRecentLocation(result);
       }
     },

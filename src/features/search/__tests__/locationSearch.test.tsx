@@ -6,6 +6,8 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '../../../../dev/testing/renderApp';
+import { createTabLink } from '../../../domain/links';
+import { DAY_MS } from '../../../domain/time/time';
 import { DEBOUNCE_DELAY_MS } from '../hooks/useIsTypingPaused';
 
 async function openSearch(options?: RenderAppOptions) {
@@ -50,15 +52,86 @@ test('texts that differ in case and spaces share one request', async () => {
   expect(searchSpy).toHaveBeenCalledTimes(1);
 });
 
-test('the previous results stay visible while the next request is pending', async () => {
+test('while the next request is pending, only rows that still match stay, with progress', async () => {
   const { services } = await openSearch();
   await enterText('dom');
 
   services.travelProvider.setResponseMode('pending');
   await enterText('domp');
 
-  expect(screen.getByText('Domtoren')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Bezig met laden')).toBeNull();
+  expect(screen.getByText('Domplein 9')).toBeOnTheScreen();
+  expect(screen.queryByText('Domtoren')).toBeNull();
+  expect(screen.getByLabelText('Bezig met laden')).toBeOnTheScreen();
+});
+
+test.each([
+  ['plan', [{ press: /^Naar,/ }], 'Zoek een adres of halte'],
+  ['departures', [], 'Zoek een halte of station'],
+])(
+  'on the %s tab, a corrected text replaces "Niets gevonden" with progress',
+  async (tab, openingSteps, fieldLabel) => {
+    const { services, runSteps } = await renderApp({
+      link: createTabLink(tab),
+    });
+    await runSteps([
+      ...openingSteps,
+      { type: 'neuxx', into: fieldLabel },
+      { waitFor: 'Niets gevonden' },
+    ]);
+
+    services.travelProvider.setResponseMode('pending');
+    fireEvent.changeText(screen.getByLabelText(fieldLabel), 'neude');
+
+    expect(screen.queryByText('Niets gevonden')).toBeNull();
+    expect(await screen.findByLabelText('Bezig met laden')).toBeOnTheScreen();
+  },
+);
+
+test('a week after the first start, a station code is found offline', async () => {
+  const { services, restartApp, runSteps } = await renderApp();
+  services.clock.advanceTime(7 * DAY_MS);
+  await runSteps([{ run: () => services.networkMonitor.setOnline(false) }]);
+  await restartApp();
+  await runSteps([{ press: /^Naar,/ }]);
+
+  await enterText('rtd', 0);
+
+  expect(screen.getByText('Rotterdam Centraal')).toBeOnTheScreen();
+});
+
+test('the station list is not requested again after a week', async () => {
+  const { services, restartApp, runSteps } = await renderApp();
+  const stationsSpy = jest.spyOn(services.travelProvider, 'getStations');
+  services.clock.advanceTime(7 * DAY_MS);
+  await restartApp();
+  await runSteps([{ press: /^Naar,/ }]);
+
+  await enterText('ut');
+
+  expect(stationsSpy).not.toHaveBeenCalled();
+});
+
+test('the request has a rounded position when location access is granted', async () => {
+  const { searchSpy } = await openSearch({
+    permissions: { location: 'granted' },
+    position: { lat: 52.0909, lon: 5.1215 },
+  });
+
+  await enterText('markt', 50);
+  await advanceClock(DEBOUNCE_DELAY_MS);
+
+  expect(searchSpy.mock.lastCall[0].position).toEqual({
+    lat: 52.09,
+    lon: 5.12,
+  });
+});
+
+test('a search does not ask for location access', async () => {
+  const { services } = await openSearch();
+
+  await enterText('markt');
+
+  expect(services.permissionService.getStatus('location')).toBe('requestable');
 });
 
 test('a late response to an earlier text does not replace the latest results', async () => {
@@ -89,12 +162,10 @@ test.each(['2741JV', '2741 jv 12'])(
   },
 );
 
-test('an empty response for 2 characters is not reported as no match for the next text', async () => {
-  const { services } = await openSearch();
-  await enterText('qx');
+test('an empty response for 2 characters invites more typing', async () => {
+  await openSearch();
 
-  services.travelProvider.setResponseMode('pending');
-  await enterText('qxz');
+  await enterText('qx');
 
   expect(screen.getByText('Typ nog even door')).toBeOnTheScreen();
 });

@@ -1,16 +1,14 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { LoadErrorMessage, retryLoad } from '../../../components/states';
-import { ListRowSkeleton, Skeleton } from '../../../components/ui';
 import { isSearchTextTooLong } from '../../../domain/search/searchText';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLocationSearch } from '../hooks/useLocationSearch';
 import type { SearchScope } from '../hooks/useStoredSuggestions';
 import { SearchMessage } from './SearchMessage';
+import { SearchProgress } from './SearchProgress';
 import { SuggestionList } from './SuggestionList';
 import type { SelectResult } from './SuggestionRow';
-
-const SKELETON_ROW_COUNT = 4;
 
 interface SearchContentProps {
   text: string;
@@ -23,33 +21,29 @@ function SearchContent({
   scope,
   onSelect,
 }: SearchContentProps): ReactElement {
-  const { suggestions, answeredText, loadState } = useLocationSearch(
-    text,
-    scope,
-  );
-  const errorKind = loadState.status === 'error' ? loadState.errorKind : null;
+  const { suggestions, isLoading, loadState } = useLocationSearch(text, scope);
 
-  if (suggestions.length === 0 && answeredText !== null) {
-    return <SearchMessage text={answeredText} />;
-  }
-  return (
-    <>
-      <SuggestionList suggestions={suggestions} onSelect={onSelect} />
-      {errorKind !== null && (
+  function renderStatus(): ReactElement | false {
+    if (isLoading) {
+      return <SearchProgress rowCount={suggestions.length} />;
+    }
+    if (loadState.status === 'error') {
+      return (
         <LoadErrorMessage
           isInline
-          errorKind={errorKind}
+          errorKind={loadState.errorKind}
           onRetry={() => retryLoad(loadState)}
         />
-      )}
-      {answeredText === null && errorKind === null && (
-        <Skeleton
-          repeatCount={suggestions.length === 0 ? SKELETON_ROW_COUNT : 1}
-        >
-          <ListRowSkeleton />
-        </Skeleton>
-      )}
-    </>
+      );
+    }
+    return suggestions.length === 0 && <SearchMessage text={text} />;
+  }
+
+  return (
+    <View>
+      <SuggestionList suggestions={suggestions} onSelect={onSelect} />
+      {renderStatus()}
+    </View>
   );
 }
 
@@ -64,6 +58,12 @@ export function SearchResults({
   ...contentProps
 }: SearchResultsProps): ReactElement {
   const paddingBottom = useBottomInset();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentProps.text]);
+
   const content = isSearchTextTooLong(contentProps.text) ? (
     <SearchMessage text={contentProps.text} />
   ) : (
@@ -74,6 +74,7 @@ export function SearchResults({
     content
   ) : (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom }}

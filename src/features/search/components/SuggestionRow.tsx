@@ -6,31 +6,26 @@ import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import { MODE_ICONS, PLACE_ICONS } from '../../../components/transit';
 import { Icon, IconTile, ListRow } from '../../../components/ui';
-import {
-  isPlaceSlot,
-  type SearchSuggestion,
-} from '../../../domain/search/searchSuggestions';
+import type { SearchSuggestion } from '../../../domain/search/searchSuggestions';
 import { getPrimaryMode } from '../../../domain/places/stop';
-import type { SearchResult } from '../../../domain/types';
+import type { Place, SearchResult } from '../../../domain/types';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { i18n } from '../../../i18n/i18n';
 import type { Severity } from '../../../theme';
 
-export type SelectResult = (
-  result: SearchResult,
-  source: SearchSuggestion['source'],
-) => void;
+export type SelectResult = (result: SearchResult, place?: Place) => void;
 
 interface RowContent {
   icon: LucideIcon;
   severity: Severity;
-  details: string[];
+  details: (string | undefined)[];
 }
 
-function getRowContent({ result, source }: SearchSuggestion): RowContent {
-  if (isPlaceSlot(source)) {
+function getRowContent({ result, place }: SearchSuggestion): RowContent {
+  const areaNames = [result.town, result.qualifier];
+  if (place) {
     return {
-      icon: PLACE_ICONS[source],
+      icon: PLACE_ICONS[place.slot],
       severity: 'primary',
       details: [result.location.label],
     };
@@ -40,22 +35,22 @@ function getRowContent({ result, source }: SearchSuggestion): RowContent {
     return {
       icon: MODE_ICONS[mode],
       severity: 'primary',
-      details: [i18n.t(`transit.stopKind.${mode}`), result.town],
+      details: [i18n.t(`transit.stopKind.${mode}`), ...areaNames],
     };
   }
   return {
     icon: result.category === 'pointOfInterest' ? Landmark : MapPin,
     severity: 'neutral',
-    details: [i18n.t(`search.category.${result.category}`), result.town],
+    details: [i18n.t(`search.category.${result.category}`), ...areaNames],
   };
 }
 
 export const SuggestionRow = memo(function SuggestionRow({
-  result,
-  source,
   onSelect,
+  ...suggestion
 }: SearchSuggestion & { onSelect: SelectResult }): ReactElement {
-  const { icon, severity, details } = getRowContent({ result, source });
+  const { result, source, place } = suggestion;
+  const { icon, severity, details } = getRowContent(suggestion);
   const spokenSource =
     (source === 'favourite' || source === 'recent') &&
     i18n.t(`search.source.${source}`);
@@ -78,7 +73,7 @@ export const SuggestionRow = memo(function SuggestionRow({
         ...details,
         spokenSource,
       ])}
-      onPress={() => onSelect(result, source)}
+      onPress={() => onSelect(result, place)}
     />
   );
 });

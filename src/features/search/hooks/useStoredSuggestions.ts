@@ -22,7 +22,7 @@ export function useStoredSuggestions(scope: SearchScope): SearchSuggestion[] {
 
   return useMemo(
     () =>
-      listStoredSuggestions(storedLocations, slot =>
+      listStoredSuggestions(storedLocations, ({ slot }) =>
         t(`common.place.${slot}`),
       ).filter(({ result }) => scope === 'all' || result.stop !== null),
     [scope, storedLocations, t],
