@@ -21,7 +21,7 @@ test('dragging the Nearby sheet up reveals further stops', async ({ page }) => {
   const row = page.getByLabel(/ lopen\. /).nth(4);
   await expect(row).not.toBeInViewport();
 
-  await dragElement(page.getByText('200 m · 3 min'), { x: 0, y: -280 });
+  await dragElement(page.getByLabel(/^Paneel vergroten/), { x: 0, y: -280 });
 
   await expect(row).toBeInViewport();
 });

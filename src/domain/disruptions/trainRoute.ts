@@ -28,6 +28,8 @@ interface TrainRoute {
   calls: (Call & { position: number })[];
   /** Returns null for a station that the train neither calls at nor passes. */
   findPosition(station: SectionStation): number | null;
+  /** Matching repeats each minute, while its geometry does not change. */
+  sharedPositionsBySection: WeakMap<AffectedSection, number[]>;
 }
 
 const routesByLeg = new WeakMap<TransitLeg, TrainRoute>();
@@ -78,13 +80,20 @@ function createTrainRoute(leg: TransitLeg): TrainRoute {
     ...call,
     position: locateOnRoute(call, Infinity) ?? 0,
   }));
-  return {
-    calls,
-    findPosition: station =>
-      calls.find(call => isSameStation(station, call))?.position ??
-      (station.coordinates &&
-        locateOnRoute(station.coordinates, MAX_STATION_OFFSET_METERS)),
-  };
+  const positionsByName = new Map(
+    calls.map(({ name, position }) => [name, position]),
+  );
+  function findPosition(station: SectionStation): number | null {
+    const { name, coordinates } = station;
+    const position =
+      positionsByName.get(name) ??
+      (coordinates && locateOnRoute(coordinates, MAX_STATION_OFFSET_METERS));
+    return position === null
+      ? null
+      : (calls.find(call => isSameStation(station, call))?.position ??
+          position);
+  }
+  return { calls, findPosition, sharedPositionsBySection: new WeakMap() };
 }
 
 function getTrainRoute(leg: TransitLeg): TrainRoute {
@@ -115,10 +124,15 @@ function listSharedPositions(
   route: TrainRoute,
   { stations, isOneWay }: AffectedSection,
 ): number[] {
-  const passages = stations
-    .map(station => ({ station, position: route.findPosition(station) }))
-    .filter(({ station, position }) => station.coordinates || position !== null)
-    .flatMap(({ position }, index) =>
+  const positions = stations.map(route.findPosition);
+  if (positions.every(position => position === null)) {
+    return [];
+  }
+  const passages = positions
+    .filter(
+      (position, index) => stations[index].coordinates || position !== null,
+    )
+    .flatMap((position, index) =>
       position === null ? [] : { position, index },
     );
   return passages.slice(1).flatMap((passage, previousIndex) => {
@@ -153,7 +167,10 @@ export function findPassageTimes(
       ? { startTime: call.arrivalTime, endTime: call.departureTime }
       : null;
   }
-  const positions = listSharedPositions(route, section);
+  const positions =
+    route.sharedPositionsBySection.get(section) ??
+    listSharedPositions(route, section);
+  route.sharedPositionsBySection.set(section, positions);
   if (positions.length === 0) {
     return null;
   }
