@@ -6,12 +6,15 @@ type LabelSide = 'above' | 'below';
 /** The length of a degree of longitude at 52° north, in degrees of latitude. */
 const LONGITUDE_SCALE = 0.62;
 
-// Estimates in dp: the map does not report its projection.
-const FRAME_SIZE = { width: 250, height: 120 };
+// Estimates in dp: the map reports neither its projection nor the size of a label.
 const LABEL_SIZE = { width: 130, height: 26 };
 const LABEL_OFFSETS = { above: 28, below: -28 };
-/** A label above this height and outside this width is under the back or share button. */
-const BUTTON_AREA = { minY: 66, minAbsoluteX: 60 };
+
+/** The area, in dp, into which the map fits its coordinates. */
+export interface FrameSize {
+  width: number;
+  height: number;
+}
 
 interface Point {
   x: number;
@@ -26,11 +29,12 @@ export function assignLabelSides(
   points: Coordinates[],
   framedCoordinates: Coordinates[],
   pin: Coordinates,
+  frame: FrameSize,
 ): (LabelSide | undefined)[] {
   const { minLat, minLng, maxLat, maxLng } = getBounds(framedCoordinates);
   const degreesPerDp = Math.max(
-    ((maxLng - minLng) * LONGITUDE_SCALE) / FRAME_SIZE.width,
-    (maxLat - minLat) / FRAME_SIZE.height,
+    ((maxLng - minLng) * LONGITUDE_SCALE) / frame.width,
+    (maxLat - minLat) / frame.height,
     Number.EPSILON,
   );
   const projectCoordinates = ({ lat, lon }: Coordinates): Point => ({
@@ -40,8 +44,10 @@ export function assignLabelSides(
   const obstacles = [projectCoordinates(pin)];
 
   function isFree({ x, y }: Point): boolean {
+    // The back and share buttons touch the top corners of the frame.
     const isUnderButton =
-      y > BUTTON_AREA.minY && Math.abs(x) > BUTTON_AREA.minAbsoluteX;
+      2 * y + LABEL_SIZE.height > frame.height &&
+      2 * Math.abs(x) + LABEL_SIZE.width > frame.width;
     return (
       !isUnderButton &&
       obstacles.every(

@@ -6,7 +6,7 @@ import { formatLegEndName } from '../../i18n/formatLeg';
 import type { MapMarker, MapMarkerSymbol, MapPolyline } from '../../services';
 import type { Colors } from '../../theme/colors';
 import { getLineColor, getVisibleStrokeColor } from '../../theme/lineColors';
-import { assignLabelSides } from './assignLabelSides';
+import { assignLabelSides, type FrameSize } from './assignLabelSides';
 
 /** The legs from `startIndex` up to `endIndex`. Without a leg, it is the start of `legs[startIndex]`. */
 export interface MapFocus {
@@ -55,6 +55,7 @@ function createLabels(
   legs: Leg[],
   focus: MapFocus | null,
   framedCoordinates: Coordinates[],
+  frame: FrameSize,
 ): Map<number, Label> {
   const indexes = focus
     ? [...new Set([focus.endIndex, focus.startIndex])]
@@ -66,6 +67,7 @@ function createLabels(
     junctions.map(({ coordinates }) => coordinates),
     framedCoordinates,
     getJunction(legs, legs.length).coordinates,
+    frame,
   );
   return new Map(
     indexes.map((junctionIndex, index) => [
@@ -85,6 +87,7 @@ export function buildJourneyMapModel(
   focus: MapFocus | null,
   passedLegCount: number,
   colors: Colors,
+  frame: FrameSize,
 ): JourneyMapModel {
   const polylines = legs.map((leg, index) => ({
     id: `leg-${index}`,
@@ -106,7 +109,7 @@ export function buildJourneyMapModel(
       .slice(startIndex, endIndex)
       .flatMap(({ coordinates }) => coordinates),
   ];
-  const labels = createLabels(legs, focus, framedCoordinates);
+  const labels = createLabels(legs, focus, framedCoordinates, frame);
 
   function createJunctionMarker(
     index: number,

@@ -3,11 +3,13 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TransitMap, useIsMapAvailable } from '../../../components/transit';
 import { IconButton } from '../../../components/ui';
 import type { Leg } from '../../../domain/types';
 import type { MapMarker, MapViewProps } from '../../../services';
 import { spacing, useTheme } from '../../../theme';
+import { MAP_EDGE_PADDING } from '../../../theme/mapStyles';
 import { useDevicePosition } from '../hooks/useDevicePosition';
 import type { MapFraming } from '../hooks/useMapFraming';
 import { buildJourneyMapModel } from '../journeyMapModel';
@@ -31,9 +33,20 @@ export function JourneyMap({
   const { colors } = useTheme();
   const position = useDevicePosition(useIsMapAvailable() && hasDevicePosition);
   const { focus, cameraKey, resetTarget } = framing;
+  const screen = useSafeAreaFrame();
+  const { top, right, bottom, left } = MAP_EDGE_PADDING;
+  const width = screen.width - left - right;
+  const height = Math.max(
+    1,
+    screen.height - padding.top - padding.bottom - top - bottom,
+  );
   const { framedCoordinates, polylines, markers } = useMemo(
-    () => buildJourneyMapModel(legs, focus, passedLegCount, colors),
-    [legs, focus, passedLegCount, colors],
+    () =>
+      buildJourneyMapModel(legs, focus, passedLegCount, colors, {
+        width,
+        height,
+      }),
+    [legs, focus, passedLegCount, colors, width, height],
   );
   const deviceMarkers: MapMarker[] = position
     ? [

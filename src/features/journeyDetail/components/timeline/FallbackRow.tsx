@@ -79,7 +79,11 @@ export function PendingFallbackRow(): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',

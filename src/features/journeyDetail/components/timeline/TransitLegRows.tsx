@@ -86,6 +86,7 @@ export function TransitLegRows({
           {leg.notices.length > 0 && (
             <NoticeList notices={leg.notices} style={styles.notices} />
           )}
+          {children}
           {!isOnBoard && stopCount > 0 && (
             <DisclosureRow
               captionParts={[
@@ -97,7 +98,6 @@ export function TransitLegRows({
               style={styles.toggle}
             />
           )}
-          {children}
         </View>
       </TimelineRow>
       {(isOnBoard || isExpanded) && (
@@ -141,5 +141,5 @@ const styles = StyleSheet.create({
   details: { minHeight: spacing.md },
   notices: { marginVertical: spacing.sm },
   // The touch target overlaps the padding of its neighbours.
-  toggle: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  toggle: { marginVertical: -spacing.xs },
 });
