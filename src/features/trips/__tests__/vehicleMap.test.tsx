@@ -181,3 +181,26 @@ test('a stop without coordinates is not on the map', async () => {
   expect(labels).toContain('Leidseplein');
   expect(labels).not.toContain('Rijksmuseum');
 });
+
+test.each([
+  [100, 0],
+  [1000, 1],
+])(
+  '%d ms after a return from the background, there are %d position requests',
+  async (durationMs, expectedCount) => {
+    const { services, updateServices, advanceClock } = await openVehicleMap();
+    await updateServices(({ appStateMonitor }) =>
+      appStateMonitor.setActive(false),
+    );
+    await advanceClock(20_000);
+    const getVehiclePositions = jest.spyOn(
+      services.travelProvider,
+      'getVehiclePositions',
+    );
+    await updateServices(({ appStateMonitor }) =>
+      appStateMonitor.setActive(true),
+    );
+    await advanceClock(durationMs);
+    expect(getVehiclePositions).toHaveBeenCalledTimes(expectedCount);
+  },
+);
