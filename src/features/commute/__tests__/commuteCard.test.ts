@@ -8,6 +8,7 @@ import {
   PARKED_BIKE_OPTIONS,
 } from '../../../../dev/scenarios/commute';
 import { removeBikeRoutes } from '../../../../dev/scenarios/journeysResults';
+import { createTestPlace } from '../../../../dev/testing/planFactories';
 
 const { places } = COMMUTER.userData;
 const userData = { places };
@@ -109,4 +110,12 @@ test('when cycling finds nothing, the card says that its journey walks', async (
   expect(
     screen.getByLabelText(/^Naar werk.*lopen.*Geen reis met de fiets/),
   ).toBeOnTheScreen();
+});
+
+test('a disruption on the way shows on the card', async () => {
+  const home = createTestPlace('home', getSampleLocation('Domplein 9'));
+  const work = createTestPlace('work', getSampleLocation('Coolsingel 40'));
+  await renderApp({ userData: { places: [home, work] } });
+
+  expect(await screen.findByText(/^Storing .*Gouda/)).toBeOnTheScreen();
 });

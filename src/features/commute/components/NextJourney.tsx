@@ -25,6 +25,7 @@ import {
 } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
 import { selectTravelOptions, useUserData } from '../../../store';
+import { createDisruptionTag, useJourneyDisruptions } from '../../disruptions';
 import { CardRow, JourneyOutline, listJourneyTags } from '../../journeys';
 import { CommuteHeading, formatCommuteOrigin } from './CommuteHeading';
 
@@ -79,11 +80,15 @@ export function NextJourney({
   const arrival = t('journeys.commute.arrival', {
     time: formatClockTime(getJourneyArrivalTime(journey)),
   });
+  const disruptionTag = createDisruptionTag(
+    useJourneyDisruptions([journey])[0],
+  );
   const tags = [
     ...listJourneyTags(
       journey,
       getJourneyStatus(journey.legs, now, walkingSpeed),
     ),
+    ...(disruptionTag ? [disruptionTag] : []),
     ...listCommuteTags(state, now),
   ];
 
