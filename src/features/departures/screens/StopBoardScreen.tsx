@@ -3,9 +3,9 @@ import { useStopBoard } from '../../../data/hooks/useStopBoard';
 import { listBoardModes } from '../../../domain/boards/stopBoard';
 import { createStopLocation } from '../../../domain/places/stop';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useUpdatePlanForm } from '../../../store';
 import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
 import { useStationDisruptions } from '../../disruptions';
+import { usePlanShortcut } from '../../planner';
 import { BoardHeader } from '../components/BoardHeader';
 import { BoardSheet, type BoardSheetName } from '../components/BoardSheet';
 import { useBoardControls } from '../hooks/useBoardControls';
@@ -17,7 +17,7 @@ export function StopBoardScreen({
   navigation,
   route,
 }: ScreenProps<'StopBoard'>): ReactElement {
-  const updatePlanForm = useUpdatePlanForm();
+  const openPlanForm = usePlanShortcut();
   const now = useCurrentTime();
   const [sheetName, setSheetName] = useState<BoardSheetName | null>(null);
 
@@ -52,11 +52,7 @@ export function StopBoardScreen({
       return;
     }
     setSheetName(null);
-    updatePlanForm({ [field]: createStopLocation(stop) });
-    navigation.popTo('Tabs', {
-      screen: 'PlanTab',
-      params: { screen: 'Plan', pop: true },
-    });
+    openPlanForm(field, createStopLocation(stop));
   }
 
   return (

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getSampleLocation } from '../../../../dev/fakes/travel/sampleData';
 import { COMMUTER } from '../../../../dev/scenarios/commuter';
 import { createSearchSteps } from '../../../../dev/scenarios/planner';
+import { LEIDSEPLEIN_LINK } from '../../../../dev/scenarios/trips';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { renderPlanner } from './renderPlanner';
 
@@ -91,4 +92,27 @@ test('a recent plan shows the address of a place that has been cleared', async (
   expect(
     screen.getByLabelText(/^Plan opnieuw .* naar Zuidplein 1, Amsterdam$/),
   ).toBeOnTheScreen();
+});
+
+test('"Plan vanaf" the previous destination empties Naar and resets the time', async () => {
+  const { runSteps } = await renderApp({ link: LEIDSEPLEIN_LINK });
+  await runSteps([
+    { press: 'Meer opties' },
+    { press: 'Plan naar deze halte' },
+    { press: /^Datum en tijd/ },
+    { press: 'Over 1 uur' },
+    { press: /^Vertrek vandaag/ },
+  ]);
+
+  await runSteps([
+    {
+      run: ({ deepLinkService }) => deepLinkService.openLink(LEIDSEPLEIN_LINK),
+    },
+    { press: 'Meer opties' },
+    { press: 'Plan vanaf deze halte' },
+    { waitFor: /^Van, Leidseplein/ },
+  ]);
+
+  expect(screen.getByLabelText('Naar, Waar ga je heen?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Datum en tijd, nu')).toBeOnTheScreen();
 });
