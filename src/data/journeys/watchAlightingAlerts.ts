@@ -1,5 +1,8 @@
 import { findActiveJourney } from '../../domain/journeys/guidance';
-import { getTransitLegKey } from '../../domain/journeys/journey';
+import {
+  getJourneyDepartureTime,
+  getTransitLegKey,
+} from '../../domain/journeys/journey';
 import {
   buildJourneySteps,
   getAlightingAlertTime,
@@ -43,14 +46,21 @@ export function watchAlightingAlerts(
     }
     const { savedJourneys } = userDataStore.getState();
     const now = clock.getCurrentTime();
-    return savedJourneys
-      .flatMap(journey => listAlerts(journey, now))
-      .sort((first, second) => first.time - second.time)
-      .find(
-        ({ journey, leg, time }) =>
-          !handledLegKeys.has(getTransitLegKey(leg)) &&
-          findActiveJourney(savedJourneys, Math.max(now, time)) === journey,
-      );
+    let nextAlert: AlightingAlert | undefined;
+    for (const journey of savedJourneys) {
+      const maxTime = nextAlert?.time ?? Infinity;
+      // Reading the stops of each later journey would validate them at start-up.
+      if (getJourneyDepartureTime(journey) < maxTime) {
+        nextAlert =
+          listAlerts(journey, now).find(
+            ({ leg, time }) =>
+              time < maxTime &&
+              !handledLegKeys.has(getTransitLegKey(leg)) &&
+              findActiveJourney(savedJourneys, Math.max(now, time)) === journey,
+          ) ?? nextAlert;
+      }
+    }
+    return nextAlert;
   }
 
   async function deliverAlert(journey: Journey): Promise<void> {
