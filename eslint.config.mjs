@@ -81,6 +81,11 @@ const NATIVE_IMPORTS = [
   'react-native-watch-connectivity',
 ].map(name => ({ name, message: 'Only src/platform imports this module.' }));
 
+const QUERY_IMPORT = {
+  name: '@tanstack/react-query',
+  message: 'Use a hook from src/data/hooks or src/hooks.',
+};
+
 export default defineConfig(
   globalIgnores(['**/build', '**/.build', 'ios/Pods', 'vendor', 'coverage']),
   js.configs.recommended,
@@ -138,6 +143,16 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         { paths: [...WRAPPED_IMPORTS, ...NATIVE_IMPORTS] },
+      ],
+    },
+  },
+  {
+    files: ['src/features/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [...WRAPPED_IMPORTS, ...NATIVE_IMPORTS, QUERY_IMPORT] },
       ],
     },
   },

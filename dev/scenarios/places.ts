@@ -1,6 +1,10 @@
 import type { Contact } from '../../src/services';
+import type { FakeServicesOptions } from '../fakes/createFakeServices';
+import { SAMPLE_CONTACTS } from '../fakes/sampleContacts';
+import { getSampleLocation } from '../fakes/travel/sampleData';
+import { createOwnPlace } from '../testing/planFactories';
 import { COMMUTER } from './commuter';
-import type { Scenario } from './Scenario';
+import type { Scenario, ScenarioStep } from './Scenario';
 
 /** Returns a contact whose address is stored on one line. */
 export function createContact(name: string, street: string): Contact {
@@ -19,6 +23,88 @@ export function createLargeAddressBook(): Contact[] {
     ),
   );
 }
+
+const OWN_PLACES = [
+  ['Sportclub', 'Overtoom 100'],
+  ['Oma', 'Markt 87'],
+  ['Volkstuin', 'NDSM-plein 28'],
+  ['Repetitieruimte Oost', 'Roetersstraat 11'],
+  ['Ouders', 'Grote Markt 2'],
+  ['Stage', 'Coolsingel 40'],
+  ['Koor', 'Domplein 9'],
+  ['Atelier', 'Kinkerstraat 150'],
+  ['Oppas', 'Biltstraat 50'],
+  ['Bieb', 'Neude 11'],
+].map(([name, address], index) =>
+  createOwnPlace(name, getSampleLocation(address), index),
+);
+
+/** The commuter's device with `count` own places. */
+export function createOwnPlaceOptions(count: number): FakeServicesOptions {
+  const places = [...COMMUTER.userData.places, ...OWN_PLACES.slice(0, count)];
+  return { ...COMMUTER, userData: { ...COMMUTER.userData, places } };
+}
+
+/** Adds a contact with the postcode of Gouda and the town Delft. */
+export const CONFLICTING_CONTACT: FakeServicesOptions = {
+  configure: ({ contactService }) =>
+    contactService.setContacts([
+      ...SAMPLE_CONTACTS,
+      createContact('Kaaswinkel', 'Markt 1, 2801 JG Delft'),
+    ]),
+};
+
+export const CORRECT_CONTACT_STEPS: ScenarioStep[] = [
+  { press: 'Contacten' },
+  { press: /^Kaaswinkel/ },
+  { press: /^Markt 1, Adres, Gouda/ },
+  { waitFor: 'Naar, Markt 1, Gouda' },
+];
+
+const ownPlaceScenarios: Scenario[] = [
+  {
+    ...createOwnPlaceOptions(1),
+    name: 'ownPlaceChip',
+    description: 'An own place completes the second row of chips',
+    expectedText: 'Sportclub',
+  },
+  {
+    ...createOwnPlaceOptions(10),
+    name: 'ownPlaceChipsScrolling',
+    description: 'Ten own places scroll sideways',
+    expectedText: 'Bieb',
+  },
+  {
+    ...createOwnPlaceOptions(10),
+    name: 'ownPlaceLimit',
+    description: 'The Places editor with ten own places',
+    steps: [{ press: 'School instellen' }, { press: 'School, Nog geen adres' }],
+    expectedText: /^Je hebt al 10 eigen plekken/,
+  },
+  {
+    name: 'ownPlaceNew',
+    description: 'A new own place',
+    steps: [{ press: 'Eigen plek toevoegen' }],
+    expectedText: 'Gebruik huidige locatie',
+  },
+  {
+    name: 'ownPlaceWithoutName',
+    description: 'The chosen address stays while the name is missing',
+    steps: [
+      { press: 'Eigen plek toevoegen' },
+      { type: 'neude 11', into: 'Zoek een adres of halte' },
+      { press: 'Neude 11' },
+    ],
+    expectedText: 'Geef deze plek een naam.',
+  },
+  {
+    ...createOwnPlaceOptions(2),
+    name: 'ownPlaceEdit',
+    description: 'An own place can be renamed, moved or cleared',
+    steps: [{ press: 'Instellingen' }, { press: /^Sportclub, Overtoom/ }],
+    expectedText: 'Plek wissen',
+  },
+];
 
 const editorScenarios: Scenario[] = [
   {
@@ -117,6 +203,20 @@ const contactScenarios: Scenario[] = [
     expectedText: 'Of bedoel je',
   },
   {
+    ...CONFLICTING_CONTACT,
+    name: 'contactsConflict',
+    description: 'The traveller chooses when town and postcode disagree',
+    steps: [{ press: 'Contacten' }, { press: /^Kaaswinkel/ }],
+    expectedText: 'Welk adres bedoel je?',
+  },
+  {
+    ...CONFLICTING_CONTACT,
+    name: 'contactsCorrected',
+    description: 'A remembered correction, which can be cleared',
+    steps: [...CORRECT_CONTACT_STEPS, { press: 'Contacten' }],
+    expectedText: 'Aangepast: Markt 1, Gouda',
+  },
+  {
     name: 'contactsOffline',
     description: 'An address cannot be resolved offline',
     isOffline: true,
@@ -156,5 +256,6 @@ const contactScenarios: Scenario[] = [
 
 export const placesScenarios: Scenario[] = [
   ...editorScenarios,
+  ...ownPlaceScenarios,
   ...contactScenarios,
 ];

@@ -4,6 +4,11 @@ import { COMMUTER } from './commuter';
 import { createSearchSteps } from './planner';
 import type { Scenario, ScenarioStep } from './Scenario';
 
+export const OPEN_MAP_STEPS: ScenarioStep[] = [
+  { press: /^Naar,/ },
+  { press: 'Kies op de kaart' },
+];
+
 function createResponseModeStep(mode: ResponseMode): ScenarioStep {
   return { run: ({ travelProvider }) => travelProvider.setResponseMode(mode) };
 }
@@ -28,6 +33,19 @@ export const searchScenarios: Scenario[] = [
     description: 'Stored locations followed by the provider’s results',
     steps: createSearchSteps('utrecht dom'),
     expectedText: 'Domtoren',
+  },
+  {
+    ...COMMUTER,
+    name: 'searchMap',
+    description: 'A point on the map, named after its nearest address',
+    steps: OPEN_MAP_STEPS,
+    expectedText: /^Bij Kerkstraat 1/,
+  },
+  {
+    name: 'searchMapFirstUse',
+    description: 'The map without a known position',
+    steps: OPEN_MAP_STEPS,
+    expectedText: 'Kies een punt',
   },
   {
     name: 'searchStationCode',

@@ -2,6 +2,7 @@ import { formatIsoTime, MINUTE_MS } from '../../src/domain/time/time';
 import type {
   Journey,
   Location,
+  OwnPlace,
   Place,
   PlaceSlot,
   StreetMode,
@@ -21,6 +22,14 @@ export function createTestPlace(
   streetMode: StreetMode = 'walk',
 ): Place {
   return { slot, location, streetMode, updatedAt: createIsoTime('00:00') };
+}
+
+export function createOwnPlace(
+  name: string,
+  location: Location,
+  index = 0,
+): OwnPlace {
+  return { ...createTestPlace('home', location), slot: `own-${index}`, name };
 }
 
 /** A walk and then a train. `startMinute` and `endMinute` count from 10:00. */

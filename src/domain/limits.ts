@@ -1,5 +1,8 @@
 export const MAX_FAVOURITE_COUNT = 20;
 export const MAX_WIDGET_FAVOURITE_COUNT = 3;
+export const MAX_OWN_PLACE_COUNT = 10;
+export const MAX_PLACE_NAME_LENGTH = 24;
+export const MAX_ADDRESS_CORRECTION_COUNT = 100;
 export const MAX_RECENT_STOP_COUNT = 10;
 export const MAX_RECENT_LOCATION_COUNT = 10;
 export const MAX_RECENT_PLAN_COUNT = 5;

@@ -4,7 +4,13 @@ import type { JourneyEnd } from '../domain/types';
 import { useUpdatePlanForm } from '../store';
 import type { JourneyEndField } from '../types/navigation';
 
-const PICKER_ROUTE_NAMES = ['LocationSearch', 'Contacts', 'Places'];
+const PICKER_ROUTE_NAMES = [
+  'LocationSearch',
+  'Contacts',
+  'Places',
+  'OwnPlace',
+  'MapPicker',
+];
 
 /** Fills an end of the plan form, and returns to the screen that asked for it. */
 export function useFillJourneyEnd(): (

@@ -10,6 +10,7 @@ import { isSamePosition } from '../domain/journeys/planValidation';
 import { calculateDelayMinutes, formatIsoTime } from '../domain/time/time';
 import type { Journey, JourneyEnd, Place, TransitLeg } from '../domain/types';
 import { capitalizeFirstLetter } from '../domain/search/text';
+import { formatPlaceName } from './formatPlaceName';
 import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
 import {
   formatClockTime,
@@ -50,7 +51,7 @@ export function formatEndName(
   const end = journey[field];
   const place = places.find(({ location }) => isSamePosition(location, end));
   if (place) {
-    return i18n.t(`common.place.${place.slot}`);
+    return formatPlaceName(place);
   }
   const transitLegs = journey.legs.filter(isTransitLeg);
   const stopName =

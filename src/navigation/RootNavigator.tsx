@@ -4,8 +4,8 @@ import {
   AlternativesScreen,
   JourneyDetailScreen,
 } from '../features/journeyDetail';
-import { PlacesScreen } from '../features/places';
-import { LocationSearchScreen } from '../features/planner';
+import { OwnPlaceScreen, PlacesScreen } from '../features/places';
+import { LocationSearchScreen, MapPickerScreen } from '../features/planner';
 import { AttributionScreen, SettingsScreen } from '../features/settings';
 import { VehicleMapScreen } from '../features/trips';
 import { SHARED_SCREENS, Stack, STACK_SCREEN_OPTIONS } from './stack';
@@ -22,6 +22,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="LocationSearch" component={LocationSearchScreen} />
       <Stack.Screen name="Contacts" component={ContactsScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="OwnPlace" component={OwnPlaceScreen} />
+      <Stack.Screen
+        name="MapPicker"
+        component={MapPickerScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Alternatives" component={AlternativesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Attribution" component={AttributionScreen} />

@@ -1,5 +1,6 @@
 import { DEFAULT_TRAVEL_OPTIONS } from '../domain/journeys/travelOptions';
 import type {
+  AddressCorrection,
   Favourite,
   Journey,
   Place,
@@ -12,6 +13,7 @@ import type {
 export interface ItemByCollection {
   favourites: Favourite;
   places: Place;
+  addressCorrections: AddressCorrection;
   savedJourneys: Journey;
   recentStops: RecentStop;
   recentLocations: RecentLocation;
@@ -28,6 +30,7 @@ export type UserData = { [Name in CollectionName]: ItemByCollection[Name][] };
 export const EMPTY_USER_DATA: UserData = {
   favourites: [],
   places: [],
+  addressCorrections: [],
   savedJourneys: [],
   recentStops: [],
   recentLocations: [],

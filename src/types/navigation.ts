@@ -4,6 +4,7 @@ import type {
   Journey,
   JourneyReference,
   JourneySearch,
+  OwnPlace,
   PlaceSlot,
   SelectedTripStop,
   Stop,
@@ -29,6 +30,9 @@ export type StackParamList = {
   Contacts: { field: JourneyEndField };
   /** With `field`, the place set for `slot` also fills that field of the plan form. */
   Places: { slot: PlaceSlot; field?: JourneyEndField };
+  /** Without `slot`, adds a place. */
+  OwnPlace: { slot?: OwnPlace['slot']; field?: JourneyEndField };
+  MapPicker: { field: JourneyEndField };
   Results: JourneySearch;
   JourneyDetail: { journey: JourneyReference };
   /** `isFromHere` plans from the current step instead of from what blocks the journey. */

@@ -2,26 +2,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useServices,
-  type PositionErrorKind,
-  type PermissionStatus,
-} from '../../services';
+import { useServices } from '../../services';
+import type { LocationErrorKind } from '../../services/locationErrors';
 import { StateMessage, type Action, type StateMessageProps } from '../ui';
-
-/** Why the device position is unknown. */
-export type LocationErrorKind = PositionErrorKind | 'requestable';
-
-export const LOCATION_ERROR_BY_PERMISSION: Record<
-  PermissionStatus,
-  LocationErrorKind | null
-> = {
-  granted: null,
-  limited: null,
-  requestable: 'requestable',
-  blocked: 'permissionDenied',
-  unavailable: 'servicesDisabled',
-};
 
 interface LocationMessageProps extends Pick<
   StateMessageProps,

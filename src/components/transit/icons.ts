@@ -7,9 +7,15 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Ship from 'lucide-react-native/icons/ship';
 import SquareM from 'lucide-react-native/icons/square-m';
+import Star from 'lucide-react-native/icons/star';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import TramFront from 'lucide-react-native/icons/tram-front';
-import type { Mode, PlaceSlot, StreetMode } from '../../domain/types';
+import type {
+  Mode,
+  PlaceIdentity,
+  PlaceSlot,
+  StreetMode,
+} from '../../domain/types';
 
 export const MODE_ICONS: Record<Mode, LucideIcon> = {
   bus: BusFront,
@@ -24,8 +30,12 @@ export const STREET_MODE_ICONS: Record<StreetMode, LucideIcon> = {
   bike: Bike,
 };
 
-export const PLACE_ICONS: Record<PlaceSlot, LucideIcon> = {
+const PLACE_ICONS: Record<PlaceSlot, LucideIcon> = {
   home: House,
   school: GraduationCap,
   work: Briefcase,
 };
+
+export function getPlaceIcon(place: PlaceIdentity): LucideIcon {
+  return 'name' in place ? Star : PLACE_ICONS[place.slot];
+}

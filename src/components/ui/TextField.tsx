@@ -18,7 +18,7 @@ import { IconButton } from './IconButton';
 
 interface TextFieldProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'onSubmitEditing'
+  'autoCapitalize' | 'autoFocus' | 'enterKeyHint' | 'onSubmitEditing'
 > {
   /** The placeholder, and the name that a screen reader speaks. */
   label: string;
@@ -53,15 +53,15 @@ export function TextField({
     >
       <Icon icon={icon} color="captionText" />
       <Input
+        autoCapitalize="none"
+        enterKeyHint="search"
         {...inputProps}
         accessibilityLabel={label}
         placeholder={label}
         placeholderTextColor={colors.captionText}
         cursorColor={colors.primaryText}
-        autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="search"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}

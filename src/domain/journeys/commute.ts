@@ -1,4 +1,5 @@
 import { removeDuplicates } from '../collections';
+import { selectStandardPlaces } from '../places/ownPlaces';
 import {
   createLocalTime,
   getClockTime,
@@ -6,7 +7,13 @@ import {
   NIGHT_END_HOUR,
 } from '../time/time';
 import { getLocalMoment } from '../time/timeZone';
-import type { Coordinates, Journey, JourneySearch, Place } from '../types';
+import type {
+  Coordinates,
+  Journey,
+  JourneySearch,
+  Place,
+  StandardPlace,
+} from '../types';
 import { getReturnStreetChoices } from './bike';
 import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
 import { getAvailableJourneys } from './journeyList';
@@ -28,8 +35,8 @@ const COMMUTE_JOURNEY_COUNT = 3;
 
 export interface Commute {
   /** Null means the device position. */
-  origin: Place | null;
-  destination: Place;
+  origin: StandardPlace | null;
+  destination: StandardPlace;
   /** Null plans for now; otherwise the usual time of the next commute. */
   time: number | null;
   /** True when the traveller is likely to make this journey now. */
@@ -37,19 +44,20 @@ export interface Commute {
 }
 
 export interface CommutePlaces {
-  home: Place;
+  home: StandardPlace;
   /** Work before school; not empty. */
-  destinations: Place[];
+  destinations: StandardPlace[];
 }
 
 /** Returns null unless home and a different work or school are set. */
 export function getCommutePlaces(places: Place[]): CommutePlaces | null {
-  const home = places.find(place => place.slot === 'home');
+  const standardPlaces = selectStandardPlaces(places);
+  const home = standardPlaces.find(place => place.slot === 'home');
   if (!home) {
     return null;
   }
   const destinations = ['work', 'school']
-    .flatMap(slot => places.filter(place => place.slot === slot))
+    .flatMap(slot => standardPlaces.filter(place => place.slot === slot))
     .filter(place => !isSamePosition(place.location, home.location));
   return destinations.length > 0 ? { home, destinations } : null;
 }
@@ -83,8 +91,8 @@ function createOutboundCommute(
 }
 
 function createInboundCommute(
-  origin: Place,
-  home: Place,
+  origin: StandardPlace,
+  home: StandardPlace,
   isPlausible: boolean,
   now: number,
 ): Commute {
@@ -129,7 +137,7 @@ export function selectCommute(
 /** Returns the saved journey with which the traveller last left `home` today. */
 function findJourneyFromHome(
   savedJourneys: Journey[],
-  home: Place,
+  home: StandardPlace,
   now: number,
 ): Journey | undefined {
   const dayStartTime = createLocalTime(getNightEndTime(now), -1, {

@@ -14,11 +14,11 @@ export const PLACE_RADIUS_METERS = 500;
 
 export type EndPlaces = Record<keyof StreetModes, Place | undefined>;
 
-export function findNearestPlace(
-  places: Place[],
+export function findNearestPlace<Item extends Place>(
+  places: Item[],
   position: Coordinates,
   maxDistanceMeters: number,
-): Place | undefined {
+): Item | undefined {
   const nearbyPlaces = places
     .map(place => ({ ...place.location, place }))
     .filter(

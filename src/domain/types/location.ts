@@ -65,12 +65,39 @@ export type StreetMode = (typeof STREET_MODES)[number];
 export const PLACE_SLOTS = ['home', 'school', 'work'] as const;
 export type PlaceSlot = (typeof PLACE_SLOTS)[number];
 
-export interface Place {
+interface StandardPlaceIdentity {
   slot: PlaceSlot;
+}
+
+interface OwnPlaceIdentity {
+  /** The number is the time of creation, which gives the order of own places. */
+  slot: `own-${number}`;
+  name: string;
+}
+
+interface PlaceFields {
   location: Location;
   /** How the traveller gets between this place and a stop. */
   streetMode: StreetMode;
   updatedAt: string;
+}
+
+export type PlaceIdentity = StandardPlaceIdentity | OwnPlaceIdentity;
+export type StandardPlace = StandardPlaceIdentity & PlaceFields;
+export type OwnPlace = OwnPlaceIdentity & PlaceFields;
+export type Place = StandardPlace | OwnPlace;
+
+/** A place to store. Without `streetMode` it keeps that of its slot. */
+export type PlaceDraft = PlaceIdentity & {
+  location: Location;
+  streetMode?: StreetMode;
+};
+
+/** The location that the traveller chose for an address in their contacts. */
+export interface AddressCorrection {
+  addressKey: string;
+  location: Location;
+  usedAt: string;
 }
 
 export interface RecentLocation extends SearchResult {

@@ -1,9 +1,11 @@
+import { groupItems, removeDuplicates } from '../../domain/collections';
 import {
   formatAddress,
   parseAddress,
   type ParsedAddress,
 } from '../../domain/search/addressParsing';
 import { matchesQuery, normalizeText } from '../../domain/search/text';
+import type { AddressCorrection, Location } from '../../domain/types';
 import { i18n } from '../../i18n/i18n';
 import type { Contact } from '../../services';
 
@@ -13,11 +15,13 @@ export interface ContactEntry {
   name: string;
   address: ParsedAddress;
   addressLabel: string;
+  /** Identifies the address without the contact, for a stored correction. */
+  addressKey: string;
   sortKey: string;
   searchText: string;
 }
 
-/** Keeps a name in a non-Latin script, which normalizeText reduces to nothing. */
+/** Keeps a name of only emoji, which normalizeText reduces to nothing. */
 function normalizeName(name: string): string {
   return normalizeText(name) || name.trim().toLowerCase();
 }
@@ -29,14 +33,15 @@ function createEntries(contact: Contact): ContactEntry[] {
   return contact.postalAddresses.map(({ street, postcode, town }) => {
     const address = parseAddress(`${street}, ${postcode}`, town);
     const addressLabel = formatAddress(address);
-    const searchText = `${sortKey} ${normalizeText(addressLabel)}`;
+    const addressKey = normalizeText(`${addressLabel} ${address.postcode}`);
     return {
-      key: `${name}\n${addressLabel}`,
+      key: `${name}\n${addressKey}`,
       name,
       address,
       addressLabel,
+      addressKey,
       sortKey,
-      searchText,
+      searchText: `${sortKey} ${addressKey}`,
     };
   });
 }
@@ -49,15 +54,42 @@ function compareEntries(first: ContactEntry, second: ContactEntry): number {
   );
 }
 
+/** Of entries that read the same, only those with different postcodes are distinct. */
+function selectDistinctEntries(entries: ContactEntry[]): ContactEntry[] {
+  const postcodeEntries = removeDuplicates(
+    entries.filter(({ address }) => address.postcode !== ''),
+    ({ address }) => address.postcode,
+  );
+  if (postcodeEntries.length < 2) {
+    return [postcodeEntries.at(0) ?? entries[0]];
+  }
+  return postcodeEntries.map(entry => {
+    const town = `${entry.address.postcode} ${entry.address.town}`;
+    return {
+      ...entry,
+      addressLabel: formatAddress({ ...entry.address, town }),
+    };
+  });
+}
+
 /** Returns one entry per address, sorted by name. Copies from other accounts appear once. */
 export function buildContactEntries(contacts: Contact[]): ContactEntry[] {
-  const entriesByKey = new Map(
-    contacts
-      .flatMap(createEntries)
-      .filter(entry => entry.addressLabel !== '')
-      .map(entry => [entry.key, entry]),
-  );
-  return [...entriesByKey.values()].sort(compareEntries);
+  return groupItems(
+    contacts.flatMap(createEntries).filter(entry => entry.addressLabel !== ''),
+    ({ name, addressLabel }) => `${name}\n${normalizeText(addressLabel)}`,
+  )
+    .flatMap(entries =>
+      entries.length > 1 ? selectDistinctEntries(entries) : entries,
+    )
+    .sort(compareEntries);
+}
+
+export function findCorrectedLocation(
+  { addressKey }: ContactEntry,
+  corrections: AddressCorrection[],
+): Location | undefined {
+  return corrections.find(correction => correction.addressKey === addressKey)
+    ?.location;
 }
 
 export function filterContactEntries(

@@ -2,13 +2,13 @@ import type {
   JourneyEnd,
   Location,
   Place,
-  PlaceSlot,
+  PlaceDraft,
 } from '../../domain/types';
-import { i18n } from '../../i18n/i18n';
+import { formatPlaceName } from '../../i18n/formatPlaceName';
 
-/** Returns `location` labelled with the name of its place, such as "Thuis". */
-export function createPlaceEnd(slot: PlaceSlot, location: Location): Location {
-  return { ...location, label: i18n.t(`common.place.${slot}`) };
+/** Returns the location of `place`, labelled with its name, such as "Thuis". */
+export function createPlaceEnd(place: PlaceDraft): Location {
+  return { ...place.location, label: formatPlaceName(place) };
 }
 
 function equalsLocation(end: JourneyEnd | null, location: Location): boolean {
@@ -21,11 +21,8 @@ function equalsLocation(end: JourneyEnd | null, location: Location): boolean {
   );
 }
 
-export function isPlaceEnd(
-  end: JourneyEnd | null,
-  { slot, location }: Place,
-): boolean {
-  return equalsLocation(end, createPlaceEnd(slot, location));
+export function isPlaceEnd(end: JourneyEnd | null, place: Place): boolean {
+  return equalsLocation(end, createPlaceEnd(place));
 }
 
 /** Replaces a place's name with its address, which stays true after the place changes. */
@@ -39,5 +36,5 @@ export function applyPlaceAddress(
 /** Replaces the address of a current place with its name. */
 export function applyPlaceName(end: JourneyEnd, places: Place[]): JourneyEnd {
   const place = places.find(({ location }) => equalsLocation(end, location));
-  return place ? createPlaceEnd(place.slot, place.location) : end;
+  return place ? createPlaceEnd(place) : end;
 }

@@ -5,4 +5,5 @@ export { useAddRecentPlan } from './hooks/useAddRecentPlan';
 export { usePlanShortcut } from './hooks/usePlanShortcut';
 export { useStreetModes } from './hooks/useStreetModes';
 export { LocationSearchScreen } from './screens/LocationSearchScreen';
+export { MapPickerScreen } from './screens/MapPickerScreen';
 export { PlanScreen } from './screens/PlanScreen';

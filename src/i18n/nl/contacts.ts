@@ -32,15 +32,30 @@ export const contacts = {
     title: 'Geen contact gevonden',
     text: 'Zoek op naam, straat of plaats.',
   },
-  resolving: {
-    title: 'Adres zoeken',
-    text: 'We zoeken het adres van {{name}} opnieuw. Dat duurt hooguit een paar seconden.',
+  lookup: {
+    pending: {
+      title: 'Adres zoeken',
+      text: 'We zoeken het adres van {{name}} opnieuw. Dat duurt hooguit een paar seconden.',
+    },
+    notFound: {
+      title: 'Adres niet gevonden',
+      text: 'We kunnen het adres van {{name}} niet vinden. Pas het aan en zoek opnieuw.',
+    },
+    conflict: {
+      title: 'Welk adres bedoel je?',
+      text: 'De postcode en de plaats van {{name}} horen niet bij elkaar. We onthouden je keuze.',
+    },
+    ambiguous: {
+      title: 'Welk adres bedoel je?',
+      text: 'Het adres van {{name}} bestaat op meer plekken. We onthouden je keuze.',
+    },
   },
-  unresolved: {
-    title: 'Adres niet gevonden',
-    text: 'We kunnen het adres van {{name}} niet vinden. Pas het aan en zoek opnieuw.',
-    fieldLabel: 'Straat, huisnummer en plaats',
-    search: 'Zoek dit adres',
-    candidates: 'Of bedoel je',
+  addressLabel: 'Straat, huisnummer en plaats',
+  searchAddress: 'Zoek dit adres',
+  candidates: 'Of bedoel je',
+  correction: {
+    label: 'Aangepast: {{address}}',
+    clear: 'Aangepast adres van {{name}} wissen',
+    cleared: 'Aangepast adres gewist',
   },
 } as const;

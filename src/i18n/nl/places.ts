@@ -1,11 +1,31 @@
 export const places = {
   title: 'Mijn plekken',
   noAddress: 'Nog geen adres',
+  setAddress: 'Adres instellen',
+  edit: 'Bewerken',
   useCurrentLocation: 'Gebruik huidige locatie',
   clear: '{{name}} wissen',
   cleared: '{{name}} is gewist',
   stored: '{{name}} is nu {{address}}',
-  storageNote: 'Je plekken worden op dit toestel bewaard.',
+  storageNote:
+    'Je plekken worden op dit toestel bewaard. Houd een plek in Plannen ingedrukt om die te bewerken.',
+  own: {
+    add: 'Eigen plek toevoegen',
+    addChip: 'Plek',
+    examples: 'Bijvoorbeeld je sportclub of familie',
+    limitReached: 'Je hebt al {{count}} eigen plekken. Wis er eerst een.',
+    newTitle: 'Nieuwe plek',
+    editTitle: 'Plek bewerken',
+    nameLabel: 'Naam van de plek',
+    changeAddress: 'Adres wijzigen',
+    save: 'Bewaar plek',
+    remove: 'Plek wissen',
+    nameError: {
+      empty: 'Geef deze plek een naam.',
+      tooLong: 'Gebruik hooguit {{maxLength}} tekens.',
+      duplicate: 'Deze naam is al in gebruik. Kies een andere.',
+    },
+  },
   error: {
     approximate:
       'Je locatie is niet precies genoeg voor een adres. Zet exacte locatie aan of typ het adres.',

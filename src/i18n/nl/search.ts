@@ -10,6 +10,15 @@ export const search = {
   section: { recent: 'Recent', favourite: 'Favorieten' },
   category: { address: 'Adres', street: 'Straat', pointOfInterest: 'Plek' },
   source: { favourite: 'favoriet', recent: 'recent gebruikt' },
+  map: {
+    title: 'Kies op de kaart',
+    hint: 'Sleep de kaart onder de pin',
+    noPoint: 'Kies een punt',
+    loading: 'Adres zoeken…',
+    nearAddress: 'Bij {{address}}',
+    unnamedPoint: 'Punt op de kaart',
+    select: { from: 'Kies als vertrekpunt', to: 'Kies als bestemming' },
+  },
   tooShort: {
     title: 'Typ nog even door',
     text: 'Met een paar letters meer vinden we wat je zoekt.',

@@ -1,5 +1,4 @@
 export const settings = {
-  places: { title: 'Mijn plekken', unset: 'Adres instellen' },
   widgets: {
     title: 'Haltes in widgets',
     count: '{{count}} van {{maxCount}}',
@@ -20,6 +19,10 @@ export const settings = {
     recentStopsCleared: 'Recente haltes gewist',
     clearRecentSearches: 'Zoekgeschiedenis wissen',
     recentSearchesCleared: 'Zoekgeschiedenis gewist',
+    clearCorrections: 'Aangepaste adressen wissen',
+    correctionCount_one: '{{count}} adres van een contact',
+    correctionCount_other: '{{count}} adressen van contacten',
+    correctionsCleared: 'Aangepaste adressen gewist',
     nothingToClear: 'Niets om te wissen',
   },
   privacy: 'Geen account, geen advertenties, geen tracking.',

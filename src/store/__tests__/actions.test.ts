@@ -65,7 +65,10 @@ test('repairStopId changes only the id of a favourite', async () => {
 
 test('repairStopId changes the id of a place', async () => {
   const { actions, getState } = createTestStore();
-  await actions.setPlace('work', createStopLocation(createStop()));
+  await actions.setPlace({
+    slot: 'work',
+    location: createStopLocation(createStop()),
+  });
   await actions.repairStopId(createStop(), 'new-id');
   expect(getState().places[0].location.stopId).toBe('new-id');
 });

@@ -1,15 +1,30 @@
+import {
+  MAX_ADDRESS_CORRECTION_COUNT,
+  MAX_OWN_PLACE_COUNT,
+} from '../../domain/limits';
+import { isOwnPlace } from '../../domain/places/ownPlaces';
 import type {
   Location,
-  PlaceSlot,
+  Place,
+  PlaceDraft,
   StreetMode,
   TravelOptions,
 } from '../../domain/types';
 import type { UpdateCollection, UpdateResult } from '../UserData';
 
 export interface PreferenceActions {
-  setPlace(slot: PlaceSlot, location: Location): Promise<UpdateResult>;
-  setPlaceStreetMode(slot: PlaceSlot, mode: StreetMode): Promise<UpdateResult>;
-  clearPlace(slot: PlaceSlot): Promise<UpdateResult>;
+  /** Adds or replaces the place in `draft.slot`. */
+  setPlace(draft: PlaceDraft): Promise<UpdateResult>;
+  setPlaceStreetMode(
+    slot: Place['slot'],
+    mode: StreetMode,
+  ): Promise<UpdateResult>;
+  clearPlace(slot: Place['slot']): Promise<UpdateResult>;
+  setAddressCorrection(
+    addressKey: string,
+    location: Location,
+  ): Promise<UpdateResult>;
+  removeAddressCorrections(addressKeys: string[]): Promise<UpdateResult>;
   setTravelOptions(options: TravelOptions): Promise<UpdateResult>;
 }
 
@@ -18,17 +33,19 @@ export function createPreferenceActions(
   getIsoTime: () => string,
 ): PreferenceActions {
   return {
-    setPlace: (slot, location) =>
-      updateCollection('places', places => [
-        ...places.filter(place => place.slot !== slot),
-        {
-          slot,
-          location,
-          streetMode:
-            places.find(place => place.slot === slot)?.streetMode ?? 'walk',
-          updatedAt: getIsoTime(),
-        },
-      ]),
+    setPlace: draft =>
+      updateCollection('places', places => {
+        const previousPlace = places.find(({ slot }) => slot === draft.slot);
+        const streetMode =
+          draft.streetMode ?? previousPlace?.streetMode ?? 'walk';
+        const nextPlaces = [
+          ...places.filter(place => place !== previousPlace),
+          { ...draft, streetMode, updatedAt: getIsoTime() },
+        ];
+        return nextPlaces.filter(isOwnPlace).length > MAX_OWN_PLACE_COUNT
+          ? 'limitReached'
+          : nextPlaces;
+      }),
 
     setPlaceStreetMode: (slot, streetMode) =>
       updateCollection('places', places =>
@@ -40,6 +57,21 @@ export function createPreferenceActions(
     clearPlace: slot =>
       updateCollection('places', places =>
         places.filter(place => place.slot !== slot),
+      ),
+
+    setAddressCorrection: (addressKey, location) =>
+      updateCollection('addressCorrections', corrections =>
+        [
+          { addressKey, location, usedAt: getIsoTime() },
+          ...corrections.filter(other => other.addressKey !== addressKey),
+        ].slice(0, MAX_ADDRESS_CORRECTION_COUNT),
+      ),
+
+    removeAddressCorrections: addressKeys =>
+      updateCollection('addressCorrections', corrections =>
+        corrections.filter(
+          ({ addressKey }) => !addressKeys.includes(addressKey),
+        ),
       ),
 
     setTravelOptions: options =>

@@ -1,7 +1,9 @@
 import type { z } from 'zod/v3';
-import type { JourneyEnd, StoredStop } from '../../domain/types';
+import { isOwnPlace } from '../../domain/places/ownPlaces';
+import type { JourneyEnd, Place, StoredStop } from '../../domain/types';
 import type { CollectionName, ItemByCollection } from '../UserData';
 import {
+  addressCorrectionSchema,
   favouriteSchema,
   placeSchema,
   recentLocationSchema,
@@ -26,6 +28,14 @@ function getJourneyEndKey(end: JourneyEnd): string {
   return end.type === 'currentLocation' ? end.type : `${end.lat},${end.lon}`;
 }
 
+/** Own places come last, so Thuis names a location that both have. */
+function comparePlaces(first: Place, second: Place): number {
+  return (
+    Number(isOwnPlace(first)) - Number(isOwnPlace(second)) ||
+    (first.slot < second.slot ? -1 : 1)
+  );
+}
+
 function compareRecency(
   first: { usedAt: string },
   second: { usedAt: string },
@@ -41,7 +51,16 @@ export const COLLECTIONS: {
     getItemKey: getStoredStopKey,
     compareItems: (first, second) => first.order - second.order,
   },
-  places: { schema: placeSchema, getItemKey: place => place.slot },
+  places: {
+    schema: placeSchema,
+    getItemKey: place => place.slot,
+    compareItems: comparePlaces,
+  },
+  addressCorrections: {
+    schema: addressCorrectionSchema,
+    getItemKey: correction => correction.addressKey,
+    compareItems: compareRecency,
+  },
   savedJourneys: {
     schema: journeySchema,
     getItemKey: journey => journey.id,

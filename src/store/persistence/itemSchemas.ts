@@ -1,5 +1,10 @@
 import { z } from 'zod/v3';
-import { PLACE_SLOTS, STREET_MODES, WALKING_SPEEDS } from '../../domain/types';
+import {
+  PLACE_SLOTS,
+  STREET_MODES,
+  WALKING_SPEEDS,
+  type OwnPlace,
+} from '../../domain/types';
 import {
   isoTimeSchema,
   locationSchema,
@@ -30,11 +35,24 @@ export const recentStopSchema = storedStopSchema.extend({
   usedAt: isoTimeSchema,
 });
 
-export const placeSchema = z.object({
-  slot: z.enum(PLACE_SLOTS),
+const placeFieldsSchema = z.object({
   location: locationSchema,
   streetMode: z.enum(STREET_MODES),
   updatedAt: isoTimeSchema,
+});
+
+export const placeSchema = z.union([
+  placeFieldsSchema.extend({ slot: z.enum(PLACE_SLOTS) }),
+  placeFieldsSchema.extend({
+    slot: z.custom<OwnPlace['slot']>(slot => /^own-\d+$/.test(slot)),
+    name: z.string(),
+  }),
+]);
+
+export const addressCorrectionSchema = z.object({
+  addressKey: z.string(),
+  location: locationSchema,
+  usedAt: isoTimeSchema,
 });
 
 export const recentLocationSchema = z.object({

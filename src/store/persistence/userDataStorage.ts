@@ -31,6 +31,7 @@ export async function loadUserData(
   return {
     favourites: decodeCollection('favourites', records),
     places: decodeCollection('places', records),
+    addressCorrections: decodeCollection('addressCorrections', records),
     savedJourneys: decodeCollection('savedJourneys', records),
     recentStops: decodeCollection('recentStops', records),
     recentLocations: decodeCollection('recentLocations', records),

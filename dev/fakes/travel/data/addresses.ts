@@ -39,7 +39,10 @@ export const ADDRESSES_BY_TOWN: Record<string, AddressRow[]> = {
   ],
   Haarlem: [['Grote Markt', '2', '2011RD', 52.3814, 4.6351]],
   Leiden: [['Rapenburg', '73', '2311GJ', 52.157, 4.4855]],
-  Delft: [['Markt', '87', '2611GS', 52.0116, 4.3586]],
+  Delft: [
+    ['Markt', '87', '2611GS', 52.0116, 4.3586],
+    ['Markt', '1', '2611GP', 52.0113, 4.358],
+  ],
   Gouda: [['Markt', '1', '2801JG', 52.0118, 4.7105]],
 };
 

@@ -1,5 +1,5 @@
 import { createLocation } from '../../../../dev/testing/factories';
-import { findAddressMatch } from '../addressMatching';
+import { resolveAddress } from '../addressMatching';
 import { parseAddress } from '../addressParsing';
 import type { SearchResult } from '../../types';
 
@@ -37,10 +37,11 @@ test.each([
     'Strandweg 1, 2586 JK Scheveningen',
     createResult('Strandweg', '1', 'Den Haag', '2586JK'),
   ],
+  ['Markt 1, Rijswijk (ZH)', createResult('Markt', '1', 'Rijswijk')],
   ['Oude Delft 95, Delft', createResult('Oude Delft', '95', '')],
   ['Kalverstraat, Amsterdam', createResult('Kalverstraat', null, 'Amsterdam')],
-])('findAddressMatch accepts the same building for "%s"', (text, result) => {
-  expect(findAddressMatch(parseAddress(text), [result])).toBe(result);
+])('resolveAddress accepts the same building for "%s"', (text, result) => {
+  expect(resolveAddress(parseAddress(text), [result]).match).toBe(result);
 });
 
 test.each([
@@ -63,8 +64,8 @@ test.each([
     'Neude 11, Utrecht',
     { ...neude, address: null },
   ],
-])('findAddressMatch rejects %s', (_, text, result) => {
-  expect(findAddressMatch(parseAddress(text), [result])).toBeNull();
+])('resolveAddress rejects %s', (_, text, result) => {
+  expect(resolveAddress(parseAddress(text), [result]).match).toBeNull();
 });
 
 test.each([
@@ -73,13 +74,13 @@ test.each([
   ['11', '11'],
   ['11-2', '11/2'],
 ])(
-  'findAddressMatch selects number %s for "%s"',
+  'resolveAddress selects number %s for "%s"',
   (expectedNumber, typedNumber) => {
     const results = ['11B', '11A', '11', '11-2'].map(houseNumber =>
       createResult('Neude', houseNumber, 'Utrecht'),
     );
 
-    const match = findAddressMatch(
+    const { match } = resolveAddress(
       parseAddress(`Neude ${typedNumber}, Utrecht`),
       results,
     );
@@ -87,3 +88,34 @@ test.each([
     expect(match?.address?.houseNumber).toBe(expectedNumber);
   },
 );
+
+const delft = createResult('Markt', '1', 'Delft', '2611GP');
+const gouda = createResult('Markt', '1', 'Gouda', '2801JG');
+
+test.each([[[delft]], [[gouda]], [[delft, gouda]]])(
+  'resolveAddress leaves the choice when town and postcode disagree (%#)',
+  results => {
+    expect(
+      resolveAddress(parseAddress('Markt 1, 2801 JG Delft'), results),
+    ).toEqual({ match: null, errorKind: 'conflict', candidates: results });
+  },
+);
+
+describe('one address in two towns named Rijswijk', () => {
+  const results = ['2282AA', '4023AA'].map((postcode, index) => ({
+    ...createResult('Kerkstraat', '5', 'Rijswijk', postcode),
+    location: createLocation({ lon: 4.3 + index }),
+  }));
+
+  test('is ambiguous without a postcode', () => {
+    expect(
+      resolveAddress(parseAddress('Kerkstraat 5, Rijswijk'), results),
+    ).toEqual({ match: null, errorKind: 'ambiguous', candidates: results });
+  });
+
+  test('is resolved by the postcode', () => {
+    const address = parseAddress('Kerkstraat 5, 4023 AA Rijswijk');
+
+    expect(resolveAddress(address, results).match).toBe(results[1]);
+  });
+});

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PLACE_ICONS } from '../../../components/transit';
+import { getPlaceIcon } from '../../../components/transit';
 import { Icon, Text } from '../../../components/ui';
 import type { Commute } from '../../../domain/journeys/commute';
+import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';
 
 /** "vanaf Thuis" or "vanaf hier" */
 export function formatCommuteOrigin({ origin }: Commute): string {
   return i18n.t('journeys.from', {
-    name: origin
-      ? i18n.t(`common.place.${origin.slot}`)
-      : i18n.t('journeys.commute.here'),
+    name: origin ? formatPlaceName(origin) : i18n.t('journeys.commute.here'),
   });
 }
 
@@ -29,7 +28,7 @@ export function CommuteHeading({
   const { slot } = commute.destination;
   return (
     <View style={styles.heading}>
-      <Icon icon={PLACE_ICONS[slot]} color="primaryText" />
+      <Icon icon={getPlaceIcon({ slot })} color="primaryText" />
       <Text weight="bold" color="primaryText">
         {t(`journeys.commute.title.${slot}`)}
       </Text>

@@ -53,3 +53,24 @@ test.each([
 
   expect(matches.map(entry => entry.name)).toEqual(expectedNames);
 });
+
+test('filterContactEntries finds Łukasz for "lukasz"', () => {
+  const entries = buildEntries(['Łukasz', 'Bakker']);
+
+  expect(filterContactEntries(entries, 'lukasz')).toMatchObject([
+    { name: 'Łukasz' },
+  ]);
+});
+
+test('buildContactEntries distinguishes one address in two towns of one name', () => {
+  const entries = buildContactEntries(
+    ['2282 AA', '4023 AA', ''].map(postcode =>
+      createContact('Bakker', `Kerkstraat 5, ${postcode} Rijswijk`),
+    ),
+  );
+
+  expect(entries.map(entry => entry.addressLabel)).toEqual([
+    'Kerkstraat 5, 2282AA Rijswijk',
+    'Kerkstraat 5, 4023AA Rijswijk',
+  ]);
+});

@@ -26,8 +26,8 @@ interface ContactListProps extends ContactEntries {
 
 export function ContactList({
   entries,
-  hasFailed,
-  reloadEntries,
+  hasError,
+  reloadContacts,
   text,
   loadingEntry,
   onSelect,
@@ -47,12 +47,12 @@ export function ContactList({
   }, [text]);
 
   if (entries === undefined) {
-    return hasFailed ? (
+    return hasError ? (
       <StateMessage
         icon={CircleAlert}
         title={t('contacts.readFailed.title')}
         text={t('contacts.readFailed.text')}
-        action={{ label: t('common.retry'), onPress: reloadEntries }}
+        action={{ label: t('common.retry'), onPress: reloadContacts }}
       />
     ) : (
       <Skeleton repeatCount={SKELETON_ROW_COUNT}>

@@ -11,17 +11,19 @@ import { spacing } from '../../../theme';
 import { SuggestionList } from '../../search';
 import type { UnresolvedAddress } from '../hooks/useAddressLookup';
 
-const MAX_CANDIDATE_COUNT = 3;
-
 interface UnresolvedAddressSheetProps extends UnresolvedAddress {
   onSearch: (text: string) => void;
   onSelect: (result: SearchResult) => void;
   onClose: () => void;
 }
 
+function addPostcodeQualifier(result: SearchResult): SearchResult {
+  return { qualifier: result.address?.postcode ?? undefined, ...result };
+}
+
 export function UnresolvedAddressSheet({
   entry,
-  candidates,
+  resolution,
   errorKind,
   isLoading,
   onSearch,
@@ -30,10 +32,13 @@ export function UnresolvedAddressSheet({
 }: UnresolvedAddressSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(entry.addressLabel);
-  const statusKey = isLoading ? 'contacts.resolving' : 'contacts.unresolved';
-  const messageKey = errorKind
-    ? (`states.error.${errorKind}` as const)
-    : statusKey;
+  const status = resolution?.errorKind ?? 'pending';
+  const isChoice = status === 'conflict' || status === 'ambiguous';
+  const candidates = resolution?.candidates.map(addPostcodeQualifier) ?? [];
+  const messageKey =
+    errorKind && !isLoading
+      ? (`states.error.${errorKind}` as const)
+      : (`contacts.lookup.${status}` as const);
 
   function submitText(): void {
     if (isSearchActive(text)) {
@@ -42,51 +47,52 @@ export function UnresolvedAddressSheet({
     }
   }
 
+  const candidateList = (
+    <View style={styles.candidates}>
+      <SuggestionList
+        suggestions={createSuggestions(candidates, 'provider')}
+        onSelect={onSelect}
+      />
+    </View>
+  );
+
   return (
     <DialogSheet title={t(`${messageKey}.title`)} onClose={onClose}>
-      <View style={styles.form}>
+      <View style={styles.content}>
         <Text color="secondaryText">
           {t(`${messageKey}.text`, { name: entry.name })}
         </Text>
+        {isChoice && candidateList}
         <TextField
           icon={Pencil}
           inputComponent={BottomSheetTextInput}
-          label={t('contacts.unresolved.fieldLabel')}
+          label={t('contacts.addressLabel')}
           value={text}
           onChangeText={setText}
           onSubmitEditing={submitText}
         />
         <Button
-          label={t(errorKind ? 'common.retry' : 'contacts.unresolved.search')}
+          variant={isChoice ? 'secondary' : 'primary'}
+          label={t(errorKind ? 'common.retry' : 'contacts.searchAddress')}
           isDisabled={!isSearchActive(text)}
           isLoading={isLoading}
           onPress={submitText}
         />
+        {!isChoice && candidates.length > 0 && (
+          <View style={styles.suggestions}>
+            <Text variant="rowTitle" accessibilityRole="header">
+              {t('contacts.candidates')}
+            </Text>
+            {candidateList}
+          </View>
+        )}
       </View>
-      {candidates.length > 0 && (
-        <View style={styles.candidates}>
-          <Text
-            variant="rowTitle"
-            accessibilityRole="header"
-            style={styles.heading}
-          >
-            {t('contacts.unresolved.candidates')}
-          </Text>
-          <SuggestionList
-            suggestions={createSuggestions(
-              candidates.slice(0, MAX_CANDIDATE_COUNT),
-              'provider',
-            )}
-            onSelect={onSelect}
-          />
-        </View>
-      )}
     </DialogSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md },
-  candidates: { marginHorizontal: -spacing.lg, paddingTop: spacing.md },
-  heading: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md },
+  candidates: { marginHorizontal: -spacing.lg },
+  suggestions: { paddingTop: spacing.sm },
 });

@@ -1,20 +1,24 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { retryLoad } from '../../../components/states';
+import type { LoadErrorKind } from '../../../data/hooks/useLoadState';
 import { useSearch } from '../../../data/hooks/useSearch';
-import { findAddressMatch } from '../../../domain/search/addressMatching';
+import {
+  resolveAddress,
+  type AddressResolution,
+} from '../../../domain/search/addressMatching';
 import {
   buildAddressQuery,
   parseAddress,
   type ParsedAddress,
 } from '../../../domain/search/addressParsing';
-import type { SearchResult } from '../../../domain/types';
-import type { LoadErrorKind } from '../../../data/hooks/useLoadState';
-import type { ContactEntry } from '../contactEntries';
+import type { Location, SearchResult } from '../../../domain/types';
+import { useUserData, useUserDataActions } from '../../../store';
+import { findCorrectedLocation, type ContactEntry } from '../contactEntries';
 
 export interface UnresolvedAddress {
   entry: ContactEntry;
-  /** Doubtful matches, which only the traveller can accept. */
-  candidates: SearchResult[];
+  /** Null while the lookup is pending or has failed. */
+  resolution: AddressResolution | null;
   errorKind: LoadErrorKind | null;
   isLoading: boolean;
 }
@@ -24,36 +28,72 @@ export interface AddressLookup {
   unresolvedAddress: UnresolvedAddress | null;
   lookUpEntry: (entry: ContactEntry) => void;
   lookUpEditedText: (text: string) => void;
+  selectCandidate: (result: SearchResult) => void;
   cancelLookup: () => void;
 }
 
-/** Geocodes a contact's address, and calls `onResolved` only for a certain match. */
+/** Calls `onResolved` for a certain match or the traveller's own choice, which it remembers. */
 export function useAddressLookup(
-  onResolved: (result: SearchResult) => void,
+  onResolved: (location: Location) => void,
 ): AddressLookup {
+  const { setAddressCorrection } = useUserDataActions();
   const [entry, setEntry] = useState<ContactEntry | null>(null);
   const [editedAddress, setEditedAddress] = useState<ParsedAddress | null>(
     null,
   );
-  const address = entry && (editedAddress ?? entry.address);
+  const correctedLocation = useUserData(
+    state => entry && findCorrectedLocation(entry, state.addressCorrections),
+  );
+  const address =
+    entry && !correctedLocation ? (editedAddress ?? entry.address) : null;
   const text = address ? buildAddressQuery(address) : '';
 
   const { results, loadState } = useSearch(
     { text, scope: 'addresses' },
     address !== null,
   );
-  const isLoading = loadState.status === 'loading' || loadState.isRefreshing;
+  // The postcode can belong to another town than the one in `text`.
+  const postcodeText =
+    address?.postcode && results && !resolveAddress(address, results).match
+      ? `${address.postcode} ${address.houseNumber}`
+      : '';
+  const postcodeSearch = useSearch(
+    { text: postcodeText, scope: 'addresses' },
+    postcodeText !== '',
+  );
+  const isLoading =
+    loadState.status === 'loading' ||
+    loadState.isRefreshing ||
+    (postcodeText !== '' && postcodeSearch.loadState.status === 'loading');
   const errorKind = results ? null : loadState.errorKind;
-  const match = address && findAddressMatch(address, results ?? []);
-  const needsCorrection =
-    match === null && Boolean(results || errorKind || editedAddress);
+  const resolution =
+    address && results && !isLoading
+      ? resolveAddress(address, [...(postcodeSearch.results ?? []), ...results])
+      : null;
+  const location = correctedLocation ?? resolution?.match?.location;
 
-  const handleMatch = useEffectEvent(onResolved);
-  useEffect(() => {
-    if (match) {
-      handleMatch(match);
+  function acceptLocation(
+    chosenLocation: Location,
+    isCorrection: boolean,
+  ): void {
+    onResolved(chosenLocation);
+    setEntry(null);
+    if (entry && isCorrection) {
+      void setAddressCorrection(entry.addressKey, chosenLocation);
     }
-  }, [match]);
+  }
+
+  const handleLocation = useEffectEvent((resolvedLocation: Location) =>
+    acceptLocation(
+      resolvedLocation,
+      editedAddress !== null && editedAddress !== entry?.address,
+    ),
+  );
+  useEffect(() => {
+    if (location) {
+      handleLocation(location);
+    }
+  }, [location]);
 
   const lookUpEntry = useCallback((nextEntry: ContactEntry) => {
     setEntry(nextEntry);
@@ -61,26 +101,26 @@ export function useAddressLookup(
   }, []);
 
   function lookUpEditedText(editedText: string): void {
-    const nextAddress = parseAddress(editedText);
+    // The unchanged text has no postcode, so a retry uses the contact's own address.
+    const isRetry = errorKind !== null && editedText === entry?.addressLabel;
+    const nextAddress = isRetry ? entry.address : parseAddress(editedText);
     setEditedAddress(nextAddress);
     if (buildAddressQuery(nextAddress) === text) {
-      retryLoad(loadState);
+      void retryLoad(loadState);
     }
   }
 
+  const needsCorrection =
+    !location && Boolean(resolution || errorKind || editedAddress);
   return {
     loadingEntry: isLoading ? entry : null,
     unresolvedAddress:
       entry && needsCorrection
-        ? {
-            entry,
-            candidates: results ?? [],
-            errorKind,
-            isLoading,
-          }
+        ? { entry, resolution, errorKind, isLoading }
         : null,
     lookUpEntry,
     lookUpEditedText,
+    selectCandidate: result => acceptLocation(result.location, true),
     cancelLookup: () => setEntry(null),
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import type { SearchResult } from '../../../domain/types';
+import type { Location } from '../../../domain/types';
 import { usePermission } from '../../../hooks/usePermission';
 import { isPermissionGranted } from '../../../services/isPermissionGranted';
 import { useServices } from '../../../services';
@@ -23,7 +23,7 @@ export function ContactsScreen({
     void requestPermission();
   }, [requestPermission]);
 
-  function fillField({ location }: SearchResult): void {
+  function fillField(location: Location): void {
     fillJourneyEnd(route.params.field, { ...location, type: 'contact' });
   }
 
@@ -34,7 +34,6 @@ export function ContactsScreen({
       lookup={lookup}
       text={text}
       onChangeText={setText}
-      onSelectResult={fillField}
       onRequestAccess={requestPermission}
       onOpenSettings={() => permissionService.openSettings()}
     />

@@ -8,14 +8,13 @@ import {
   Text,
   TextField,
 } from '../../../components/ui';
-import type { SearchResult } from '../../../domain/types';
 import type { PermissionStatus } from '../../../services';
+import { createStylesHook, radii, spacing } from '../../../theme';
 import { ContactAccessMessage } from '../components/ContactAccessMessage';
 import { ContactList } from '../components/ContactList';
 import { UnresolvedAddressSheet } from '../components/UnresolvedAddressSheet';
 import type { AddressLookup } from '../hooks/useAddressLookup';
 import type { ContactEntries } from '../hooks/useContactEntries';
-import { useStyles } from './ContactsScreen.styles';
 
 interface ContactsScreenViewProps {
   status: PermissionStatus | null;
@@ -23,7 +22,6 @@ interface ContactsScreenViewProps {
   lookup: AddressLookup;
   text: string;
   onChangeText: (text: string) => void;
-  onSelectResult: (result: SearchResult) => void;
   onRequestAccess: () => void;
   onOpenSettings: () => void;
 }
@@ -34,7 +32,6 @@ export function ContactsScreenView({
   lookup,
   text,
   onChangeText,
-  onSelectResult,
   onRequestAccess,
   onOpenSettings,
 }: ContactsScreenViewProps): ReactElement {
@@ -97,10 +94,30 @@ export function ContactsScreenView({
         <UnresolvedAddressSheet
           {...lookup.unresolvedAddress}
           onSearch={lookup.lookUpEditedText}
-          onSelect={onSelectResult}
+          onSelect={lookup.selectCandidate}
           onClose={lookup.cancelLookup}
         />
       )}
     </KeyboardAvoidingScreen>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  screen: { backgroundColor: colors.cardBackground, paddingTop: spacing.md },
+  field: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  limitedNotice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xs,
+    padding: spacing.xs,
+    paddingLeft: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.primaryBackground,
+  },
+  limitedText: { flex: 1 },
+  limitedButton: { maxWidth: '45%' },
+}));

@@ -15,7 +15,8 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatEndName } from '../../../i18n/formatJourney';
 import { useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
-import { LocationErrorSheet, useDeviceLocator } from '../../places';
+import { useDeviceLocator } from '../../../hooks/useDeviceLocator';
+import { LocationErrorSheet } from '../../places';
 import { useReplaceJourney } from '../hooks/useReplaceJourney';
 import { AlternativesScreenView } from './AlternativesScreen.view';
 

@@ -1,8 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  LOCATION_ERROR_BY_PERMISSION,
-  type LocationErrorKind,
-} from '../../../components/states';
 import { isWithinDistance } from '../../../domain/places/geometry';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { usePermission } from '../../../hooks/usePermission';
@@ -12,6 +8,10 @@ import {
   type DevicePosition,
   type LocationResult,
 } from '../../../services';
+import {
+  LOCATION_ERROR_BY_PERMISSION,
+  type LocationErrorKind,
+} from '../../../services/locationErrors';
 
 const MAX_RETURN_OFFSET_METERS = 100;
 /** The first fix after a return can be a cached one. A moving vehicle takes smaller steps. */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { LocationMessage } from '../../../components/states';
 import { DialogSheet } from '../../../components/ui';
+import type { DeviceLocator } from '../../../hooks/useDeviceLocator';
 import { useTheme } from '../../../theme';
-import type { DeviceLocator } from '../hooks/useDeviceLocator';
 
-/** Explains why `locator` has no position. Renders nothing without a problem. */
+/** Explains why `locator` has no position. Renders nothing without an error. */
 export function LocationErrorSheet({
   locator,
 }: {

@@ -2,9 +2,10 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PLACE_ICONS } from '../../../components/transit';
+import { getPlaceIcon } from '../../../components/transit';
 import { Card, IconButton, IconTile, ListRow } from '../../../components/ui';
 import type { Place, PlaceSlot } from '../../../domain/types';
+import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { spacing } from '../../../theme';
 
 interface PlaceCardProps extends PropsWithChildren {
@@ -25,7 +26,7 @@ export function PlaceCard({
   children,
 }: PlaceCardProps): ReactElement {
   const { t } = useTranslation();
-  const name = t(`common.place.${slot}`);
+  const name = formatPlaceName({ slot });
 
   return (
     <Card isHighlighted={isOpen}>
@@ -33,7 +34,7 @@ export function PlaceCard({
         <ListRow
           leading={
             <IconTile
-              icon={PLACE_ICONS[slot]}
+              icon={getPlaceIcon({ slot })}
               severity={place ? 'primary' : 'neutral'}
             />
           }

@@ -2,16 +2,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Callout, TextField } from '../../../components/ui';
+import { useCurrentAddress } from '../../../data/hooks/useAddresses';
 import { isSearchActive } from '../../../domain/search/searchText';
 import type { Location } from '../../../domain/types';
 import { spacing } from '../../../theme';
 import { SearchResults } from '../../search';
-import { useCurrentAddress } from '../hooks/useCurrentAddress';
 import { LocationErrorSheet } from './LocationErrorSheet';
 
 interface PlaceEditorProps {
+  hasInitialFocus?: boolean;
   text: string;
   onChangeText: (text: string) => void;
   onSelect: (location: Location) => void;
@@ -30,7 +31,10 @@ function CurrentAddressButton({
         icon={LocateFixed}
         label={t('places.useCurrentLocation')}
         isLoading={isLoading}
-        onPress={findAddress}
+        onPress={() => {
+          Keyboard.dismiss();
+          findAddress();
+        }}
       />
       {errorKind && (
         <Callout
@@ -45,6 +49,7 @@ function CurrentAddressButton({
 }
 
 export function PlaceEditor({
+  hasInitialFocus = true,
   text,
   onChangeText,
   onSelect,
@@ -57,7 +62,7 @@ export function PlaceEditor({
         style={[styles.controls, isSearching && styles.controlsAboveResults]}
       >
         <TextField
-          autoFocus
+          autoFocus={hasInitialFocus}
           label={t('search.fieldLabel.all')}
           value={text}
           onChangeText={onChangeText}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
-import type { Location, Place, PlaceSlot } from '../../../domain/types';
+import { MAX_OWN_PLACE_COUNT } from '../../../domain/limits';
+import type { Location, Place, PlaceDraft } from '../../../domain/types';
+import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import {
   usePlanForm,
   useUpdatePlanForm,
@@ -9,10 +11,10 @@ import {
 } from '../../../store';
 import { createPlaceEnd, isPlaceEnd } from '../placeEnds';
 
+/** Each resolves with true once storage has accepted the change. */
 interface PlaceActions {
-  /** Resolves with true once storage has accepted the place. */
-  storePlace: (slot: PlaceSlot, location: Location) => Promise<boolean>;
-  clearPlace: (place: Place) => Promise<void>;
+  storePlace: (draft: PlaceDraft) => Promise<boolean>;
+  clearPlace: (place: Place) => Promise<boolean>;
 }
 
 /** Changes places, and the plan form's fields that show one by name. */
@@ -30,29 +32,45 @@ export function usePlaceActions(): PlaceActions {
     });
   }
 
+  async function writePlace(draft: PlaceDraft): Promise<boolean> {
+    const result = await actions.setPlace(draft);
+    if (result === 'limitReached') {
+      showToast({
+        message: t('places.own.limitReached', { count: MAX_OWN_PLACE_COUNT }),
+        severity: 'warning',
+      });
+    }
+    return result === 'stored';
+  }
+
   return {
-    async storePlace(slot, location) {
-      const previousPlace = places.find(place => place.slot === slot);
-      const isStored = (await actions.setPlace(slot, location)) === 'stored';
-      if (isStored && previousPlace) {
-        replaceFormEnds(previousPlace, createPlaceEnd(slot, location));
+    async storePlace(draft) {
+      if (!(await writePlace(draft))) {
+        return false;
       }
-      return isStored;
+      const previousPlace = places.find(({ slot }) => slot === draft.slot);
+      if (previousPlace) {
+        replaceFormEnds(previousPlace, createPlaceEnd(draft));
+      }
+      showToast({
+        message: t('places.stored', {
+          name: formatPlaceName(draft),
+          address: draft.location.label,
+        }),
+      });
+      return true;
     },
 
     async clearPlace(place) {
-      const { slot, location } = place;
-      if ((await actions.clearPlace(slot)) !== 'stored') {
-        return;
+      if ((await actions.clearPlace(place.slot)) !== 'stored') {
+        return false;
       }
-      replaceFormEnds(place, location);
+      replaceFormEnds(place, place.location);
       showToast({
-        message: t('places.cleared', { name: t(`common.place.${slot}`) }),
-        action: {
-          label: t('common.undo'),
-          onPress: () => actions.setPlace(slot, location),
-        },
+        message: t('places.cleared', { name: formatPlaceName(place) }),
+        action: { label: t('common.undo'), onPress: () => writePlace(place) },
       });
+      return true;
     },
   };
 }

@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/ui';
 import type { Location, PlaceSlot } from '../../../domain/types';
 import { useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
@@ -13,7 +11,6 @@ export function PlacesScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Places'>): ReactElement {
-  const { t } = useTranslation();
   const places = useUserData(state => state.places);
   const fillJourneyEnd = useFillJourneyEnd();
   const { storePlace, clearPlace } = usePlaceActions();
@@ -29,21 +26,15 @@ export function PlacesScreen({
     slot: PlaceSlot,
     location: Location,
   ): Promise<void> {
-    const isStored = await storePlace(slot, location);
+    const isStored = await storePlace({ slot, location });
     if (!isStored || !navigation.isFocused()) {
       return;
     }
     if (params.field && slot === params.slot) {
-      fillJourneyEnd(params.field, createPlaceEnd(slot, location));
+      fillJourneyEnd(params.field, createPlaceEnd({ slot, location }));
     } else {
       changeOpenSlot(null);
     }
-    showToast({
-      message: t('places.stored', {
-        name: t(`common.place.${slot}`),
-        address: location.label,
-      }),
-    });
   }
 
   return (

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAvoidingScreen,
+  ListCard,
   ScreenHeader,
   ScreenScrollView,
   Text,
 } from '../../../components/ui';
+import { isOwnPlace } from '../../../domain/places/ownPlaces';
 import { isSearchActive } from '../../../domain/search/searchText';
 import {
   PLACE_SLOTS,
@@ -15,7 +18,7 @@ import {
 } from '../../../domain/types';
 import { PlaceCard } from '../components/PlaceCard';
 import { PlaceEditor } from '../components/PlaceEditor';
-import { styles } from './PlacesScreen.styles';
+import { AddPlaceRow, PlaceRow } from '../components/PlaceRow';
 
 interface PlacesScreenViewProps {
   places: Place[];
@@ -38,6 +41,7 @@ export function PlacesScreenView({
 }: PlacesScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const isSearching = isSearchActive(text);
+  const ownPlaces = places.filter(isOwnPlace);
   // During a search the other cards would push the results behind the keyboard.
   const visibleSlots = PLACE_SLOTS.filter(
     slot => !isSearching || slot === openSlot,
@@ -63,6 +67,14 @@ export function PlacesScreenView({
             />
           </PlaceCard>
         ))}
+        {!isSearching && (
+          <ListCard>
+            {ownPlaces.map(place => (
+              <PlaceRow key={place.slot} place={place} />
+            ))}
+            <AddPlaceRow ownPlaceCount={ownPlaces.length} />
+          </ListCard>
+        )}
         <Text variant="caption" color="captionText" style={styles.note}>
           {t('places.storageNote')}
         </Text>
@@ -70,3 +82,5 @@ export function PlacesScreenView({
     </KeyboardAvoidingScreen>
   );
 }
+
+const styles = StyleSheet.create({ note: { textAlign: 'center' } });

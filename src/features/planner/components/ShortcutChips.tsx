@@ -5,28 +5,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquareUser from 'lucide-react-native/icons/square-user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PLACE_ICONS } from '../../../components/transit';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, showToast } from '../../../components/ui';
-import {
-  PLACE_SLOTS,
-  type JourneyEnd,
-  type PlaceSlot,
-} from '../../../domain/types';
+import { MAX_OWN_PLACE_COUNT } from '../../../domain/limits';
+import { isOwnPlace } from '../../../domain/places/ownPlaces';
+import { PLACE_SLOTS, type Place, type PlaceSlot } from '../../../domain/types';
+import { useDeviceLocator } from '../../../hooks/useDeviceLocator';
+import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { usePlanForm, useUserData } from '../../../store';
 import { spacing } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
-import {
-  createPlaceEnd,
-  isPlaceEnd,
-  LocationErrorSheet,
-  useDeviceLocator,
-} from '../../places';
+import { LocationErrorSheet } from '../../places';
+import { PlaceChip, type ShortcutProps } from './PlaceChip';
 
-interface ShortcutProps {
-  field: JourneyEndField;
-  onFill: (field: JourneyEndField, end: JourneyEnd) => void;
-}
+/** The number of chips that fit on one row of a phone. */
+const ROW_CHIP_COUNT = 3;
 
 function CurrentLocationChip({ field, onFill }: ShortcutProps): ReactElement {
   const { t } = useTranslation();
@@ -55,70 +48,108 @@ function CurrentLocationChip({ field, onFill }: ShortcutProps): ReactElement {
   );
 }
 
-function PlaceChip({
-  slot,
-  field,
-  onFill,
-}: ShortcutProps & { slot: PlaceSlot }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const form = usePlanForm();
-  const place = useUserData(state =>
-    state.places.find(item => item.slot === slot),
-  );
-  const name = t(`common.place.${slot}`);
-
-  return place ? (
-    <Chip
-      icon={PLACE_ICONS[slot]}
-      label={name}
-      isSelected={isPlaceEnd(form[field], place)}
-      onPress={() => onFill(field, createPlaceEnd(slot, place.location))}
-    />
-  ) : (
-    <Chip
-      isEmpty
-      icon={Plus}
-      label={name}
-      accessibilityLabel={t('planner.shortcut.setPlace', { name })}
-      onPress={() => navigation.navigate('Places', { slot, field })}
-    />
+/** The first chips keep their positions, and the others alternate between the rows. */
+function ScrollingRows({ chips }: { chips: ReactElement[] }): ReactElement {
+  const getRowIndex = (index: number): number =>
+    index < 2 * ROW_CHIP_COUNT ? Math.floor(index / ROW_CHIP_COUNT) : index % 2;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={[styles.chips, styles.scrollView]}
+    >
+      <View style={styles.scrollContent}>
+        {[0, 1].map(rowIndex => (
+          <View key={rowIndex} style={styles.row}>
+            {chips.filter((_, index) => getRowIndex(index) === rowIndex)}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 interface ShortcutChipsProps extends ShortcutProps {
   /** The field that the current location fills, where it differs from `field`. */
   currentLocationField?: JourneyEndField;
+  /** Keeps own places from adding rows, and offers to add one only while there is none. */
+  isCompact?: boolean;
 }
 
 export function ShortcutChips({
   field,
   currentLocationField = field,
+  isCompact = false,
   onFill,
 }: ShortcutChipsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <View style={styles.chips}>
-      <CurrentLocationChip field={currentLocationField} onFill={onFill} />
-      {PLACE_SLOTS.map(slot => (
-        <PlaceChip key={slot} slot={slot} field={field} onFill={onFill} />
-      ))}
+  const places = useUserData(state => state.places);
+  const ownPlaces = places.filter(isOwnPlace);
+
+  function renderPlaceChip(place: Place): ReactElement {
+    return (
+      <PlaceChip key={place.slot} place={place} field={field} onFill={onFill} />
+    );
+  }
+
+  function renderSlotChip(slot: PlaceSlot): ReactElement {
+    const place = places.find(item => item.slot === slot);
+    const name = formatPlaceName({ slot });
+    return place ? (
+      renderPlaceChip(place)
+    ) : (
       <Chip
-        icon={SquareUser}
-        label={t('contacts.title')}
-        onPress={() => navigation.navigate('Contacts', { field })}
+        key={slot}
+        isEmpty
+        icon={Plus}
+        label={name}
+        accessibilityLabel={t('planner.shortcut.setPlace', { name })}
+        onPress={() => navigation.navigate('Places', { slot, field })}
       />
-    </View>
+    );
+  }
+
+  const chips = [
+    <CurrentLocationChip
+      key="currentLocation"
+      field={currentLocationField}
+      onFill={onFill}
+    />,
+    ...PLACE_SLOTS.map(renderSlotChip),
+    <Chip
+      key="contacts"
+      icon={SquareUser}
+      label={t('contacts.title')}
+      onPress={() => navigation.navigate('Contacts', { field })}
+    />,
+    ...ownPlaces.map(renderPlaceChip),
+  ];
+  if (ownPlaces.length < (isCompact ? 1 : MAX_OWN_PLACE_COUNT)) {
+    chips.push(
+      <Chip
+        key="addPlace"
+        isEmpty
+        icon={Plus}
+        label={t('places.own.addChip')}
+        accessibilityLabel={t('places.own.add')}
+        onPress={() => navigation.navigate('OwnPlace', { field })}
+      />,
+    );
+  }
+
+  return isCompact && chips.length > 2 * ROW_CHIP_COUNT ? (
+    <ScrollingRows chips={chips} />
+  ) : (
+    <View style={[styles.chips, styles.row, styles.wrapped]}>{chips}</View>
   );
 }
 
 const styles = StyleSheet.create({
   // The margin cancels the part of each touch target that lies outside its pill.
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
-  },
+  chips: { marginVertical: -spacing.xs },
+  row: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
+  scrollView: { marginHorizontal: -spacing.lg },
+  scrollContent: { paddingHorizontal: spacing.lg },
 });

@@ -10,6 +10,7 @@ import {
   type StreetMode,
 } from '../../../domain/types';
 import { formatShortEndLabel } from '../../../i18n/formatJourney';
+import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
@@ -44,7 +45,7 @@ export function StreetModeRow({
         <Text variant="caption" color="captionText">
           {place
             ? t('planner.streetMode.remembered', {
-                name: t(`common.place.${place.slot}`),
+                name: formatPlaceName(place),
               })
             : t('planner.streetMode.once')}
         </Text>

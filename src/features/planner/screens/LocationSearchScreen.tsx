@@ -21,11 +21,7 @@ export function LocationSearchScreen({
   const selectResult = useCallback<SelectResult>(
     (result, place) => {
       if (field !== 'via') {
-        const { location } = result;
-        fillJourneyEnd(
-          field,
-          place ? createPlaceEnd(place.slot, location) : location,
-        );
+        fillJourneyEnd(field, place ? createPlaceEnd(place) : result.location);
       } else if (navigation.isFocused()) {
         setDraftVia(result.stop);
         navigation.goBack();
@@ -46,6 +42,9 @@ export function LocationSearchScreen({
       onChangeText={setText}
       onSelect={selectResult}
       onFill={fillJourneyEnd}
+      onOpenMap={endField =>
+        navigation.navigate('MapPicker', { field: endField })
+      }
     />
   );
 }

@@ -1,8 +1,12 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useIsMapAvailable } from '../../../components/transit';
 import {
+  IconTile,
   KeyboardAvoidingScreen,
+  ListRow,
   ScreenHeader,
   ScreenScrollView,
   SectionTitle,
@@ -12,6 +16,7 @@ import {
 import type { SearchSuggestion } from '../../../domain/search/searchSuggestions';
 import { isSearchActive } from '../../../domain/search/searchText';
 import type { JourneyEnd } from '../../../domain/types';
+import { createStylesHook, spacing } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
 import {
   SearchResults,
@@ -20,7 +25,6 @@ import {
   type SelectResult,
 } from '../../search';
 import { ShortcutChips } from '../components/ShortcutChips';
-import { useStyles } from './LocationSearchScreen.styles';
 
 const SECTION_SOURCES = ['recent', 'favourite'] as const;
 
@@ -32,6 +36,7 @@ interface LocationSearchScreenViewProps {
   onChangeText: (text: string) => void;
   onSelect: SelectResult;
   onFill: (field: JourneyEndField, end: JourneyEnd) => void;
+  onOpenMap: (field: JourneyEndField) => void;
 }
 
 export function LocationSearchScreenView({
@@ -42,9 +47,11 @@ export function LocationSearchScreenView({
   onChangeText,
   onSelect,
   onFill,
+  onOpenMap,
 }: LocationSearchScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isMapAvailable = useIsMapAvailable();
   const sections = SECTION_SOURCES.map(source => ({
     source,
     suggestions: storedSuggestions.filter(
@@ -68,6 +75,18 @@ export function LocationSearchScreenView({
       ) : (
         <ScreenScrollView keyboardDismissMode="on-drag">
           {field !== 'via' && <ShortcutChips field={field} onFill={onFill} />}
+          {field !== 'via' && isMapAvailable && (
+            <ListRow
+              leading={<IconTile icon={MapIcon} severity="primary" />}
+              title={t('search.map.title')}
+              hasChevron
+              onPress={() => {
+                Keyboard.dismiss();
+                onOpenMap(field);
+              }}
+              style={[styles.rows, styles.mapRow]}
+            />
+          )}
           {sections.map(({ source, suggestions }) => (
             <View key={source}>
               <SectionTitle title={t(`search.section.${source}`)} />
@@ -86,3 +105,15 @@ export function LocationSearchScreenView({
     </KeyboardAvoidingScreen>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  screen: { backgroundColor: colors.cardBackground },
+  field: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  rows: { marginHorizontal: -spacing.lg },
+  mapRow: { marginBottom: -spacing.md },
+  hint: { padding: spacing.xl, textAlign: 'center' },
+}));

@@ -35,6 +35,7 @@ export function PlanScreenView({
       <CommuteCard />
       <PlanFormCard {...formProps} />
       <ShortcutChips
+        isCompact
         field="to"
         currentLocationField="from"
         onFill={(field, end) => formProps.onChange({ [field]: end })}

@@ -4,11 +4,7 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  LOCATION_ERROR_BY_PERMISSION,
-  LocationMessage,
-  ProviderContent,
-} from '../../../components/states';
+import { LocationMessage, ProviderContent } from '../../../components/states';
 import {
   Skeleton,
   StateMessage,
@@ -22,6 +18,7 @@ import type { PermissionStatus } from '../../../services';
 import type { JourneyEndField } from '../../../types/navigation';
 import { JourneyCardSkeleton } from '../../journeys';
 import { ResultList } from '../components/ResultList';
+import { LOCATION_ERROR_BY_PERMISSION } from '../../../services/locationErrors';
 
 interface ResultsScreenViewProps {
   search: JourneySearch;

@@ -4,7 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
-import { MODE_ICONS, PLACE_ICONS } from '../../../components/transit';
+import { getPlaceIcon, MODE_ICONS } from '../../../components/transit';
 import { Icon, IconTile, ListRow } from '../../../components/ui';
 import type { SearchSuggestion } from '../../../domain/search/searchSuggestions';
 import { getPrimaryMode } from '../../../domain/places/stop';
@@ -25,7 +25,7 @@ function getRowContent({ result, place }: SearchSuggestion): RowContent {
   const areaNames = [result.town, result.qualifier];
   if (place) {
     return {
-      icon: PLACE_ICONS[place.slot],
+      icon: getPlaceIcon(place),
       severity: 'primary',
       details: [result.location.label],
     };

@@ -1,16 +1,15 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import {
   listStoredSuggestions,
   type SearchSuggestion,
 } from '../../../domain/search/searchSuggestions';
+import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { useUserData } from '../../../store';
 
 export type SearchScope = 'all' | 'stops';
 
 export function useStoredSuggestions(scope: SearchScope): SearchSuggestion[] {
-  const { t } = useTranslation();
   const storedLocations = useUserData(
     useShallow(({ places, favourites, recentLocations, recentStops }) => ({
       places,
@@ -22,9 +21,9 @@ export function useStoredSuggestions(scope: SearchScope): SearchSuggestion[] {
 
   return useMemo(
     () =>
-      listStoredSuggestions(storedLocations, ({ slot }) =>
-        t(`common.place.${slot}`),
-      ).filter(({ result }) => scope === 'all' || result.stop !== null),
-    [scope, storedLocations, t],
+      listStoredSuggestions(storedLocations, formatPlaceName).filter(
+        ({ result }) => scope === 'all' || result.stop !== null,
+      ),
+    [scope, storedLocations],
   );
 }

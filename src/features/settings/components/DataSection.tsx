@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchX from 'lucide-react-native/icons/search-x';
+import SquareUser from 'lucide-react-native/icons/square-user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +13,8 @@ import {
 
 export interface DataSectionProps {
   hasRecentSearches: boolean;
+  correctionCount: number;
+  onClearCorrections: () => void;
   onClearRecentStops: () => void;
   onClearRecentSearches: () => void;
   onOpenAttribution: () => void;
@@ -19,6 +22,8 @@ export interface DataSectionProps {
 
 export function DataSection({
   hasRecentSearches,
+  correctionCount,
+  onClearCorrections,
   onClearRecentStops,
   onClearRecentSearches,
   onOpenAttribution,
@@ -42,6 +47,16 @@ export function DataSection({
           disabled={!hasRecentSearches}
           onPress={onClearRecentSearches}
         />
+        {correctionCount > 0 && (
+          <ListRow
+            leading={<IconTile icon={SquareUser} />}
+            title={t('settings.data.clearCorrections')}
+            subtitle={t('settings.data.correctionCount', {
+              count: correctionCount,
+            })}
+            onPress={onClearCorrections}
+          />
+        )}
         <ListRow
           leading={<IconTile icon={Info} />}
           title={t('settings.attribution.title')}

@@ -1,46 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLACE_ICONS } from '../../../components/transit';
-import {
-  IconTile,
-  ListCard,
-  ListRow,
-  SectionTitle,
-} from '../../../components/ui';
-import { PLACE_SLOTS, type Place, type PlaceSlot } from '../../../domain/types';
+import { ListCard, SectionTitle } from '../../../components/ui';
+import { isOwnPlace } from '../../../domain/places/ownPlaces';
+import { PLACE_SLOTS, type Place } from '../../../domain/types';
+import { AddPlaceRow, PlaceRow } from '../../places';
 
-interface PlacesSectionProps {
-  places: Place[];
-  onOpenPlace: (slot: PlaceSlot) => void;
-}
-
-export function PlacesSection({
-  places,
-  onOpenPlace,
-}: PlacesSectionProps): ReactElement {
+export function PlacesSection({ places }: { places: Place[] }): ReactElement {
   const { t } = useTranslation();
+  const standardPlaces = PLACE_SLOTS.map(
+    slot => places.find(place => place.slot === slot) ?? { slot },
+  );
+  const ownPlaces = places.filter(isOwnPlace);
   return (
     <>
-      <SectionTitle title={t('settings.places.title')} />
+      <SectionTitle title={t('places.title')} />
       <ListCard>
-        {PLACE_SLOTS.map(slot => {
-          const place = places.find(item => item.slot === slot);
-          return (
-            <ListRow
-              key={slot}
-              leading={
-                <IconTile
-                  icon={PLACE_ICONS[slot]}
-                  severity={place ? 'primary' : 'neutral'}
-                />
-              }
-              title={t(`common.place.${slot}`)}
-              subtitle={place?.location.label ?? t('settings.places.unset')}
-              hasChevron
-              onPress={() => onOpenPlace(slot)}
-            />
-          );
-        })}
+        {[...standardPlaces, ...ownPlaces].map(place => (
+          <PlaceRow key={place.slot} place={place} />
+        ))}
+        <AddPlaceRow ownPlaceCount={ownPlaces.length} />
       </ListCard>
     </>
   );

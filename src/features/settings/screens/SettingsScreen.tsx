@@ -13,10 +13,11 @@ export function SettingsScreen({
 }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { appInfo } = useServices();
-  const { clearRecentItems } = useUserDataActions();
+  const { clearRecentItems, removeAddressCorrections } = useUserDataActions();
   const clearStopHistory = useClearRecentStops();
   const widgetFavourites = useWidgetFavourites();
   const places = useUserData(state => state.places);
+  const corrections = useUserData(state => state.addressCorrections);
   const hasRecentSearches = useUserData(
     state => state.recentLocations.length > 0 || state.recentPlans.length > 0,
   );
@@ -37,6 +38,13 @@ export function SettingsScreen({
     }
   }
 
+  async function clearCorrections(): Promise<void> {
+    const addressKeys = corrections.map(({ addressKey }) => addressKey);
+    if ((await removeAddressCorrections(addressKeys)) === 'stored') {
+      showToast({ message: t('settings.data.correctionsCleared') });
+    }
+  }
+
   return (
     <>
       <ScreenHeader title={t('common.settings')} />
@@ -45,7 +53,8 @@ export function SettingsScreen({
         widgetFavourites={widgetFavourites}
         version={appInfo.version}
         hasRecentSearches={hasRecentSearches}
-        onOpenPlace={slot => navigation.navigate('Places', { slot })}
+        correctionCount={corrections.length}
+        onClearCorrections={clearCorrections}
         onClearRecentStops={clearRecentStops}
         onClearRecentSearches={clearRecentSearches}
         onOpenAttribution={() => navigation.navigate('Attribution')}

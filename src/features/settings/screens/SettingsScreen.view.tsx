@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { SectionTitle, Text } from '../../../components/ui';
@@ -11,7 +11,7 @@ import {
 } from '../../../domain/limits';
 import { restoreStop } from '../../../domain/places/stop';
 import { getStopKey } from '../../../domain/boards/stopBoard';
-import type { Place, PlaceSlot } from '../../../domain/types';
+import type { Place } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { sizes, spacing } from '../../../theme';
 import { NoFavouritesCard } from '../../departures';
@@ -19,7 +19,6 @@ import { DataSection, type DataSectionProps } from '../components/DataSection';
 import { PlacesSection } from '../components/PlacesSection';
 import { WidgetFavouriteRow } from '../components/WidgetFavouriteRow';
 import type { WidgetFavourites } from '../hooks/useWidgetFavourites';
-import { styles } from './SettingsScreen.styles';
 
 /** A pan gesture outside the column of drag handles would block the back swipe. */
 const DRAG_AREA = { left: -spacing.lg, width: sizes.touchTarget + spacing.xs };
@@ -28,14 +27,12 @@ interface SettingsScreenViewProps extends DataSectionProps {
   places: Place[];
   widgetFavourites: WidgetFavourites;
   version: string;
-  onOpenPlace: (slot: PlaceSlot) => void;
 }
 
 export function SettingsScreenView({
   places,
   widgetFavourites: { favourites, moveFavourite, setInWidget },
   version,
-  onOpenPlace,
   ...dataSectionProps
 }: SettingsScreenViewProps): ReactElement {
   const { t } = useTranslation();
@@ -66,7 +63,7 @@ export function SettingsScreenView({
       onReorder={({ from, to }) => moveFavourite(from, to)}
       ListHeaderComponent={
         <View style={styles.header}>
-          <PlacesSection places={places} onOpenPlace={onOpenPlace} />
+          <PlacesSection places={places} />
           <SectionTitle
             title={t('settings.widgets.title')}
             tag={{ label: countLabel, severity: 'primary' }}
@@ -103,3 +100,10 @@ export function SettingsScreenView({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  about: { textAlign: 'center' },
+});

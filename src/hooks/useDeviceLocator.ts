@@ -1,19 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import {
-  LOCATION_ERROR_BY_PERMISSION,
-  type LocationErrorKind,
-} from '../../../components/states';
-import type { Coordinates } from '../../../domain/types';
-import { usePermission } from '../../../hooks/usePermission';
-import { isApproximatePosition } from '../../../services/isApproximatePosition';
-import { isPermissionGranted } from '../../../services/isPermissionGranted';
+import type { Coordinates } from '../domain/types';
+import { usePermission } from './usePermission';
+import { isApproximatePosition } from '../services/isApproximatePosition';
+import { isPermissionGranted } from '../services/isPermissionGranted';
 import {
   useServices,
   type LocationService,
   type PermissionStatus,
-} from '../../../services';
+} from '../services';
+import {
+  LOCATION_ERROR_BY_PERMISSION,
+  type LocationErrorKind,
+} from '../services/locationErrors';
 
 export interface LocationFix extends Coordinates {
   isApproximate: boolean;
@@ -79,7 +79,7 @@ export function useDeviceLocator(
     }
   }
 
-  // The traveller may have solved the problem in the system settings.
+  // The traveller may have removed the cause in the system settings.
   const handleAppStateChange = useEffectEvent((isActive: boolean) => {
     if (isActive && errorKind !== null) {
       startAttempt({ canPrompt: false });

@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
-import type { Coordinates, Location } from '../../../domain/types';
-import { useServices } from '../../../services';
+import type { Coordinates, Location } from '../../domain/types';
 import {
   useDeviceLocator,
   type DeviceLocator,
   type LocationFix,
-} from './useDeviceLocator';
+} from '../../hooks/useDeviceLocator';
+import { fetchResponse } from '../providerQuery';
+import { createNearestAddressQuery } from '../search/searchQuery';
+import { useDataLayer } from './DataLayerContext';
+import { useProviderQueries } from './useProviderQuery';
 
 type AddressErrorKind = 'approximate' | 'noAddress' | 'lookupFailed';
 
@@ -18,15 +20,34 @@ interface CurrentAddress {
   locator: DeviceLocator;
 }
 
+interface NearestAddress {
+  /** Null without a response, and where there is no address. */
+  address: Location | null;
+  isLoading: boolean;
+}
+
+export function useNearestAddress(
+  position: Coordinates | null,
+): NearestAddress {
+  const dataLayer = useDataLayer();
+  const result = useProviderQueries(
+    position ? [createNearestAddressQuery(dataLayer, position)] : [],
+  ).at(0);
+  return {
+    address: result?.value ?? null,
+    isLoading: result?.dataState.status === 'loading',
+  };
+}
+
 /** Finds the device's position, labelled with the nearest street address. */
 export function useCurrentAddress(
   onFound: (location: Location) => void,
 ): CurrentAddress {
-  const { travelProvider } = useServices();
+  const dataLayer = useDataLayer();
   const [errorKind, setErrorKind] = useState<AddressErrorKind | null>(null);
   const lookup = useMutation({
     mutationFn: (position: Coordinates) =>
-      travelProvider.findNearestAddress(position),
+      fetchResponse(dataLayer, createNearestAddressQuery(dataLayer, position)),
   });
 
   function lookUpAddress({ isApproximate, ...position }: LocationFix): void {
@@ -35,7 +56,7 @@ export function useCurrentAddress(
       return;
     }
     lookup.mutate(position, {
-      onSuccess: address =>
+      onSuccess: ({ value: address }) =>
         address === null
           ? setErrorKind('noAddress')
           : onFound({ ...address, ...position, type: 'gps' }),
@@ -47,7 +68,6 @@ export function useCurrentAddress(
 
   return {
     findAddress() {
-      Keyboard.dismiss();
       setErrorKind(null);
       locator.locateDevice();
     },
