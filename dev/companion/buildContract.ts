@@ -57,7 +57,10 @@ export function buildContract(): object {
       initialUrlPropName: 'initialUrl',
       mapsKeyFileName: 'GoogleMapsApiKey.txt',
       widgetScriptFileName: 'widget-snapshot.js',
-      widgetScriptFunctionName: companion.WIDGET_SCRIPT_FUNCTION_NAME,
+      widgetScriptFunctionNames: [
+        companion.RESPONSE_FUNCTION_NAME,
+        companion.SNAPSHOT_FUNCTION_NAME,
+      ],
       fontNames: [
         fontFamilies.medium,
         fontFamilies.semiBold,

@@ -1,5 +1,6 @@
 import type { BoardRows } from '../../src/companion/snapshot/buildBoardSnapshot';
 import type { SourceResult } from '../../src/companion/snapshot/sourceResult';
+import { readWidgetResponse } from '../../src/companion/widgets/widgetScript';
 import {
   ProviderError,
   type ProviderErrorKind,
@@ -16,7 +17,8 @@ import {
 } from '../../src/companion/snapshot/buildWidgetSnapshot';
 import { convertToEpochSeconds } from '../../src/companion/snapshot/payloadTime';
 import type {
-  WidgetScriptInput,
+  ResponseScriptInput,
+  SnapshotScriptInput,
   WidgetSnapshot,
 } from '../../src/companion/types';
 import {
@@ -102,16 +104,26 @@ export function buildWidgetFixtures(): Record<string, unknown> {
     { favourites, savedJourneys: [] },
     FIXTURE_TIME,
   );
-  const scriptInput: WidgetScriptInput = {
+  const configurationJson = JSON.stringify(configuration);
+  const responseInput: ResponseScriptInput = {
     nowEpochSeconds: convertToEpochSeconds(FIXTURE_TIME),
-    configurationJson: JSON.stringify(configuration),
+    configurationJson,
+    key: DISRUPTIONS_REQUEST_KEY,
+    body: '[]',
+  };
+  const snapshotInput: SnapshotScriptInput = {
+    configurationJson,
     snapshotJson: null,
-    responseBodies: { [DISRUPTIONS_REQUEST_KEY]: '[]' },
+    partJsons: {},
   };
 
   return {
     configuration,
-    'script-input': scriptInput,
+    'script-response-input': responseInput,
+    'script-response-output': JSON.parse(
+      readWidgetResponse(JSON.stringify(responseInput)),
+    ),
+    'script-snapshot-input': snapshotInput,
     'snapshot-live': snapshot,
     'snapshot-no-favourites': buildFixtureSnapshot({ favourites: [] }),
     'snapshot-empty': buildFixtureSnapshot({

@@ -7,7 +7,8 @@ import {
 import { createDataLayer } from '../../src/data/createDataLayer';
 import {
   buildWidgetScript,
-  evaluateWidgetScript,
+  loadWidgetScript,
+  runExtensionRefresh,
 } from '../companion/widgetScript';
 import { createFakeServices } from '../fakes/createFakeServices';
 import '../testing/configureTimers';
@@ -76,15 +77,19 @@ test('the cancelled train to Venlo precedes its replacement', async () => {
 test("the extension's script builds the same snapshot as the app", async () => {
   const { configuration, snapshot } = await refreshSnapshot(BOARD_TIME);
   const [boardRequest, disruptionsRequest] = configuration.requests;
-  const { snapshotJson } = evaluateWidgetScript(buildWidgetScript(), {
-    nowEpochSeconds: BOARD_TIME / 1000,
-    configurationJson: JSON.stringify(configuration),
-    responseBodies: {
-      [boardRequest.key]: readRecording(BOARD_FILE).toString(),
-      [disruptionsRequest.key]: readRecording(DISRUPTIONS_FILE).toString(),
+  const source = buildWidgetScript();
+  const { widgetSnapshot } = runExtensionRefresh(
+    () => loadWidgetScript(source),
+    {
+      nowEpochSeconds: BOARD_TIME / 1000,
+      configurationJson: JSON.stringify(configuration),
+      responseBodies: {
+        [boardRequest.key]: readRecording(BOARD_FILE).toString(),
+        [disruptionsRequest.key]: readRecording(DISRUPTIONS_FILE).toString(),
+      },
     },
-  });
-  expect(JSON.parse(snapshotJson)).toEqual(snapshot);
+  );
+  expect(JSON.parse(widgetSnapshot)).toEqual(snapshot);
 });
 
 test("the watch's list starts with the counted disruption", async () => {

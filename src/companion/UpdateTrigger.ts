@@ -1,6 +1,8 @@
 export type UpdateTrigger =
-  /** The app starts, enters or leaves the foreground, or changes a favourite. */
+  /** The app starts, leaves the foreground or changes a favourite. */
   | 'app'
+  /** The app returns to the foreground, where it covers the widgets. */
+  | 'resume'
   /** The system grants background time. */
   | 'background'
   /** The watch requests the state. */

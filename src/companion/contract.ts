@@ -5,7 +5,8 @@ export const SNAPSHOT_KEY = 'widgetSnapshot';
 export const CONFIGURATION_KEY = 'widgetConfiguration';
 export const REFRESH_TIME_KEY = 'widgetRefreshEpochSeconds';
 
-export const WIDGET_SCRIPT_FUNCTION_NAME = 'buildWidgetSnapshot';
+export const RESPONSE_FUNCTION_NAME = 'readWidgetResponse';
+export const SNAPSHOT_FUNCTION_NAME = 'joinWidgetSnapshot';
 export const WATCH_MESSAGE_KEY = 'payload';
 
 /** The minimum time between two automatic refreshes. */

@@ -18,7 +18,9 @@ export function startCompanionSync(dataLayer: DataLayer): Unsubscribe {
         void updateWatch(dataLayer);
       }
     }),
-    services.appStateMonitor.addListener(startUpdate),
+    services.appStateMonitor.addListener(
+      isActive => void updateCompanions(dataLayer, isActive ? 'resume' : 'app'),
+    ),
   ];
   // A pending hydration starts the first update through the subscription.
   if (userDataStore.getState().hydrationStatus === 'hydrated') {

@@ -41,13 +41,15 @@ export async function updateCompanions(
     return;
   }
   const addedBoards = await storeSnapshot(dataLayer).catch(logError);
+  const isAppOpen = trigger === 'app' || trigger === 'resume';
   const [hasRefreshedJourney] = await Promise.all([
     // The open app refreshes the journeys that it shows.
-    trigger !== 'app' && refreshSavedJourneys(dataLayer),
+    !isAppOpen && refreshSavedJourneys(dataLayer),
     // A traveller who is waiting gets the stored data before any response.
-    (trigger === 'app' || trigger === 'watch') &&
+    (isAppOpen || trigger === 'watch') &&
       updateWatch(dataLayer, trigger === 'watch'),
-    addedBoards &&
+    trigger !== 'resume' &&
+      addedBoards &&
       refreshWidgets(dataLayer, trigger, addedBoards).catch(logError),
   ]);
   // The update time of a refreshed journey is news, even when nothing else is.

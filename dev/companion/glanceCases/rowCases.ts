@@ -86,6 +86,18 @@ export const ROW_CASES: GlanceCase[] = [
         ...BUS,
         headsign: 'MAASTRICHT Markt (NL) | -- Market',
       }),
+      createRow('10:07', { ...BUS, headsign: 'Tanthof | Abtswoude' }),
+      createRow('10:08', { ...LIVE, headsign: 'Rotterdam C' }),
+      createRow('10:09', { ...LIVE, headsign: 'Rotter' }),
+      createRow('10:10', {
+        ...LIVE,
+        tripTo: { ...SHORTENED.tripTo, arrivalTimestampReason: 'PREDICTED' },
+      }),
+      createRow('10:11', {
+        ...BUS,
+        ...LIVE,
+        tripTo: { ...SHORTENED.tripTo, pickupType: 'NORMAL' },
+      }),
     ],
   }),
   createCase('lines and their badges', {
@@ -99,8 +111,9 @@ export const ROW_CASES: GlanceCase[] = [
       { ...BUS, mode: 'TRAM', routeColor: 'invalid' },
       { ...BUS, mode: 'SUBWAY' },
       { ...BUS, mode: 'FERRY' },
+      { ...BUS, displayName: 'FlixBus 180' },
       { mode: 'AIRPLANE' },
-    ].map((fields, index) => createRow(`10:0${index}`, fields)),
+    ].map((fields, index) => createRow(`10:${10 + index}`, fields)),
   }),
   createCase('copies from other feeds and joined portions', {
     rows: [

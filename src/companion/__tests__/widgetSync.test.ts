@@ -128,6 +128,15 @@ describe('startCompanionSync after a change', () => {
     expect(phone.getSnapshot().boards[0].updatedAt.clockText).toBe('10:03');
   });
 
+  test('sends no request when the app returns to the foreground', async () => {
+    phone.services.appStateMonitor.setActive(false);
+    await flushPromises();
+    phone.services.clock.advanceTime(10 * MINUTE_MS);
+    phone.services.appStateMonitor.setActive(true);
+    await flushPromises();
+    expect(phone.getDepartures).not.toHaveBeenCalled();
+  });
+
   test('does not write an unchanged snapshot', async () => {
     const writeItem = jest.spyOn(phone.services.sharedStore, 'writeItem');
     phone.services.appStateMonitor.setActive(false);

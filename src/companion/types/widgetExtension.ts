@@ -14,20 +14,29 @@ export interface WidgetConfiguration {
   interests: TravellerInterests;
 }
 
-/** The argument of the script that the iOS widget extension runs. */
-export interface WidgetScriptInput {
+/** The argument of the script function that reads one response. Documents are unparsed. */
+export interface ResponseScriptInput {
   nowEpochSeconds: number;
-  /** The stored documents, unparsed. */
   configurationJson: string;
-  snapshotJson?: string | null;
-  /** Maps `WidgetRequest.key` to the body of each response with status 200. */
-  responseBodies: Record<string, string>;
+  /** `WidgetRequest.key` */
+  key: string;
+  body: string;
 }
 
-export interface WidgetScriptOutput {
-  snapshotJson: string;
-  /** Maps a key of the shared store to an ExtensionResponse. */
-  responseJsons: Record<string, string>;
+export interface ResponseScriptOutput {
+  /** A BoardSnapshot or DisruptionSummary. */
+  partJson: string;
+  /** The ExtensionResponse to store under `storeKey`. Null for a stop that is gone. */
+  responseJson: string | null;
+  storeKey: string;
+}
+
+/** The argument of the script function that joins the parts into a WidgetSnapshot. */
+export interface SnapshotScriptInput {
+  configurationJson: string;
+  snapshotJson?: string | null;
+  /** Maps `WidgetRequest.key` to its `partJson`. A failed request has none. */
+  partJsons: Record<string, string | undefined>;
 }
 
 /** A parsed download of the extension, which the app moves into its own cache. */

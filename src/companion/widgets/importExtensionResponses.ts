@@ -15,16 +15,14 @@ import { getResponseStoreKey, parseDocument } from './parseDocuments';
  */
 export async function importExtensionResponses(
   dataLayer: DataLayer,
-  { requests, favourites }: WidgetConfiguration,
+  configuration: WidgetConfiguration,
 ): Promise<void> {
   const { sharedStore } = dataLayer.services;
 
   async function takeResponse<Value>(
     key: string,
   ): Promise<Timestamped<Value> | null> {
-    const storeKey = getResponseStoreKey(
-      requests.findIndex(request => request.key === key),
-    );
+    const storeKey = getResponseStoreKey(configuration, key);
     const response = parseDocument<ExtensionResponse<Value>>(
       await sharedStore.readItem(storeKey),
     );
@@ -35,7 +33,7 @@ export async function importExtensionResponses(
     return { value: response.value, receivedAt: response.receivedAt };
   }
 
-  for (const query of favourites.map(createFavouriteQuery)) {
+  for (const query of configuration.favourites.map(createFavouriteQuery)) {
     const board = await takeResponse<Board>(getBoardKey(query));
     if (board) {
       const startTime = truncateToMinute(board.receivedAt);

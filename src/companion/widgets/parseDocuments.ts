@@ -22,7 +22,10 @@ export function parseDocument<Document>(json?: string | null): Document | null {
 export const parseSnapshot = parseDocument<WidgetSnapshot>;
 export const parseConfiguration = parseDocument<WidgetConfiguration>;
 
-/** The shared-store key of the ExtensionResponse for the request at `requestIndex`. */
-export function getResponseStoreKey(requestIndex: number): string {
-  return `widgetResponse${requestIndex}`;
+/** The shared-store key of an ExtensionResponse. An index keeps the number of keys fixed. */
+export function getResponseStoreKey(
+  { requests }: WidgetConfiguration,
+  requestKey: string,
+): string {
+  return `widgetResponse${requests.findIndex(({ key }) => key === requestKey)}`;
 }

@@ -1,5 +1,8 @@
 // The entry point of the script that scripts/build-widget-bundle.mjs writes.
-import { WIDGET_SCRIPT_FUNCTION_NAME } from '../contract';
-import { runWidgetScript } from './runWidgetScript';
+import { RESPONSE_FUNCTION_NAME, SNAPSHOT_FUNCTION_NAME } from '../contract';
+import { joinWidgetSnapshot, readWidgetResponse } from './widgetScript';
 
-Object.assign(globalThis, { [WIDGET_SCRIPT_FUNCTION_NAME]: runWidgetScript });
+Object.assign(globalThis, {
+  [RESPONSE_FUNCTION_NAME]: readWidgetResponse,
+  [SNAPSHOT_FUNCTION_NAME]: joinWidgetSnapshot,
+});

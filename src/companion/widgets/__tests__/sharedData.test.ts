@@ -1,5 +1,6 @@
 // Screens and widgets are equal callers of one data layer.
 import { act, screen } from '@testing-library/react-native';
+import { runExtensionRefresh } from '../../../../dev/companion/widgetScript';
 import { createWireEntry } from '../../../../dev/testing/disruptionFactories';
 import {
   createFavourite,
@@ -15,7 +16,7 @@ import { createStopLink, createTabLink } from '../../../domain/links';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { serveBusyBoards } from '../../__tests__/startPhone';
 import { buildWidgetConfiguration } from '../buildWidgetConfiguration';
-import { runWidgetScript } from '../runWidgetScript';
+import * as widgetScript from '../widgetScript';
 
 const stop = createStop();
 const userData = { favourites: [createFavourite()], savedJourneys: [] };
@@ -53,13 +54,9 @@ function runExtension({ sharedStore }) {
       ]),
     },
   };
-  const { snapshotJson, responseJsons } = JSON.parse(
-    runWidgetScript(JSON.stringify(input)),
-  );
   const items = {
     widgetConfiguration: configurationJson,
-    widgetSnapshot: snapshotJson,
-    ...responseJsons,
+    ...runExtensionRefresh(() => widgetScript, input),
   };
   Object.entries(items).forEach(([key, json]) =>
     sharedStore.writeItem(key, json),

@@ -1,6 +1,7 @@
 import {
   buildWidgetScript,
-  evaluateWidgetScript,
+  loadWidgetScript,
+  runExtensionRefresh,
 } from '../../../../dev/companion/widgetScript';
 import {
   createFavourite,
@@ -8,7 +9,7 @@ import {
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { buildWidgetConfiguration } from '../buildWidgetConfiguration';
-import { runWidgetScript } from '../runWidgetScript';
+import * as widgetScript from '../widgetScript';
 
 const MAX_SCRIPT_BYTES = 400_000;
 
@@ -62,7 +63,10 @@ describe('the widget script in an empty JavaScript context', () => {
   let source;
 
   function buildSnapshot(scriptInput) {
-    return JSON.parse(evaluateWidgetScript(source, scriptInput).snapshotJson);
+    return JSON.parse(
+      runExtensionRefresh(() => loadWidgetScript(source), scriptInput)
+        .widgetSnapshot,
+    );
   }
 
   beforeAll(() => {
@@ -95,8 +99,8 @@ describe('the widget script in an empty JavaScript context', () => {
   });
 
   test('returns the same snapshot as the unbundled code', () => {
-    expect(evaluateWidgetScript(source, input)).toEqual(
-      JSON.parse(runWidgetScript(JSON.stringify(input))),
+    expect(runExtensionRefresh(() => loadWidgetScript(source), input)).toEqual(
+      runExtensionRefresh(() => widgetScript, input),
     );
   });
 
@@ -124,6 +128,21 @@ describe('the widget script in an empty JavaScript context', () => {
     },
   );
 
+  test('says that a stop is gone when the server knows neither its id nor its position', () => {
+    const body = JSON.stringify({
+      place: { ...place, stopId: undefined },
+      stopTimes: [],
+    });
+    const { boards } = buildSnapshot({
+      ...input,
+      snapshotJson: JSON.stringify(buildSnapshot(input)),
+      responseBodies: { [boardKey]: body },
+    });
+    expect(boards).toMatchObject([
+      { rows: [], emptyText: 'Halte niet gevonden' },
+    ]);
+  });
+
   test('reports a source without a request as not configured', () => {
     const configurationJson = JSON.stringify(
       buildWidgetConfiguration(
@@ -135,6 +154,7 @@ describe('the widget script in an empty JavaScript context', () => {
     const { disruptions } = buildSnapshot({
       ...input,
       configurationJson,
+      responseBodies: {},
     });
     expect(disruptions).toMatchObject({
       count: null,
