@@ -61,18 +61,21 @@ export function buildWatchStep(
         .filter(({ severity }) => (severity === 'danger') === isDanger)
         .map(({ label }) => label),
     ) || null;
+  const { timeText, delayText } = formatStepTime(step);
+  const isCancelled = isStepCancelled(step);
   const alertTime = getAlightingAlertTime(journey, step);
   return {
     startEpochSeconds: convertToEpochSeconds(step.startTime),
     endEpochSeconds: convertToEpochSeconds(step.endTime),
-    countdownEpochSeconds: isStepCancelled(step)
+    countdownEpochSeconds: isCancelled
       ? null
       : convertToEpochSeconds(truncateToMinute(step.time)),
     alertEpochSeconds:
       alertTime === null ? null : convertToEpochSeconds(alertTime),
     badge: kind === 'board' || kind === 'staySeated' ? buildBadge(leg) : null,
     streetMode: isStreetLeg(leg) ? leg.mode : null,
-    ...formatStepTime(step),
+    timeText,
+    delayText: isCancelled ? null : delayText,
     platform: platform && buildPlatform(platform),
     text,
     caption,

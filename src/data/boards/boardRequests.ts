@@ -56,13 +56,14 @@ function selectRecentResponses(
   );
 }
 
-/** Asks for all of `selection.periodMs` once in MAX_COVERAGE_AGE_MS, and otherwise for one page. */
+/** Asks for all of `selection.periodMs` once in `maxAgeMs`, and otherwise for one page. */
 export function createFirstPageRequest(
   responses: BoardResponse[],
   selection: BoardSelection,
   now: number,
 ): BoardRequest {
   const { stop, direction, mode = null, periodMs = 0 } = selection;
+  const { maxAgeMs = MAX_COVERAGE_AGE_MS } = selection;
   const startTime = getSelectionStartTime(selection, now);
   const isPeriodCovered =
     getCoverageEndTime(
@@ -82,7 +83,7 @@ export function createFirstPageRequest(
         : PAGE_ROW_COUNT,
     periodMs: isPeriodCovered
       ? 0
-      : Math.min(MAX_PAGE_PERIOD_MS, periodMs + MAX_COVERAGE_AGE_MS),
+      : Math.min(MAX_PAGE_PERIOD_MS, periodMs + maxAgeMs),
   };
 }
 

@@ -136,15 +136,17 @@ describe('buildWatchJourney', () => {
     );
   });
 
-  test('has no countdown and no alert for a cancelled leg', () => {
+  test('has no delay, countdown or alert for a cancelled leg', () => {
+    const { steps } = buildFromLegs({
+      cancelled: true,
+      depExpected: createIsoTime('10:04'),
+    });
     const expectedStep = {
+      delayText: null,
       countdownEpochSeconds: null,
       alertEpochSeconds: null,
     };
-    expect(buildFromLegs({ cancelled: true }).steps).toMatchObject([
-      expectedStep,
-      expectedStep,
-    ]);
+    expect(steps).toMatchObject([expectedStep, expectedStep]);
   });
 
   test('names a boarding condition', () => {
