@@ -88,6 +88,8 @@ test.each(Object.entries(TAB_SCREENS))(
   async (_, setup) => {
     const app = await openScreen(setup);
     await app.runSteps([{ press: 'Plannen' }, { press: 'Instellingen' }]);
+    // The fallback request that Plannen has started for the saved journey completes.
+    await app.advanceClock(5000);
     expect(await recordPolledMethods(app)).toEqual([]);
   },
 );

@@ -58,6 +58,8 @@ export const NEARBY = {
   expectedText: '1 halte',
 };
 
+export const NEARBY_DEPARTURES = { ...NEARBY, endpoint: 'stopTimes' };
+
 export const RESULTS = {
   endpoint: 'plan',
   options: {

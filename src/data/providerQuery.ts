@@ -1,4 +1,8 @@
-import type { Query, UseQueryOptions } from '@tanstack/react-query';
+import {
+  QueryObserver,
+  type Query,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import { DAY_MS, isRecent, SECOND_MS } from '../domain/time/time';
 import type { DataLayer } from './DataLayer';
 import { getErrorKind } from './dataState';
@@ -24,7 +28,7 @@ export interface ProviderQuery<Value> {
   refreshIntervalMs: number;
   /** True repeats the request at that interval while a screen shows it. */
   isPolled?: boolean;
-  /** True aborts the request when no screen shows it any more. */
+  /** True aborts the request once no screen or other caller waits for it. */
   isAbortable?: boolean;
   /** Keeps the response across restarts. */
   cachePolicy?: CachePolicy<Value>;
@@ -91,7 +95,13 @@ export async function fetchResponse<Value>(
   query: ProviderQuery<Value>,
 ): Promise<Timestamped<Value>> {
   await dataLayer.hydration;
-  return dataLayer.queryClient.query(createQueryOptions(dataLayer, query));
+  const { queryClient } = dataLayer;
+  const options = createQueryOptions(dataLayer, query);
+  // With this observer, a screen that closes does not abort the shared request.
+  const unsubscribe = new QueryObserver(queryClient, options).subscribe(
+    () => {},
+  );
+  return queryClient.query(options).finally(unsubscribe);
 }
 
 /** Adds a response that another process received, so only its time gives its order. */

@@ -43,6 +43,7 @@ async function requestRows(
   { services: { travelProvider, clock }, boardStore, stopIdRepair }: DataLayer,
   selection: BoardSelection,
   createRequest: BoardRequestFactory,
+  signal?: AbortSignal,
 ): Promise<boolean> {
   const now = clock.getCurrentTime();
   const responses = boardStore.getResponses(selection);
@@ -55,7 +56,10 @@ async function requestRows(
     ...stopIdRepair.applyCurrentId(selection.stop),
   };
   const addResponse = boardStore.startRequest(selection);
-  const board = await travelProvider.getDepartures({ ...request, stop });
+  const board = await travelProvider.getDepartures(
+    { ...request, stop },
+    signal,
+  );
   stopIdRepair.recordCurrentId(selection.stop, board.stop.id);
   addResponse({
     ...board,
@@ -78,7 +82,7 @@ export function createFirstPageQuery(
 ): BoardQuery {
   return {
     key: getQueryKey('firstPage', selection),
-    async loadValue() {
+    async loadValue({ signal }) {
       const { stop, direction, mode, startTime } = selection;
       const { favourites } = dataLayer.userDataStore.getState();
       const isFavouriteBoard =
@@ -94,11 +98,13 @@ export function createFirstPageQuery(
         dataLayer,
         { ...selection, periodMs },
         createFirstPageRequest,
+        signal,
       );
       return null;
     },
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPolled: true,
+    isAbortable: true,
   };
 }
 

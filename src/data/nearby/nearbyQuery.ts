@@ -62,11 +62,12 @@ async function requestAreaRows(
   dataLayer: DataLayer,
   request: AreaRequest,
   position: Coordinates,
+  signal: AbortSignal | undefined,
 ): Promise<AreaDepartures> {
   const stopsQuery = createNearbyStopsQuery(dataLayer, position);
   const addResponses = dataLayer.boardStore.startAreaRequest();
   const [area, { value: stops }] = await Promise.all([
-    dataLayer.services.travelProvider.getAreaDepartures(request),
+    dataLayer.services.travelProvider.getAreaDepartures(request, signal),
     getCachedResponse(dataLayer, stopsQuery) ??
       fetchResponse(dataLayer, stopsQuery),
   ]);
@@ -91,13 +92,14 @@ export function createNearbyDeparturesQuery(
   const { clock } = dataLayer.services;
   return {
     key: [DEPARTURES_GROUP, roundPosition(position)],
-    async loadValue({ previousValue }) {
+    async loadValue({ previousValue, signal }) {
       const summaries = { ...previousValue };
       async function requestPage(name: PageName): Promise<void> {
         const area = await requestAreaRows(
           dataLayer,
           createAreaRequest(name, summaries, position, clock.getCurrentTime()),
           position,
+          signal,
         );
         summaries[name] = summarizePage(area, clock.getCurrentTime());
       }
@@ -115,5 +117,6 @@ export function createNearbyDeparturesQuery(
     },
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPolled: true,
+    isAbortable: true,
   };
 }

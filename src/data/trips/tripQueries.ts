@@ -39,9 +39,10 @@ export function createTripQuery(
 ): ProviderQuery<Trip> {
   return {
     key: ['trip', tripId],
-    loadValue: () => services.travelProvider.getTrip(tripId),
+    loadValue: ({ signal }) => services.travelProvider.getTrip(tripId, signal),
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPolled: true,
+    isAbortable: true,
     cachePolicy: { schema: tripSchema, maxCount: 10 },
   };
 }

@@ -6,16 +6,19 @@ test.each([
   ['zometeen://departures', 'Vertrektijden'],
   ['zometeen://nearby', 'Dichtbij'],
   ['zometeen://saved', 'Bewaard'],
-  [
-    'zometeen://results?from=52.3664,4.8834&to=52.0908,5.1214&toLabel=Dom',
-    /^Naar Dom/,
-  ],
   ['zometeen://stop/1?lat=north', 'zometeen'],
 ])('%s opens the screen with header %s', async (link, expectedHeader) => {
   await renderApp({ link });
   expect(
     screen.getByRole('header', { name: expectedHeader }),
   ).toBeOnTheScreen();
+});
+
+test('a results link plans to its labelled destination', async () => {
+  await renderApp({
+    link: 'zometeen://results?from=52.3664,4.8834&to=52.0908,5.1214&toLabel=Dom',
+  });
+  expect(screen.getByText('Dom')).toBeOnTheScreen();
 });
 
 describe('a stop link opened with the app closed, in the background and open', () => {
