@@ -84,6 +84,7 @@ test('a collapsed sheet shows its instruction above the Offline banner', async (
   await openPreview(page, { scenario: 'journeyConditions' });
   const instruction = page.getByLabel(/^Instappen over/);
   const banner = page.getByLabel('Opnieuw proberen').last();
+  await expect.poll(() => getTop(instruction)).toBeCloseTo(376, -1);
 
   await dragElement(instruction, { x: 0, y: 330 });
 

@@ -19,6 +19,7 @@ import { sizes, spacing } from '../../../theme';
 
 const HANDLE_HEIGHT = 22;
 const ESTIMATED_HEADER_HEIGHT = 62;
+const MAX_COLLAPSED_FRACTION = 0.55;
 const BUTTON_AREA_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface JourneyMapLayoutProps extends PropsWithChildren {
@@ -26,7 +27,7 @@ interface JourneyMapLayoutProps extends PropsWithChildren {
   /** Stays visible when the sheet is collapsed, above `bottomBanner`. */
   header: ReactNode;
   bottomBanner: ReactNode;
-  /** The part of the screen that the sheet covers at first. */
+  /** The part of the screen that the sheet covers at first; more than MAX_COLLAPSED_FRACTION. */
   sheetFraction: number;
   onBack: () => void;
   onShare: () => void;
@@ -50,17 +51,8 @@ export function JourneyMapLayout({
   const [bannerHeight, setBannerHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const bottomInset = Math.max(insets.bottom, bannerHeight);
-  const topInset = insets.top + BUTTON_AREA_HEIGHT;
-  // The snap points must ascend, also when the header is taller than the screen allows.
-  const maxInitialHeight = height - topInset - 1;
-  const collapsedHeight = Math.min(
-    Math.round(HANDLE_HEIGHT + headerHeight + bottomInset),
-    maxInitialHeight - 1,
-  );
-  const initialHeight = Math.max(
-    Math.round(height * sheetFraction),
-    collapsedHeight + 1,
-  );
+  const collapsedHeight = Math.round(Math.min(HANDLE_HEIGHT + headerHeight + bottomInset, height * MAX_COLLAPSED_FRACTION));
+  const initialHeight = Math.round(height * sheetFraction);
   const measuredHeader = (
     <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
       {header}
@@ -88,7 +80,7 @@ export function JourneyMapLayout({
       {height > 0 && (
         <MapSheet
           snapPoints={[collapsedHeight, initialHeight, '100%']}
-          topInset={topInset}
+          topInset={insets.top + BUTTON_AREA_HEIGHT}
           onChange={snapIndex => setIsCollapsed(snapIndex === 0)}
         >
           {/* With large text, a fixed header would fill most of the sheet. */}
