@@ -40,7 +40,7 @@ export function findPreviousVehicleIndex(
 }
 
 /** Returns the street legs that lead to `legs[legIndex]`. */
-export function getApproachLegs(legs: Leg[], legIndex: number): StreetLeg[] {
+function getApproachLegs(legs: Leg[], legIndex: number): StreetLeg[] {
   return legs
     .slice(findPreviousVehicleIndex(legs, legIndex) + 1, legIndex)
     .filter(isStreetLeg);

@@ -51,7 +51,12 @@ export function JourneyMapLayout({
   const [bannerHeight, setBannerHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const bottomInset = Math.max(insets.bottom, bannerHeight);
-  const collapsedHeight = Math.round(Math.min(HANDLE_HEIGHT + headerHeight + bottomInset, height * MAX_COLLAPSED_FRACTION));
+  const collapsedHeight = Math.round(
+    Math.min(
+      HANDLE_HEIGHT + headerHeight + bottomInset,
+      height * MAX_COLLAPSED_FRACTION,
+    ),
+  );
   const initialHeight = Math.round(height * sheetFraction);
   const measuredHeader = (
     <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
