@@ -111,8 +111,8 @@ describe.each([
     await screen.findByText(flow.expectedText);
     setHandler(flow.endpoint, resetConnection);
     await app.runSteps([
-      // A response from a later clock time is stale, and its rows have not departed.
-      { run: ({ clock }) => clock.advanceTime(-MINUTE_MS) },
+      // Every refresh is then due, and the 10:00 departure is still listed.
+      { run: ({ clock }) => clock.advanceTime(2.25 * MINUTE_MS) },
       ...RESUME_STEPS,
       { waitFor: OFFLINE_BANNER },
     ]);
