@@ -185,7 +185,13 @@ describe('a saved journey', () => {
       depPlanned: '2026-12-20T14:00:00Z',
       arrPlanned: '2026-12-20T14:02:00Z',
     });
-    const journey = createTestJourney([...matchedLegs, unmatchedLeg]);
+    const journey = createTestJourney([
+      ...matchedLegs.map(leg => ({
+        ...leg,
+        itineraryId: unmatchedLeg.itineraryId,
+      })),
+      unmatchedLeg,
+    ]);
     server.serveRecording(PROVIDER_PATHS.refreshItinerary, file);
 
     const { services } = await renderRecordedApp(server, {
