@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { codegenConfig } from '../../../package.json';
 import {
   ANDROID_DIRECTORY,
   APPLICATION_MODULES,
@@ -95,6 +96,28 @@ describe.each(APPLICATION_MODULES)('module %s', moduleName => {
   });
 });
 
+// Without the SDK, no compiler checks a TurboModule against its generated class.
+describe.each(['SharedStore', 'WearChannel'])('%sModule', name => {
+  const source = readText(
+    `android/app/src/main/java/nl/zometeen/app/bridge/${name}Module.kt`,
+  );
+
+  test('imports its spec from the codegen package', () => {
+    expect(findCaptures(source, /^import (.+)/gm)).toContain(
+      `${codegenConfig.android.javaPackageName}.Native${name}Spec`,
+    );
+  });
+
+  test('overrides each method of its spec', () => {
+    const spec = readText(`${codegenConfig.jsSrcsDir}/Native${name}.ts`);
+
+    expectAllDeclared(
+      findCaptures(spec, /^ {2}(\w+)\(/gm),
+      findCaptures(source, /override fun (\w+)/g),
+    );
+  });
+});
+
 test('the phone requests only the permissions that it uses', () => {
   expect(listPermissions('app')).toEqual([
     'ACCESS_COARSE_LOCATION',
@@ -103,6 +126,7 @@ test('the phone requests only the permissions that it uses', () => {
     'INTERNET',
     'READ_CONTACTS',
     'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
     'WAKE_LOCK',
   ]);
 });
@@ -135,10 +159,12 @@ test('the phone requests or removes each permission of an npm dependency', () =>
 
 test('the watch requests only the permissions that it uses', () => {
   expect(listPermissions('wear')).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
     'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
     'WAKE_LOCK',
   ]);
 });

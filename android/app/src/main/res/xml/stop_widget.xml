@@ -3,6 +3,7 @@
     android:initialLayout="@layout/widget_loading"
     android:minWidth="250dp"
     android:minHeight="110dp"
+    android:minResizeWidth="130dp"
     android:previewImage="@drawable/stop_widget_preview"
     android:previewLayout="@layout/stop_widget_preview"
     android:resizeMode="horizontal|vertical"

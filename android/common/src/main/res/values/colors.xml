@@ -12,6 +12,7 @@
     <color name="light_danger">#C81E1E</color>
     <color name="light_danger_background">#FEF2F2</color>
     <color name="light_warning">#B45309</color>
+    <color name="light_warning_background">#FFFBEB</color>
     <color name="light_success">#15803D</color>
 
     <color name="dark_primary">#3D66FF</color>
@@ -26,5 +27,6 @@
     <color name="dark_danger">#FF8A8A</color>
     <color name="dark_danger_background">#3A1A1D</color>
     <color name="dark_warning">#FBBF24</color>
+    <color name="dark_warning_background">#35290E</color>
     <color name="dark_success">#4ADE80</color>
 </resources>

@@ -16,6 +16,8 @@
     <string name="position_unavailable">Locatie niet gevonden</string>
     <string name="invalid_reply">Werk Zometeen bij op je telefoon en je horloge</string>
     <string name="location_denied">Geef toegang tot je locatie voor haltes in de buurt</string>
+    <string name="background_location_hint">Sta locatie altijd toe, dan tonen je tegel en wijzerplaat de dichtstbijzijnde halte, ook als de app dicht is</string>
+    <string name="favourite_stop">Favoriet: %1$s</string>
     <string name="no_favourites">Kies je favoriete haltes op je telefoon</string>
     <string name="no_saved_journeys">Bewaar een reis op je telefoon om hem hier te volgen</string>
     <string name="journey_deleted">Deze reis is verwijderd</string>
@@ -28,8 +30,8 @@
     <string name="complication_disruption_count">⚠ %1$d</string>
     <string name="complication_stale_time">%1$s verouderd</string>
     <string name="complication_stale_departure">%1$s?</string>
-    <string name="complication_preview_short_title">12</string>
+    <string name="complication_preview_short_title">12 Amstelstation</string>
     <string name="complication_preview_short_text">09:59</string>
     <string name="complication_preview_long_title">Leidseplein · ⚠ 2 · 09:56</string>
-    <string name="complication_preview_long_text">12 09:59 · 397 10:01 · 2 10:00+4</string>
+    <string name="complication_preview_long_text">09:59 12 Amstelstation · 10:01 397 Schiphol Airport</string>
 </resources>
