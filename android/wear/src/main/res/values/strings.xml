@@ -29,7 +29,6 @@
     <string name="complication_no_departure">–</string>
     <string name="complication_disruption_count">⚠ %1$d</string>
     <string name="complication_stale_time">%1$s verouderd</string>
-    <string name="complication_stale_departure">%1$s?</string>
     <string name="complication_preview_short_title">12 Amstelstation</string>
     <string name="complication_preview_short_text">09:59</string>
     <string name="complication_preview_long_title">Leidseplein · ⚠ 2 · 09:56</string>
