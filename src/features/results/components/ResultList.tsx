@@ -86,7 +86,7 @@ export function ResultList({
 
   return (
     <>
-      {!hasLargeText && notices}{' '}
+      {!hasLargeText && notices}
       <List
         ref={listRef}
         testID="journey-list"
