@@ -72,7 +72,7 @@ export const searchScenarios: Scenario[] = [
   },
   {
     name: 'searchLoading',
-    description: 'Stations show before the provider has answered',
+    description: 'The first response has not arrived',
     steps: [createResponseModeStep('pending'), ...createSearchSteps('utrecht')],
     expectedText: 'Bezig met laden',
   },

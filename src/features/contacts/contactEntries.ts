@@ -17,6 +17,7 @@ export interface ContactEntry {
   addressLabel: string;
   /** Identifies the address without the contact, for a stored correction. */
   addressKey: string;
+  correctedLocation?: Location;
   sortKey: string;
   searchText: string;
 }
@@ -84,12 +85,17 @@ export function buildContactEntries(contacts: Contact[]): ContactEntry[] {
     .sort(compareEntries);
 }
 
-export function findCorrectedLocation(
-  { addressKey }: ContactEntry,
+export function applyCorrections(
+  entries: ContactEntry[],
   corrections: AddressCorrection[],
-): Location | undefined {
-  return corrections.find(correction => correction.addressKey === addressKey)
-    ?.location;
+): ContactEntry[] {
+  const locations = new Map(
+    corrections.map(({ addressKey, location }) => [addressKey, location]),
+  );
+  return entries.map(entry => {
+    const correctedLocation = locations.get(entry.addressKey);
+    return correctedLocation ? { ...entry, correctedLocation } : entry;
+  });
 }
 
 export function filterContactEntries(

@@ -28,6 +28,7 @@ export function ContactList({
   entries,
   hasError,
   reloadContacts,
+  removeCorrection,
   text,
   loadingEntry,
   onSelect,
@@ -80,6 +81,7 @@ export function ContactList({
           entry={item}
           isLoading={item === loadingEntry}
           onSelect={onSelect}
+          onRemoveCorrection={removeCorrection}
         />
       )}
       ItemSeparatorComponent={Divider}

@@ -2,9 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { IconButton, ListRow, showToast, Text } from '../../../components/ui';
-import type { Location } from '../../../domain/types';
-import { useUserData, useUserDataActions } from '../../../store';
+import { IconButton, ListRow, Text } from '../../../components/ui';
 import {
   createStylesHook,
   MAX_BAR_FONT_SCALE,
@@ -13,40 +11,26 @@ import {
   spacing,
   useTheme,
 } from '../../../theme';
-import { findCorrectedLocation, type ContactEntry } from '../contactEntries';
+import type { ContactEntry } from '../contactEntries';
 
 interface ContactRowProps {
   entry: ContactEntry;
   isLoading: boolean;
   onSelect: (entry: ContactEntry) => void;
+  onRemoveCorrection: (entry: ContactEntry) => void;
 }
 
 export const ContactRow = memo(function ContactRow({
   entry,
   isLoading,
   onSelect,
+  onRemoveCorrection,
 }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const [initial] = Array.from(entry.name.toUpperCase());
-  const { setAddressCorrection, removeAddressCorrections } =
-    useUserDataActions();
-  const correctedLocation = useUserData(state =>
-    findCorrectedLocation(entry, state.addressCorrections),
-  );
-
-  async function removeCorrection(location: Location): Promise<void> {
-    if ((await removeAddressCorrections([entry.addressKey])) === 'stored') {
-      showToast({
-        message: t('contacts.correction.cleared'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => setAddressCorrection(entry.addressKey, location),
-        },
-      });
-    }
-  }
+  const { correctedLocation } = entry;
 
   return (
     <View style={styles.container}>
@@ -82,7 +66,7 @@ export const ContactRow = memo(function ContactRow({
           accessibilityLabel={t('contacts.correction.clear', {
             name: entry.name,
           })}
-          onPress={() => removeCorrection(correctedLocation)}
+          onPress={() => onRemoveCorrection(entry)}
           style={styles.clearButton}
         />
       )}

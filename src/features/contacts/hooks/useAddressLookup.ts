@@ -12,8 +12,8 @@ import {
   type ParsedAddress,
 } from '../../../domain/search/addressParsing';
 import type { Location, SearchResult } from '../../../domain/types';
-import { useUserData, useUserDataActions } from '../../../store';
-import { findCorrectedLocation, type ContactEntry } from '../contactEntries';
+import { useUserDataActions } from '../../../store';
+import type { ContactEntry } from '../contactEntries';
 
 export interface UnresolvedAddress {
   entry: ContactEntry;
@@ -41,9 +41,7 @@ export function useAddressLookup(
   const [editedAddress, setEditedAddress] = useState<ParsedAddress | null>(
     null,
   );
-  const correctedLocation = useUserData(
-    state => entry && findCorrectedLocation(entry, state.addressCorrections),
-  );
+  const correctedLocation = entry?.correctedLocation;
   const address =
     entry && !correctedLocation ? (editedAddress ?? entry.address) : null;
   const text = address ? buildAddressQuery(address) : '';

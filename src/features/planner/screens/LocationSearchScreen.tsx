@@ -1,6 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useIsMapAvailable } from '../../../components/transit';
 import { usePlanFormState, useUserDataActions } from '../../../store';
-import type { ScreenProps } from '../../../types/navigation';
+import type { JourneyEndField, ScreenProps } from '../../../types/navigation';
 import { createPlaceEnd } from '../../places';
 import { useStoredSuggestions, type SelectResult } from '../../search';
 import { LocationSearchScreenView } from './LocationSearchScreen.view';
@@ -10,6 +13,8 @@ export function LocationSearchScreen({
   navigation,
   route,
 }: ScreenProps<'LocationSearch'>): ReactElement {
+  const { t } = useTranslation();
+  const isMapAvailable = useIsMapAvailable();
   const { field } = route.params;
   const scope = field === 'via' ? 'stops' : 'all';
   const fillJourneyEnd = useFillJourneyEnd();
@@ -33,18 +38,25 @@ export function LocationSearchScreen({
     [addRecentLocation, field, fillJourneyEnd, navigation, setDraftVia],
   );
 
+  function openMap(endField: JourneyEndField): void {
+    Keyboard.dismiss();
+    navigation.navigate('MapPicker', { field: endField });
+  }
+
   return (
     <LocationSearchScreenView
       field={field}
       scope={scope}
       text={text}
       storedSuggestions={storedSuggestions}
+      mapAction={
+        field !== 'via' && isMapAvailable
+          ? { label: t('search.map.title'), onPress: () => openMap(field) }
+          : undefined
+      }
       onChangeText={setText}
       onSelect={selectResult}
       onFill={fillJourneyEnd}
-      onOpenMap={endField =>
-        navigation.navigate('MapPicker', { field: endField })
-      }
     />
   );
 }

@@ -1,8 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { useIsMapAvailable } from '../../../components/transit';
+import { View } from 'react-native';
 import {
   IconTile,
   KeyboardAvoidingScreen,
@@ -12,6 +11,7 @@ import {
   SectionTitle,
   Text,
   TextField,
+  type Action,
 } from '../../../components/ui';
 import type { SearchSuggestion } from '../../../domain/search/searchSuggestions';
 import { isSearchActive } from '../../../domain/search/searchText';
@@ -33,10 +33,11 @@ interface LocationSearchScreenViewProps {
   scope: SearchScope;
   text: string;
   storedSuggestions: SearchSuggestion[];
+  /** Undefined without a map, and for a via stop. */
+  mapAction: Action | undefined;
   onChangeText: (text: string) => void;
   onSelect: SelectResult;
   onFill: (field: JourneyEndField, end: JourneyEnd) => void;
-  onOpenMap: (field: JourneyEndField) => void;
 }
 
 export function LocationSearchScreenView({
@@ -44,14 +45,13 @@ export function LocationSearchScreenView({
   scope,
   text,
   storedSuggestions,
+  mapAction,
   onChangeText,
   onSelect,
   onFill,
-  onOpenMap,
 }: LocationSearchScreenViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isMapAvailable = useIsMapAvailable();
   const sections = SECTION_SOURCES.map(source => ({
     source,
     suggestions: storedSuggestions.filter(
@@ -71,19 +71,21 @@ export function LocationSearchScreenView({
         />
       </View>
       {isSearchActive(text) ? (
-        <SearchResults text={text} scope={scope} onSelect={onSelect} />
+        <SearchResults
+          text={text}
+          scope={scope}
+          alternative={mapAction}
+          onSelect={onSelect}
+        />
       ) : (
         <ScreenScrollView keyboardDismissMode="on-drag">
           {field !== 'via' && <ShortcutChips field={field} onFill={onFill} />}
-          {field !== 'via' && isMapAvailable && (
+          {mapAction && (
             <ListRow
               leading={<IconTile icon={MapIcon} severity="primary" />}
-              title={t('search.map.title')}
+              title={mapAction.label}
               hasChevron
-              onPress={() => {
-                Keyboard.dismiss();
-                onOpenMap(field);
-              }}
+              onPress={mapAction.onPress}
               style={[styles.rows, styles.mapRow]}
             />
           )}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LoadErrorMessage, retryLoad } from '../../../components/states';
+import type { Action } from '../../../components/ui';
 import { isSearchTextTooLong } from '../../../domain/search/searchText';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLocationSearch } from '../hooks/useLocationSearch';
@@ -13,12 +14,15 @@ import type { SelectResult } from './SuggestionRow';
 interface SearchContentProps {
   text: string;
   scope: SearchScope;
+  /** Another way to choose, for a text without results. */
+  alternative?: Action;
   onSelect: SelectResult;
 }
 
 function SearchContent({
   text,
   scope,
+  alternative,
   onSelect,
 }: SearchContentProps): ReactElement {
   const { suggestions, isLoading, loadState } = useLocationSearch(text, scope);
@@ -36,7 +40,11 @@ function SearchContent({
         />
       );
     }
-    return suggestions.length === 0 && <SearchMessage text={text} />;
+    return (
+      suggestions.length === 0 && (
+        <SearchMessage text={text} alternative={alternative} />
+      )
+    );
   }
 
   return (
