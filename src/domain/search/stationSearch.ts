@@ -12,7 +12,13 @@ const STATION_WORDS = ['station', 'treinstation', 'ns'];
 /** Words that denote a town's main station, also when its name lacks them. */
 const MAIN_STATION_WORDS = ['centraal', 'centrum'];
 
-export interface StationEntry extends Station {
+interface StationMatch {
+  stop: Stop;
+  rank: number;
+  weight: number;
+}
+
+interface StationEntry extends Station {
   nameText: string;
   compactName: string;
 }
@@ -63,6 +69,10 @@ function calculateWeight(
   return importance / (1 + distanceMeters / HALF_IMPORTANCE_DISTANCE_METERS);
 }
 
+function compareMatches(first: StationMatch, second: StationMatch): number {
+  return first.rank - second.rank || second.weight - first.weight;
+}
+
 function findMatches(
   index: StationEntry[],
   query: string,
@@ -72,19 +82,18 @@ function findMatches(
     return [];
   }
   const compactQuery = removeSpaces(query);
-  return index
-    .flatMap(entry => {
-      const rank = getMatchRank(entry, compactQuery);
-      return rank < 2 || matchesQuery(entry.nameText, query)
-        ? { stop: entry.stop, rank, weight: calculateWeight(entry, position) }
-        : [];
-    })
-    .sort(
-      (first, second) =>
-        first.rank - second.rank || second.weight - first.weight,
-    )
-    .slice(0, MAX_STATION_COUNT)
-    .map(({ stop }) => stop);
+  // Sorting only the best matches keeps the cost linear in the number of stations.
+  let bestMatches: StationMatch[] = [];
+  for (const entry of index) {
+    const rank = getMatchRank(entry, compactQuery);
+    if (rank < 2 || matchesQuery(entry.nameText, query)) {
+      const weight = calculateWeight(entry, position);
+      bestMatches = [...bestMatches, { stop: entry.stop, rank, weight }]
+        .sort(compareMatches)
+        .slice(0, MAX_STATION_COUNT);
+    }
+  }
+  return bestMatches.map(({ stop }) => stop);
 }
 
 /** Finds stations by name or code; large ones and those near `position` come first. */

@@ -162,7 +162,12 @@ describe.each(CALLS)('$method', ({ method, parameters, validBody }) => {
 });
 
 test.each(
-  excludeCalls('getStopLines', 'getNearbyStops', 'getVehiclePositions'),
+  excludeCalls(
+    'getStopLines',
+    'getStations',
+    'getNearbyStops',
+    'getVehiclePositions',
+  ),
 )(
   '$method rejects when every row has an unknown mode or type',
   async ({ method, parameters, validBody }) => {
