@@ -87,6 +87,12 @@ export const ROW_CASES: GlanceCase[] = [
         headsign: 'MAASTRICHT Markt (NL) | -- Market',
       }),
       createRow('10:07', { ...BUS, headsign: 'Tanthof | Abtswoude' }),
+      createRow('10:12', { ...LIVE, headsign: 'Rotterdam C.S.' }),
+      createRow('10:13', {
+        ...LIVE,
+        headsign: 'Neuß',
+        tripTo: { name: 'Neuss Hbf', ...ROTTERDAM },
+      }),
       createRow('10:08', { ...LIVE, headsign: 'Rotterdam C' }),
       createRow('10:09', { ...LIVE, headsign: 'Rotter' }),
       createRow('10:10', {

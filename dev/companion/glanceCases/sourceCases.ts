@@ -89,6 +89,19 @@ export const SOURCE_CASES: GlanceCase[] = [
       'board/nl_delft': { place: { name: 'center', ...DELFT }, stopTimes: [] },
     },
   }),
+  createCase('a station with a new id, whose page has only buses', {
+    responses: {
+      'board/nl_delft': {
+        place: { name: 'center', ...DELFT },
+        stopTimes: [
+          createRow('10:00', BUS, {
+            name: 'Delft, Busstation',
+            ...moveNorth(DELFT, 200),
+          }),
+        ],
+      },
+    },
+  }),
   createCase('a board without a valid row', { rows: [{}] }),
   createCase('MOTIS is down', {
     favourites: createFavourites(),
