@@ -11,7 +11,6 @@ import {
   runExtensionRefresh,
 } from '../companion/widgetScript';
 import { createFakeServices } from '../fakes/createFakeServices';
-import '../testing/configureTimers';
 import { createFavourite } from '../testing/factories';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
 import { readRecording, startRecordingServer } from './recordingServer';
