@@ -6,7 +6,7 @@ const ALIASES: [RegExp, string][] = [
   [/['‘’]?\bs[- ]?gravenhage\b|\bdenhaag\b|\bthe hague\b/i, 'Den Haag'],
   [/\ba['’]dam\b/i, 'Amsterdam'],
   [/\br['’]dam\b/i, 'Rotterdam'],
-  [/\bc\.?s\b\.?/i, 'Centraal'],
+  [/\bcs\b|\bc\.s\.?$/i, 'Centraal'],
 ];
 
 /** Returns "utrecht Centraal" for "utrecht cs". */

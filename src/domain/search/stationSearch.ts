@@ -12,12 +12,6 @@ const STATION_WORDS = ['station', 'treinstation', 'ns'];
 /** Words that denote a town's main station, also when its name lacks them. */
 const MAIN_STATION_WORDS = ['centraal', 'centrum'];
 
-interface StationMatch {
-  stop: Stop;
-  rank: number;
-  weight: number;
-}
-
 interface StationEntry extends Station {
   nameText: string;
   compactName: string;
@@ -44,9 +38,15 @@ function removeWords(query: string, words: string[]): string {
 }
 
 export function createStationIndex(stations: Station[]): StationEntry[] {
-  return stations.map(station => {
-    const nameText = normalizeStationName(station.stop.name);
-    return { ...station, nameText, compactName: removeSpaces(nameText) };
+  return stations.map(({ stop, code, importance }) => {
+    const nameText = normalizeStationName(stop.name);
+    return {
+      stop,
+      code,
+      importance,
+      nameText,
+      compactName: removeSpaces(nameText),
+    };
   });
 }
 
@@ -69,10 +69,6 @@ function calculateWeight(
   return importance / (1 + distanceMeters / HALF_IMPORTANCE_DISTANCE_METERS);
 }
 
-function compareMatches(first: StationMatch, second: StationMatch): number {
-  return first.rank - second.rank || second.weight - first.weight;
-}
-
 function findMatches(
   index: StationEntry[],
   query: string,
@@ -82,18 +78,19 @@ function findMatches(
     return [];
   }
   const compactQuery = removeSpaces(query);
-  // Sorting only the best matches keeps the cost linear in the number of stations.
-  let bestMatches: StationMatch[] = [];
-  for (const entry of index) {
-    const rank = getMatchRank(entry, compactQuery);
-    if (rank < 2 || matchesQuery(entry.nameText, query)) {
-      const weight = calculateWeight(entry, position);
-      bestMatches = [...bestMatches, { stop: entry.stop, rank, weight }]
-        .sort(compareMatches)
-        .slice(0, MAX_STATION_COUNT);
-    }
-  }
-  return bestMatches.map(({ stop }) => stop);
+  return index
+    .flatMap(entry => {
+      const rank = getMatchRank(entry, compactQuery);
+      return rank < 2 || matchesQuery(entry.nameText, query)
+        ? { stop: entry.stop, rank, weight: calculateWeight(entry, position) }
+        : [];
+    })
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || second.weight - first.weight,
+    )
+    .slice(0, MAX_STATION_COUNT)
+    .map(({ stop }) => stop);
 }
 
 /** Finds stations by name or code; large ones and those near `position` come first. */

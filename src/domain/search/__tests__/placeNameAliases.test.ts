@@ -1,6 +1,8 @@
 import { expandPlaceNameAliases } from '../placeNameAliases';
 
 test.each([
+  ['utrecht c.s.', 'utrecht Centraal'],
+  ['C.S. Adama van Scheltemaplein', 'C.S. Adama van Scheltemaplein'],
   ['station Den  Bosch', "station 's-Hertogenbosch"],
   ['’s-Gravenhage', 'Den Haag'],
   ['a’dam cs', 'Amsterdam Centraal'],

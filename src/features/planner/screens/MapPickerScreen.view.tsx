@@ -15,6 +15,7 @@ import {
 import type { Coordinates } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { DeviceLocator } from '../../../hooks/useDeviceLocator';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { MapCamera } from '../../../services';
 import {
   createStylesHook,
@@ -65,6 +66,8 @@ export function MapPickerScreenView({
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset() + spacing.lg;
+  // With large text, the hint would leave little room for the map.
+  const hint = useHasLargeText() ? undefined : t('search.map.hint');
   const title = isLoading ? t('search.map.loading') : label;
 
   return (
@@ -94,7 +97,7 @@ export function MapPickerScreenView({
         <ListRow
           leading={<IconTile icon={MapPin} severity="primary" />}
           title={title ?? t('search.map.noPoint')}
-          subtitle={t('search.map.hint')}
+          subtitle={hint}
         />
         <Button
           label={t(`search.map.select.${field}`)}
