@@ -132,7 +132,12 @@ export interface TravelProvider extends RequestFactory {
   ): Promise<JourneyPage>;
   /** Returns the current legs of each itinerary that a leg of `journey` names. */
   refreshJourney(journey: Journey, signal?: AbortSignal): Promise<TransitLeg[]>;
-  getTrip(tripId: string, signal?: AbortSignal): Promise<Trip>;
+  /** With `knownGeometry`, the shape is not downloaded again. */
+  getTrip(
+    tripId: string,
+    signal?: AbortSignal,
+    knownGeometry?: Trip['geometry'],
+  ): Promise<Trip>;
   getVehiclePositions(
     tripId: string,
     signal?: AbortSignal,

@@ -1,6 +1,3 @@
-import { z } from 'zod/v3';
-import { getLineKey } from '../../domain/boards/lineFilter';
-import { removeDuplicates } from '../../domain/collections';
 import {
   STATION_RADIUS_METERS,
   STOP_RADIUS_METERS,
@@ -10,30 +7,16 @@ import {
   SECOND_MS,
   truncateToMinute,
 } from '../../domain/time/time';
-import type { Board, BoardStop, Line } from '../../domain/types';
+import type { Board, BoardStop } from '../../domain/types';
 import type {
   BoardRequest,
   PreparedRequest,
 } from '../../services/TravelProvider';
 import type { QueryParameters } from '../http/buildUrl';
-import { parseRows, parseValue, rowsSchema } from '../http/validation';
-import { convertLine } from './convertLine';
 import { formatCoordinates, type MotisClient } from './createMotisClient';
-import { getMotisModes, parseStopModes } from './modes';
+import { getMotisModes } from './modes';
 import { parseBoardResponse } from './parseBoardResponse';
-import { coordinatesSchema } from './schemas';
 import { getCurrentStop, loadWithCurrentIds } from './stopResolution';
-import { assertStopLocation } from './stops';
-
-const stopResponseSchema = z.object({
-  place: coordinatesSchema,
-  routes: rowsSchema,
-});
-const routeSchema = z.object({
-  mode: z.string(),
-  routeShortName: z.string().nullish(),
-  routeColor: z.string().nullish(),
-});
 
 function getRadiusMeters({ kind }: BoardStop): number {
   return kind === 'station' ? STATION_RADIUS_METERS : STOP_RADIUS_METERS;
@@ -86,29 +69,5 @@ export function getDepartures(
 
   return loadWithCurrentIds(request.stop, loadBoard, () =>
     getCurrentStop(client, request.stop),
-  );
-}
-
-export function getStopLines(
-  client: MotisClient,
-  reference: BoardStop,
-): Promise<Line[]> {
-  async function loadLines(stop: BoardStop): Promise<Line[]> {
-    const body = await client.getJson('stop', {
-      stopId: stop.id,
-      radius: getRadiusMeters(stop),
-    });
-    const { place, routes } = parseValue(stopResponseSchema, body, 'stop');
-    assertStopLocation(stop, [place]);
-    const lines = parseRows(routeSchema, routes, 'routes').flatMap(route =>
-      parseStopModes([route.mode]).map(mode =>
-        convertLine({ ...route, mode, tripId: '' }),
-      ),
-    );
-    return removeDuplicates(lines, getLineKey);
-  }
-
-  return loadWithCurrentIds(reference, loadLines, () =>
-    getCurrentStop(client, reference),
   );
 }

@@ -80,7 +80,7 @@ function convertStopTime(
     },
     directionId: stopTime.directionId ?? null,
     ...getRowDestination(stopTime, { isArrival, cancelled }, town),
-    laterCalls: getLaterCalls(stopTime, town),
+    laterCalls: line.mode === 'train' ? getLaterCalls(stopTime, town) : null,
     plannedTime,
     expectedTime,
     delayMin: calculateDelayMinutes(plannedTime, expectedTime),

@@ -1,11 +1,12 @@
 import type { Clock } from '../../services/device';
 import type { TravelProvider } from '../../services/TravelProvider';
 import type { HttpClient } from '../http/createHttpClient';
-import { getDepartures, getStopLines, prepareBoardRequest } from './boards';
+import { getDepartures, prepareBoardRequest } from './boards';
 import { createMotisClient, type MotisClient } from './createMotisClient';
 import { getAreaDepartures } from './getAreaDepartures';
 import { getNearbyStops, prepareNearbyStopsRequest } from './getNearbyStops';
 import { getStations } from './getStations';
+import { getStopLines } from './getStopLines';
 import { getTrip } from './getTrip';
 import { nameUnknownStops, type StopNameCache } from './nameUnknownStops';
 import { planJourney } from './planJourney';
@@ -15,7 +16,10 @@ import {
   searchLocations,
   type AddressCache,
 } from './search';
-import { verifyShortenedTrains } from './verifyShortenedTrains';
+import {
+  verifyShortenedTrips,
+  type NextStopsCache,
+} from './verifyShortenedTrips';
 
 type MotisSource = Omit<
   TravelProvider,
@@ -28,10 +32,15 @@ export function createMotisSource(
   baseUrl: string,
 ): MotisSource {
   const stopNameCache: StopNameCache = new Map();
+  const nextStopsCache: NextStopsCache = new Map();
   const addressCache: AddressCache = new Map();
   const createClient = (signal?: AbortSignal): MotisClient =>
     nameUnknownStops(
-      verifyShortenedTrains(createMotisClient(httpClient, baseUrl, signal)),
+      verifyShortenedTrips(
+        createMotisClient(httpClient, baseUrl, signal),
+        nextStopsCache,
+        clock.getCurrentTime(),
+      ),
       stopNameCache,
     );
 
@@ -57,7 +66,8 @@ export function createMotisSource(
       ),
     refreshJourney: (journey, signal) =>
       refreshJourney(createClient(signal), journey),
-    getTrip: (tripId, signal) => getTrip(createClient(signal), tripId),
+    getTrip: (tripId, signal, knownGeometry) =>
+      getTrip(createClient(signal), tripId, knownGeometry),
     prepareNearbyStopsRequest: (position, radiusMeters) =>
       prepareNearbyStopsRequest(createClient(), position, radiusMeters),
     prepareBoardRequest: request =>

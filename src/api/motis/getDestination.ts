@@ -36,6 +36,16 @@ function canBeShortened(
   return pickupType === undefined ? mode === 'train' : pickupType === 'NORMAL';
 }
 
+/** Also true for a live vehicle that changes its trip id before it reaches its headsign. */
+export function isPossiblyShortened(run: Run): boolean {
+  const { tripTo } = run;
+  return Boolean(
+    tripTo &&
+    canBeShortened(run, tripTo) &&
+    !isNamedByHeadsign(tripTo.name, getHeadsign(run)),
+  );
+}
+
 /** Returns the planned calls of this trip. `nextStops` also holds the vehicle's later trips. */
 function selectTripCalls(
   nextStops: NamedCall[],
@@ -80,10 +90,7 @@ function findDestination(
       selectTripCalls(nextStops, tripTo, headsign),
     );
   }
-  if (
-    canBeShortened(run, tripTo) &&
-    !isNamedByHeadsign(tripTo.name, headsign)
-  ) {
+  if (isPossiblyShortened(run)) {
     // A train's headsign names its last station. That of a bus can name a district.
     return {
       destination: tripTo.name,

@@ -33,7 +33,8 @@ export function prepareNearbyStopsRequest(
   );
 }
 
-export async function getNearbyStops(
+/** Returns the stops as MOTIS lists them, each copy by itself. */
+export async function getMapStops(
   client: MotisClient,
   position: Coordinates,
   radiusMeters: number,
@@ -42,12 +43,20 @@ export async function getNearbyStops(
     'mapStops',
     buildParameters(position, radiusMeters),
   );
-  const stops = parseRows(stopSchema, body, 'map stops')
+  return parseRows(stopSchema, body, 'map stops')
     .map(place => convertStop(place, parseStopModes(place.modes ?? [])))
     .filter(
       stop =>
         stop.modes.length > 0 &&
         calculateDistanceMeters(position, stop) <= radiusMeters,
     );
+}
+
+export async function getNearbyStops(
+  client: MotisClient,
+  position: Coordinates,
+  radiusMeters: number,
+): Promise<Stop[]> {
+  const stops = await getMapStops(client, position, radiusMeters);
   return sortByDistance(groupStopCopies(stops).map(mergeStopCopies), position);
 }

@@ -97,10 +97,12 @@ function convertContinuation(
 export async function getTrip(
   client: MotisClient,
   tripId: string,
+  knownGeometry?: EncodedPolyline | null,
 ): Promise<Trip> {
   const body = await client.getJson('trip', {
     tripId,
     joinInterlinedLegs: false,
+    detailedLegs: knownGeometry ? false : undefined,
   });
   const response = parseValue(legListSchema, body, 'trip');
   // A through-running vehicle has one leg for each of its trip ids.
@@ -127,7 +129,7 @@ export async function getTrip(
       nextLeg && !nextLeg.cancelled
         ? convertContinuation(nextLeg, localTown)
         : null,
-    geometry: joinGeometries(legs),
+    geometry: knownGeometry ?? joinGeometries(legs),
     cancelled: legs.every(leg => leg.cancelled),
     realtime: stops.some(stop => stop.expectedTime !== null),
     notices: parseNotices(

@@ -119,10 +119,14 @@ export function parseBoardResponse(
   );
   const alerts = [...(place.alerts ?? []), ...getBoardAlerts(entries)];
   const { stopId } = place;
+  const stop = stopId
+    ? convertStop({ ...place, stopId }, parseStopModes(place.modes ?? []))
+    : identifyStop(request.stop, stopTimes);
+  // A trip gives the id of a station's tram stop, which can have the station's name.
+  const isStation =
+    request.stop.kind === 'station' && stop.name === request.stop.name;
   return {
-    stop: stopId
-      ? convertStop({ ...place, stopId }, parseStopModes(place.modes ?? []))
-      : identifyStop(request.stop, stopTimes),
+    stop: isStation ? { ...stop, kind: 'station' } : stop,
     departures: entries.map(entry => entry.departure),
     notices: parseNotices(alerts, now, now),
     endTime: nextPageCursor ? getBoardEndTime(stopTimes, request, now) : null,

@@ -39,7 +39,8 @@ export function createTripQuery(
 ): ProviderQuery<Trip> {
   return {
     key: ['trip', tripId],
-    loadValue: ({ signal }) => services.travelProvider.getTrip(tripId, signal),
+    loadValue: ({ signal, previousValue }) =>
+      services.travelProvider.getTrip(tripId, signal, previousValue?.geometry),
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPolled: true,
     isAbortable: true,

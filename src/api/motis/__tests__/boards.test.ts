@@ -136,6 +136,14 @@ describe('getDepartures', () => {
       expect(stop).toMatchObject({ id: 'nl_delft', kind: 'station' });
     });
 
+    test('stays a station when it is requested by the id of its tram stop', async () => {
+      const place = createPlace({ stopId: 'nl_tram', modes: ['TRAM'] });
+      context.serveBody('stopTimes', createBoardResponse([], { place }));
+      const { stop } =
+        await context.provider.getDepartures(createBoardRequest());
+      expect(stop.kind).toBe('station');
+    });
+
     test('ends the page after the last row of the response, also an omitted one', async () => {
       expect((await getStationBoard()).endTime).toBe(parseTestTime('10:08'));
     });
@@ -214,6 +222,31 @@ describe('getStopLines', () => {
       expectedLines,
     );
     expect(context.getQueries('stop')).toMatchObject([{ radius: '50' }]);
+  });
+
+  test("requests the lines of a station's own stops, and of no unrelated stop", async () => {
+    const createBusStop = name =>
+      createPlace({
+        stopId: name,
+        name,
+        modes: ['BUS'],
+        ...moveNorth(DELFT, 200),
+      });
+    context.serveBody('mapStops', [
+      createPlace(),
+      createBusStop('Delft, Station'),
+      createBusStop('Delft, Bolwerk'),
+    ]);
+    context.serveBody('stop', stopResponse);
+
+    await context.provider.getStopLines({ ...DELFT_STOP, kind: 'station' });
+
+    expect(
+      context
+        .getQueries('stop')
+        .map(({ stopId }) => stopId)
+        .sort(),
+    ).toEqual(['Delft, Station', 'nl_delft']);
   });
 
   test.each([

@@ -1,4 +1,9 @@
 import { createIsoTime } from '../../../../dev/testing/factories';
+import {
+  createBodyHandler,
+  PROVIDER_PATHS,
+} from '../../../../dev/testing/loopbackServer';
+import { MINUTE_MS } from '../../../domain/time/time';
 import { setUpProvider } from '../../http/__tests__/setUpProvider';
 import { convertTransitLeg } from '../convertTransitLeg';
 import { transitLegSchema } from '../schemas';
@@ -265,5 +270,102 @@ describe('a train that seems shortened on a board without nextStops', () => {
     expect(await getRowAfter([{}, 400])).toMatchObject({
       destination: 'Zwolle',
     });
+  });
+});
+
+describe('a bus that seems shortened on a board without nextStops', () => {
+  const context = setUpProvider();
+  const bus = createStopTime({
+    ...BUS,
+    headsign: 'Vollenhove',
+    tripTo: { name: 'Zeist, Jordanlaan', ...INTERMEDIATE_STOP },
+  });
+  const request = createBoardRequest();
+
+  function serveRows(rows, ...nextStopNames) {
+    const nextStops = createNextStops(...nextStopNames);
+    context.server.setHandler(
+      PROVIDER_PATHS.stopTimes,
+      (incoming, response) => {
+        const isLookup = context.getQueries('stopTimes').at(-1).fetchStops;
+        const body = createBoardResponse(
+          isLookup ? [{ ...rows[0], nextStops }] : rows,
+        );
+        createBodyHandler(body)(incoming, response);
+      },
+    );
+  }
+
+  function countLookups() {
+    return context.getQueries('stopTimes').filter(query => query.fetchStops)
+      .length;
+  }
+
+  test.each([
+    [
+      'a warning when its last stop is cancelled',
+      'Zeist, Gunningenlaan!',
+      'Jordanlaan, Zeist',
+      'Vollenhove',
+    ],
+    [
+      'no warning when it runs through',
+      'Zeist, Gunningenlaan',
+      'Vollenhove',
+      null,
+    ],
+  ])('has %s', async (_name, lastStopName, destination, plannedDestination) => {
+    serveRows([bus], 'Zeist, Jordanlaan', lastStopName);
+    const { departures } = await context.provider.getDepartures(request);
+    expect(departures).toMatchObject([
+      { destination, plannedDestination, laterCalls: null },
+    ]);
+  });
+
+  test('does not run, rather than skips, at a stop after its new end', async () => {
+    serveRows([{ ...bus, cancelled: true }], 'Zeist, Gunningenlaan!');
+    const { departures } = await context.provider.getDepartures(request);
+    expect(departures).toMatchObject([{ cancelled: true, isSkipped: false }]);
+  });
+
+  test('takes one lookup for its rows at two stops', async () => {
+    const place = createCall('10:02', {
+      name: 'De Bilt, Kerk',
+      stopId: 'nl_kerk',
+    });
+    serveRows(
+      [bus, { ...bus, place }],
+      'De Bilt, Kerk',
+      'Zeist, Jordanlaan',
+      'Zeist, Gunningenlaan!',
+    );
+    const { departures } = await context.provider.getDepartures(request);
+    expect(departures[1].plannedDestination).toBe('Vollenhove');
+    expect(countLookups()).toBe(1);
+  });
+
+  test.each([
+    [1, 1],
+    [5, 2],
+  ])(
+    'takes, with a poll %i minutes later, %i lookups',
+    async (minutes, expectedCount) => {
+      serveRows([bus], 'Zeist, Jordanlaan', 'Zeist, Gunningenlaan');
+      await context.provider.getDepartures(request);
+      context.now += minutes * MINUTE_MS;
+      await context.provider.getDepartures(request);
+      expect(countLookups()).toBe(expectedCount);
+    },
+  );
+
+  test('is one of at most 8 lookups for a response', async () => {
+    serveRows(
+      Array.from({ length: 20 }, (_, index) => ({
+        ...bus,
+        tripId: `${bus.tripId}${index}`,
+      })),
+    );
+    await context.provider.getDepartures(request);
+    expect(countLookups()).toBe(8);
   });
 });

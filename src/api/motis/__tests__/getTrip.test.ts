@@ -121,3 +121,13 @@ describe('a vehicle that changes its trip id in Rotterdam', () => {
     expect(trip.continuation).toBeNull();
   });
 });
+
+test('getTrip keeps a known geometry instead of requesting it', async () => {
+  const geometry = { points: '_p~iF~ps|U', precision: 5 };
+  context.serveBody('trip', createItinerary([createMotisLeg()]));
+
+  const trip = await context.provider.getTrip(TRIP_ID, undefined, geometry);
+
+  expect(trip.geometry).toBe(geometry);
+  expect(context.getQueries('trip')).toMatchObject([{ detailedLegs: 'false' }]);
+});
