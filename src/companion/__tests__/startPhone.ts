@@ -44,6 +44,10 @@ export function launchPhone(options: FakeServicesOptions = {}) {
     dataLayer,
     actions: dataLayer.userDataStore.getState().actions,
     getDepartures,
+    /** Counts the first pages, since a board can take further requests for its later rows. */
+    countRequestedBoards: () =>
+      getDepartures.mock.calls.filter(([{ startTime }]) => startTime === null)
+        .length,
     getDisruptions,
     getSnapshot,
     getBoardNames: () => getSnapshot().boards.map(board => board.stop.name),

@@ -88,7 +88,7 @@ describe('startCompanionSync after a change', () => {
   test('requests only the added favourite within 5 minutes of a refresh', async () => {
     await phone.actions.addFavourite(rokin);
     await flushPromises();
-    expect(phone.getDepartures).toHaveBeenCalledTimes(1);
+    expect(phone.countRequestedBoards()).toBe(1);
     expect(phone.getDisruptions).not.toHaveBeenCalled();
     expect(phone.getSnapshot().boards[2].rows).not.toHaveLength(0);
   });

@@ -14,7 +14,7 @@ import {
 import type { UpdateTime } from '../types';
 
 // Longer than the 15 minutes between two background refreshes.
-const STALE_AGE_MS = 20 * MINUTE_MS;
+export const STALE_AGE_MS = 20 * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 
 export function convertToEpochSeconds(time: number): number {

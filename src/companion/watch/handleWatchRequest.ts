@@ -24,7 +24,7 @@ import { parseWatchRequest } from './parseWatchRequest';
 import { limitRows, MAX_REPLY_BYTES, serializePayload } from './payloadSize';
 
 /** The watch repeats a board request every 5 minutes, so one page is enough. */
-const BOARD_EXTENT: BoardExtent = { rowCount: 20, periodMs: 0 };
+const BOARD_EXTENT: BoardExtent = { rowCount: 20 };
 const MAX_BOARD_ROW_COUNT = 40;
 
 async function fetchBoardReply(

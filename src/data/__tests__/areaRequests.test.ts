@@ -60,3 +60,12 @@ test('a request does not hold the exact position', () => {
     lon: 4.3584,
   });
 });
+
+test.each(['inner', 'outer', 'later'])(
+  'the %s page stays under half of the 1,024 rows that MOTIS allows',
+  name => {
+    expect(createAreaRequest(name, {}, POSITION, NOW).rowCount).toBeLessThan(
+      512,
+    );
+  },
+);

@@ -10,8 +10,10 @@ import {
   createFavourite,
   createIsoTime,
   createStop,
+  parseTestTime,
 } from '../../../dev/testing/factories';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/time';
+import { ProviderError } from '../../services/ProviderError';
 import {
   clearBoards,
   fetchBoard,
@@ -26,11 +28,11 @@ const TIMETABLE = [
   createTimedDeparture('10:53', HOURLY_BUS),
 ];
 
-function setUpHub(favourites = []) {
+function setUpHub(favourites = [], timetable = TIMETABLE) {
   enableFakeTimers(createIsoTime('09:58'));
   const services = createFakeServices({ userData: { favourites } });
   const getDepartures = jest.fn(async request =>
-    createBoardPage(TIMETABLE, request, services.clock.getCurrentTime()),
+    createBoardPage(timetable, request, services.clock.getCurrentTime()),
   );
   services.travelProvider.getDepartures = getDepartures;
   return {
@@ -78,14 +80,14 @@ test('the search for a line that does not run is not repeated at the next poll',
   expect(getDepartures).toHaveBeenCalledTimes(1);
 });
 
-test('a period of 4 hours is requested in pages of at most 90 minutes', async () => {
+test('a period of 4 hours is requested in pages of at most an hour', async () => {
   const { dataLayer, getDepartures } = setUpHub();
 
   await fetchBoard(dataLayer, { ...SELECTION, periodMs: 4 * HOUR_MS });
 
   expect(
     getDepartures.mock.calls.map(([{ periodMs }]) => periodMs / MINUTE_MS),
-  ).toEqual([90, 90, 60]);
+  ).toEqual([0, 60, 60, 60, 53]);
 });
 
 test('a stop with other coordinates 30 m away has the same rows', async () => {
@@ -99,22 +101,62 @@ test('a stop with other coordinates 30 m away has the same rows', async () => {
   );
 });
 
-test('a favourite at a hub has an hour of rows after each poll, with 1 large request in 15 minutes', async () => {
-  const { clock, dataLayer, getDepartures } = setUpHub([createFavourite()]);
+test('a favourite at a hub has an hour of rows after each poll', async () => {
+  const { clock, dataLayer } = setUpHub([createFavourite()]);
 
   for (let minute = 0; minute < 30; minute++) {
     const { startTime, endTime } = await fetchBoard(dataLayer, SELECTION);
     expect(endTime - startTime).toBeGreaterThanOrEqual(HOUR_MS);
     clock.advanceTime(MINUTE_MS);
   }
+});
 
-  expect(
-    getDepartures.mock.calls.filter(([{ periodMs }]) => periodMs > 0),
-  ).toHaveLength(2);
+test("20 minutes later, only the end of a favourite's hour follows its first page", async () => {
+  const { clock, dataLayer, getDepartures } = setUpHub([createFavourite()]);
+  await fetchBoard(dataLayer, SELECTION);
+  getDepartures.mockClear();
+
+  clock.advanceTime(20 * MINUTE_MS);
+  await fetchBoard(dataLayer, SELECTION);
+
+  expect(getDepartures.mock.calls.map(([request]) => request)).toMatchObject([
+    { startTime: null, periodMs: 0 },
+    { startTime: parseTestTime('10:58'), periodMs: 20 * MINUTE_MS },
+  ]);
+});
+
+test("a favourite's first page outlasts a rejected request for its hour", async () => {
+  const { dataLayer, getDepartures } = setUpHub([createFavourite()]);
+  getDepartures
+    .mockImplementationOnce(getDepartures.getMockImplementation())
+    .mockRejectedValue(new ProviderError('rejected', 'status 422'));
+
+  expect((await fetchBoard(dataLayer, SELECTION)).rows).toHaveLength(21);
 });
 
 test.each([
-  ['keeps a favourite', [createFavourite()], 226],
+  ['the first page', '10:02', '10:22'],
+  ['its refreshed period', '10:30', '10:50'],
+])(
+  'a chosen line is found again after a delay beyond %s',
+  async (_, plannedTime, expectedTime) => {
+    const line = { ...HOURLY_BUS, line: '98' };
+    const bus = createTimedDeparture(plannedTime, line);
+    const timetable = [bus, createTimedDeparture('10:55', line), ...TIMETABLE];
+    const { clock, dataLayer } = setUpHub([createFavourite()], timetable);
+    const selection = { ...SELECTION, rowCount: 1, lineFilter: [line] };
+    await fetchBoard(dataLayer, selection);
+
+    timetable[0] = { ...bus, expectedTime: createIsoTime(expectedTime) };
+    clock.advanceTime(MINUTE_MS);
+    const { rows } = await fetchBoard(dataLayer, selection);
+
+    expect(rows[0].departure).toEqual(timetable[0]);
+  },
+);
+
+test.each([
+  ['keeps a favourite', [createFavourite()], 181],
   ['drops another stop', [], 0],
 ])(
   'a restart after 30 other boards %s',

@@ -21,19 +21,23 @@ import {
 import type { ResponseKey } from '../responseCache';
 import {
   createFirstPageRequest,
-  createNextPageRequest,
+  createLaterPageRequest,
+  createPeriodRequest,
   createRefreshRequest,
   type BoardRequestFactory,
 } from './boardRequests';
-import { createTrainCallsRequest } from './trainCallsRequest';
+import {
+  createReplacementBusRequest,
+  createTrainCallsRequest,
+} from './stationRequests';
 
 const REQUEST_GROUP = 'boardRequest';
 const LINES_GROUP = 'stopLines';
 
 const LATER_ROWS_REFRESH_INTERVAL_MS = MINUTE_MS;
 const MAX_CONSECUTIVE_PAGE_COUNT = 4;
-/** What a favourite can show offline. */
-const FAVOURITE_PERIOD_MS = HOUR_MS;
+/** What a favourite or widget can show without a connection. Each row is downloaded once for it. */
+export const OFFLINE_PERIOD = { periodMs: HOUR_MS, maxAgeMs: HOUR_MS };
 
 /** The rows go to the board store, so the query itself has no value. */
 export type BoardQuery = ProviderQuery<null>;
@@ -57,7 +61,7 @@ async function requestRows(
   };
   const addResponse = boardStore.startRequest(selection);
   const board = await travelProvider.getDepartures(
-    { ...request, stop },
+    { ...request, stop, direction: selection.direction },
     signal,
   );
   stopIdRepair.recordCurrentId(selection.stop, board.stop.id);
@@ -75,7 +79,10 @@ function getQueryKey(name: string, selection: BoardSelection): ResponseKey {
   return [REQUEST_GROUP, name, getStopKey(stop), direction, mode, startTime];
 }
 
-/** A stop's board, card, widget and watch share this query, whatever their filters. */
+/**
+ * A stop's board, card, widget and watch share this query, whatever their filters.
+ * For a favourite, it also completes OFFLINE_PERIOD.
+ */
 export function createFirstPageQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
@@ -83,23 +90,21 @@ export function createFirstPageQuery(
   return {
     key: getQueryKey('firstPage', selection),
     async loadValue({ signal }) {
+      await requestRows(dataLayer, selection, createFirstPageRequest, signal);
+
       const { stop, direction, mode, startTime } = selection;
       const { favourites } = dataLayer.userDataStore.getState();
-      const isFavouriteBoard =
-        direction === 'departures' &&
-        !mode &&
-        !startTime &&
-        findFavourite(favourites, stop);
-      const periodMs = Math.max(
-        selection.periodMs ?? 0,
-        isFavouriteBoard ? FAVOURITE_PERIOD_MS : 0,
-      );
-      await requestRows(
-        dataLayer,
-        { ...selection, periodMs },
-        createFirstPageRequest,
-        signal,
-      );
+      const isMainBoard = direction === 'departures' && !mode && !startTime;
+      if (isMainBoard && findFavourite(favourites, stop)) {
+        // The first page is valid without these rows, and the next poll asks again.
+        await Promise.allSettled([
+          requestRows(
+            dataLayer,
+            { stop, direction, rowCount: 0, ...OFFLINE_PERIOD },
+            createPeriodRequest,
+          ),
+        ]);
+      }
       return null;
     },
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
@@ -113,29 +118,40 @@ export function createLaterRowsQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
 ): BoardQuery {
-  async function requestNextPages(): Promise<void> {
+  async function requestMissingRows(signal?: AbortSignal): Promise<void> {
     for (let count = 0; count < MAX_CONSECUTIVE_PAGE_COUNT; count++) {
-      if (!(await requestRows(dataLayer, selection, createNextPageRequest))) {
+      if (
+        !(await requestRows(
+          dataLayer,
+          selection,
+          createLaterPageRequest,
+          signal,
+        ))
+      ) {
         return;
       }
     }
   }
 
-  const { rowCount, periodMs, lineFilter, callName } = selection;
+  const { rowCount, periodMs, livePeriodMs, lineFilter, callName } = selection;
   return {
     key: [
       ...getQueryKey('laterRows', selection),
-      { rowCount, periodMs, lineFilter, callName },
+      { rowCount, periodMs, livePeriodMs, lineFilter, callName },
     ],
-    async loadValue() {
-      await Promise.all([
-        requestRows(dataLayer, selection, createRefreshRequest),
-        requestNextPages(),
-      ]);
+    async loadValue({ signal }) {
+      await requestMissingRows(signal);
+      if (
+        await requestRows(dataLayer, selection, createRefreshRequest, signal)
+      ) {
+        // A delay can have moved a row beyond the refreshed period.
+        await requestMissingRows(signal);
+      }
       return null;
     },
     refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
     isPolled: true,
+    isAbortable: true,
   };
 }
 
@@ -155,6 +171,22 @@ export function createTrainCallsQuery(
       return null;
     },
     refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
+  };
+}
+
+/** Adds the buses that replace a train to a board of trains. */
+export function createReplacementBusQuery(
+  dataLayer: DataLayer,
+  selection: BoardSelection,
+): BoardQuery {
+  return {
+    key: getQueryKey('replacementBuses', selection),
+    async loadValue() {
+      await requestRows(dataLayer, selection, createReplacementBusRequest);
+      return null;
+    },
+    refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
+    isPolled: true,
   };
 }
 

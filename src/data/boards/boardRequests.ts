@@ -1,7 +1,6 @@
 // Decides which requests a selection needs, given the responses of its stop.
 import { getDepartureTime } from '../../domain/boards/board';
 import {
-  getCoverageEndTime,
   getEndTime,
   type BoardResponse,
 } from '../../domain/boards/boardResponses';
@@ -9,28 +8,33 @@ import {
   getSelectionStartTime,
   selectBoard,
   type BoardSelection,
+  type ReceivedRow,
+  type SelectedBoard,
 } from '../../domain/boards/boardSelection';
 import { hasEveryLine } from '../../domain/boards/lineFilter';
-import { DAY_MS, isRecent, MINUTE_MS } from '../../domain/time/time';
+import {
+  DAY_MS,
+  HOUR_MS,
+  isRecent,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../domain/time/time';
 import type { Departure } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
 
 const PAGE_ROW_COUNT = 30;
 /** One screen of rows, and those that expire between two polls. */
 const SHORT_PAGE_ROW_COUNT = 20;
-/** MOTIS rejects a period that holds more than 1,024 rows. */
-const MAX_PAGE_PERIOD_MS = 90 * MINUTE_MS;
-
-/** Until this age, a response says which vehicles run in its period. */
-const MAX_COVERAGE_AGE_MS = 15 * MINUTE_MS;
-
-/** A vehicle that is further ahead has no real-time data that is worth a request. */
-const LIVE_PERIOD_MS = 90 * MINUTE_MS;
-const EARLY_MARGIN_MS = 2 * MINUTE_MS;
-const DELAY_MARGIN_MS = 10 * MINUTE_MS;
-
+/** MOTIS rejects a period of more than 1,024 rows, which is 17 a minute in this one. */
+const MAX_PAGE_PERIOD_MS = HOUR_MS;
 /** A board ends this long after its start. */
 export const MAX_BOARD_PERIOD_MS = DAY_MS;
+
+/** Until this age, a response says which vehicles run in its period. */
+const MAX_COVERAGE_AGE_MS = 30 * MINUTE_MS;
+const MIN_REFRESH_AGE_MS = 15 * SECOND_MS;
+const EARLY_MARGIN_MS = 2 * MINUTE_MS;
+const DELAY_MARGIN_MS = 3 * MINUTE_MS;
 
 // The provider cannot filter by line or call, so a search reads the other rows too.
 const SEARCH_PAGE_ROW_COUNT = 150;
@@ -43,69 +47,56 @@ export type BoardRequestFactory = (
   responses: BoardResponse[],
   selection: BoardSelection,
   now: number,
-) => BoardRequest | null;
+) => Omit<BoardRequest, 'stop' | 'direction'> | null;
 
 function selectRecentResponses(
   responses: BoardResponse[],
   { maxAgeMs = MAX_COVERAGE_AGE_MS }: BoardSelection,
   now: number,
 ): BoardResponse[] {
-  return responses.filter(
-    ({ isPartial, receivedAt }) =>
-      !isPartial && isRecent(receivedAt, maxAgeMs, now),
+  return responses.filter(({ receivedAt }) =>
+    isRecent(receivedAt, maxAgeMs, now),
   );
 }
 
-/** Asks for all of `selection.periodMs` once in `maxAgeMs`, and otherwise for one page. */
-export function createFirstPageRequest(
-  responses: BoardResponse[],
-  selection: BoardSelection,
-  now: number,
-): BoardRequest {
-  const { stop, direction, mode = null, periodMs = 0 } = selection;
-  const { maxAgeMs = MAX_COVERAGE_AGE_MS } = selection;
+export const createFirstPageRequest: BoardRequestFactory = (
+  _responses,
+  selection,
+  now,
+) => {
   const startTime = getSelectionStartTime(selection, now);
-  const isPeriodCovered =
-    getCoverageEndTime(
-      selectRecentResponses(responses, selection, now),
-      mode,
-      startTime,
-    ) >=
-    startTime + periodMs;
   return {
-    stop,
-    direction,
-    mode,
+    mode: selection.mode ?? null,
     startTime: startTime > now ? startTime : null,
     rowCount:
       selection.rowCount < SHORT_PAGE_ROW_COUNT
         ? SHORT_PAGE_ROW_COUNT
         : PAGE_ROW_COUNT,
-    periodMs: isPeriodCovered
-      ? 0
-      : Math.min(MAX_PAGE_PERIOD_MS, periodMs + maxAgeMs),
+    periodMs: selection.livePeriodMs ?? 0,
   };
-}
+};
 
-/** Asks again, in one request, for the selected rows that follow the first page. */
-export const createRefreshRequest: BoardRequestFactory = (
+/** Asks for the part of `selection.periodMs` that follows the known rows. */
+export const createPeriodRequest: BoardRequestFactory = (
   responses,
   selection,
   now,
 ) => {
-  const { stop, direction, rowCount } = selection;
-  const { rows, mode, firstResponse } = selectBoard(responses, selection, now);
-  const times = rows
-    .slice(0, rowCount)
-    .map(({ departure }) => getDepartureTime(departure))
-    .filter((time, index) => index === 0 || time < now + LIVE_PERIOD_MS)
-    .filter(time => firstResponse && time >= getEndTime(firstResponse));
-  if (times.length === 0) {
+  const { mode, startTime, endTime } = selectBoard(
+    selectRecentResponses(responses, selection, now),
+    selection,
+    now,
+  );
+  const missingPeriodMs = startTime + (selection.periodMs ?? 0) - endTime;
+  if (missingPeriodMs <= 0) {
     return null;
   }
-  const startTime = Math.min(...times) - EARLY_MARGIN_MS;
-  const periodMs = Math.max(...times) + DELAY_MARGIN_MS - startTime;
-  return { stop, direction, mode, startTime, rowCount: 1, periodMs };
+  return {
+    mode,
+    startTime: endTime,
+    rowCount: PAGE_ROW_COUNT,
+    periodMs: Math.min(MAX_PAGE_PERIOD_MS, missingPeriodMs),
+  };
 };
 
 /** Returns the size of a search's next page, after `results` in `readRowCount` rows; 0 ends it. */
@@ -130,39 +121,87 @@ function calculateSearchRowCount(
   );
 }
 
-/** Asks for the rows that follow the known period, while the selection lacks rows. */
-export const createNextPageRequest: BoardRequestFactory = (
+/** Asks for the rows that follow the known ones, while the selection has fewer than its `rowCount`. */
+const createRowCountRequest: BoardRequestFactory = (
   responses,
   selection,
   now,
 ) => {
-  const { stop, direction, rowCount, periodMs = 0 } = selection;
-  const { lineFilter = [], callName } = selection;
-  const recentResponses = selectRecentResponses(responses, selection, now);
-  const board = selectBoard(recentResponses, selection, now);
-  const { rows, mode, startTime, endTime } = board;
-  if (endTime - startTime >= MAX_BOARD_PERIOD_MS) {
-    return null;
-  }
-
+  const { rowCount, lineFilter = [], callName } = selection;
+  const usableResponses = selectRecentResponses(
+    responses,
+    selection,
+    now,
+  ).filter(({ isPartial }) => !isPartial);
+  const { rows, mode, startTime, endTime } = selectBoard(
+    usableResponses,
+    selection,
+    now,
+  );
   const missingRowCount =
     lineFilter.length > 0 || callName
       ? calculateSearchRowCount(
           selection,
           rows.map(({ departure }) => departure),
-          selectBoard(recentResponses, { mode, startTime }, now).rows.length,
+          selectBoard(usableResponses, { mode, startTime }, now).rows.length,
         )
       : rowCount - rows.length;
-  const missingPeriodMs = Math.max(0, startTime + periodMs - endTime);
-  if (missingRowCount <= 0 && missingPeriodMs === 0) {
+  if (missingRowCount <= 0 || endTime - startTime >= MAX_BOARD_PERIOD_MS) {
     return null;
   }
   return {
-    stop,
-    direction,
     mode,
     startTime: endTime,
     rowCount: Math.max(PAGE_ROW_COUNT, missingRowCount),
-    periodMs: Math.min(MAX_PAGE_PERIOD_MS, missingPeriodMs),
+    periodMs: 0,
   };
+};
+
+export const createLaterPageRequest: BoardRequestFactory = (...parameters) =>
+  createRowCountRequest(...parameters) ?? createPeriodRequest(...parameters);
+
+/** Reports whether a selection keeps its row at `index`, `offsetMs` after its start, up to date. */
+export function isRefreshedRow(
+  {
+    rowCount,
+    livePeriodMs = 0,
+  }: Pick<BoardSelection, 'rowCount' | 'livePeriodMs'>,
+  index: number,
+  offsetMs: number,
+): boolean {
+  const periodMs = index < rowCount ? MAX_PAGE_PERIOD_MS : livePeriodMs;
+  return index === 0 || offsetMs < periodMs;
+}
+
+/** Returns the rows after the first page that `selection` keeps up to date. */
+export function listLaterRows(
+  { rows, startTime, firstResponse }: SelectedBoard,
+  selection: BoardSelection,
+): ReceivedRow[] {
+  return rows.filter(({ departure }, index) => {
+    const time = getDepartureTime(departure);
+    return (
+      firstResponse &&
+      time >= getEndTime(firstResponse) &&
+      isRefreshedRow(selection, index, time - startTime)
+    );
+  });
+}
+
+/** Asks again for the later rows, in one request. */
+export const createRefreshRequest: BoardRequestFactory = (
+  responses,
+  selection,
+  now,
+) => {
+  const board = selectBoard(responses, selection, now);
+  const times = listLaterRows(board, selection)
+    .filter(({ receivedAt }) => !isRecent(receivedAt, MIN_REFRESH_AGE_MS, now))
+    .map(({ departure }) => getDepartureTime(departure));
+  if (times.length === 0) {
+    return null;
+  }
+  const startTime = Math.min(...times) - EARLY_MARGIN_MS;
+  const periodMs = Math.max(...times) + DELAY_MARGIN_MS - startTime;
+  return { mode: board.mode, startTime, rowCount: 1, periodMs };
 };

@@ -89,8 +89,12 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
       board,
       ...loadedBoards.filter(other => other !== previousBoard),
     ].slice(0, MAX_LOADED_BOARD_COUNT);
-    changes.setState({});
     return board;
+  }
+
+  function publishBoard(board: StopResponses): void {
+    cache.writeBoard(board);
+    changes.setState({});
   }
 
   return {
@@ -100,7 +104,7 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
     startRequest(boardId) {
       const requestIndex = requestCount++;
       return response =>
-        cache.writeBoard(addResponse(boardId, response, requestIndex));
+        publishBoard(addResponse(boardId, response, requestIndex));
     },
 
     startAreaRequest() {
@@ -117,6 +121,7 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
         cache.writeAreaBoards(
           areaStops.map(stop => getBoard({ stop, direction })),
         );
+        changes.setState({});
       };
     },
 
@@ -128,9 +133,7 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
       const requestIndex = laterResponse
         ? laterResponse.requestIndex - 1
         : (responses.at(-1)?.requestIndex ?? -1);
-      cache.writeBoard(
-        addResponse(boardId, response, requestIndex, receivedAt),
-      );
+      publishBoard(addResponse(boardId, response, requestIndex, receivedAt));
     },
 
     clearBoards() {

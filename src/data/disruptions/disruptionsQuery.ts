@@ -8,7 +8,7 @@ import { disruptionListSchema } from './disruptionListSchema';
 // The planned list is about 25 times the size of the active list and rarely changes.
 const REFRESH_INTERVALS_MS: Record<DisruptionScope, number> = {
   active: 2 * MINUTE_MS,
-  planned: 6 * HOUR_MS,
+  planned: 12 * HOUR_MS,
 };
 
 export function createDisruptionsQuery(

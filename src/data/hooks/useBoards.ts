@@ -13,10 +13,7 @@ import {
   createFirstPageQuery,
   createLaterRowsQuery,
 } from '../boards/boardQueries';
-import {
-  createNextPageRequest,
-  createRefreshRequest,
-} from '../boards/boardRequests';
+import { createLaterPageRequest, listLaterRows } from '../boards/boardRequests';
 import { getLiveBoard, type LiveBoard } from '../boards/liveBoard';
 import { combineDataStates, type LoadErrorKind } from '../dataState';
 import { useDataLayer } from './DataLayerContext';
@@ -87,10 +84,13 @@ export function useBoards(selections: ScreenBoardSelection[]): {
   }));
   const firstPages = useProviderQueries(firstPageQueries);
 
+  const selectedBoards = selections.map((selection, index) =>
+    selectBoard(responseLists[index], selection, now),
+  );
   const laterRowsQueries = selections.map((selection, index) => {
-    const isNeeded = [createRefreshRequest, createNextPageRequest].some(
-      createRequest => createRequest(responseLists[index], selection, now),
-    );
+    const isNeeded =
+      listLaterRows(selectedBoards[index], selection).length > 0 ||
+      createLaterPageRequest(responseLists[index], selection, now) !== null;
     return {
       ...createLaterRowsQuery(dataLayer, selection),
       isNeeded,
@@ -102,9 +102,9 @@ export function useBoards(selections: ScreenBoardSelection[]): {
   });
   const laterRows = useProviderQueries(laterRowsQueries);
 
-  const boards = selections.map((selection, index) =>
+  const boards = selectedBoards.map((board, index) =>
     getLiveBoard(
-      selectBoard(responseLists[index], selection, now),
+      board,
       {
         errorKind: firstPages[index].dataState.errorKind,
         laterRowsState: laterRowsQueries[index].isNeeded

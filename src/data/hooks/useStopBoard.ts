@@ -8,6 +8,7 @@ import { HOUR_MS } from '../../domain/time/time';
 import type { Line, Stop } from '../../domain/types';
 import { useUserData, useUserDataActions } from '../../store';
 import {
+  createReplacementBusQuery,
   createStopLinesQuery,
   createTrainCallsQuery,
 } from '../boards/boardQueries';
@@ -55,6 +56,15 @@ export function useStopBoard(selection: BoardSelection): StopBoard {
       board.rows
         .slice(0, selection.rowCount)
         .some(({ departure }) => isMissingCalls(departure)),
+  });
+  useProviderQuery({
+    ...createReplacementBusQuery(dataLayer, boardSelection),
+    isEnabled:
+      selection.mode === 'train' &&
+      board.firstResponse?.mode === 'train' &&
+      [...(lines ?? []), ...board.allDepartures].some(
+        ({ isReplacementBus }) => isReplacementBus,
+      ),
   });
 
   const { id } = dataLayer.stopIdRepair.applyCurrentId(reference);

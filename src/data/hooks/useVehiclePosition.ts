@@ -1,9 +1,12 @@
 import { useEffect, useState } from 'react';
+import { canHavePosition } from '../../domain/trips/vehicle';
 import type { VehiclePosition } from '../../domain/types';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { createVehiclePositionQuery } from '../trips/tripQueries';
 import { useDataLayer } from './DataLayerContext';
 import { useProviderQuery } from './useProviderQuery';
+import { useTrip } from './useTrip';
 
 const RESUME_DELAY_MS = 500;
 
@@ -32,13 +35,18 @@ function useHasResumed(): boolean {
   return hasResumed;
 }
 
+/** Downloads no feed for a trip that is known not to be under way. */
 export function useVehiclePosition(tripId: string): VehiclePositionState {
+  const { trip } = useTrip(tripId);
+  const now = useCurrentTime();
+  const hasResumed = useHasResumed();
+  const isAvailable = trip === undefined || canHavePosition(trip, now);
   const { value, loadState } = useProviderQuery({
     ...createVehiclePositionQuery(useDataLayer(), tripId),
-    isEnabled: useHasResumed(),
+    isEnabled: hasResumed && isAvailable,
   });
   return {
-    position: value ?? null,
-    isLocating: loadState.status === 'loading',
+    position: isAvailable ? (value ?? null) : null,
+    isLocating: isAvailable && loadState.status === 'loading',
   };
 }

@@ -2,15 +2,18 @@ import { getExpiryTime, MINUTE_MS, truncateToMinute } from '../time/time';
 import type { Board, Departure, Mode } from '../types';
 import { getDepartureKey, getDepartureTime } from './board';
 
-/** A row that is missing this close to a response's end can be delayed beyond that end. */
-const END_MARGIN_MS = 2 * MINUTE_MS;
+/** A row that is missing this close to a response's start or end has only just crossed it. */
+const BOUNDARY_MARGIN_MS = 2 * MINUTE_MS;
 
 /** Every row of `mode` from `startTime` until `endTime`, minus the rows of later requests. */
 export interface BoardResponse extends Board {
   /** Null stands for all modes. */
   mode: Mode | null;
   startTime: number;
-  /** True when the request covered only part of the stop, so it proves no absence. */
+  /**
+   * True when it proves no absence: the request covered only part of the stop,
+   * or a delay can have moved another row into its period since.
+   */
   isPartial: boolean;
   requestIndex: number;
   receivedAt: number;
@@ -47,24 +50,56 @@ export function getCoverageEndTime(
     );
 }
 
+/** Returns the rows of `response` that `laterResponse` lacks, although it covers their time. */
+function listMissingRows(
+  response: BoardResponse,
+  laterResponse: BoardResponse,
+): Departure[] {
+  const laterKeys = new Set(laterResponse.departures.map(getDepartureKey));
+  return response.departures.filter(departure => {
+    const time = getDepartureTime(departure);
+    return (
+      !laterResponse.isPartial &&
+      !laterKeys.has(getDepartureKey(departure)) &&
+      coversTime(laterResponse, departure.mode, time) &&
+      time + BOUNDARY_MARGIN_MS < getEndTime(laterResponse)
+    );
+  });
+}
+
 function removeReplacedRows(
   response: BoardResponse,
   laterResponse: BoardResponse,
 ): BoardResponse {
-  const laterKeys = new Set(laterResponse.departures.map(getDepartureKey));
-  function isReplaced(departure: Departure): boolean {
-    const time = getDepartureTime(departure);
-    return (
-      laterKeys.has(getDepartureKey(departure)) ||
-      (!laterResponse.isPartial &&
-        coversTime(laterResponse, departure.mode, time) &&
-        time + END_MARGIN_MS < getEndTime(laterResponse))
+  const replacedKeys = new Set(
+    [
+      ...laterResponse.departures,
+      ...listMissingRows(response, laterResponse),
+    ].map(getDepartureKey),
+  );
+  const departures = response.departures.filter(
+    row => !replacedKeys.has(getDepartureKey(row)),
+  );
+  return { ...response, departures };
+}
+
+/** A missing row that has not left early is delayed beyond the end of `laterResponse`. */
+function applyLaterResponse(
+  responses: BoardResponse[],
+  laterResponse: BoardResponse,
+): BoardResponse[] {
+  const hasDelayedRow = responses
+    .flatMap(response => listMissingRows(response, laterResponse))
+    .some(
+      row =>
+        getDepartureTime(row) >= laterResponse.startTime + BOUNDARY_MARGIN_MS,
     );
-  }
-  return {
-    ...response,
-    departures: response.departures.filter(row => !isReplaced(row)),
-  };
+  return responses.map(response => ({
+    ...removeReplacedRows(response, laterResponse),
+    isPartial:
+      response.isPartial ||
+      (hasDelayedRow && getEndTime(response) > getEndTime(laterResponse)),
+  }));
 }
 
 /** Only a request for trains returns their calls, which last while the destination does. */
@@ -122,7 +157,7 @@ export function addBoardResponse(
   const laterResponses = responses.slice(earlierResponses.length);
   return removeObsoleteResponses(
     [
-      ...earlierResponses.map(other => removeReplacedRows(other, newResponse)),
+      ...applyLaterResponse(earlierResponses, newResponse),
       laterResponses.reduce(
         removeReplacedRows,
         restoreLaterCalls(newResponse, earlierResponses),

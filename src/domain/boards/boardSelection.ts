@@ -25,8 +25,11 @@ export interface BoardSelection {
   rowCount: number;
   /** The period for which all rows must be known, whatever `rowCount` is. */
   periodMs?: number;
-  /** Requests the rows of `periodMs` again at this age. The default is 15 minutes. */
+  /** Rows that only need to be known are requested again at this age. The default is 30 minutes. */
   maxAgeMs?: number;
+  /** The period for which all rows are kept up to date, whatever `rowCount` is. */
+  livePeriodMs?: number;
+  /** "train" includes the buses that replace a train. */
   mode?: Mode | null;
   /** Null, or a time that has passed, starts at the current time. */
   startTime?: number | null;
@@ -87,6 +90,28 @@ function selectNotices(
   return removeDuplicates(notices, ({ title, text }) => `${title}|${text}`);
 }
 
+function hasMode(departure: Departure, mode: Mode | null): boolean {
+  const isRailService = mode === 'train' && departure.isReplacementBus;
+  return mode === null || departure.mode === mode || isRailService;
+}
+
+/** After the clock is set back, the latest first page starts after `startTime`. */
+function findFirstResponse(
+  responses: BoardResponse[],
+  mode: Mode | null,
+  startTime: number,
+): BoardResponse | undefined {
+  const latestFirst = [...responses].reverse();
+  return (
+    latestFirst.find(response => coversTime(response, mode, startTime)) ??
+    latestFirst.find(
+      response =>
+        response.receivedAt > startTime &&
+        coversTime(response, mode, response.receivedAt),
+    )
+  );
+}
+
 export function selectBoard(
   responses: BoardResponse[],
   selection: Omit<BoardSelection, 'stop' | 'direction' | 'rowCount'>,
@@ -99,10 +124,12 @@ export function selectBoard(
   const usableResponses = responses.filter(
     response => !callName || response.mode === 'train',
   );
-  const endTime = getCoverageEndTime(usableResponses, mode, startTime);
-  const firstResponse = usableResponses
-    .filter(response => coversTime(response, mode, startTime))
-    .at(-1);
+  const firstResponse = findFirstResponse(usableResponses, mode, startTime);
+  const endTime = getCoverageEndTime(
+    usableResponses,
+    mode,
+    Math.max(startTime, firstResponse?.startTime ?? startTime),
+  );
 
   const receiptTimes = new Map(
     responses.flatMap(({ departures, receivedAt }) =>
@@ -112,7 +139,7 @@ export function selectBoard(
   const allDepartures = [...receiptTimes.keys()];
   const departures = applyLineFilter(allDepartures, lineFilter).filter(
     departure =>
-      (mode === null || departure.mode === mode) &&
+      hasMode(departure, mode) &&
       (!callName || callsAtStop(departure, callName)) &&
       getDepartureTime(departure) < endTime,
   );

@@ -56,10 +56,14 @@ function getAssumedEndTime(
   return endKind === 'lowerBound' ? Math.max(endTime, minEndTime) : endTime;
 }
 
-/** Lists what has not ended at `now`: disruptions before works, each in order of time. */
+/**
+ * Lists what has not ended at `now`: disruptions before works, each in order of time.
+ * `listTime` is the time at which the source listed `disruptions`.
+ */
 export function listRestrictions(
   disruptions: Disruption[],
   now: number,
+  listTime: number = now,
 ): Restriction[] {
   const restrictions = disruptions
     .filter(({ isResolved }) => !isResolved)
@@ -77,7 +81,11 @@ export function listRestrictions(
           startTime: Math.max(startTime, now),
           endTime:
             endTime === lastEndTime
-              ? getAssumedEndTime(disruption, endTime, Math.max(startTime, now))
+              ? getAssumedEndTime(
+                  disruption,
+                  endTime,
+                  Math.max(startTime, listTime),
+                )
               : endTime,
         })),
       );

@@ -1,5 +1,5 @@
-import { SECOND_MS } from '../time/time';
-import type { Coordinates, VehiclePosition } from '../types';
+import { getEffectiveTime, HOUR_MS, SECOND_MS } from '../time/time';
+import type { Coordinates, Trip, VehiclePosition } from '../types';
 
 export const MAX_FRESH_POSITION_AGE_SECONDS = 60;
 
@@ -7,6 +7,23 @@ export const MAX_FRESH_POSITION_AGE_SECONDS = 60;
 const LONGITUDE_SCALE = 0.616;
 /** About 50 m. */
 const STOP_RADIUS_DEGREES = 0.00045;
+
+/** A vehicle reports its trip shortly before the start, and can have an unreported delay. */
+const POSITION_MARGIN_MS = HOUR_MS;
+
+export function canHavePosition(
+  { stops, cancelled }: Trip,
+  now: number,
+): boolean {
+  const times = stops.map(stop =>
+    getEffectiveTime(stop.time, stop.expectedTime),
+  );
+  return (
+    !cancelled &&
+    now >= Math.min(...times) - POSITION_MARGIN_MS &&
+    now <= Math.max(...times) + POSITION_MARGIN_MS
+  );
+}
 
 /** Coupled vehicles each report a position for the same trip. */
 export function findLatestPosition(

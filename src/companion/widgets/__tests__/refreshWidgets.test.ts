@@ -36,14 +36,14 @@ describe('refreshWidgets limit', () => {
     async (requestCount, seconds) => {
       const phone = await startRefreshedPhone(seconds * SECOND_MS);
       await refreshWidgets(phone);
-      expect(phone.getDepartures).toHaveBeenCalledTimes(requestCount);
+      expect(phone.countRequestedBoards()).toBe(requestCount);
     },
   );
 
   test('requests each board once for concurrent calls', async () => {
     const phone = await startRefreshedPhone();
     await Promise.all([refreshWidgets(phone), refreshWidgets(phone)]);
-    expect(phone.getDepartures).toHaveBeenCalledTimes(2);
+    expect(phone.countRequestedBoards()).toBe(2);
   });
 
   test('counts a refresh by the iOS extension', async () => {
@@ -63,7 +63,7 @@ describe('refreshWidgets limit', () => {
     phone.services.travelProvider.setResponseMode('failing');
     await refreshWidgets(phone);
     await refreshWidgets(phone);
-    expect(phone.getDepartures).toHaveBeenCalledTimes(2);
+    expect(phone.countRequestedBoards()).toBe(2);
   });
 
   test('lets the refresh button repeat a failed refresh at once', async () => {
@@ -88,7 +88,7 @@ describe('refreshWidgets limit', () => {
   test('refreshes after the clock is set back', async () => {
     const phone = await startRefreshedPhone(-HOUR_MS);
     await refreshWidgets(phone);
-    expect(phone.getDepartures).toHaveBeenCalledTimes(2);
+    expect(phone.countRequestedBoards()).toBe(2);
   });
 });
 
@@ -162,6 +162,31 @@ describe('refreshWidgets results', () => {
       ).toHaveLength(180);
     },
   );
+
+  describe('10 minutes after a refresh at a hub', () => {
+    async function refreshAgain() {
+      const phone = await startPhone({
+        userData: { favourites: createSampleFavourites('leidseplein') },
+        configure: serveBusyBoards,
+      });
+      phone.getDepartures.mockClear();
+      phone.services.clock.advanceTime(10 * MINUTE_MS);
+      await refreshWidgets(phone);
+      return phone;
+    }
+
+    test('requests the first 20 minutes and the last 10 of the hour', async () => {
+      const { getDepartures } = await refreshAgain();
+      expect(
+        getDepartures.mock.calls.map(([{ periodMs }]) => periodMs / MINUTE_MS),
+      ).toEqual([20, 10]);
+    });
+
+    test('does not present a row of the earlier refresh as live', async () => {
+      const { rows } = (await refreshAgain()).getSnapshot().boards[0];
+      expect([rows[59].status, rows[60].status]).toEqual(['live', 'scheduled']);
+    });
+  });
 
   test('distinguishes an empty response from out-of-date data', async () => {
     const phone = await startRefreshedPhone();

@@ -125,3 +125,23 @@ test('an hour of polling leaves 1 response', () => {
   }));
   expect(addResponses([{ departures: [tram] }, ...polls])).toHaveLength(1);
 });
+
+test('the rows stay after the clock is set back to before their request', () => {
+  const responses = addResponses([{ departures: [tram] }, laterPage]);
+  expect(selectBoard(responses, {}, NOW - MINUTE_MS).rows).toHaveLength(2);
+});
+
+test('a response for a later start time does not stand in for the current rows', () => {
+  expect(selectDepartures([{ ...laterPage, receivedAt: NOW + 5000 }])).toEqual(
+    [],
+  );
+});
+
+test('a vehicle that has left early leaves the later pages complete', () => {
+  const responses = addResponses([
+    { departures: [createTimedDeparture('09:59')] },
+    laterPage,
+    {},
+  ]);
+  expect(responses.map(({ isPartial }) => isPartial)).toEqual([false, false]);
+});

@@ -92,11 +92,12 @@ test('a retry loads the cards whose first request failed', async () => {
 
 test('a card opens its board without a second request', async () => {
   const { runSteps, takeRequests } = await renderDepartures();
+  takeRequests();
 
   await runSteps([{ press: CARD_LABEL }]);
 
   expect(getRows()).not.toHaveLength(0);
-  expect(takeRequests()).toHaveLength(1);
+  expect(takeRequests()).toEqual([]);
 });
 
 test('a card and its board show cached rows after an offline restart', async () => {

@@ -10,6 +10,7 @@ import {
   listDirections,
 } from '../../../domain/boards/directions';
 import { getDistinctTown, restoreStop } from '../../../domain/places/stop';
+import { MINUTE_MS } from '../../../domain/time/time';
 import type { Favourite, Stop } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { joinSpokenParts } from '../../../i18n/formatText';
@@ -18,6 +19,8 @@ import { useDirectionSummary } from '../hooks/useDirectionSummary';
 import { DirectionRows, StopSummary } from './StopSummary';
 
 const COLLAPSED_ROW_COUNT = 3;
+/** Holds three runs of a line that leaves every quarter of an hour. */
+const PERIOD_MS = 45 * MINUTE_MS;
 
 interface FavouriteCardProps {
   favourite: Favourite;
@@ -45,6 +48,7 @@ export const FavouriteCard = memo(function FavouriteCard({
     stop,
     direction: 'departures',
     rowCount: liveRowCount,
+    periodMs: PERIOD_MS,
     lineFilter,
     isEnabled: isViewable,
   });

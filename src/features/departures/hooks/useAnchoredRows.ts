@@ -2,12 +2,14 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type Ref } from 'react';
 import type { LiveRow } from '../../../data/hooks/useBoards';
 import { getDepartureTime } from '../../../domain/boards/board';
-import { getExpiryTime } from '../../../domain/time/time';
+import { getExpiryTime, MINUTE_MS } from '../../../domain/time/time';
 
 /** Up to this offset in dp, the list counts as not scrolled. */
 const TOP_OFFSET = 8;
 /** During a scroll, the row to which the list is anchored can lie above the viewport. */
 const ANCHOR_MARGIN_ROW_COUNT = 8;
+/** After a longer absence, departed rows in the viewport send the board to its top. */
+const MAX_ANCHOR_AGE_MS = 5 * MINUTE_MS;
 const POSITION_OPTIONS = { autoscrollToTopThreshold: TOP_OFFSET };
 
 interface AnchoredRows {
@@ -30,7 +32,11 @@ export function useAnchoredRows(
   const listRef = useRef<FlashListRef<LiveRow>>(null);
   const isScrolledRef = useRef(false);
   const renderedRowsRef = useRef(currentRows);
-  const [expired, setExpired] = useState({ now, rows: [] as LiveRow[] });
+  const [expired, setExpired] = useState({
+    now,
+    rows: [] as LiveRow[],
+    isOutdated: false,
+  });
 
   if (expired.now !== now) {
     const range =
@@ -44,7 +50,8 @@ export function useAnchoredRows(
     const rows = visibleRows.filter(
       ({ departure }) => getExpiryTime(getDepartureTime(departure)) <= now,
     );
-    setExpired({ now, rows });
+    const isOutdated = rows.length > 0 && now - expired.now > MAX_ANCHOR_AGE_MS;
+    setExpired({ now, rows: isOutdated ? [] : rows, isOutdated });
   }
   const rows = expired.rows
     .filter(({ key }) => !currentRows.some(row => row.key === key))
@@ -59,6 +66,12 @@ export function useAnchoredRows(
       listRef.current?.scrollToTop({ animated: false });
     }
   });
+
+  useEffect(() => {
+    if (expired.isOutdated) {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [expired]);
 
   return {
     rows,

@@ -10,7 +10,9 @@ import { useUserData } from '../../../store';
 
 export const PAGE_ROW_COUNT = 16;
 
-export type ScreenSelection = Required<Omit<BoardSelection, 'maxAgeMs'>>;
+export type ScreenSelection = Required<
+  Omit<BoardSelection, 'maxAgeMs' | 'livePeriodMs'>
+>;
 type BoardFilters = Pick<
   ScreenSelection,
   'direction' | 'mode' | 'startTime' | 'callName'

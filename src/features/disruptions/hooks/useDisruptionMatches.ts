@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useDisruptions } from '../../../data/hooks/useDisruptions';
+import { hasData } from '../../../data/hooks/useLoadState';
 import {
   findJourneyMatches,
   findStationMatches,
@@ -17,10 +18,11 @@ const BOARD_HORIZON_MS = 2 * HOUR_MS;
 const NO_MATCHES: DisruptionMatch[] = [];
 
 function useRestrictions(isEnabled: boolean, now: number): Restriction[] {
-  const { disruptions } = useDisruptions(isEnabled);
+  const { disruptions, loadState } = useDisruptions(isEnabled);
+  const listTime = hasData(loadState) ? loadState.updatedAt : now;
   return useMemo(
-    () => (isEnabled ? listRestrictions(disruptions, now) : []),
-    [disruptions, isEnabled, now],
+    () => (isEnabled ? listRestrictions(disruptions, now, listTime) : []),
+    [disruptions, isEnabled, listTime, now],
   );
 }
 
