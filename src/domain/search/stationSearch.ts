@@ -1,7 +1,7 @@
 import { calculateDistanceMeters } from '../places/geometry';
 import type { Coordinates, Station, Stop } from '../types';
 import { normalizePlaceName } from './placeNameAliases';
-import { matchesQuery } from './text';
+import { createQueryMatcher } from './text';
 
 const MAX_STATION_COUNT = 5;
 /** At this distance from the traveller, a station counts as half as important. */
@@ -78,10 +78,11 @@ function findMatches(
     return [];
   }
   const compactQuery = removeSpaces(query);
+  const isMatch = createQueryMatcher(query);
   return index
     .flatMap(entry => {
       const rank = getMatchRank(entry, compactQuery);
-      return rank < 2 || matchesQuery(entry.nameText, query)
+      return rank < 2 || isMatch(entry.nameText)
         ? { stop: entry.stop, rank, weight: calculateWeight(entry, position) }
         : [];
     })

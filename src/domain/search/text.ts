@@ -30,14 +30,25 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** Returns `matchesQuery` for one query, which a long list then splits only once. */
+export function createQueryMatcher(
+  normalizedQuery: string,
+): (normalizedText: string) => boolean {
+  const words = normalizedQuery.split(' ');
+  const separatedWords = words.map(word => ` ${word}`);
+  return text =>
+    words.every(
+      (word, index) =>
+        text.startsWith(word) || text.includes(separatedWords[index]),
+    );
+}
+
 /** Reports whether every query word starts a word of the text; both are normalized. */
 export function matchesQuery(
   normalizedText: string,
   normalizedQuery: string,
 ): boolean {
-  return normalizedQuery
-    .split(' ')
-    .every(word => ` ${normalizedText}`.includes(` ${word}`));
+  return createQueryMatcher(normalizedQuery)(normalizedText);
 }
 
 export function capitalizeFirstLetter(text: string): string {

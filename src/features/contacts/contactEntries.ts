@@ -4,7 +4,7 @@ import {
   parseAddress,
   type ParsedAddress,
 } from '../../domain/search/addressParsing';
-import { matchesQuery, normalizeText } from '../../domain/search/text';
+import { createQueryMatcher, normalizeText } from '../../domain/search/text';
 import type { AddressCorrection, Location } from '../../domain/types';
 import { i18n } from '../../i18n/i18n';
 import type { Contact } from '../../services';
@@ -102,6 +102,6 @@ export function filterContactEntries(
   entries: ContactEntry[],
   text: string,
 ): ContactEntry[] {
-  const query = normalizeName(text);
-  return entries.filter(entry => matchesQuery(entry.searchText, query));
+  const isMatch = createQueryMatcher(normalizeName(text));
+  return entries.filter(entry => isMatch(entry.searchText));
 }
