@@ -1,11 +1,11 @@
-import { createFallback } from '../../src/domain/journeys/fallbacks';
-import { correctFirstWalk } from '../../src/domain/journeys/firstWalk';
 import {
   getLegDepartureTime,
   isTransitLeg,
 } from '../../src/domain/journeys/leg';
-import { createAlternative } from '../../src/domain/journeys/recovery';
-import { createRecoveryPoint } from '../../src/domain/journeys/recoveryPoints';
+import { createFallback } from '../../src/domain/recovery/fallbacks';
+import { correctFirstWalk } from '../../src/domain/recovery/firstWalk';
+import { createAlternative } from '../../src/domain/recovery/recovery';
+import { createRecoveryPoint } from '../../src/domain/recovery/recoveryPoints';
 import type { Leg } from '../../src/domain/types';
 import { formatClockTime } from '../../src/i18n/formatTime';
 import { createTestJourney, createTransitLeg } from '../testing/factories';

@@ -1,5 +1,7 @@
-import { createJourney } from '../../src/domain/journeys/journey';
+import { WALKING_MODES } from '../../src/domain/journeys/bike';
+import { createJourney, hasVehicle } from '../../src/domain/journeys/journey';
 import { isTransitLeg } from '../../src/domain/journeys/leg';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
 import { LINK_PREFIX } from '../../src/domain/links';
 import { DAY_MS, formatIsoTime } from '../../src/domain/time/time';
 import type { Journey, TransitLeg } from '../../src/domain/types';
@@ -11,9 +13,6 @@ import { planJourney } from '../fakes/travel/planner/planJourney';
 import { getSampleLocation } from '../fakes/travel/sampleData';
 import { parseTestTime } from '../testing/factories';
 import { COMMUTER } from './commuter';
-import { WALKING_MODES } from '../../src/domain/journeys/bike';
-import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
-import { hasVehicle } from '../../src/domain/journeys/sensibleJourneys';
 
 /**
  * Returns the first sample journey at or after `clockTime`, as saved on an

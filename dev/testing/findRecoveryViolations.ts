@@ -1,11 +1,11 @@
-import { getJourneyProgress } from '../../src/domain/journeys/journeyProgress';
+import { getJourneyProgress } from '../../src/domain/guidance/journeyProgress';
 import { isJourneyFeasible } from '../../src/domain/journeys/journeyStatus';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
   isTransitLeg,
 } from '../../src/domain/journeys/leg';
-import { isSamePosition } from '../../src/domain/journeys/planValidation';
+import { isSamePosition } from '../../src/domain/places/geometry';
 import type { Journey, Leg } from '../../src/domain/types';
 
 function isSameStart(first: Leg, second: Leg | undefined): boolean {

@@ -1,6 +1,6 @@
 import type { DataLayer } from '../data/DataLayer';
 import { fetchLiveJourney } from '../data/journeys/journeyQuery';
-import { isJourneyPolled } from '../domain/journeys/guidance';
+import { isJourneyPolled } from '../domain/guidance/guidance';
 import type { UpdateTrigger } from './UpdateTrigger';
 import { pushWatchState } from './watch/pushWatchState';
 import { refreshWidgets } from './widgets/refreshWidgets';

@@ -1,16 +1,16 @@
-import { getFallback } from '../domain/journeys/fallbacks';
-import { countRemainingStops } from '../domain/journeys/guidance';
+import { countRemainingStops } from '../domain/guidance/guidance';
+import type { JourneyStep } from '../domain/guidance/journeySteps';
 import {
   getJourneyStatus,
   listJourneyStatuses,
   type JourneyStatus,
 } from '../domain/journeys/journeyStatus';
-import type { JourneyStep } from '../domain/journeys/journeySteps';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
   isTransitLeg,
 } from '../domain/journeys/leg';
+import { getFallback } from '../domain/recovery/fallbacks';
 import type {
   Fallback,
   Journey,

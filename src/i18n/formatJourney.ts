@@ -1,15 +1,15 @@
 import { getStreetModes } from '../domain/journeys/bike';
-import { selectSummaryLegs } from '../domain/journeys/legSummary';
 import {
   calculateLegMinutes,
   getLegArrivalTime,
   getLegDepartureTime,
   isTransitLeg,
 } from '../domain/journeys/leg';
-import { isSamePosition } from '../domain/journeys/planValidation';
+import { selectSummaryLegs } from '../domain/journeys/legSummary';
+import { isSamePosition } from '../domain/places/geometry';
+import { capitalizeFirstLetter } from '../domain/search/text';
 import { calculateDelayMinutes, formatIsoTime } from '../domain/time/time';
 import type { Journey, JourneyEnd, Place, TransitLeg } from '../domain/types';
-import { capitalizeFirstLetter } from '../domain/search/text';
 import { formatPlaceName } from './formatPlaceName';
 import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
 import {

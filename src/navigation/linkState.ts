@@ -1,6 +1,6 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
-import { createJourneySearch } from '../domain/journeys/planForm';
 import { parseLink, type LinkLocation, type LinkTab } from '../domain/links';
+import { createJourneySearch } from '../domain/planning/planForm';
 import type { Location } from '../domain/types';
 import { i18n } from '../i18n/i18n';
 import type { StackParamList } from '../types/navigation';

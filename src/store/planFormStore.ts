@@ -4,7 +4,7 @@ import {
   CURRENT_LOCATION,
   DEPART_NOW,
   getPickedTimeExpiry,
-} from '../domain/journeys/planForm';
+} from '../domain/planning/planForm';
 import type { PlanForm, StopReference } from '../domain/types';
 import type { Clock } from '../services/device';
 

@@ -1,11 +1,9 @@
 // MOTIS returns any number of journeys, and its cursors continue after all of
 // them. The journeys that exceed a page are therefore kept in the page's cursor.
 import { removeDuplicates } from '../../domain/collections';
-import {
-  omitNeedlessWalks,
-  sortJourneys,
-} from '../../domain/journeys/sensibleJourneys';
+import { sortJourneys } from '../../domain/journeys/journey';
 import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
+import { omitNeedlessWalks } from '../../domain/planning/sensibleJourneys';
 import type { Journey } from '../../domain/types';
 import type {
   JourneyPage,

@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 import { hasBike } from '../../domain/journeys/bike';
+import { getStopReference } from '../../domain/places/stop';
 import {
   scheduleStreetJourney,
   selectCompetitiveJourneys,
-} from '../../domain/journeys/sensibleJourneys';
-import { getStopReference } from '../../domain/places/stop';
+} from '../../domain/planning/sensibleJourneys';
 import type { Coordinates, Journey, Location } from '../../domain/types';
 import type { PlanRequest } from '../../services/TravelProvider';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';

@@ -3,9 +3,9 @@ import {
   hasBike,
   STATION_PARKING_MINUTES,
 } from '../../domain/journeys/bike';
-import { MAX_STREET_JOURNEY_MINUTES } from '../../domain/journeys/sensibleJourneys';
 import { WALKING_METERS_PER_SECOND } from '../../domain/journeys/travelOptions';
 import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
+import { MAX_STREET_JOURNEY_MINUTES } from '../../domain/planning/sensibleJourneys';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
 import {
   MODES,

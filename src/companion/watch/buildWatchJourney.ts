@@ -1,10 +1,10 @@
-import { getGuidanceEndTime } from '../../domain/journeys/guidance';
+import { getGuidanceEndTime } from '../../domain/guidance/guidance';
+import { buildJourneySteps } from '../../domain/guidance/journeySteps';
 import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
 } from '../../domain/journeys/journey';
 import { findBlockingStatus } from '../../domain/journeys/journeyStatus';
-import { buildJourneySteps } from '../../domain/journeys/journeySteps';
 import { getRefreshTime } from '../../domain/journeys/legUpdates';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
 import type { Journey, WalkingSpeed } from '../../domain/types';

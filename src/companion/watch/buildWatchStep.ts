@@ -1,7 +1,7 @@
 import {
   getAlightingAlertTime,
   type JourneyStep,
-} from '../../domain/journeys/journeySteps';
+} from '../../domain/guidance/journeySteps';
 import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
 import {
   calculateDelayMinutes,

@@ -2,7 +2,7 @@ import type { DataLayer } from '../../data/DataLayer';
 import { createDisruptionsQuery } from '../../data/disruptions/disruptionsQuery';
 import { fetchLiveJourney } from '../../data/journeys/journeyQuery';
 import { fetchResponse } from '../../data/providerQuery';
-import { isJourneyRefreshable } from '../../domain/journeys/guidance';
+import { isJourneyRefreshable } from '../../domain/guidance/guidance';
 import { fetchRows, type BoardExtent } from '../boardSource';
 import { createStopQuery, type BoardQuery } from '../snapshot/boardQuery';
 import { buildBoardSnapshot } from '../snapshot/buildBoardSnapshot';

@@ -1,14 +1,14 @@
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../ui';
 import {
   MAX_PLAN_DAY_OFFSET,
   MIN_PLAN_DAY_OFFSET,
-} from '../../domain/journeys/planValidation';
-import { createLocalTime } from '../../domain/time/time';
-import { spacing } from '../../theme';
+} from '../../domain/planning/planValidation';
 import { capitalizeFirstLetter } from '../../domain/search/text';
+import { createLocalTime } from '../../domain/time/time';
 import { formatRelativeDay } from '../../i18n/formatTime';
+import { spacing } from '../../theme';
+import { Chip } from '../ui';
 
 const NOON = { hour: 12, minute: 0 };
 const DAY_OFFSETS = Array.from(

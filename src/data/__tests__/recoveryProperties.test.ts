@@ -8,16 +8,16 @@ import { createSavedJourney } from '../../../dev/scenarios/journeysData';
 import { findRecoveryViolations } from '../../../dev/testing/findRecoveryViolations';
 import { isJourneyFeasible } from '../../domain/journeys/journeyStatus';
 import { isTransitLeg } from '../../domain/journeys/leg';
-import { isSamePosition } from '../../domain/journeys/planValidation';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+import { isSamePosition } from '../../domain/places/geometry';
 import {
   createAlternative,
   replaceRemainingLegs,
-} from '../../domain/journeys/recovery';
+} from '../../domain/recovery/recovery';
 import {
   findBoardedLeg,
   listRecoveryPoints,
-} from '../../domain/journeys/recoveryPoints';
-import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+} from '../../domain/recovery/recoveryPoints';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
 import { loadUserData } from '../../store';
 import { createDataLayer } from '../createDataLayer';

@@ -13,8 +13,8 @@ import {
   DELFT,
   TRIP_ID,
 } from '../../api/motis/__tests__/motisFactories';
-import { createRecoveryPoint } from '../../domain/journeys/recoveryPoints';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+import { createRecoveryPoint } from '../../domain/recovery/recoveryPoints';
 import { createDataLayer } from '../createDataLayer';
 import { fetchResponse } from '../providerQuery';
 import { createAlternativesQuery } from '../recovery/alternativesQuery';

@@ -4,17 +4,15 @@ import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
   getTransitKey,
+  hasVehicle,
+  sortJourneys,
 } from '../../domain/journeys/journey';
-import { createAlternative } from '../../domain/journeys/recovery';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+import { createAlternative } from '../../domain/recovery/recovery';
 import {
   findBoardedLeg,
   type RecoveryPoint,
-} from '../../domain/journeys/recoveryPoints';
-import {
-  hasVehicle,
-  sortJourneys,
-} from '../../domain/journeys/sensibleJourneys';
-import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+} from '../../domain/recovery/recoveryPoints';
 import { getExpiryTime } from '../../domain/time/time';
 import type { Journey, Trip } from '../../domain/types';
 import { selectTravelOptions, useUserData } from '../../store';

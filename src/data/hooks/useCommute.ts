@@ -1,15 +1,20 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
+import { isJourneyActive } from '../../domain/guidance/guidance';
+import { isBikeMissing } from '../../domain/journeys/bike';
+import { hasVehicle } from '../../domain/journeys/journey';
+import { getRefreshTime } from '../../domain/journeys/legUpdates';
 import {
   createCommuteSearch,
   selectCommute,
   selectCommuteJourneys,
   type Commute,
   type CommutePlaces,
-} from '../../domain/journeys/commute';
-import { isJourneyActive } from '../../domain/journeys/guidance';
-import { getRefreshTime } from '../../domain/journeys/legUpdates';
-import { hasVehicle } from '../../domain/journeys/sensibleJourneys';
+} from '../../domain/planning/commute';
+import {
+  findEndPlaces,
+  resolveStreetModes,
+} from '../../domain/planning/streetModes';
 import { isRecent, MAX_LIVE_AGE_MS, MINUTE_MS } from '../../domain/time/time';
 import type { Journey, JourneySearch } from '../../domain/types';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -27,11 +32,6 @@ import {
   type ScreenQuery,
 } from './useProviderQuery';
 import { useRefreshedJourneys } from './useRefreshedJourneys';
-import { isBikeMissing } from '../../domain/journeys/bike';
-import {
-  findEndPlaces,
-  resolveStreetModes,
-} from '../../domain/journeys/streetModes';
 
 export interface CommuteState {
   commute: Commute;

@@ -3,7 +3,7 @@ import {
   addFallbacks,
   listComingBoardings,
   shouldPlanFallback,
-} from '../../domain/journeys/fallbacks';
+} from '../../domain/recovery/fallbacks';
 import type { Journey } from '../../domain/types';
 import {
   selectTravelOptions,

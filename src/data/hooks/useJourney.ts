@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isJourneyRefreshable } from '../../domain/journeys/guidance';
+import { isJourneyRefreshable } from '../../domain/guidance/guidance';
 import { isSameJourney } from '../../domain/journeys/journey';
 import type { Journey, JourneyReference } from '../../domain/types';
 import { useUserData } from '../../store';

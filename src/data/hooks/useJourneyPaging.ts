@@ -1,5 +1,5 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
-import type { PageDirection } from '../../domain/journeys/journeyList';
+import type { PageDirection } from '../../domain/planning/journeyList';
 import type { Journey } from '../../domain/types';
 import { loadPlanPage } from '../plans/planQuery';
 import type { ResponseKey } from '../responseCache';

@@ -1,11 +1,11 @@
 import { hashKey } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import type { PageDirection } from '../../domain/journeys/journeyList';
-import { usesCurrentLocation } from '../../domain/journeys/planForm';
 import {
   countActiveOptions,
   DEFAULT_TRAVEL_OPTIONS,
 } from '../../domain/journeys/travelOptions';
+import type { PageDirection } from '../../domain/planning/journeyList';
+import { usesCurrentLocation } from '../../domain/planning/planForm';
 import type { Journey, JourneySearch } from '../../domain/types';
 import { selectTravelOptions, useUserData } from '../../store';
 import {

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../../domain/collections';
-import { isJourneyPolled } from '../../domain/journeys/guidance';
+import { isJourneyPolled } from '../../domain/guidance/guidance';
 import { getTransitKey } from '../../domain/journeys/journey';
 import { getRefreshTime } from '../../domain/journeys/legUpdates';
 import { isRecent, MAX_LIVE_AGE_MS } from '../../domain/time/time';

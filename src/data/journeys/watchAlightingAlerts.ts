@@ -1,12 +1,12 @@
-import { findActiveJourney } from '../../domain/journeys/guidance';
+import { findActiveJourney } from '../../domain/guidance/guidance';
+import {
+  buildJourneySteps,
+  getAlightingAlertTime,
+} from '../../domain/guidance/journeySteps';
 import {
   getJourneyDepartureTime,
   getTransitLegKey,
 } from '../../domain/journeys/journey';
-import {
-  buildJourneySteps,
-  getAlightingAlertTime,
-} from '../../domain/journeys/journeySteps';
 import { DAY_MS } from '../../domain/time/time';
 import type { Journey, TransitLeg } from '../../domain/types';
 import type { Unsubscribe } from '../../services/device';

@@ -2,11 +2,11 @@ import { isBikeMissing, WALKING_MODES } from '../../domain/journeys/bike';
 import {
   mergeJourneys,
   type PageDirection,
-} from '../../domain/journeys/journeyList';
+} from '../../domain/planning/journeyList';
 import {
   findEndPlaces,
   resolveStreetModes,
-} from '../../domain/journeys/streetModes';
+} from '../../domain/planning/streetModes';
 import { formatIsoTime } from '../../domain/time/time';
 import type {
   Coordinates,

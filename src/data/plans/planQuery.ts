@@ -1,14 +1,13 @@
-import { isSameJourney } from '../../domain/journeys/journey';
+import { isJourneyPolled } from '../../domain/guidance/guidance';
+import { hasVehicle, isSameJourney } from '../../domain/journeys/journey';
+import { isSamePosition } from '../../domain/places/geometry';
 import {
   getAvailableJourneys,
   hasFirstVehicleDeparted,
   mergeJourneys,
   type PageDirection,
-} from '../../domain/journeys/journeyList';
-import { usesCurrentLocation } from '../../domain/journeys/planForm';
-import { isSamePosition } from '../../domain/journeys/planValidation';
-import { hasVehicle } from '../../domain/journeys/sensibleJourneys';
-import { isJourneyPolled } from '../../domain/journeys/guidance';
+} from '../../domain/planning/journeyList';
+import { usesCurrentLocation } from '../../domain/planning/planForm';
 import { MINUTE_MS } from '../../domain/time/time';
 import type { Coordinates, Journey } from '../../domain/types';
 import type { PositionErrorKind } from '../../services/device';

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { isSamePosition } from '../../domain/journeys/planValidation';
+import { isSamePosition } from '../../domain/places/geometry';
 import { MINUTE_MS } from '../../domain/time/time';
 import type { DevicePosition, PositionErrorKind } from '../../services/device';
 import { isApproximatePosition } from '../../services/isApproximatePosition';

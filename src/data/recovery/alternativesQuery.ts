@@ -1,9 +1,11 @@
-import { correctFirstWalk } from '../../domain/journeys/firstWalk';
-import { getJourneyDepartureTime } from '../../domain/journeys/journey';
+import {
+  getJourneyDepartureTime,
+  hasVehicle,
+} from '../../domain/journeys/journey';
 import { isStreetLeg } from '../../domain/journeys/leg';
-import { getEarliestStartTime } from '../../domain/journeys/recovery';
-import type { RecoveryPoint } from '../../domain/journeys/recoveryPoints';
-import { hasVehicle } from '../../domain/journeys/sensibleJourneys';
+import { correctFirstWalk } from '../../domain/recovery/firstWalk';
+import { getEarliestStartTime } from '../../domain/recovery/recovery';
+import type { RecoveryPoint } from '../../domain/recovery/recoveryPoints';
 import { MINUTE_MS, truncateToMinute } from '../../domain/time/time';
 import type { Journey, Location, TravelOptions } from '../../domain/types';
 import type { DataLayer } from '../DataLayer';

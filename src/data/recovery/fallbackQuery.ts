@@ -1,13 +1,13 @@
+import { getTransitLegKey } from '../../domain/journeys/journey';
+import { getLegDepartureTime, isTransitLeg } from '../../domain/journeys/leg';
+import { applyLegUpdate } from '../../domain/journeys/legUpdates';
 import {
   createFallback,
   isConnectionUsable,
   type Boarding,
-} from '../../domain/journeys/fallbacks';
-import { correctFirstWalk } from '../../domain/journeys/firstWalk';
-import { getTransitLegKey } from '../../domain/journeys/journey';
-import { getLegDepartureTime, isTransitLeg } from '../../domain/journeys/leg';
-import { applyLegUpdate } from '../../domain/journeys/legUpdates';
-import { createRecoveryPoint } from '../../domain/journeys/recoveryPoints';
+} from '../../domain/recovery/fallbacks';
+import { correctFirstWalk } from '../../domain/recovery/firstWalk';
+import { createRecoveryPoint } from '../../domain/recovery/recoveryPoints';
 import { getExpiryTime, MINUTE_MS } from '../../domain/time/time';
 import type {
   Fallback,

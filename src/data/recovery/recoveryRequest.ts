@@ -1,4 +1,4 @@
-import type { RecoveryPoint } from '../../domain/journeys/recoveryPoints';
+import type { RecoveryPoint } from '../../domain/recovery/recoveryPoints';
 import { formatIsoTime } from '../../domain/time/time';
 import type { Journey, TravelOptions } from '../../domain/types';
 import type { JourneyRequest } from '../plans/requestJourneyPage';

@@ -1,13 +1,13 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import { isSamePosition } from '../places/geometry';
+import { calculateMinutesBetween } from '../time/time';
+import type { Coordinates, Journey, Leg, TransitLeg } from '../types';
 import {
   alignStreetLegs,
   getLegArrivalTime,
   getLegDepartureTime,
   isTransitLeg,
 } from './leg';
-import { calculateMinutesBetween } from '../time/time';
-import type { Coordinates, Journey, Leg, TransitLeg } from '../types';
-import { isSamePosition } from './planValidation';
 
 const JOURNEY_ID_NAMESPACE = '7d1f6c0e-3b0a-4f56-9c53-5a0e8f2b64d1';
 
@@ -41,7 +41,7 @@ export function isSameJourney(first: Journey, second: Journey): boolean {
     isSamePosition(first.to, second.to) &&
     getBikeKey(first) === getBikeKey(second) &&
     getTransitKey(first) === getTransitKey(second) &&
-    (first.legs.some(isTransitLeg) || first.departure === second.departure)
+    (hasVehicle(first) || first.departure === second.departure)
   );
 }
 
@@ -104,5 +104,18 @@ export function calculateJourneyMinutes(journey: Journey): number {
   return calculateMinutesBetween(
     getJourneyDepartureTime(journey),
     getJourneyArrivalTime(journey),
+  );
+}
+
+export function hasVehicle({ legs }: Journey): boolean {
+  return legs.some(isTransitLeg);
+}
+
+/** Sorts by expected departure, then by expected arrival. */
+export function sortJourneys(journeys: Journey[]): Journey[] {
+  return [...journeys].sort(
+    (first, second) =>
+      getJourneyDepartureTime(first) - getJourneyDepartureTime(second) ||
+      getJourneyArrivalTime(first) - getJourneyArrivalTime(second),
   );
 }

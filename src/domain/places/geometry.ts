@@ -6,11 +6,21 @@ import type { Coordinates, EncodedPolyline } from '../types';
 export const METERS_PER_LATITUDE_DEGREE = 111_200;
 export const METERS_PER_LONGITUDE_DEGREE = 68_400;
 
+const MAX_SAME_POSITION_METERS = 50;
+
 export function calculateDistanceMeters(
   from: Coordinates,
   to: Coordinates,
 ): number {
   return getDistance(from, to);
+}
+
+/** Reports whether two points are too close together to be a journey's two ends. */
+export function isSamePosition(
+  first: Coordinates,
+  second: Coordinates,
+): boolean {
+  return calculateDistanceMeters(first, second) <= MAX_SAME_POSITION_METERS;
 }
 
 export function isWithinDistance(

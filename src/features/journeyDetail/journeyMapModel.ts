@@ -1,4 +1,4 @@
-import type { JourneyProgress } from '../../domain/journeys/journeyProgress';
+import type { JourneyProgress } from '../../domain/guidance/journeyProgress';
 import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
 import { getRouteCoordinates } from '../../domain/places/geometry';
 import type { Coordinates, Leg } from '../../domain/types';

@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { addFallbacks } from '../../domain/journeys/fallbacks';
 import { createSavedCopy, isSameJourney } from '../../domain/journeys/journey';
 import {
   applyLegUpdates,
   type LegUpdates,
 } from '../../domain/journeys/legUpdates';
 import { MAX_SAVED_JOURNEY_COUNT } from '../../domain/limits';
+import { addFallbacks } from '../../domain/recovery/fallbacks';
 import type { Fallback, Journey } from '../../domain/types';
 import type {
   UpdateCollection,

@@ -1,24 +1,19 @@
-import { isTransitLeg } from '../../../../src/domain/journeys/leg';
-import type {
-  JourneyPage,
-  JourneyPageCursor,
-  PlanRequest,
-} from '../../../../src/services/TravelProvider';
 import { addParkingTime } from '../../../../src/domain/journeys/bike';
-import {
-  hasVehicle,
-  MAX_STREET_JOURNEY_MINUTES,
-  omitNeedlessWalks,
-  scheduleStreetJourney,
-  selectCompetitiveJourneys,
-  sortJourneys,
-} from '../../../../src/domain/journeys/sensibleJourneys';
 import {
   createJourney,
   getJourneyArrivalTime,
   getJourneyDepartureTime,
+  hasVehicle,
+  sortJourneys,
 } from '../../../../src/domain/journeys/journey';
+import { isTransitLeg } from '../../../../src/domain/journeys/leg';
 import { JOURNEY_PAGE_SIZE } from '../../../../src/domain/limits';
+import {
+  MAX_STREET_JOURNEY_MINUTES,
+  omitNeedlessWalks,
+  scheduleStreetJourney,
+  selectCompetitiveJourneys,
+} from '../../../../src/domain/planning/sensibleJourneys';
 import { formatIsoTime } from '../../../../src/domain/time/time';
 import type {
   Coordinates,
@@ -26,6 +21,11 @@ import type {
   Location,
   StreetMode,
 } from '../../../../src/domain/types';
+import type {
+  JourneyPage,
+  JourneyPageCursor,
+  PlanRequest,
+} from '../../../../src/services/TravelProvider';
 import { resolveStop, STOPS } from '../network';
 import { getEpochMinute } from '../runs';
 import { estimateStreetMinutes, estimateWalkMinutes } from '../walking';

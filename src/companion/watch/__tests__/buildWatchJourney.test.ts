@@ -6,7 +6,7 @@ import {
   createWalkLeg,
   parseTestTime,
 } from '../../../../dev/testing/factories';
-import { buildJourneySteps } from '../../../domain/journeys/journeySteps';
+import { buildJourneySteps } from '../../../domain/guidance/journeySteps';
 import { buildWatchJourney } from '../buildWatchJourney';
 
 const nextLegTimes = {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useCommute } from '../../../data/hooks/useCommute';
+import { findActiveJourney } from '../../../domain/guidance/guidance';
 import {
   getCommutePlaces,
   type CommutePlaces,
-} from '../../../domain/journeys/commute';
-import { findActiveJourney } from '../../../domain/journeys/guidance';
+} from '../../../domain/planning/commute';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';
 import { applyPlaceName } from '../../places';

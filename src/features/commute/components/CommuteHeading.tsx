@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPlaceIcon } from '../../../components/transit';
 import { Icon, Text } from '../../../components/ui';
-import type { Commute } from '../../../domain/journeys/commute';
+import type { Commute } from '../../../domain/planning/commute';
 import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';

@@ -11,7 +11,7 @@ import {
   getJourneyDepartureTime,
 } from '../../../domain/journeys/journey';
 import { getLegArrivalTime, isTransitLeg } from '../../../domain/journeys/leg';
-import type { RecoveryPoint } from '../../../domain/journeys/recoveryPoints';
+import type { RecoveryPoint } from '../../../domain/recovery/recoveryPoints';
 import { capitalizeFirstLetter } from '../../../domain/search/text';
 import type { Journey } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';

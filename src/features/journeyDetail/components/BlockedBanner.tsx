@@ -6,7 +6,7 @@ import { Button, Icon, Text } from '../../../components/ui';
 import {
   findConfirmableTransfer,
   isJourneyExpired,
-} from '../../../domain/journeys/guidance';
+} from '../../../domain/guidance/guidance';
 import type { JourneyStatus } from '../../../domain/journeys/journeyStatus';
 import type { Journey } from '../../../domain/types';
 import { describeBlockingStatus } from '../../../i18n/describeGuidance';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
+import type { JourneyProgress } from '../../../domain/guidance/journeyProgress';
 import { getTransitKey } from '../../../domain/journeys/journey';
-import type { JourneyProgress } from '../../../domain/journeys/journeyProgress';
 import type { Journey } from '../../../domain/types';
 import { getStepFocus, type MapFocus } from '../journeyMapModel';
 

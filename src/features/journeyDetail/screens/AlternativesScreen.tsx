@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { useAlternatives } from '../../../data/hooks/useAlternatives';
 import { useJourney } from '../../../data/hooks/useJourney';
-import { replaceRemainingLegs } from '../../../domain/journeys/recovery';
+import { replaceRemainingLegs } from '../../../domain/recovery/recovery';
 import {
   findPositionPoint,
   listCurrentPoints,
   listRecoveryPoints,
   type RecoveryPoint,
-} from '../../../domain/journeys/recoveryPoints';
+} from '../../../domain/recovery/recoveryPoints';
 import type { Journey, Location, Trip } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useDeviceLocator } from '../../../hooks/useDeviceLocator';
 import { formatEndName } from '../../../i18n/formatJourney';
 import { useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
-import { useDeviceLocator } from '../../../hooks/useDeviceLocator';
 import { LocationErrorSheet } from '../../places';
 import { useReplaceJourney } from '../hooks/useReplaceJourney';
 import { AlternativesScreenView } from './AlternativesScreen.view';

@@ -14,7 +14,7 @@ import {
   type StateMessageProps,
 } from '../../../components/ui';
 import type { AlternativesState } from '../../../data/hooks/useAlternatives';
-import type { RecoveryPoint } from '../../../domain/journeys/recoveryPoints';
+import type { RecoveryPoint } from '../../../domain/recovery/recoveryPoints';
 import type { Journey } from '../../../domain/types';
 import { spacing, useTheme } from '../../../theme';
 import { JourneyCardSkeleton } from '../../journeys';

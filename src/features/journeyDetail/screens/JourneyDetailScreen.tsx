@@ -8,10 +8,10 @@ import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
   confirmBoarding,
   getJourneyPhase,
-} from '../../../domain/journeys/guidance';
+} from '../../../domain/guidance/guidance';
 import { getLegDepartureTime } from '../../../domain/journeys/leg';
-import { replaceRemainingLegs } from '../../../domain/journeys/recovery';
-import { createReturnSearch } from '../../../domain/journeys/returnJourney';
+import { createReturnSearch } from '../../../domain/planning/returnJourney';
+import { replaceRemainingLegs } from '../../../domain/recovery/recovery';
 import type {
   Fallback,
   Journey,

@@ -5,17 +5,17 @@ import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
   getJourneyPhase,
   isJourneyActive,
-} from '../../../domain/journeys/guidance';
-import { getJourneyProgress } from '../../../domain/journeys/journeyProgress';
+} from '../../../domain/guidance/guidance';
+import { getJourneyProgress } from '../../../domain/guidance/journeyProgress';
+import {
+  findNextStep,
+  isStepReachable,
+} from '../../../domain/guidance/journeySteps';
 import {
   getJourneyStatus,
   isBlockingStatus,
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
-import {
-  findNextStep,
-  isStepReachable,
-} from '../../../domain/journeys/journeySteps';
 import type { Journey, Place, WalkingSpeed } from '../../../domain/types';
 import { spacing } from '../../../theme';
 import { JourneyDisruptions } from '../../disruptions';

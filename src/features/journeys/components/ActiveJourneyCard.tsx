@@ -7,7 +7,7 @@ import { useRefreshedJourneys } from '../../../data/hooks/useRefreshedJourneys';
 import {
   findActiveJourney,
   listGuidanceCandidates,
-} from '../../../domain/journeys/guidance';
+} from '../../../domain/guidance/guidance';
 import type { Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';

@@ -8,13 +8,13 @@ import {
   TouchableCard,
   type TagProps,
 } from '../../../components/ui';
-import { getJourneyPhase } from '../../../domain/journeys/guidance';
+import { getJourneyPhase } from '../../../domain/guidance/guidance';
+import { findNextStep } from '../../../domain/guidance/journeySteps';
 import { getJourneyArrivalTime } from '../../../domain/journeys/journey';
 import {
   getJourneyStatus,
   isBlockingStatus,
 } from '../../../domain/journeys/journeyStatus';
-import { findNextStep } from '../../../domain/journeys/journeySteps';
 import type { Journey, Place } from '../../../domain/types';
 import {
   describeBlockingStatus,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from '../../../components/ui';
-import { changeArriveBy, swapEnds } from '../../../domain/journeys/planForm';
+import { changeArriveBy, swapEnds } from '../../../domain/planning/planForm';
 import type { PlanForm } from '../../../domain/types';
 import { useServices } from '../../../services';
 import { spacing } from '../../../theme';

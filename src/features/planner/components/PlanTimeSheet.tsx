@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeSheet } from '../../../components/time';
 import { getNightEndTime } from '../../../domain/journeys/night';
-import { changeArriveBy } from '../../../domain/journeys/planForm';
+import { changeArriveBy } from '../../../domain/planning/planForm';
 import type { PlanTime } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatPlanTime } from '../formatPlanTime';

@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useExpiryTimer } from '../../../data/hooks/useExpiryTimer';
-import { DEPART_NOW } from '../../../domain/journeys/planForm';
+import { DEPART_NOW } from '../../../domain/planning/planForm';
 import { usePlanFormState, useUpdatePlanForm } from '../../../store';
 
 /** Sets the form back to "Nu" when its picked time passes. */

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { startFormAt } from '../../../domain/journeys/planForm';
+import { startFormAt } from '../../../domain/planning/planForm';
 import type { Location } from '../../../domain/types';
 import { usePlanFormStore } from '../../../store';
 import type { JourneyEndField } from '../../../types/navigation';

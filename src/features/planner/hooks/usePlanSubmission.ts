@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../../../components/ui';
-import { usesCurrentLocation } from '../../../domain/journeys/planForm';
+import { usesCurrentLocation } from '../../../domain/planning/planForm';
 import {
   validatePlan,
   type PlanErrorKind,
-} from '../../../domain/journeys/planValidation';
+} from '../../../domain/planning/planValidation';
 import type { PlanForm } from '../../../domain/types';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/usePermission';

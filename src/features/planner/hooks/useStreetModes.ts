@@ -1,16 +1,16 @@
 import { usePlanPosition } from '../../../data/hooks/usePlanPosition';
+import { usesCurrentLocation } from '../../../domain/planning/planForm';
 import {
   findEndPlaces,
   resolveStreetModes,
   type EndPlaces,
-} from '../../../domain/journeys/streetModes';
+} from '../../../domain/planning/streetModes';
 import type {
   PlanForm,
   StreetChoices,
   StreetModes,
 } from '../../../domain/types';
 import { useUserData, useUserDataActions } from '../../../store';
-import { usesCurrentLocation } from '../../../domain/journeys/planForm';
 
 interface StreetModeState {
   streetModes: StreetModes;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestAddress } from '../../../data/hooks/useAddresses';
 import { usePlanPosition } from '../../../data/hooks/usePlanPosition';
-import { isSamePosition } from '../../../domain/journeys/planValidation';
+import { isSamePosition } from '../../../domain/places/geometry';
 import { createLocationResult } from '../../../domain/search/searchResults';
 import type { Coordinates, Location } from '../../../domain/types';
 import { useDeviceLocator } from '../../../hooks/useDeviceLocator';

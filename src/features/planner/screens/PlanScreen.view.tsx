@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, ScreenScrollView } from '../../../components/ui';
-import type { PlanErrorKind } from '../../../domain/journeys/planValidation';
+import type { PlanErrorKind } from '../../../domain/planning/planValidation';
 import { CommuteCard } from '../../commute';
 import { ActiveJourneyCard } from '../../journeys';
 import {

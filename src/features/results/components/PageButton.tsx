@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, showToast } from '../../../components/ui';
 import type { JourneyPaging } from '../../../data/hooks/useJourneyPaging';
-import type { PageDirection } from '../../../domain/journeys/journeyList';
+import type { PageDirection } from '../../../domain/planning/journeyList';
 import type { Journey } from '../../../domain/types';
 import { createStylesHook } from '../../../theme';
 

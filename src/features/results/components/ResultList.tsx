@@ -15,7 +15,7 @@ import {
   buildResultRows,
   findBestRowIndex,
   type ResultRow,
-} from '../../../domain/journeys/resultRows';
+} from '../../../domain/planning/resultRows';
 import type { Journey, JourneySearch } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';

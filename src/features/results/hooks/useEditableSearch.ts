@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { showToast } from '../../../components/ui';
-import { applyFormChanges } from '../../../domain/journeys/planForm';
-import { validatePlan } from '../../../domain/journeys/planValidation';
+import { applyFormChanges } from '../../../domain/planning/planForm';
+import { validatePlan } from '../../../domain/planning/planValidation';
 import type { PlanForm } from '../../../domain/types';
 import { i18n } from '../../../i18n/i18n';
 import { useServices } from '../../../services';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { createDataAgeTag } from '../../../components/states';
 import { useRefreshedJourneys } from '../../../data/hooks/useRefreshedJourneys';
-import { groupSavedJourneys } from '../../../domain/journeys/savedJourneys';
+import { groupSavedJourneys } from '../../../domain/guidance/savedJourneys';
 import type { Journey } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUserData } from '../../../store';

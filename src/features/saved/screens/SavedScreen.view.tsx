@@ -10,12 +10,12 @@ import {
   StateMessage,
   type TagProps,
 } from '../../../components/ui';
+import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
   OLD_JOURNEY_AGE_DAYS,
   type SavedJourneyGroups,
-} from '../../../domain/journeys/savedJourneys';
+} from '../../../domain/guidance/savedJourneys';
 import type { Journey, Place } from '../../../domain/types';
-import type { LoadState } from '../../../data/hooks/useLoadState';
 import { spacing } from '../../../theme';
 import {
   SavedJourneyRow,

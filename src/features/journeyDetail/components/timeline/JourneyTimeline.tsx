@@ -2,8 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getAvailableFallbacks } from '../../../../domain/journeys/fallbacks';
-import type { JourneyProgress } from '../../../../domain/journeys/journeyProgress';
+import type { JourneyProgress } from '../../../../domain/guidance/journeyProgress';
 import { isLegContinued } from '../../../../domain/journeys/journeyStatus';
 import {
   getLegArrivalTime,
@@ -12,6 +11,7 @@ import {
   isTransitLeg,
 } from '../../../../domain/journeys/leg';
 import { getTransfer } from '../../../../domain/journeys/transfers';
+import { getAvailableFallbacks } from '../../../../domain/recovery/fallbacks';
 import { formatIsoTime } from '../../../../domain/time/time';
 import type {
   Fallback,

@@ -1,14 +1,15 @@
-import { calculateMinutesBetween } from '../time/time';
-import type { Journey, PlanTime } from '../types';
-import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
-import { findFastestJourney, getAvailableJourneys } from './journeyList';
-import { isJourneyFeasible } from './journeyStatus';
-import { isNightGap } from './night';
 import {
-  postponeStreetJourney,
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
   hasVehicle,
   sortJourneys,
-} from './sensibleJourneys';
+} from '../journeys/journey';
+import { isJourneyFeasible } from '../journeys/journeyStatus';
+import { isNightGap } from '../journeys/night';
+import { calculateMinutesBetween } from '../time/time';
+import type { Journey, PlanTime } from '../types';
+import { findFastestJourney, getAvailableJourneys } from './journeyList';
+import { postponeStreetJourney } from './sensibleJourneys';
 
 export interface ResultRow {
   journey: Journey;

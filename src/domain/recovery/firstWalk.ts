@@ -1,3 +1,5 @@
+import { createJourney } from '../journeys/journey';
+import { isStreetLeg } from '../journeys/leg';
 import { estimateWalkMinutes } from '../nearby/nearbyStops';
 import { calculateDistanceMeters } from '../places/geometry';
 import { formatIsoTime, MINUTE_MS } from '../time/time';
@@ -9,8 +11,6 @@ import type {
   StreetLeg,
   WalkingSpeed,
 } from '../types';
-import { createJourney } from './journey';
-import { isStreetLeg } from './leg';
 
 export const MIN_TRANSFER_MINUTES = 2;
 const MAX_SAME_PLATFORM_METERS = 5;

@@ -1,7 +1,14 @@
+import {
+  findBlockingStatus,
+  findCaughtLegIndex,
+} from '../journeys/journeyStatus';
+import {
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isStreetLeg,
+} from '../journeys/leg';
 import { getExpiryTime } from '../time/time';
 import type { Journey } from '../types';
-import { findBlockingStatus, findCaughtLegIndex } from './journeyStatus';
-import { getLegArrivalTime, getLegDepartureTime, isStreetLeg } from './leg';
 
 /** Where the clock puts the traveller. */
 export interface JourneyProgress {

@@ -1,4 +1,12 @@
 import { removeDuplicates } from '../collections';
+import { getReturnStreetChoices } from '../journeys/bike';
+import {
+  getJourneyArrivalTime,
+  getJourneyDepartureTime,
+  sortJourneys,
+} from '../journeys/journey';
+import { getNightEndTime } from '../journeys/night';
+import { isSamePosition } from '../places/geometry';
 import { selectStandardPlaces } from '../places/ownPlaces';
 import {
   createLocalTime,
@@ -14,13 +22,9 @@ import type {
   Place,
   StandardPlace,
 } from '../types';
-import { getReturnStreetChoices } from './bike';
-import { getJourneyArrivalTime, getJourneyDepartureTime } from './journey';
 import { getAvailableJourneys } from './journeyList';
-import { getNightEndTime } from './night';
 import { createJourneySearch, CURRENT_LOCATION } from './planForm';
-import { isSamePosition } from './planValidation';
-import { postponeStreetJourney, sortJourneys } from './sensibleJourneys';
+import { postponeStreetJourney } from './sensibleJourneys';
 import { findNearestPlace, PLACE_RADIUS_METERS } from './streetModes';
 
 const OUTBOUND_START_HOUR = 5;

@@ -1,6 +1,6 @@
+import { getReturnStreetChoices } from '../journeys/bike';
+import { getJourneyArrivalTime } from '../journeys/journey';
 import type { Journey, JourneySearch, Location } from '../types';
-import { getReturnStreetChoices } from './bike';
-import { getJourneyArrivalTime } from './journey';
 import { createJourneySearch, getTimeAnHourLater } from './planForm';
 
 /**

@@ -7,13 +7,13 @@ import {
   createDirectJourney,
   createTransferJourney,
 } from '../../../../dev/testing/journeyFactories';
+import { isJourneyFeasible } from '../../journeys/journeyStatus';
 import {
   confirmBoarding,
   findActiveJourney,
   findConfirmableTransfer,
   listGuidanceCandidates,
 } from '../guidance';
-import { isJourneyFeasible } from '../journeyStatus';
 import {
   buildJourneySteps,
   findNextStep,

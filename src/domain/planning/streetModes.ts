@@ -1,4 +1,9 @@
-import { calculateDistanceMeters, sortByDistance } from '../places/geometry';
+import { hasBike, WALKING_MODES } from '../journeys/bike';
+import {
+  calculateDistanceMeters,
+  isSamePosition,
+  sortByDistance,
+} from '../places/geometry';
 import type {
   Coordinates,
   JourneyEnd,
@@ -6,8 +11,6 @@ import type {
   PlanForm,
   StreetModes,
 } from '../types';
-import { isSamePosition } from './planValidation';
-import { hasBike, WALKING_MODES } from './bike';
 
 /** A device position within this distance counts as being at a place. */
 export const PLACE_RADIUS_METERS = 500;

@@ -1,15 +1,16 @@
 import { groupItems } from '../collections';
-import { getExpiryTime } from '../time/time';
-import type { Journey } from '../types';
 import {
   calculateJourneyMinutes,
   getJourneyDepartureTime,
   getTransitKey,
   isSameJourney,
-} from './journey';
-import { isJourneyFeasible } from './journeyStatus';
-import { getLegDepartureTime, isTransitLeg } from './leg';
-import { omitNeedlessWalks, sortJourneys } from './sensibleJourneys';
+  sortJourneys,
+} from '../journeys/journey';
+import { isJourneyFeasible } from '../journeys/journeyStatus';
+import { getLegDepartureTime, isTransitLeg } from '../journeys/leg';
+import { getExpiryTime } from '../time/time';
+import type { Journey } from '../types';
+import { omitNeedlessWalks } from './sensibleJourneys';
 
 export type PageDirection = 'earlier' | 'later';
 

@@ -1,4 +1,13 @@
-import { calculateDistanceMeters } from '../places/geometry';
+import { getJourneyProgress } from '../guidance/journeyProgress';
+import { getStreetModes } from '../journeys/bike';
+import { getJourneyDepartureTime } from '../journeys/journey';
+import {
+  findBlockingStatus,
+  isCancellationStatus,
+} from '../journeys/journeyStatus';
+import { getLegArrivalTime, isTransitLeg } from '../journeys/leg';
+import { findPreviousVehicleIndex } from '../journeys/transfers';
+import { calculateDistanceMeters, isSamePosition } from '../places/geometry';
 import type {
   Journey,
   Leg,
@@ -9,13 +18,6 @@ import type {
   Trip,
 } from '../types';
 import { listAlightingOptions } from './alightingOptions';
-import { getStreetModes } from './bike';
-import { getJourneyDepartureTime } from './journey';
-import { getJourneyProgress } from './journeyProgress';
-import { findBlockingStatus, isCancellationStatus } from './journeyStatus';
-import { getLegArrivalTime, isTransitLeg } from './leg';
-import { isSamePosition } from './planValidation';
-import { findPreviousVehicleIndex } from './transfers';
 
 /** A position this close to a stop of the journey counts as that stop. */
 const MAX_STOP_DISTANCE_METERS = 100;

@@ -1,36 +1,23 @@
-import { MINUTE_MS, truncateToMinute } from '../time/time';
-import type { Journey } from '../types';
 import {
   calculateJourneyMinutes,
   createJourney,
   getJourneyArrivalTime,
   getJourneyDepartureTime,
-} from './journey';
-import { isJourneyFeasible } from './journeyStatus';
+  hasVehicle,
+} from '../journeys/journey';
+import { isJourneyFeasible } from '../journeys/journeyStatus';
 import {
   isStreetLeg,
   moveStreetLeg,
   calculateLegMinutes,
-  isTransitLeg,
-} from './leg';
+} from '../journeys/leg';
+import { MINUTE_MS, truncateToMinute } from '../time/time';
+import type { Journey } from '../types';
 
 export const MAX_STREET_JOURNEY_MINUTES = 60;
 const MIN_WALK_SAVING_MINUTES = 10;
 /** Walking or cycling the whole way is listed unless another journey saves more. */
 const MAX_STREET_JOURNEY_TIME_LOSS_MS = 10 * MINUTE_MS;
-
-export function hasVehicle({ legs }: Journey): boolean {
-  return legs.some(isTransitLeg);
-}
-
-/** Sorts by expected departure, then by expected arrival. */
-export function sortJourneys(journeys: Journey[]): Journey[] {
-  return [...journeys].sort(
-    (first, second) =>
-      getJourneyDepartureTime(first) - getJourneyDepartureTime(second) ||
-      getJourneyArrivalTime(first) - getJourneyArrivalTime(second),
-  );
-}
 
 /** Returns those of `streetJourneys` that compete with every other journey. */
 export function selectCompetitiveJourneys(

@@ -1,7 +1,7 @@
 import { parseTestTime } from '../../../../dev/testing/factories';
 import { createDirectJourney } from '../../../../dev/testing/journeyFactories';
-import { groupSavedJourneys } from '../savedJourneys';
 import { DAY_MS } from '../../time/time';
+import { groupSavedJourneys } from '../savedJourneys';
 
 const journeys = [
   createDirectJourney('07:00', '07:30'),

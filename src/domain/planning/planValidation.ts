@@ -1,15 +1,9 @@
-import { calculateDistanceMeters } from '../places/geometry';
+import { isSamePosition } from '../places/geometry';
 import { calculateDayOffset } from '../time/time';
-import type {
-  Coordinates,
-  JourneyEnd,
-  JourneySearch,
-  PlanForm,
-} from '../types';
+import type { JourneyEnd, JourneySearch, PlanForm } from '../types';
 
 export const MIN_PLAN_DAY_OFFSET = -1;
 export const MAX_PLAN_DAY_OFFSET = 30;
-const MAX_SAME_END_DISTANCE_METERS = 50;
 
 export type PlanErrorKind =
   | 'missingEnds'
@@ -22,14 +16,6 @@ export type PlanErrorKind =
 type PlanValidation =
   | { search: JourneySearch; errorKind: null }
   | { search: null; errorKind: PlanErrorKind };
-
-/** Reports whether two points are too close together to be a journey's two ends. */
-export function isSamePosition(
-  first: Coordinates,
-  second: Coordinates,
-): boolean {
-  return calculateDistanceMeters(first, second) <= MAX_SAME_END_DISTANCE_METERS;
-}
 
 /** The current location has no coordinates yet, so it equals only itself. */
 export function isSameEnd(first: JourneyEnd, second: JourneyEnd): boolean {

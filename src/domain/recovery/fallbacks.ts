@@ -1,10 +1,17 @@
 import { removeDuplicates } from '../collections';
+import { getTransitLegKey } from '../journeys/journey';
+import {
+  findCaughtLegIndex,
+  isJourneyFeasible,
+} from '../journeys/journeyStatus';
+import {
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isTransitLeg,
+} from '../journeys/leg';
+import { isNightGap } from '../journeys/night';
 import { formatIsoTime, MINUTE_MS } from '../time/time';
 import type { Fallback, Journey, Leg, TransitLeg } from '../types';
-import { getTransitLegKey } from './journey';
-import { findCaughtLegIndex, isJourneyFeasible } from './journeyStatus';
-import { getLegArrivalTime, getLegDepartureTime, isTransitLeg } from './leg';
-import { isNightGap } from './night';
 
 /** A traveller learns of a missed vehicle only after its departure. */
 const GRACE_PERIOD_MS = 5 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import { createLocation } from '../../../../dev/testing/factories';
 import { createTestPlace } from '../../../../dev/testing/planFactories';
-import { WALKING_MODES } from '../bike';
+import { WALKING_MODES } from '../../journeys/bike';
 import { createJourneySearch, CURRENT_LOCATION } from '../planForm';
 import { findEndPlaces, resolveStreetModes, toggleBike } from '../streetModes';
 

@@ -1,12 +1,9 @@
-import { MINUTE_MS } from '../time/time';
-import type { Journey, Leg } from '../types';
-import { isSamePlatform, MIN_TRANSFER_MINUTES } from './firstWalk';
 import {
   createJourney,
   getJourneyDepartureTime,
   getTransitLegKey,
-} from './journey';
-import { isJourneyFeasible } from './journeyStatus';
+} from '../journeys/journey';
+import { isJourneyFeasible } from '../journeys/journeyStatus';
 import {
   calculateLegMinutes,
   getLegArrivalTime,
@@ -14,7 +11,10 @@ import {
   isStreetLeg,
   isTransitLeg,
   moveStreetLeg,
-} from './leg';
+} from '../journeys/leg';
+import { MINUTE_MS } from '../time/time';
+import type { Journey, Leg } from '../types';
+import { isSamePlatform, MIN_TRANSFER_MINUTES } from './firstWalk';
 import type { RecoveryPoint } from './recoveryPoints';
 
 /** Returns when the traveller can leave `point`. */

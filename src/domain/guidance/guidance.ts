@@ -1,3 +1,12 @@
+import { getJourneyDepartureTime, hasVehicle } from '../journeys/journey';
+import {
+  findBlockingStatus,
+  isJourneyFeasible,
+  type JourneyStatus,
+} from '../journeys/journeyStatus';
+import { getLegArrivalTime, isTransitLeg } from '../journeys/leg';
+import { findPreviousVehicleIndex } from '../journeys/transfers';
+import { isSamePosition } from '../places/geometry';
 import {
   formatIsoTime,
   HOUR_MS,
@@ -6,16 +15,7 @@ import {
 } from '../time/time';
 import { isStopPassed } from '../trips/trip';
 import type { Journey, TransitLeg } from '../types';
-import { getJourneyDepartureTime } from './journey';
-import {
-  findBlockingStatus,
-  isJourneyFeasible,
-  type JourneyStatus,
-} from './journeyStatus';
 import { buildJourneySteps } from './journeySteps';
-import { getLegArrivalTime, isTransitLeg } from './leg';
-import { isSamePosition } from './planValidation';
-import { findPreviousVehicleIndex } from './transfers';
 
 const GUIDANCE_LEAD_TIME_MS = HOUR_MS;
 const POLLING_LEAD_TIME_MS = 3 * HOUR_MS;
@@ -116,7 +116,7 @@ function isArrivalConfirmed({ legs }: Journey, now: number): boolean {
 
 export function isJourneyRefreshable(journey: Journey, now: number): boolean {
   return (
-    journey.legs.some(isTransitLeg) &&
+    hasVehicle(journey) &&
     !isJourneyExpired(journey, now) &&
     !isArrivalConfirmed(journey, now)
   );

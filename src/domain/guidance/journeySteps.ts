@@ -1,16 +1,16 @@
-import { getEffectiveTime, getExpiryTime, MINUTE_MS } from '../time/time';
-import type { Journey, Leg, StreetLeg, TransitLeg } from '../types';
 import {
   findBlockingStatus,
   findCaughtLegIndex,
   isLegContinued,
-} from './journeyStatus';
+} from '../journeys/journeyStatus';
 import {
   getLegArrivalTime,
   getLegDepartureTime,
   isStreetLeg,
   isTransitLeg,
-} from './leg';
+} from '../journeys/leg';
+import { getEffectiveTime, getExpiryTime, MINUTE_MS } from '../time/time';
+import type { Journey, Leg, StreetLeg, TransitLeg } from '../types';
 
 const MIN_ALERT_LEAD_TIME_MS = MINUTE_MS;
 const MAX_ALERT_LEAD_TIME_MS = 3 * MINUTE_MS;

@@ -1,6 +1,6 @@
-import { findActiveJourney, getJourneyEndTime } from './guidance';
 import { DAY_MS } from '../time/time';
 import type { Journey } from '../types';
+import { findActiveJourney, getJourneyEndTime } from './guidance';
 
 export const OLD_JOURNEY_AGE_DAYS = 7;
 

@@ -6,9 +6,9 @@ import {
   createWalkLeg,
   parseTestTime,
 } from '../../../../dev/testing/factories';
+import { getLegArrivalTime, getLegDepartureTime } from '../../journeys/leg';
 import type { Leg } from '../../types';
 import { correctFirstWalk } from '../firstWalk';
-import { getLegArrivalTime, getLegDepartureTime } from '../leg';
 import { createAlternative, replaceRemainingLegs } from '../recovery';
 import { createRecoveryPoint } from '../recoveryPoints';
 
