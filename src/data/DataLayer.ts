@@ -3,7 +3,7 @@ import type { Services } from '../services/Services';
 import type { UserDataStore } from '../store/userDataStore';
 import type { BoardStore } from './boards/boardStore';
 import type { LegUpdateStore } from './journeys/legUpdateStore';
-import type { RateLimiter } from './recovery/rateLimiter';
+import type { PlanRateLimiter } from './plans/planRateLimiter';
 import type { ResponseCache } from './responseCache';
 import type { StopIdRepair } from './stopIdRepair';
 
@@ -16,7 +16,7 @@ export interface DataLayer {
   boardStore: BoardStore;
   legUpdateStore: LegUpdateStore;
   stopIdRepair: StopIdRepair;
-  fallbackRateLimiter: RateLimiter;
+  planRateLimiter: PlanRateLimiter;
   /** Resolves once the user data and the response cache are read from storage. */
   hydration: Promise<void>;
 }

@@ -10,8 +10,7 @@ import { createBoardStore } from './boards/boardStore';
 import type { DataLayer } from './DataLayer';
 import { createLegUpdateStore } from './journeys/legUpdateStore';
 import { storeCommuteUpdates } from './plans/commuteQuery';
-import { MAX_FALLBACK_REQUESTS_PER_MINUTE } from './recovery/fallbackQuery';
-import { createRateLimiter } from './recovery/rateLimiter';
+import { createPlanRateLimiter } from './plans/planRateLimiter';
 import { createResponseCache } from './responseCache';
 import { createStopIdRepair } from './stopIdRepair';
 
@@ -54,10 +53,7 @@ export function createDataLayer(services: Services): DataLayer {
     ),
     legUpdateStore,
     stopIdRepair: createStopIdRepair(actions),
-    fallbackRateLimiter: createRateLimiter(
-      services.clock,
-      MAX_FALLBACK_REQUESTS_PER_MINUTE,
-    ),
+    planRateLimiter: createPlanRateLimiter(clock),
     hydration: responseCache.loadRecords().then(actions.waitForUpdates),
   };
   legUpdateStore.subscribe(({ updates }) => {

@@ -113,7 +113,10 @@ export async function getFirstJourneyPage(
     removeDuplicates(batch.journeys, journey => journey.id),
   );
   const cursor = createCursor(batch, direction, journeys.filter(isInTime));
-  const hasOmissions = cursor.surplusJourneys.length < batch.journeys.length;
+  // MOTIS itself omits some journeys that a ride for the whole way beats.
+  const hasOmissions =
+    cursor.surplusJourneys.length < batch.journeys.length ||
+    journeys.some(({ legs }) => legs.every(leg => leg.mode === 'bike'));
   const oppositeCursor = createCursor(
     batch,
     oppositeDirection,

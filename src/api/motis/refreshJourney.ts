@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { getStreetModes } from '../../domain/journeys/bike';
 import { isTransitLeg } from '../../domain/journeys/leg';
-import type { Journey, StreetModes, TransitLeg } from '../../domain/types';
+import type { Journey, TransitLeg } from '../../domain/types';
 import { parseRows, parseValue } from '../http/validation';
 import { convertTransitLeg } from './convertTransitLeg';
 import type { MotisClient } from './createMotisClient';
@@ -22,13 +22,15 @@ const legSchema = z.union([
 async function refreshItinerary(
   client: MotisClient,
   itineraryId: string,
-  streetModes: StreetModes,
+  journey: Journey,
 ): Promise<TransitLeg[]> {
+  const hasGeometry = journey.legs
+    .filter(isTransitLeg)
+    .some(leg => leg.itineraryId === itineraryId && leg.geometry !== null);
   const body = await client.getJson('refreshItinerary', {
     itineraryId,
-    // The stored journey already holds the geometry.
-    detailedLegs: false,
-    ...buildItineraryParameters(streetModes),
+    detailedLegs: !hasGeometry,
+    ...buildItineraryParameters(getStreetModes(journey.legs)),
   });
   const { legs } = parseValue(legListSchema, body, 'itinerary');
   return parseRows(legSchema, legs, 'legs')
@@ -41,14 +43,14 @@ async function refreshItinerary(
 /** Rejects only when the request fails for every itinerary id. */
 export async function refreshJourney(
   client: MotisClient,
-  { legs }: Journey,
+  journey: Journey,
 ): Promise<TransitLeg[]> {
   const itineraryIds = new Set(
-    legs.filter(isTransitLeg).flatMap(leg => leg.itineraryId ?? []),
+    journey.legs.filter(isTransitLeg).flatMap(leg => leg.itineraryId ?? []),
   );
   const results = await Promise.allSettled(
     [...itineraryIds].map(itineraryId =>
-      refreshItinerary(client, itineraryId, getStreetModes(legs)),
+      refreshItinerary(client, itineraryId, journey),
     ),
   );
   const rejections = results.filter(result => result.status === 'rejected');

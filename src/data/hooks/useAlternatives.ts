@@ -1,26 +1,22 @@
 import { useState } from 'react';
-import { removeDuplicates } from '../../domain/collections';
-import {
-  getJourneyArrivalTime,
-  getJourneyDepartureTime,
-  getTransitKey,
-  hasVehicle,
-  sortJourneys,
-} from '../../domain/journeys/journey';
+import { applyLegUpdates } from '../../domain/journeys/legUpdates';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
+import {
+  getNextPageTime,
+  selectAlternatives,
+} from '../../domain/recovery/alternativeList';
 import { createAlternative } from '../../domain/recovery/recovery';
 import {
   findBoardedLeg,
   type RecoveryPoint,
 } from '../../domain/recovery/recoveryPoints';
-import { getExpiryTime } from '../../domain/time/time';
 import type { Journey, Trip } from '../../domain/types';
 import { selectTravelOptions, useUserData } from '../../store';
 import { combineDataStates, hasData } from '../dataState';
 import { createAlternativesQuery } from '../recovery/alternativesQuery';
 import { createTripQuery } from '../trips/tripQueries';
 import { useDataLayer } from './DataLayerContext';
-import { useLiveJourneys } from './useLiveJourneys';
+import { useLegUpdates } from './useLiveJourneys';
 import { useLoadState, type LoadState } from './useLoadState';
 import { useProviderQueries } from './useProviderQuery';
 
@@ -46,17 +42,6 @@ export interface AlternativesState {
   loadLater: (() => void) | null;
   /** Plans again without restricting options; null when none applies. */
   ignoreOptions: (() => void) | null;
-}
-
-function selectEarliestArrivals(
-  journeys: Journey[],
-  maxCount: number,
-): Journey[] {
-  const earliestFirst = [...journeys].sort(
-    (first, second) =>
-      getJourneyArrivalTime(first) - getJourneyArrivalTime(second),
-  );
-  return sortJourneys(earliestFirst.slice(0, maxCount));
 }
 
 /** `listPoints` receives the trip of a boarded vehicle that skips the traveller's stop. */
@@ -87,36 +72,26 @@ export function useAlternatives(
     createAlternativesQuery(dataLayer, input),
   );
   const results = useProviderQueries(queries);
-  const resultPoints = results.flatMap(({ value = [] }, index) =>
-    value.map(() => inputs[index].point),
-  );
-  const liveResults = useLiveJourneys(
-    results.flatMap(({ value = [] }) => value),
-  );
+  const updates = useLegUpdates();
+
+  function listAlternatives(point: RecoveryPoint): Journey[] {
+    const { extraTransferMinutes } = options;
+    return results
+      .filter((_, index) => inputs[index].point === point)
+      .flatMap(({ value = [] }) => value)
+      .map(result => applyLegUpdates(result, updates))
+      .map(result =>
+        createAlternative(journey, point, result, extraTransferMinutes, now),
+      )
+      .filter(alternative => alternative !== null);
+  }
 
   const maxCount =
     points.length > 1 ? SHARED_PAGE_SIZE * pageTimes.length : Infinity;
-  const groups = points.map(point => {
-    const alternatives = liveResults
-      .filter((_, index) => resultPoints[index] === point)
-      .flatMap(
-        result =>
-          createAlternative(
-            journey,
-            point,
-            result,
-            options.extraTransferMinutes,
-            now,
-          ) ?? [],
-      );
-    return {
-      point,
-      alternatives: selectEarliestArrivals(
-        removeDuplicates(alternatives, getTransitKey),
-        maxCount,
-      ),
-    };
-  });
+  const groups = points.map(point => ({
+    point,
+    alternatives: selectAlternatives(listAlternatives(point), maxCount),
+  }));
 
   // "Nothing found" needs every response.
   const dataStates = [...results, ...tripResults].map(
@@ -133,12 +108,9 @@ export function useAlternatives(
     [...queries, ...tripQueries].map(({ key }) => key),
   );
 
-  const lastDepartureTimes = groups.flatMap(({ alternatives }) =>
-    alternatives.filter(hasVehicle).slice(-1).map(getJourneyDepartureTime),
-  );
-  const nextPageTime = getExpiryTime(Math.min(...lastDepartureTimes));
+  const nextPageTime = getNextPageTime(groups.map(group => group.alternatives));
   const hasNextPage =
-    lastDepartureTimes.length > 0 &&
+    nextPageTime !== null &&
     pageTimes.length < MAX_PAGE_COUNT &&
     !pageTimes.includes(nextPageTime);
   const hasOptions =

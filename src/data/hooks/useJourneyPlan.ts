@@ -5,19 +5,17 @@ import {
   DEFAULT_TRAVEL_OPTIONS,
 } from '../../domain/journeys/travelOptions';
 import type { PageDirection } from '../../domain/planning/journeyList';
-import { usesCurrentLocation } from '../../domain/planning/planForm';
 import type { Journey, JourneySearch } from '../../domain/types';
 import { selectTravelOptions, useUserData } from '../../store';
+import { createPlanQuery } from '../plans/planQuery';
 import {
-  createPlanQuery,
   JourneySearchError,
   type SearchErrorKind,
-} from '../plans/planQuery';
+} from '../plans/searchPosition';
 import { useDataLayer } from './DataLayerContext';
 import { useJourneyPaging, type JourneyPaging } from './useJourneyPaging';
 import { useLiveJourneys } from './useLiveJourneys';
 import type { LoadState } from './useLoadState';
-import { usePlanPosition } from './usePlanPosition';
 import { useProviderQuery } from './useProviderQuery';
 
 export interface JourneyPlanState {
@@ -63,7 +61,6 @@ export function useJourneyPlan(
     loadState,
     error,
   } = useProviderQuery({ ...query, isEnabled });
-  const { position } = usePlanPosition(false);
   const earlier = useJourneyPaging(query.key, 'earlier');
   const later = useJourneyPaging(query.key, 'later');
 
@@ -77,10 +74,7 @@ export function useJourneyPlan(
       later: plan?.laterCursor ? later : null,
     },
     isWalkingFallback: plan?.isWalkingFallback ?? false,
-    isPositionApproximate:
-      usesCurrentLocation(search) &&
-      position !== null &&
-      position.isApproximate,
+    isPositionApproximate: plan?.position?.isApproximate ?? false,
     areOptionsIgnored,
     ignoreOptions:
       hasOptions && !areOptionsIgnored

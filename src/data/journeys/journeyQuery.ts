@@ -1,9 +1,11 @@
 import { getTransitKey, getTransitLegKey } from '../../domain/journeys/journey';
 import { isTransitLeg } from '../../domain/journeys/leg';
 import {
-  applyLegUpdates,
   createTripLegUpdate,
   findRefreshedLeg,
+} from '../../domain/journeys/legMatching';
+import {
+  applyLegUpdates,
   type LegUpdate,
 } from '../../domain/journeys/legUpdates';
 import { formatIsoTime } from '../../domain/time/time';

@@ -35,14 +35,8 @@ export function createCommuteQuery(
       COMMUTE_GROUP,
       { ...createJourneyRequest(input, position, 0), dateTime: time },
     ],
-    async loadValue() {
-      const request = createJourneyRequest(
-        input,
-        position,
-        clock.getCurrentTime(),
-      );
-      return (await requestPlan(dataLayer, request)).journeys;
-    },
+    loadValue: async () =>
+      (await requestPlan(dataLayer, input, position)).journeys,
     refreshIntervalMs: isDistant ? HOUR_MS : COMMUTE_INTERVAL_MS,
     isPolled: true,
     cachePolicy: COMMUTE_CACHE_POLICY,

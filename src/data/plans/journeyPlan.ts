@@ -19,6 +19,7 @@ import type {
 import { i18n } from '../../i18n/i18n';
 import type { JourneyPage } from '../../services/TravelProvider';
 import type { DataLayer } from '../DataLayer';
+import type { PlanPosition } from './positionQuery';
 import { requestJourneyPage, type JourneyRequest } from './requestJourneyPage';
 
 export interface PlanInput {
@@ -30,38 +31,38 @@ export interface PlanInput {
 /** All loaded pages as one, with the request that further pages repeat. */
 export interface JourneyPlan extends JourneyPage {
   request: JourneyRequest;
+  /** The device position that `request` was made with. */
+  position: PlanPosition | null;
   /** The direction of each page after the first. */
   pageDirections: PageDirection[];
   /** True when cycling found nothing, so that the journeys walk instead. */
   isWalkingFallback: boolean;
 }
 
-/** `position` is required when an end is the current location. */
+/** `position` is required when `end` is the current location. */
+export function resolveEnd(
+  end: JourneyEnd,
+  position: Coordinates | null,
+): Location {
+  if (end.type !== 'currentLocation') {
+    return end;
+  }
+  if (position === null) {
+    throw new Error('position is null for an end of type "currentLocation"');
+  }
+  const { lat, lon } = position;
+  const label = i18n.t('common.currentLocation');
+  return { label, type: 'gps', lat, lon, stopId: null };
+}
+
 export function createJourneyRequest(
   { search, options, places }: PlanInput,
   position: Coordinates | null,
   now: number,
 ): JourneyRequest {
-  function resolveEnd(end: JourneyEnd): Location {
-    if (end.type !== 'currentLocation') {
-      return end;
-    }
-    if (position === null) {
-      throw new Error('position is null for an end of type "currentLocation"');
-    }
-    const label = i18n.t('common.currentLocation');
-    return {
-      label,
-      type: 'gps',
-      lat: position.lat,
-      lon: position.lon,
-      stopId: null,
-    };
-  }
-
   return {
-    from: resolveEnd(search.from),
-    to: resolveEnd(search.to),
+    from: resolveEnd(search.from, position),
+    to: resolveEnd(search.to, position),
     dateTime: formatIsoTime(search.time ?? now),
     arriveBy: search.arriveBy,
     via: search.via,
@@ -76,19 +77,23 @@ export function createJourneyRequest(
 
 export async function requestPlan(
   dataLayer: DataLayer,
-  request: JourneyRequest,
+  input: PlanInput,
+  position: PlanPosition | null,
   signal?: AbortSignal,
 ): Promise<JourneyPlan> {
-  const page = await requestJourneyPage(dataLayer, request, null, signal);
-  if (!isBikeMissing(request.streetModes, page.journeys)) {
-    return { ...page, request, pageDirections: [], isWalkingFallback: false };
+  const now = dataLayer.services.clock.getCurrentTime();
+  let request = createJourneyRequest(input, position, now);
+  let page = await requestJourneyPage(dataLayer, request, null, signal);
+  const isWalkingFallback = isBikeMissing(request.streetModes, page.journeys);
+  if (isWalkingFallback) {
+    request = {
+      ...request,
+      streetModes: WALKING_MODES,
+      parkedBikeLeg: undefined,
+    };
+    page = await requestJourneyPage(dataLayer, request, null, signal);
   }
-  const walkingPlan = await requestPlan(
-    dataLayer,
-    { ...request, streetModes: WALKING_MODES, parkedBikeLeg: undefined },
-    signal,
-  );
-  return { ...walkingPlan, isWalkingFallback: true };
+  return { ...page, request, position, pageDirections: [], isWalkingFallback };
 }
 
 /** Adds the next page in `direction`, where there is one. */

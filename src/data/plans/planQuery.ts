@@ -1,4 +1,7 @@
-import { isJourneyPolled } from '../../domain/guidance/guidance';
+import {
+  isJourneyPolled,
+  isJourneyRefreshable,
+} from '../../domain/guidance/guidance';
 import { hasVehicle, isSameJourney } from '../../domain/journeys/journey';
 import { isSamePosition } from '../../domain/places/geometry';
 import {
@@ -7,68 +10,24 @@ import {
   mergeJourneys,
   type PageDirection,
 } from '../../domain/planning/journeyList';
-import { usesCurrentLocation } from '../../domain/planning/planForm';
 import { MINUTE_MS } from '../../domain/time/time';
-import type { Coordinates, Journey } from '../../domain/types';
-import type { PositionErrorKind } from '../../services/device';
+import type { Journey } from '../../domain/types';
 import type { DataLayer } from '../DataLayer';
 import { fetchLiveJourney, getLiveJourney } from '../journeys/journeyQuery';
-import { fetchResponse, type ProviderQuery } from '../providerQuery';
+import type { ProviderQuery } from '../providerQuery';
 import type { ResponseKey, Timestamped } from '../responseCache';
 import {
-  createJourneyRequest,
   extendPlan,
   requestPlan,
   type JourneyPlan,
   type PlanInput,
 } from './journeyPlan';
-import { createPositionQuery } from './positionQuery';
-import type { JourneyRequest } from './requestJourneyPage';
+import { fetchSearchPosition } from './searchPosition';
 
 const LIVE_PLAN_INTERVAL_MS = MINUTE_MS;
 const DISTANT_PLAN_INTERVAL_MS = 15 * MINUTE_MS;
 /** A longer list refreshes less often, to stay within the provider's rate limit. */
 const PAGES_PER_INTERVAL = 3;
-
-export type SearchErrorKind = PositionErrorKind | 'sameEnds';
-
-/** The search cannot become a request. */
-export class JourneySearchError extends Error {
-  readonly kind: SearchErrorKind;
-
-  constructor(kind: SearchErrorKind) {
-    super(`Cannot resolve the journey search: ${kind}`);
-    this.name = 'JourneySearchError';
-    this.kind = kind;
-  }
-}
-
-async function getPosition(dataLayer: DataLayer): Promise<Coordinates> {
-  const query = { ...createPositionQuery(dataLayer), refreshIntervalMs: 0 };
-  const { position, errorKind } = (await fetchResponse(dataLayer, query)).value;
-  if (position === null) {
-    throw new JourneySearchError(errorKind);
-  }
-  return position;
-}
-
-async function resolveSearch(
-  dataLayer: DataLayer,
-  input: PlanInput,
-): Promise<JourneyRequest> {
-  const position = usesCurrentLocation(input.search)
-    ? await getPosition(dataLayer)
-    : null;
-  const request = createJourneyRequest(
-    input,
-    position,
-    dataLayer.services.clock.getCurrentTime(),
-  );
-  if (isSamePosition(request.from, request.to)) {
-    throw new JourneySearchError('sameEnds');
-  }
-  return request;
-}
 
 /** An arrive-by plan adds the next page to show the night's gap, or a journey that has not left. */
 async function startPlan(
@@ -77,11 +36,8 @@ async function startPlan(
   signal?: AbortSignal,
 ): Promise<JourneyPlan> {
   const { time, arriveBy, isLastJourney } = input.search;
-  const plan = await requestPlan(
-    dataLayer,
-    await resolveSearch(dataLayer, input),
-    signal,
-  );
+  const position = await fetchSearchPosition(dataLayer, input.search);
+  const plan = await requestPlan(dataLayer, input, position, signal);
   const now = dataLayer.services.clock.getCurrentTime();
   const isTooLate =
     arriveBy &&
@@ -113,7 +69,25 @@ async function retainJourneys(
   await Promise.allSettled(
     retainedJourneys.map(journey => fetchLiveJourney(dataLayer, journey)),
   );
-  return { ...plan, journeys: mergeJourneys(plan.journeys, retainedJourneys) };
+  // With its planned times, a cancelled journey would hide those that walk more.
+  const liveJourneys = retainedJourneys.map(journey =>
+    getLiveJourney(dataLayer, journey),
+  );
+  return { ...plan, journeys: mergeJourneys(plan.journeys, liveJourneys) };
+}
+
+/** Updates the listed journeys without a plan request. */
+async function refreshJourneys(
+  dataLayer: DataLayer,
+  plan: JourneyPlan,
+): Promise<JourneyPlan> {
+  const now = dataLayer.services.clock.getCurrentTime();
+  await Promise.all(
+    plan.journeys
+      .filter(journey => isJourneyRefreshable(journey, now))
+      .map(journey => fetchLiveJourney(dataLayer, journey)),
+  );
+  return plan;
 }
 
 /** Loads as many pages as `previousPlan` has. Without a usable position it keeps the ends. */
@@ -123,15 +97,13 @@ async function refreshPlan(
   previousPlan: JourneyPlan,
   signal?: AbortSignal,
 ): Promise<JourneyPlan> {
-  const { from, to } = previousPlan.request;
-  const request = await resolveSearch(dataLayer, input).catch(() =>
-    createJourneyRequest(
-      input,
-      from.type === 'gps' ? from : to,
-      dataLayer.services.clock.getCurrentTime(),
-    ),
+  if (!dataLayer.planRateLimiter.hasCapacity()) {
+    return refreshJourneys(dataLayer, previousPlan);
+  }
+  const position = await fetchSearchPosition(dataLayer, input.search).catch(
+    () => previousPlan.position,
   );
-  let plan = await requestPlan(dataLayer, request, signal);
+  let plan = await requestPlan(dataLayer, input, position, signal);
   for (const direction of previousPlan.pageDirections) {
     plan = await extendPlan(dataLayer, plan, direction, signal);
   }

@@ -30,11 +30,12 @@ function createBikeStopRequest(
 }
 
 async function requestProviderPage(
-  { services, legUpdateStore, stopIdRepair }: DataLayer,
+  { services, legUpdateStore, planRateLimiter, stopIdRepair }: DataLayer,
   request: PlanRequest,
   cursor: JourneyPageCursor | null,
   signal?: AbortSignal,
 ): Promise<JourneyPage> {
+  planRateLimiter.recordRequest();
   const recordResponse = legUpdateStore.getState().startRequest();
   const page = await services.travelProvider.planJourney(
     request,
@@ -78,7 +79,12 @@ export async function requestJourneyPage(
   return {
     ...page,
     journeys: page.journeys.map(journey =>
-      appendBikeLeg(journey, parkedBikeLeg, request.to),
+      appendBikeLeg(
+        journey,
+        parkedBikeLeg,
+        request.to,
+        request.options.walkingSpeed,
+      ),
     ),
   };
 }

@@ -20,8 +20,6 @@ import { requestJourneyPage } from '../plans/requestJourneyPage';
 import type { ProviderQuery } from '../providerQuery';
 import { createRecoveryRequest } from './recoveryRequest';
 
-/** A public server allows 20 plan requests a minute; the rest is for the traveller's searches. */
-export const MAX_FALLBACK_REQUESTS_PER_MINUTE = 8;
 const MAX_RETRY_COUNT = 2;
 const MIN_REQUEST_INTERVAL_MS = 3 * MINUTE_MS;
 
@@ -32,7 +30,7 @@ export function createFallbackQuery(
   { leg, legIndex }: Boarding,
   options: TravelOptions,
 ): ProviderQuery<Fallback> {
-  const { fallbackRateLimiter, legUpdateStore, services } = dataLayer;
+  const { legUpdateStore, planRateLimiter, services } = dataLayer;
   const legKey = getTransitLegKey(leg);
   const point = createRecoveryPoint(journey, journey.legs.slice(0, legIndex));
 
@@ -49,21 +47,16 @@ export function createFallbackQuery(
     retryCount: number,
     signal?: AbortSignal,
   ): Promise<Journey[]> {
-    await fallbackRateLimiter.waitForSlot(signal);
     const time = Math.max(
       getLegDepartureTime(missedLeg),
       getLegDepartureTime(getLiveLeg()),
     );
-    const request = createRecoveryRequest(
-      journey,
-      point,
-      options,
-      getExpiryTime(time),
-    );
-    const page = await requestJourneyPage(
-      dataLayer,
-      { ...request, isEarliestOnly: true },
-      null,
+    const request = {
+      ...createRecoveryRequest(journey, point, options, getExpiryTime(time)),
+      isEarliestOnly: true,
+    };
+    const page = await planRateLimiter.scheduleRequest(
+      () => requestJourneyPage(dataLayer, request, null, signal),
       signal,
     );
     const results = page.journeys.map(result =>

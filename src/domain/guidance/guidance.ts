@@ -19,8 +19,10 @@ import { buildJourneySteps } from './journeySteps';
 
 const GUIDANCE_LEAD_TIME_MS = HOUR_MS;
 const POLLING_LEAD_TIME_MS = 3 * HOUR_MS;
-/** A journey can run this much longer than its last known times say. */
+/** A blocked journey can run this much longer than its times say. */
 const OVERRUN_MARGIN_MS = HOUR_MS;
+/** The longest delay that can arise unnoticed, while the app is closed. */
+const MAX_UNKNOWN_DELAY_MS = 3 * HOUR_MS;
 /** A feed needs this long to report that a vehicle has not arrived after all. */
 const FEED_LATENCY_MS = 2 * MINUTE_MS;
 
@@ -31,7 +33,7 @@ export function getJourneyEndTime(journey: Journey): number {
   return Math.max(...buildJourneySteps(journey).map(step => step.endTime));
 }
 
-/** An expired journey needs no refresh and no alternatives. */
+/** An expired journey needs no alternatives. */
 export function isJourneyExpired(journey: Journey, now: number): boolean {
   return now >= getJourneyEndTime(journey) + OVERRUN_MARGIN_MS;
 }
@@ -102,23 +104,22 @@ export function findActiveJourney(
 }
 
 /** Until a later response confirms it, a passed arrival time can still be a delay. */
-function isArrivalConfirmed({ legs }: Journey, now: number): boolean {
-  const leg = legs.filter(isTransitLeg).at(-1);
+function isEndConfirmed(journey: Journey, now: number): boolean {
+  const leg = journey.legs.filter(isTransitLeg).at(-1);
   if (!leg?.refreshedAt) {
     return false;
   }
   const responseTime = Math.min(Date.parse(leg.refreshedAt), now);
-  return (
-    responseTime >= getLegArrivalTime(leg) + FEED_LATENCY_MS &&
-    isJourneyFeasible(legs)
-  );
+  return isJourneyFeasible(journey.legs)
+    ? responseTime >= getLegArrivalTime(leg) + FEED_LATENCY_MS
+    : isJourneyExpired(journey, responseTime);
 }
 
 export function isJourneyRefreshable(journey: Journey, now: number): boolean {
   return (
     hasVehicle(journey) &&
-    !isJourneyExpired(journey, now) &&
-    !isArrivalConfirmed(journey, now)
+    now < getJourneyEndTime(journey) + MAX_UNKNOWN_DELAY_MS &&
+    !isEndConfirmed(journey, now)
   );
 }
 

@@ -1,3 +1,9 @@
+import { estimateWalkMinutes } from '../nearby/nearbyStops';
+import {
+  calculateDistanceMeters,
+  isSamePosition,
+  reversePolyline,
+} from '../places/geometry';
 import { formatIsoTime, MINUTE_MS } from '../time/time';
 import type {
   Journey,
@@ -6,9 +12,10 @@ import type {
   StreetChoices,
   StreetLeg,
   StreetModes,
+  WalkingSpeed,
 } from '../types';
-import { reversePolyline } from '../places/geometry';
 import { createJourney } from './journey';
+import { createEstimatedWalk } from './leg';
 
 export const WALKING_MODES: StreetModes = { from: 'walk', to: 'walk' };
 export const STATION_PARKING_MINUTES = 5;
@@ -91,12 +98,35 @@ export function getReturnStreetChoices({ legs }: Journey): StreetChoices {
   };
 }
 
-/** Continues a journey that ends at the stop of a parked bike. */
+/** A plan to a stop can end at a neighbouring one, without the walk between them. */
+function createWalkToBike(
+  lastLeg: Leg,
+  bikeLeg: StreetLeg,
+  walkingSpeed: WalkingSpeed,
+): StreetLeg | null {
+  const { to: from, toName: fromName, arrPlanned: depPlanned } = lastLeg;
+  const { from: to, fromName: toName } = bikeLeg;
+  if (fromName === toName || isSamePosition(from, to)) {
+    return null;
+  }
+  return createEstimatedWalk(
+    { from, fromName, to, toName, depPlanned },
+    estimateWalkMinutes(calculateDistanceMeters(from, to), walkingSpeed),
+  );
+}
+
+/** Continues a journey that was planned to the stop of a parked bike. */
 export function appendBikeLeg(
   journey: Journey,
   bikeLeg: StreetLeg,
   to: Location,
+  walkingSpeed: WalkingSpeed,
 ): Journey {
-  const lastLeg = { ...bikeLeg, toName: to.label };
-  return createJourney({ ...journey, to, legs: [...journey.legs, lastLeg] });
+  const lastLeg = journey.legs[journey.legs.length - 1];
+  const legs = [
+    ...journey.legs,
+    createWalkToBike(lastLeg, bikeLeg, walkingSpeed),
+    { ...bikeLeg, toName: to.label },
+  ].filter(leg => leg !== null);
+  return createJourney({ ...journey, to, legs });
 }

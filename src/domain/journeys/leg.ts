@@ -2,6 +2,7 @@ import {
   calculateMinutesBetween,
   formatIsoTime,
   getEffectiveTime,
+  MINUTE_MS,
 } from '../time/time';
 import type { Leg, TransitLeg, StreetLeg } from '../types';
 
@@ -34,6 +35,24 @@ function getPlannedDurationMs(leg: Leg): number {
 
 function shiftTime(isoTime: string, offsetMs: number): string {
   return formatIsoTime(Date.parse(isoTime) + offsetMs);
+}
+
+/** Returns a walk for which the provider gave no route. */
+export function createEstimatedWalk(
+  fields: Pick<StreetLeg, 'from' | 'fromName' | 'to' | 'toName' | 'depPlanned'>,
+  minutes: number,
+): StreetLeg {
+  return {
+    ...fields,
+    mode: 'walk',
+    depExpected: null,
+    arrPlanned: shiftTime(fields.depPlanned, minutes * MINUTE_MS),
+    arrExpected: null,
+    geometry: null,
+    walkMeters: null,
+    parkingMinutes: 0,
+    streetNames: [],
+  };
 }
 
 /** Returns `leg` with the same duration, planned from `startTime`. */

@@ -1,15 +1,13 @@
-import { formatIsoTime } from '../time/time';
-import { getTripLegFields } from '../trips/tripJourney';
-import type {
-  Journey,
-  Leg,
-  LegEnd,
-  TransitLeg,
-  Trip,
-  TripStop,
-} from '../types';
+import { formatIsoTime, getExpiryTime } from '../time/time';
+import type { Journey, Leg, TransitLeg } from '../types';
 import { getTransitLegKey } from './journey';
-import { alignStreetLegs, getLegArrivalTime, isTransitLeg } from './leg';
+import {
+  alignStreetLegs,
+  getLegArrivalTime,
+  getLegDepartureTime,
+  isStreetLeg,
+  isTransitLeg,
+} from './leg';
 
 /** The fields of a leg that change after planning. */
 export type LegUpdate = Pick<
@@ -24,6 +22,7 @@ export type LegUpdate = Pick<
   | 'arrivalPlatform'
   | 'plannedArrivalPlatform'
   | 'stops'
+  | 'geometry'
   | 'cancelled'
   | 'isFromSkipped'
   | 'isToSkipped'
@@ -71,6 +70,8 @@ export function applyLegUpdate<Leg extends LegUpdate>(
       leg.arrivalPlatform ??
       update.plannedArrivalPlatform,
     stops: update.stops.length > 0 ? update.stops : leg.stops,
+    // A fallback is planned without its shape.
+    geometry: leg.geometry ?? update.geometry,
     cancelled: update.cancelled,
     isFromSkipped: update.isFromSkipped,
     isToSkipped: update.isToSkipped,
@@ -96,12 +97,29 @@ function updateLegs(legs: Leg[], updates: LegUpdates): Leg[] {
     : alignStreetLegs(nextLegs);
 }
 
+/** The traveller leaves at the last known time, so a delay that arises later must not move it. */
+function fixPassedDeparture(legs: Leg[], updates: LegUpdates): Leg[] {
+  const [firstLeg, ...laterLegs] = legs;
+  const vehicleLeg = legs.find(isTransitLeg);
+  const responseTime =
+    vehicleLeg && updates.get(getTransitLegKey(vehicleLeg))?.refreshedAt;
+  const hasLeft =
+    responseTime &&
+    Date.parse(responseTime) >= getExpiryTime(getLegDepartureTime(firstLeg));
+  return hasLeft && isStreetLeg(firstLeg)
+    ? [{ ...firstLeg, hasFixedStart: true }, ...laterLegs]
+    : legs;
+}
+
 /** Returns the live journey, or `journey` itself when `updates` has none of its legs. */
 export function applyLegUpdates(
   journey: Journey,
   updates: LegUpdates,
 ): Journey {
-  const legs = updateLegs(journey.legs, updates);
+  const legs = updateLegs(
+    journey.savedAt ? fixPassedDeparture(journey.legs, updates) : journey.legs,
+    updates,
+  );
   if (legs === journey.legs) {
     return journey;
   }
@@ -139,54 +157,4 @@ export function collectLegUpdates(journeys: Journey[]): LegUpdates {
       .flatMap(journey => journey.legs.filter(isTransitLeg))
       .map(leg => [getTransitLegKey(leg), leg]),
   );
-}
-
-function isSameTime(first: string, second: string): boolean {
-  return Date.parse(first) === Date.parse(second);
-}
-
-/** Matches by planned times, since the names in a saved leg can be from an earlier release. */
-export function findRefreshedLeg(
-  leg: TransitLeg,
-  responseLegs: TransitLeg[],
-): TransitLeg | null {
-  const matches = responseLegs.filter(
-    ({ depPlanned, arrPlanned }) =>
-      isSameTime(depPlanned, leg.depPlanned) &&
-      isSameTime(arrPlanned, leg.arrPlanned),
-  );
-  return (
-    matches.find(({ tripId }) => tripId === leg.tripId) ??
-    matches.find(({ mode }) => mode === leg.mode) ??
-    null
-  );
-}
-
-/** Stops can share a minute, and a platform change alters the stop id. */
-function findCall(calls: TripStop[], end: LegEnd): TripStop | undefined {
-  return calls.find(({ stopId }) => stopId === end.stopId) ?? calls.at(0);
-}
-
-/** Returns the state of `leg` in `trip`; null when the trip lacks one of its ends. */
-export function createTripLegUpdate(
-  leg: TransitLeg,
-  trip: Trip,
-): LegUpdate | null {
-  const { stops } = trip;
-  const from = findCall(
-    stops.filter(stop => isSameTime(stop.departureTime, leg.depPlanned)),
-    leg.from,
-  );
-  const to = findCall(
-    stops.filter(stop => isSameTime(stop.time, leg.arrPlanned)),
-    leg.to,
-  );
-  if (!from || !to) {
-    return null;
-  }
-  return {
-    ...getTripLegFields(trip, from, to),
-    tripId: leg.tripId,
-    refreshedAt: leg.refreshedAt,
-  };
 }

@@ -1,11 +1,9 @@
 import { removeDuplicates } from '../collections';
-import { getReturnStreetChoices } from '../journeys/bike';
 import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
   sortJourneys,
 } from '../journeys/journey';
-import { getNightEndTime } from '../journeys/night';
 import { isSamePosition } from '../places/geometry';
 import { selectStandardPlaces } from '../places/ownPlaces';
 import {
@@ -15,15 +13,8 @@ import {
   NIGHT_END_HOUR,
 } from '../time/time';
 import { getLocalMoment } from '../time/timeZone';
-import type {
-  Coordinates,
-  Journey,
-  JourneySearch,
-  Place,
-  StandardPlace,
-} from '../types';
+import type { Coordinates, Journey, Place, StandardPlace } from '../types';
 import { getAvailableJourneys } from './journeyList';
-import { createJourneySearch, CURRENT_LOCATION } from './planForm';
 import { postponeStreetJourney } from './sensibleJourneys';
 import { findNearestPlace, PLACE_RADIUS_METERS } from './streetModes';
 
@@ -136,48 +127,6 @@ export function selectCommute(
   return origin
     ? createInboundCommute(origin, home, isPlausible, now)
     : { origin: null, destination: home, time: null, isPlausible };
-}
-
-/** Returns the saved journey with which the traveller last left `home` today. */
-function findJourneyFromHome(
-  savedJourneys: Journey[],
-  home: StandardPlace,
-  now: number,
-): Journey | undefined {
-  const dayStartTime = createLocalTime(getNightEndTime(now), -1, {
-    hour: NIGHT_END_HOUR,
-    minute: 0,
-  });
-  return sortJourneys(
-    savedJourneys.filter(journey => {
-      const time = getJourneyDepartureTime(journey);
-      return (
-        time >= dayStartTime &&
-        time <= now &&
-        findNearestPlace([home], journey.from, PLACE_RADIUS_METERS)
-      );
-    }),
-  ).at(-1);
-}
-
-/** The way home ends at the stop where today's saved journey left the bike. */
-export function createCommuteSearch(
-  { origin, destination, time }: Commute,
-  savedJourneys: Journey[],
-  now: number,
-): JourneySearch {
-  const search = {
-    ...createJourneySearch(
-      origin?.location ?? CURRENT_LOCATION,
-      destination.location,
-    ),
-    time,
-  };
-  const journey =
-    destination.slot === 'home'
-      ? findJourneyFromHome(savedJourneys, destination, now)
-      : undefined;
-  return { ...search, ...(journey && getReturnStreetChoices(journey)) };
 }
 
 /** Returns the next journeys, without those that a later departure overtakes. */

@@ -73,17 +73,17 @@ function isEndReplaced(
 }
 
 /** Replacing an end drops the via stop and the street modes, unless `changes` has them. */
-export function applyFormChanges<Form extends PlanForm>(
-  form: Form,
-  changes: Partial<Form>,
-): Form {
+export function applyFormChanges(
+  form: PlanForm,
+  changes: Partial<PlanForm>,
+): PlanForm {
   const { from, to } = { ...form, ...changes };
   const isNewRoute =
     isEndReplaced(form.from, from) || isEndReplaced(form.to, to);
   return { ...form, ...(isNewRoute && EMPTY_ROUTE_CHOICES), ...changes };
 }
 
-export function swapEnds<Form extends PlanForm>(form: Form): Form {
+export function swapEnds(form: PlanForm): PlanForm {
   const { from, to, streetModes } = form;
   return {
     ...form,

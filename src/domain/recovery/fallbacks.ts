@@ -151,7 +151,7 @@ export function shouldPlanFallback(
     departureTime - Date.parse(fallback.plannedAt) > MAX_PLAN_LEAD_TIME_MS;
   return (
     isOutdated ||
-    (fallback.legs.length > 0 && !isConnectionUsable(fallback.legs, leg))
+    (!fallback.isLastConnection && !isConnectionUsable(fallback.legs, leg))
   );
 }
 

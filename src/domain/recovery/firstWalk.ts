@@ -1,5 +1,5 @@
 import { createJourney } from '../journeys/journey';
-import { isStreetLeg } from '../journeys/leg';
+import { createEstimatedWalk, isStreetLeg } from '../journeys/leg';
 import { estimateWalkMinutes } from '../nearby/nearbyStops';
 import { calculateDistanceMeters } from '../places/geometry';
 import { formatIsoTime, MINUTE_MS } from '../time/time';
@@ -23,23 +23,10 @@ export function isSamePlatform(
 }
 
 function createTransferWalk({ from, fromName, depPlanned }: Leg): StreetLeg {
-  return {
-    mode: 'walk',
-    fromName,
-    toName: fromName,
-    from,
-    to: from,
-    depPlanned,
-    depExpected: null,
-    arrPlanned: formatIsoTime(
-      Date.parse(depPlanned) + MIN_TRANSFER_MINUTES * MINUTE_MS,
-    ),
-    arrExpected: null,
-    geometry: null,
-    walkMeters: null,
-    parkingMinutes: 0,
-    streetNames: [],
-  };
+  return createEstimatedWalk(
+    { from, fromName, to: from, toName: fromName, depPlanned },
+    MIN_TRANSFER_MINUTES,
+  );
 }
 
 /** Starts `leg` at `origin`, with an estimate of the extra time. */

@@ -62,7 +62,7 @@ export function getTripLegFields(
   trip: Trip,
   from: TripStop,
   to: TripStop,
-): Omit<LegUpdate, 'tripId' | 'refreshedAt'> {
+): Omit<LegUpdate, 'tripId' | 'geometry' | 'refreshedAt'> {
   const { stops, cancelled } = trip;
   const { destination, plannedDestination } = getTripDestination(trip, from);
   return {

@@ -151,3 +151,18 @@ test('a refresh repeats the street modes and returns only the vehicles', async (
     'BIKE',
   );
 });
+
+test('a short page with a ride for the whole way is filled from the next page', async () => {
+  const direct = [createItinerary([createRide('10:01', '10:15')], '')];
+  context.serveSequence('plan', [
+    [createPlanResponse([createItinerary()], { direct })],
+    [createPlanResponse([createItinerary([createMotisLeg('10:30', '10:42')])])],
+  ]);
+
+  const { journeys } = await context.provider.planJourney(
+    createPlanRequest(BIKE_FIRST),
+    null,
+  );
+
+  expect(journeys).toHaveLength(3);
+});

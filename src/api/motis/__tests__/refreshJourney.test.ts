@@ -90,3 +90,21 @@ test('refreshJourney sends no request for a journey without itinerary ids', asyn
   expect(await refreshItineraries(null)).toEqual([]);
   expect(context.server.requests).toEqual([]);
 });
+
+test.each([
+  ['true', null],
+  ['false', { points: '_p~iF', precision: 6 }],
+])(
+  'refreshJourney sends detailedLegs %s for a leg with geometry %j',
+  async (expected, geometry) => {
+    context.serveBody('refreshItinerary', createItinerary());
+
+    await context.provider.refreshJourney(
+      createTestJourney([createTransitLeg({ geometry })]),
+    );
+
+    expect(context.getQueries('refreshItinerary')[0].detailedLegs).toBe(
+      expected,
+    );
+  },
+);

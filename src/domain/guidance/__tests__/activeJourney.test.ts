@@ -73,6 +73,25 @@ test.each([
   },
 );
 
+test('listGuidanceCandidates returns a journey 80 minutes after an unconfirmed arrival', () => {
+  const journey = createDirectJourney('10:00', '10:27', {
+    refreshedAt: createIsoTime('10:10'),
+  });
+
+  expect(listGuidanceCandidates([journey], parseTestTime('11:47'))).toEqual([
+    journey,
+  ]);
+});
+
+test('listGuidanceCandidates omits a blocked journey that was refreshed after its expiry', () => {
+  const journey = createDirectJourney('10:00', '10:27', {
+    cancelled: true,
+    refreshedAt: createIsoTime('11:28'),
+  });
+
+  expect(listGuidanceCandidates([journey], parseTestTime('11:30'))).toEqual([]);
+});
+
 test.each([
   [undefined, '09:59'],
   [TRAIN_INDEX, '10:00'],

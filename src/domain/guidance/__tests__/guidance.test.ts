@@ -55,8 +55,8 @@ test('findActiveJourney prefers a feasible journey to an earlier cancelled one',
 test.each([
   [false, '06:59'],
   [true, '07:00'],
-  [true, '11:27'],
-  [false, '11:28'],
+  [true, '13:27'],
+  [false, '13:28'],
 ])(
   'isJourneyPolled returns %s at %s for a journey from 10:00 to 10:27',
   (expected, clockTime) => {

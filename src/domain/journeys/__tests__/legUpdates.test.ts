@@ -8,14 +8,15 @@ import {
   parseTestTime,
 } from '../../../../dev/testing/factories';
 import { createTransferJourney } from '../../../../dev/testing/journeyFactories';
+import type { TransitLeg } from '../../types';
+import { getJourneyDepartureTime } from '../journey';
+import { createTripLegUpdate, findRefreshedLeg } from '../legMatching';
 import {
+  applyLegUpdate,
   applyLegUpdates,
   collectLegUpdates,
-  createTripLegUpdate,
-  findRefreshedLeg,
   getRefreshTime,
 } from '../legUpdates';
-import type { TransitLeg } from '../../types';
 
 const DELAY = {
   depExpected: createIsoTime('10:07'),
@@ -138,4 +139,36 @@ test('createTripLegUpdate reads the leg between its two calls', () => {
     stops: [{ name: 'Amsterdam Amstel' }],
     isToSkipped: true,
   });
+});
+
+test.each([
+  ['09:52', 'saved', '09:42'],
+  ['09:42', 'saved', '09:43'],
+  ['09:52', 'unsaved', '09:43'],
+])(
+  'a walk of 09:42 starts at %s when the first vehicle of the %s journey gets +10 at %s',
+  (expectedTime, state, responseTime) => {
+    const plannedJourney = {
+      ...createTransferJourney(),
+      savedAt: state === 'saved' ? createIsoTime('09:00') : null,
+    };
+    const updates = collectLegUpdates([
+      createTransferJourney({
+        depExpected: createIsoTime('09:55'),
+        refreshedAt: createIsoTime(responseTime),
+      }),
+    ]);
+
+    expect(
+      getJourneyDepartureTime(applyLegUpdates(plannedJourney, updates)),
+    ).toBe(parseTestTime(expectedTime));
+  },
+);
+
+test('a leg without geometry takes that of its update', () => {
+  const geometry = { points: '_p~iF', precision: 6 };
+
+  expect(
+    applyLegUpdate(createTransitLeg(), createTransitLeg({ geometry })).geometry,
+  ).toBe(geometry);
 });

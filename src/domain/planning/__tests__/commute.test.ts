@@ -10,11 +10,11 @@ import { createDirectJourney } from '../../../../dev/testing/journeyFactories';
 import { createTestPlace } from '../../../../dev/testing/planFactories';
 import { DAY_MS } from '../../time/time';
 import {
-  createCommuteSearch,
   getCommutePlaces,
   selectCommute,
   selectCommuteJourneys,
 } from '../commute';
+import { createCommuteSearch } from '../commuteSearch';
 
 const home = createTestPlace('home', createLocation());
 const work = createTestPlace('work', createLocation({ lat: 52.5 }));
@@ -87,6 +87,30 @@ describe('createCommuteSearch for the way home', () => {
     expect(
       createCommuteSearch(commute, savedJourneys, now).parkedBikeLeg.fromName,
     ).toBe('Amsterdam Centraal');
+  });
+
+  test('has no parked bike after a saved journey back home', () => {
+    const journeyHome = {
+      ...createDirectJourney('13:00', '13:30'),
+      from: work.location,
+      to: home.location,
+    };
+
+    expect(
+      createCommuteSearch(commute, [...savedJourneys, journeyHome], now)
+        .parkedBikeLeg,
+    ).toBeUndefined();
+  });
+
+  test.each([
+    ['bike', 'work'],
+    [undefined, 'school'],
+  ])('starts at work with mode %s after a ride to %s', (expectedMode, slot) => {
+    const journey = createTestJourney([ride], { to: LOCATIONS[slot] });
+
+    expect(createCommuteSearch(commute, [journey], now).streetModes.from).toBe(
+      expectedMode,
+    );
   });
 
   test.each([-1, 1])(

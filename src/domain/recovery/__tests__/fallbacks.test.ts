@@ -129,3 +129,12 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test('shouldPlanFallback returns true after a response without a usable connection', () => {
+  const fallback = planFallback(leg, [[{ ...nextLeg, cancelled: true }]]);
+  const journey = createTestJourney([leg], { fallbacks: [fallback] });
+
+  expect(
+    shouldPlanFallback(journey, { leg, legIndex: 0 }, parseTestTime('09:55')),
+  ).toBe(true);
+});

@@ -79,6 +79,20 @@ test('opening 5 results in a row sends 8 fallback requests', async () => {
   expect(planJourney).toHaveBeenCalledTimes(8);
 });
 
+test('fallbacks wait after 9 searches in a minute', async () => {
+  const { runSteps, advanceClock } = await renderApp({ link: RESULTS_LINK });
+  await runSteps([{ waitFor: /^Vertrek \d/ }]);
+  for (let index = 0; index < 8; index++) {
+    await runSteps([{ press: 'Later' }]);
+    await advanceClock(0);
+  }
+
+  await runSteps([{ press: /^Vertrek \d/, index: 0 }]);
+  await advanceClock(SECOND_MS);
+
+  expect(screen.queryAllByLabelText(FALLBACK_LABEL)).toEqual([]);
+});
+
 test('a failed request does not claim "Laatste verbinding"', async () => {
   const { advanceClock } = await renderApp({
     ...DETAIL,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { COMMUTER } from '../../../../dev/scenarios/commuter';
 import {
+  ARRIVE_BY_NOON_STEPS,
   LAST_JOURNEY_STEPS,
   removeBikeRoutes,
   RESULT_LABEL,
@@ -10,6 +11,8 @@ import {
   ADD_VIA_STEPS,
   createSearchSteps,
 } from '../../../../dev/scenarios/planner';
+import { resumeApp } from '../../../../dev/testing/resumeApp';
+import { HOUR_MS } from '../../../domain/time/time';
 import { loadUserData } from '../../../store';
 import { renderResults } from './renderResults';
 
@@ -124,3 +127,21 @@ test('"Laatste reis" marks the last journey of the coming night', async () => {
     await screen.findByLabelText(/^Vertrek 00:25.*Laatste reis vannacht/),
   ).toBeOnTheScreen();
 });
+
+test.each(['Van en naar omwisselen', 'Fiets'])(
+  '"%s" plans for now once the picked time has passed',
+  async label => {
+    const app = await renderResults();
+    await app.runSteps([
+      ...ARRIVE_BY_NOON_STEPS,
+      { waitFor: 'Laatste op tijd' },
+    ]);
+    await resumeApp(app, 7 * HOUR_MS);
+
+    await app.runSteps([{ press: label }]);
+
+    expect(
+      screen.getByLabelText('Datum en tijd, Vertrek nu'),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,6 +1,11 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { showToast } from '../../../components/ui';
-import { applyFormChanges } from '../../../domain/planning/planForm';
+import {
+  applyFormChanges,
+  DEPART_NOW,
+  getPickedTimeExpiry,
+  swapEnds,
+} from '../../../domain/planning/planForm';
 import { validatePlan } from '../../../domain/planning/planValidation';
 import type { PlanForm } from '../../../domain/types';
 import { i18n } from '../../../i18n/i18n';
@@ -11,6 +16,7 @@ import { useAddRecentPlan } from '../../planner';
 
 interface EditableSearch {
   changeSearch: (changes: Partial<PlanForm>) => void;
+  swapSearchEnds: () => void;
   editEnd: (field: JourneyEndField) => void;
 }
 
@@ -24,10 +30,21 @@ export function useEditableSearch({
   const { updateForm } = planFormStore.getState();
   const addRecentPlan = useAddRecentPlan();
   const editedFieldRef = useRef<JourneyEndField | null>(null);
+  const timeExpiresAt = useMemo(
+    () => getPickedTimeExpiry(search.time, clock.getCurrentTime()),
+    [clock, search.time],
+  );
+
+  /** The list keeps a picked time that has passed, but a new search starts now. */
+  function getCurrentSearch(): PlanForm {
+    return clock.getCurrentTime() >= timeExpiresAt
+      ? { ...search, ...DEPART_NOW }
+      : search;
+  }
 
   function changeSearch(changes: Partial<PlanForm>): void {
     const validation = validatePlan(
-      applyFormChanges<PlanForm>(search, changes),
+      applyFormChanges(getCurrentSearch(), changes),
       clock.getCurrentTime(),
     );
     if (validation.search) {
@@ -39,7 +56,7 @@ export function useEditableSearch({
         severity: 'warning',
       });
     }
-    updateForm(validation.search ?? search);
+    updateForm(validation.search ?? getCurrentSearch());
   }
 
   // The location search returns its result through the plan form.
@@ -64,9 +81,10 @@ export function useEditableSearch({
 
   return {
     changeSearch,
+    swapSearchEnds: () => changeSearch(swapEnds(getCurrentSearch())),
     editEnd(field) {
       editedFieldRef.current = null;
-      updateForm(search);
+      updateForm(getCurrentSearch());
       editedFieldRef.current = field;
       navigation.navigate('LocationSearch', { field });
     },

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useJourneyPlan } from '../../../data/hooks/useJourneyPlan';
 import { hasBike } from '../../../domain/journeys/bike';
 import { countActiveOptions } from '../../../domain/journeys/travelOptions';
-import { swapEnds } from '../../../domain/planning/planForm';
 import { toggleBike } from '../../../domain/planning/streetModes';
 import type { Journey } from '../../../domain/types';
 import { usePermission } from '../../../hooks/usePermission';
@@ -29,7 +28,10 @@ export function ResultsScreen({
   // The options sheet stores its choices one by one; one request follows them all.
   const plan = useJourneyPlan(search, openSheet !== 'options');
   const options = useUserData(selectTravelOptions);
-  const { changeSearch, editEnd } = useEditableSearch({ navigation, route });
+  const { changeSearch, swapSearchEnds, editEnd } = useEditableSearch({
+    navigation,
+    route,
+  });
   const { streetModes, endPlaces, storeStreetModes } = useStreetModes(search);
   const locationPermission = usePermission('location');
 
@@ -62,7 +64,7 @@ export function ResultsScreen({
         activeOptionCount={countActiveOptions(options, search.via)}
         onBack={navigation.goBack}
         onEditEnd={editEnd}
-        onSwap={() => changeSearch(swapEnds(search))}
+        onSwap={swapSearchEnds}
         onEditTime={() => setOpenSheet('time')}
         onToggleBike={applyBikeToggle}
         onEditOptions={() => setOpenSheet('options')}
