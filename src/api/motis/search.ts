@@ -1,6 +1,4 @@
 import { sortByDistance } from '../../domain/places/geometry';
-import { matchesHouseNumber } from '../../domain/search/addressMatching';
-import { findPostcode } from '../../domain/search/postcode';
 import type {
   Coordinates,
   Location,
@@ -15,8 +13,14 @@ import {
   type SearchMatch,
 } from './parseSearchResponse';
 import { listAmbiguousPlaces, qualifyMatches } from './qualifyMatches';
+import {
+  hasPostcode,
+  hasTypedStreet,
+  hasTypedTown,
+  rankMatches,
+  selectExactMatches,
+} from './rankMatches';
 import { buildGeocoderQuery, type GeocoderQuery } from './searchText';
-import { getStopNameKey } from './stopNames';
 
 type Scope = SearchRequest['scope'];
 
@@ -84,36 +88,18 @@ async function addNearestAddress(
   match.nearestAddress = cache.get(key) ?? null;
 }
 
-function hasPostcode({ address }: SearchResult, postcode: string): boolean {
-  return [address?.postcode, findPostcode(address?.street ?? '')].includes(
-    postcode,
-  );
-}
-
-/** The geocoder can rank a town above its station, and "23-I" above the typed "23-II". */
-function selectExactMatches(
-  matches: SearchMatch[],
-  { text, address }: GeocoderQuery,
-): SearchMatch[] {
-  const nameKey = getStopNameKey(text);
-  const bestStreet = matches.find(({ result }) => result.address)?.result
-    .address?.street;
-  return matches.filter(({ result }) =>
-    result.stop
-      ? result.stop.kind === 'station' &&
-        getStopNameKey(result.name) === nameKey
-      : address.houseNumber !== '' &&
-        result.address?.street === bestStreet &&
-        matchesHouseNumber(address, result),
-  );
-}
-
 async function findMatches(
   client: MotisClient,
   request: SearchRequest,
   query: GeocoderQuery,
 ): Promise<SearchMatch[]> {
-  const { text, fallbackText, requiredPostcode, isStopRequested } = query;
+  const {
+    text,
+    fallbackText,
+    townlessText,
+    requiredPostcode,
+    isStopRequested,
+  } = query;
   const scope =
     isStopRequested && request.scope === 'all' ? 'stops' : request.scope;
   const findText = async (geocoderText: string): Promise<SearchMatch[]> =>
@@ -125,6 +111,17 @@ async function findMatches(
     );
 
   const matches = await findText(text);
+  // Beside a town, a short street name is lost among the names that contain that town.
+  if (
+    townlessText &&
+    matches.length > 0 &&
+    !matches.some(match => hasTypedStreet(match, text))
+  ) {
+    const addresses = (await findText(townlessText)).filter(
+      match => hasTypedStreet(match, text) && hasTypedTown(match, text),
+    );
+    matches.unshift(...addresses);
+  }
   // The geocoder misses a suffix such as "6-I", but lists it for the bare number.
   return fallbackText && selectExactMatches(matches, query).length === 0
     ? [...(await findText(fallbackText)), ...matches]
@@ -141,10 +138,7 @@ export async function searchLocations(
     return [];
   }
   const allMatches = await findMatches(client, request, query);
-  const matches = mergeSearchMatches([
-    ...selectExactMatches(allMatches, query),
-    ...allMatches,
-  ]);
+  const matches = mergeSearchMatches(rankMatches(allMatches, query));
   // After a failed lookup, qualifyMatches uses the position instead.
   await Promise.allSettled(
     listAmbiguousPlaces(matches).map(match =>

@@ -22,3 +22,16 @@ export function removePostcode(text: string): string {
     .filter(part => part !== '')
     .join(', ');
 }
+
+/** Returns "2611GS 87 Delft" for "Delft 2611GS 87", where the postcode replaces the street. */
+export function movePostcodeToStart(text: string): string {
+  const match = POSTCODE_PATTERN.exec(text);
+  if (!match) {
+    return text;
+  }
+  const prefix = text.slice(0, match.index);
+  const suffix = text.slice(match.index + match[0].length);
+  return /^\D+$/.test(prefix) && /^ ?\d/.test(suffix)
+    ? `${match[0]}${suffix} ${prefix}`
+    : text;
+}

@@ -43,6 +43,9 @@ describe('the geocoder request', () => {
     ['bushalte Markt', 'Markt'],
     ['2741 jv', '2741JV'],
     ['2741jv12 a', '2741JV 12a'],
+    ['delft 2611gs 87', '2611GS 87 delft'],
+    ['2611 GS Delft', '2611GS Delft'],
+    ['2611GS Delft, Markt 87', 'Delft, Markt 87'],
     ['P+R Noord #2 & 100%', 'P+R Noord #2 & 100%'],
     ['Markt \ud83d', 'Markt'],
   ])('for %j has the text "%s"', async (typedText, expectedText) => {
@@ -123,6 +126,30 @@ describe('searchLocations', () => {
       'Markt 87',
     ]);
   });
+
+  test('lists the address with the typed postcode first', async () => {
+    const [result] = await searchLocations('markt 87 2611gs', [
+      createAddressMatch({ ...moveNorth(DELFT, 5000), zip: '2631 EE' }),
+      createAddressMatch({ zip: '2611 GS' }),
+    ]);
+    expect(result.address.postcode).toBe('2611GS');
+  });
+
+  test.each(['markt 87 delft', 'delft markt 87'])(
+    'finds "%s" without the town when that hides the street',
+    async text => {
+      context.serveSequence('geocode', [
+        [[createStopMatch()]],
+        [[createAddressMatch()]],
+      ]);
+      const [result] = await context.provider.searchLocations({
+        text,
+        scope: 'all',
+      });
+      expect(result.name).toBe('Markt 87');
+      expect(context.getQueries('geocode')[1].text).toBe('markt 87');
+    },
+  );
 
   test('removes the separators of the source from a name', async () => {
     const match = createAddressMatch({ type: 'PLACE', name: 'Bruna;PostNL ,' });
