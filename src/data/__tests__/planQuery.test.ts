@@ -1,4 +1,10 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import {
+  createIsoTime,
+  createTestJourney,
+  createTransitLeg,
+  createWalkLeg,
+} from '../../../dev/testing/factories';
 import { createWalkingJourney } from '../../../dev/testing/planFactories';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../domain/journeys/travelOptions';
 import {
@@ -16,15 +22,20 @@ function createPage(journeys) {
 }
 
 /** Loads a plan that has `journey`, and returns a function that refreshes it. */
-async function loadPlan(from = journey.from, serviceOptions = {}) {
+async function loadPlan(searchChanges = {}, serviceOptions = {}) {
   const services = createFakeServices(serviceOptions);
   const { travelProvider } = services;
   jest
     .spyOn(travelProvider, 'planJourney')
     .mockResolvedValue(createPage([journey]));
   jest.spyOn(travelProvider, 'refreshJourney').mockResolvedValue([]);
-  const { loadValue } = createPlanQuery(createDataLayer(services), 'search-1', {
-    search: createJourneySearch(from, journey.to),
+  const dataLayer = createDataLayer(services);
+  await dataLayer.hydration;
+  const { loadValue } = createPlanQuery(dataLayer, 'search-1', {
+    search: {
+      ...createJourneySearch(journey.from, journey.to),
+      ...searchChanges,
+    },
     options: DEFAULT_TRAVEL_OPTIONS,
     places: [],
   });
@@ -44,15 +55,35 @@ test('a cancelled journey does not hide its replacement with a longer walk', asy
 });
 
 test('a refresh without a position keeps the approximate one, marked', async () => {
-  const { locationService, refreshPlan } = await loadPlan(CURRENT_LOCATION, {
-    position: { lat: 52.36, lon: 4.88, accuracyMeters: 2000 },
-  });
+  const { locationService, refreshPlan } = await loadPlan(
+    { from: CURRENT_LOCATION },
+    {
+      position: { lat: 52.36, lon: 4.88, accuracyMeters: 2000 },
+    },
+  );
   locationService.setErrorKind('timeout');
 
   expect((await refreshPlan()).position).toMatchObject({
     lat: 52.36,
     isApproximate: true,
   });
+});
+
+test('a search that ends by bike is planned to the stop where a saved journey left it', async () => {
+  const train = createTransitLeg({ depPlanned: createIsoTime('08:00') });
+  const ride = createWalkLeg({ mode: 'bike', to: train.to });
+  const savedJourneys = [
+    createTestJourney([ride, train], { from: journey.to, to: journey.from }),
+  ];
+
+  const { travelProvider } = await loadPlan(
+    { streetModes: { to: 'bike' } },
+    { userData: { savedJourneys } },
+  );
+
+  expect(travelProvider.planJourney.mock.calls[0][0].to).toMatchObject(
+    train.to,
+  );
 });
 
 describe('after 20 refreshes in a minute', () => {

@@ -5,12 +5,12 @@ import { isBikeMissing } from '../../domain/journeys/bike';
 import { hasVehicle } from '../../domain/journeys/journey';
 import { getRefreshTime } from '../../domain/journeys/legUpdates';
 import {
+  createCommuteSearch,
   selectCommute,
   selectCommuteJourneys,
   type Commute,
   type CommutePlaces,
 } from '../../domain/planning/commute';
-import { createCommuteSearch } from '../../domain/planning/commuteSearch';
 import {
   findEndPlaces,
   resolveStreetModes,

@@ -5,7 +5,7 @@ import {
   DEFAULT_TRAVEL_OPTIONS,
 } from '../../domain/journeys/travelOptions';
 import type { PageDirection } from '../../domain/planning/journeyList';
-import type { Journey, JourneySearch } from '../../domain/types';
+import type { Journey, JourneySearch, StreetLeg } from '../../domain/types';
 import { selectTravelOptions, useUserData } from '../../store';
 import { createPlanQuery } from '../plans/planQuery';
 import {
@@ -27,6 +27,8 @@ export interface JourneyPlanState {
   searchErrorKind: SearchErrorKind | null;
   /** Null for a direction without a further page. */
   paging: Record<PageDirection, JourneyPaging | null>;
+  /** The last ride of each journey, from the stop where the bike waits. */
+  parkedBikeLeg: StreetLeg | undefined;
   isWalkingFallback: boolean;
   isPositionApproximate: boolean;
   areOptionsIgnored: boolean;
@@ -73,6 +75,7 @@ export function useJourneyPlan(
       earlier: plan?.earlierCursor ? earlier : null,
       later: plan?.laterCursor ? later : null,
     },
+    parkedBikeLeg: plan?.request.parkedBikeLeg,
     isWalkingFallback: plan?.isWalkingFallback ?? false,
     isPositionApproximate: plan?.position?.isApproximate ?? false,
     areOptionsIgnored,

@@ -3,6 +3,7 @@ import {
   mergeJourneys,
   type PageDirection,
 } from '../../domain/planning/journeyList';
+import { findParkedBikeLeg } from '../../domain/planning/parkedBike';
 import {
   findEndPlaces,
   resolveStreetModes,
@@ -75,6 +76,22 @@ export function createJourneyRequest(
   };
 }
 
+/** A last ride starts where a saved journey of that day left the bike. */
+function addParkedBike(
+  { userDataStore }: DataLayer,
+  request: JourneyRequest,
+): JourneyRequest {
+  if (request.streetModes.to !== 'bike' || request.parkedBikeLeg) {
+    return request;
+  }
+  const { savedJourneys } = userDataStore.getState();
+  const time = Date.parse(request.dateTime);
+  return {
+    ...request,
+    parkedBikeLeg: findParkedBikeLeg(savedJourneys, request, time),
+  };
+}
+
 export async function requestPlan(
   dataLayer: DataLayer,
   input: PlanInput,
@@ -82,7 +99,10 @@ export async function requestPlan(
   signal?: AbortSignal,
 ): Promise<JourneyPlan> {
   const now = dataLayer.services.clock.getCurrentTime();
-  let request = createJourneyRequest(input, position, now);
+  let request = addParkedBike(
+    dataLayer,
+    createJourneyRequest(input, position, now),
+  );
   let page = await requestJourneyPage(dataLayer, request, null, signal);
   const isWalkingFallback = isBikeMissing(request.streetModes, page.journeys);
   if (isWalkingFallback) {

@@ -1,4 +1,5 @@
 import { removeDuplicates } from '../collections';
+import { getReturnStreetChoices } from '../journeys/bike';
 import {
   getJourneyArrivalTime,
   getJourneyDepartureTime,
@@ -13,8 +14,16 @@ import {
   NIGHT_END_HOUR,
 } from '../time/time';
 import { getLocalMoment } from '../time/timeZone';
-import type { Coordinates, Journey, Place, StandardPlace } from '../types';
+import type {
+  Coordinates,
+  Journey,
+  JourneySearch,
+  Place,
+  StandardPlace,
+} from '../types';
 import { getAvailableJourneys } from './journeyList';
+import { findOutboundJourney, isNearPlace } from './parkedBike';
+import { createJourneySearch, CURRENT_LOCATION } from './planForm';
 import { postponeStreetJourney } from './sensibleJourneys';
 import { findNearestPlace, PLACE_RADIUS_METERS } from './streetModes';
 
@@ -127,6 +136,29 @@ export function selectCommute(
   return origin
     ? createInboundCommute(origin, home, isPlausible, now)
     : { origin: null, destination: home, time: null, isPlausible };
+}
+
+/** On the way home, each bike is where today's saved journey left it. */
+export function createCommuteSearch(
+  { origin, destination, time }: Commute,
+  savedJourneys: Journey[],
+  now: number,
+): JourneySearch {
+  const from = origin?.location ?? CURRENT_LOCATION;
+  const search = { ...createJourneySearch(from, destination.location), time };
+  const journey =
+    destination.slot === 'home' &&
+    findOutboundJourney(savedJourneys, destination.location, now);
+  if (!journey) {
+    return search;
+  }
+  const { streetModes, parkedBikeLeg } = getReturnStreetChoices(journey);
+  const isReturn = origin !== null && isNearPlace(journey.to, origin.location);
+  return {
+    ...search,
+    streetModes: isReturn ? streetModes : { to: streetModes?.to },
+    parkedBikeLeg,
+  };
 }
 
 /** Returns the next journeys, without those that a later departure overtakes. */

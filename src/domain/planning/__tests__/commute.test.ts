@@ -10,11 +10,11 @@ import { createDirectJourney } from '../../../../dev/testing/journeyFactories';
 import { createTestPlace } from '../../../../dev/testing/planFactories';
 import { DAY_MS } from '../../time/time';
 import {
+  createCommuteSearch,
   getCommutePlaces,
   selectCommute,
   selectCommuteJourneys,
 } from '../commute';
-import { createCommuteSearch } from '../commuteSearch';
 
 const home = createTestPlace('home', createLocation());
 const work = createTestPlace('work', createLocation({ lat: 52.5 }));

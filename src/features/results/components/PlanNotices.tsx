@@ -6,22 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout } from '../../../components/ui';
 import type { JourneyPlanState } from '../../../data/hooks/useJourneyPlan';
-import type { JourneySearch } from '../../../domain/types';
 import { createStylesHook, spacing } from '../../../theme';
 
 interface PlanNoticesProps {
-  search: JourneySearch;
   plan: JourneyPlanState;
 }
 
 /** Says how the results differ from what the search fields suggest. */
-export function PlanNotices({
-  search: { parkedBikeLeg },
-  plan,
-}: PlanNoticesProps): ReactElement | null {
+export function PlanNotices({ plan }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWalkingFallback, isPositionApproximate, areOptionsIgnored } = plan;
+  const {
+    parkedBikeLeg,
+    isWalkingFallback,
+    isPositionApproximate,
+    areOptionsIgnored,
+  } = plan;
   if (!(
     parkedBikeLeg ||
     isWalkingFallback ||

@@ -82,7 +82,7 @@ export function ResultList({
   }
 
   // With large text, fixed notices would leave no room for the list.
-  const notices = <PlanNotices search={search} plan={plan} />;
+  const notices = <PlanNotices plan={plan} />;
 
   return (
     <>
