@@ -1,6 +1,7 @@
 import type { DisruptionSelection } from '../domain/disruptions/disruptionList';
 import { getDisruptionCategory } from '../domain/disruptions/disruptions';
 import { formatPeriod } from './formatPeriod';
+import { joinSpokenParts } from './formatText';
 import { i18n } from './i18n';
 
 export interface DisruptionDescription {
@@ -30,6 +31,22 @@ export function describeDisruption(
     locationText: phase?.location ?? null,
     periodText: formatPeriod(selection, now),
   };
+}
+
+export function formatSpokenDisruption({
+  typeText,
+  heading,
+  summary,
+  locationText,
+  periodText,
+}: DisruptionDescription): string {
+  return joinSpokenParts([
+    typeText,
+    heading,
+    summary,
+    locationText,
+    periodText,
+  ]);
 }
 
 /** Returns the details of the selected phase as paragraphs, for a surface without a layout. */

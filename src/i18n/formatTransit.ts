@@ -29,6 +29,11 @@ export function formatLineName({
   return trainCategory ?? `${modeName} ${line}`.trim();
 }
 
+/** "Den Haag C." for "Den Haag Centraal"; other names are unchanged. */
+export function abbreviateStopName(name: string): string {
+  return name.replace(/ Centraal$/, '\u00a0C.');
+}
+
 /** "Tram 2 naar Nieuw Sloten" */
 export function formatLineDestination(
   line: LineName,

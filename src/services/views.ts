@@ -12,8 +12,8 @@ export interface MapPolyline {
 type MapMarkerShape =
   /** A ring on a route. */
   | { kind: 'routeStop'; color: string }
-  /** A stop that the traveller can open. */
-  | { kind: 'stop'; color: string; mode: Mode }
+  /** A stop that the traveller can open. `platform` replaces the icon of `mode`. */
+  | { kind: 'stop'; color: string; mode: Mode; platform?: string | null }
   | { kind: 'destination' }
   /** Animates to its new coordinates when they change. */
   | { kind: 'vehicle'; color: string; mode: Mode }

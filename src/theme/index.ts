@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './lineColors';
 export * from './metrics';
+export * from './textWidth';
 export * from './typography';
 export * from './useTheme';

@@ -23,7 +23,8 @@ const METERS_PER_LATITUDE_DEGREE = 111_270;
 /** At 52° north. */
 const METERS_PER_LONGITUDE_DEGREE = 68_500;
 const MIN_FITTED_LENGTH = 48;
-const MAX_PIXELS_PER_METER = 0.6;
+const SINGLE_POINT_PIXELS_PER_METER = 0.6;
+const MAX_PIXELS_PER_METER = 1.6;
 const DEFAULT_CENTER: Coordinates = { lat: 52.3731, lon: 4.8926 };
 
 function convertToMeters({ lat, lon }: Coordinates): Point {
@@ -57,7 +58,7 @@ export function createProjection(
   const pixelsPerMeter = Math.min(
     Math.max(width, MIN_FITTED_LENGTH) / xRange.length,
     Math.max(bottom - top, MIN_FITTED_LENGTH) / yRange.length,
-    MAX_PIXELS_PER_METER,
+    points.length === 1 ? SINGLE_POINT_PIXELS_PER_METER : MAX_PIXELS_PER_METER,
   );
   const origin = {
     x: size.width / 2 + offset.x,

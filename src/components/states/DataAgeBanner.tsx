@@ -1,5 +1,4 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useServices } from '../../services';
 import { createStylesHook, sizes, spacing, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 import { createDataAgeTag } from './createDataAgeTag';
+import { ERROR_ICONS } from './LoadErrorMessage';
 import { retryLoad } from './retryLoad';
 
 interface DataAgeBannerProps {
@@ -45,7 +45,8 @@ export function DataAgeBanner({
   if (label === undefined) {
     return null;
   }
-  const isOffline = loadState.errorKind !== null;
+  const { errorKind } = loadState;
+  const isOffline = errorKind !== null;
   const color = isOffline ? 'warning' : 'secondaryText';
   const actionLabel = isOffline ? t('common.retry') : t('states.refresh');
 
@@ -63,7 +64,10 @@ export function DataAgeBanner({
         {loadState.isRefreshing ? (
           <ActivityIndicator color={colors[color]} />
         ) : (
-          <Icon icon={isOffline ? WifiOff : ClockAlert} color={color} />
+          <Icon
+            icon={isOffline ? ERROR_ICONS[errorKind] : ClockAlert}
+            color={color}
+          />
         )}
         <Text
           variant="caption"

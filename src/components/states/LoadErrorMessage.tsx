@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import type { LoadErrorKind } from '../../data/hooks/useLoadState';
 import { StateMessage } from '../ui';
 
-const ERROR_ICONS: Record<LoadErrorKind, LucideIcon> = {
+export const ERROR_ICONS: Record<LoadErrorKind, LucideIcon> = {
   offline: WifiOff,
   network: WifiOff,
   timeout: ClockAlert,

@@ -1,7 +1,7 @@
 export * from './CrashScreen';
 export * from './createDataAgeTag';
 export * from './DataAgeBanner';
-export * from './LoadErrorMessage';
+export { LoadErrorMessage } from './LoadErrorMessage';
 export * from './LocationMessage';
 export * from './ProviderContent';
 export * from './retryLoad';

@@ -95,7 +95,7 @@ export function DateTimeSheet({
   ];
 
   return (
-    <DialogSheet title={title} onClose={onClose}>
+    <DialogSheet title={title} hasOwnGestures onClose={onClose}>
       <View>
         {header}
         <DayPicker

@@ -1,39 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
-import { SkeletonBlock, Tag, Touchable } from '../ui';
-import { Countdown } from './Countdown';
-import { DepartureDetails } from './DepartureDetails';
+import { SkeletonBlock, Touchable } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
 import { LINE_BADGE_SIZE, LineBadge } from './LineBadge';
 import { StationRowColumns } from './StationRowColumns';
+import { StopRowColumns } from './StopRowColumns';
 
 interface DepartureRowProps extends DepartureRowModel {
   /** True leads with the clock time and gives the platform a column. */
   hasStationLayout?: boolean;
   /** Must keep its identity between renders, or the row renders each time. */
   onPress: (tripId: string, stopId: string, plannedTime: string) => void;
-}
-
-function StopRowColumns({ row }: { row: DepartureRowModel }): ReactElement {
-  const hasLargeText = useHasLargeText();
-  return (
-    <>
-      <View style={styles.columns}>
-        <LineBadge {...row} />
-        <View style={styles.details}>
-          {!hasLargeText && <DepartureDetails row={row} />}
-        </View>
-        {row.cancellationText ? (
-          <Tag label={row.cancellationText} severity="danger" />
-        ) : (
-          <Countdown {...row} />
-        )}
-      </View>
-      {hasLargeText && <DepartureDetails row={row} />}
-    </>
-  );
 }
 
 export const DepartureRow = memo(function DepartureRow({

@@ -16,6 +16,8 @@ export const LINE_BADGE_SIZE = { width: 60, height: 28 };
 interface LineBadgeProps extends Pick<Line, 'mode' | 'line' | 'lineColor'> {
   /** Draws the badge in grey, for a cancelled or past trip. */
   isMuted?: boolean;
+  /** For a badge within a line, which has no column to fill. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function LineBadge({
   line,
   lineColor,
   isMuted,
+  isCompact,
   style,
 }: LineBadgeProps): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +40,9 @@ export function LineBadge({
     : getBadgeColors({ mode, line, lineColor }, colors);
 
   return (
-    <View style={[styles.badge, surfaceStyle, style]}>
+    <View
+      style={[styles.badge, isCompact && styles.compact, surfaceStyle, style]}
+    >
       <ModeIcon size={iconSizes.sm} color={textColor} style={styles.icon} />
       {line ? (
         <Text
@@ -66,6 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.badge,
   },
+  compact: { minWidth: 48, minHeight: 24 },
   icon: { flexShrink: 0 },
   line: { flexShrink: 1 },
 });

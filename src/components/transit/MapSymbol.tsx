@@ -13,6 +13,7 @@ import {
 import { Text } from '../ui';
 import { MODE_ICONS } from './icons';
 
+const DISC_SIZE = 30;
 const RING_SIZE = 14;
 const LABEL_HEIGHT = 24;
 
@@ -33,16 +34,29 @@ interface MapSymbolProps {
   symbol: MapMarkerSymbol;
 }
 
-function Disc({
-  icon: DiscIcon,
-  color,
-}: {
+interface DiscProps {
   icon: LucideIcon;
+  /** Replaces `icon`. */
+  text?: string | null;
   color: string;
-}): ReactElement {
+}
+
+function Disc({ icon: DiscIcon, text, color }: DiscProps): ReactElement {
+  const contentColor = getContrastingTextColor(color);
   return (
     <View style={[useStyles().disc, { backgroundColor: color }]}>
-      <DiscIcon size={16} color={getContrastingTextColor(color)} />
+      {text ? (
+        <Text
+          aria-hidden
+          variant="tag"
+          allowFontScaling={false}
+          style={{ color: contentColor }}
+        >
+          {text}
+        </Text>
+      ) : (
+        <DiscIcon size={16} color={contentColor} />
+      )}
     </View>
   );
 }
@@ -77,7 +91,13 @@ function Shape({ symbol }: MapSymbolProps): ReactElement {
     case 'routeStop':
       return <View style={[styles.ring, { borderColor: symbol.color }]} />;
     case 'stop':
-      return <Disc icon={MODE_ICONS[symbol.mode]} color={symbol.color} />;
+      return (
+        <Disc
+          icon={MODE_ICONS[symbol.mode]}
+          text={symbol.platform}
+          color={symbol.color}
+        />
+      );
     case 'destination':
       return <Disc icon={Flag} color={colors.text} />;
     case 'vehicle':
@@ -125,8 +145,9 @@ export function MapSymbol({ symbol }: MapSymbolProps): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   disc: {
-    width: 34,
-    height: 34,
+    minWidth: DISC_SIZE,
+    height: DISC_SIZE,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

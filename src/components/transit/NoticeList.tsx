@@ -3,11 +3,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Notice } from '../../domain/types';
 import { joinSpokenParts } from '../../i18n/formatText';
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { spacing } from '../../theme';
+import { Callout, Text } from '../ui';
 
 interface NoticeListProps {
   notices: Notice[];
@@ -20,68 +20,48 @@ export function NoticeList({
   style,
 }: NoticeListProps): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   if (notices.length === 0) {
     return null;
   }
 
-  const visibleNotices = isExpanded
-    ? notices
-    : [{ title: notices[0].title, text: '' }];
-  const hiddenCount = notices.length - visibleNotices.length;
-  const hiddenCountText =
-    hiddenCount > 0 && t('common.moreNotices', { count: hiddenCount });
+  const [firstNotice, ...otherNotices] = notices;
+  const count = otherNotices.length;
+  const countText = count > 0 ? t('common.moreNotices', { count }) : null;
+  const detail = isExpanded ? firstNotice.text : countText;
+  const expandedNotices = isExpanded ? otherNotices : [];
 
   return (
-    <Touchable
+    <Callout
+      icon={Info}
+      severity="warning"
+      text={firstNotice.title}
+      numberOfLines={isExpanded ? undefined : 2}
+      detail={detail}
+      trailingIcon={isExpanded ? ChevronUp : ChevronDown}
       accessibilityLabel={joinSpokenParts([
-        ...visibleNotices.flatMap(({ title, text }) => [title, text]),
-        hiddenCountText,
+        firstNotice.title,
+        detail,
+        ...expandedNotices.flatMap(({ title, text }) => [title, text]),
       ])}
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
-      style={[styles.container, style]}
+      style={style}
     >
-      <Icon icon={Info} color="warning" />
-      <View style={styles.notices}>
-        {visibleNotices.map(({ title, text }, index) => (
-          <View key={index}>
-            <Text
-              variant="caption"
-              weight="semiBold"
-              color="warning"
-              numberOfLines={isExpanded ? undefined : 2}
-            >
-              {title}
-            </Text>
-            {text ? (
-              <Text variant="caption" color="secondaryText">
-                {text}
-              </Text>
-            ) : null}
-          </View>
-        ))}
-        {hiddenCountText && (
-          <Text variant="caption" color="secondaryText">
-            {hiddenCountText}
+      {expandedNotices.map(({ title, text }, index) => (
+        <View key={index} style={styles.notice}>
+          <Text variant="label" color="warning">
+            {title}
           </Text>
-        )}
-      </View>
-      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="warning" />
-    </Touchable>
+          {text !== '' && (
+            <Text variant="caption" color="secondaryText">
+              {text}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Callout>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  container: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.lg - 1,
-    borderRadius: radii.input,
-    backgroundColor: colors.warningBackground,
-  },
-  notices: { flex: 1, gap: spacing.xs },
-}));
+const styles = StyleSheet.create({ notice: { marginTop: spacing.sm } });

@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { joinCaptionParts } from '../../i18n/formatText';
-import { spacing } from '../../theme';
-import { Tag, Text } from '../ui';
-import type { DepartureRowModel } from './departureRowModel';
+import { estimateTextWidth, spacing } from '../../theme';
+import { Text } from '../ui';
 import {
+  CancellationTag,
   DepartureConditions,
   DepartureSubtitle,
   DepartureTitle,
-} from './DepartureTitle';
+  type RowPartProps,
+} from './DepartureRowParts';
 import { LineBadge } from './LineBadge';
 import { LiveMark } from './LiveMark';
 import { PlatformSign } from './PlatformSign';
 
-/** Fits "+12 10:03" at font scale 1. */
-const TIME_COLUMN_WIDTH = 70;
+// In dp at font scale 1.
+/** Fits "+12 10:03". */
+const TIME_COLUMN_WIDTH = 68;
+/** The margins, the time column, the badge and the platform. */
+const FIXED_COLUMNS_WIDTH = 216;
 
 /** The planned time, above the countdown or the delay with the expected time. */
-function TimeColumn({ row }: { row: DepartureRowModel }): ReactElement {
+function TimeColumn({ row }: RowPartProps): ReactElement {
   const minWidth = TIME_COLUMN_WIDTH * useWindowDimensions().fontScale;
   const caption = row.expectedTimeText
     ? `${row.delayText ? '' : '→ '}${row.expectedTimeText}`
@@ -55,69 +57,80 @@ function TimeColumn({ row }: { row: DepartureRowModel }): ReactElement {
 }
 
 /** A row as on a station's own board: time, destination with main calls, platform. */
-export function StationRowColumns({
-  row,
-}: {
-  row: DepartureRowModel;
-}): ReactElement {
-  const { t } = useTranslation();
+export function StationRowColumns({ row }: RowPartProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowWindow();
-  const caption = joinCaptionParts([
-    row.isScheduleOnly && t('transit.scheduleOnly'),
-    !row.dangerText && row.viaText,
-  ]);
-  const hasConditions = row.dangerText || row.warningText || row.isReplacement;
-  const cancellationTag = row.cancellationText && (
-    <Tag label={row.cancellationText} severity="danger" />
+  const viaText = row.dangerText ? null : row.viaText;
+  const via = viaText && (
+    <Text variant="caption" color="captionText">
+      {viaText}
+    </Text>
   );
+  // Otherwise the calls get a line of their own, which continues under the platform.
+  const isViaBesideBadge =
+    !row.warningText &&
+    !row.isReplacement &&
+    !row.isScheduleOnly &&
+    estimateTextWidth(viaText ?? '', 'caption') <=
+      width / fontScale - FIXED_COLUMNS_WIDTH;
 
   const details = (
     <>
       <DepartureTitle row={row} />
       <DepartureSubtitle>
-        <LineBadge {...row} style={styles.badge} />
-        {isNarrow && cancellationTag}
+        <LineBadge {...row} isCompact />
+        {isNarrow && <CancellationTag row={row} />}
         <DepartureConditions row={row} />
-        {caption !== '' && (
-          <Text
-            variant="caption"
-            color="captionText"
-            style={
-              isNarrow || hasConditions ? styles.shrinking : styles.growing
-            }
-          >
-            {caption}
-          </Text>
-        )}
+        {isViaBesideBadge && via}
       </DepartureSubtitle>
     </>
   );
+  const viaLine = !isViaBesideBadge && via && (
+    <View style={styles.viaLine}>{via}</View>
+  );
 
-  return (
+  return hasLargeText ? (
     <>
-      <View
-        style={[
-          styles.columns,
-          isNarrow && !hasLargeText && styles.narrowColumns,
-        ]}
-      >
+      <View style={[styles.columns, styles.centered]}>
         <TimeColumn row={row} />
-        <View style={styles.growing}>{!hasLargeText && details}</View>
-        {!isNarrow && cancellationTag}
         <PlatformSign {...row} />
       </View>
-      {hasLargeText && details}
+      {details}
+      {viaLine}
     </>
+  ) : (
+    <View style={[styles.columns, isNarrow && styles.narrowColumns]}>
+      <TimeColumn row={row} />
+      <View style={styles.flexible}>
+        <View
+          style={[
+            styles.columns,
+            styles.centered,
+            isNarrow && styles.narrowColumns,
+          ]}
+        >
+          <View style={styles.flexible}>{details}</View>
+          {!isNarrow && <CancellationTag row={row} />}
+          <PlatformSign {...row} />
+        </View>
+        {viaLine}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  narrowColumns: { gap: spacing.xs, marginHorizontal: -spacing.xs },
-  time: { flexDirection: 'row', gap: 1 },
-  timeCaption: { flexDirection: 'row', gap: spacing.xs },
-  badge: { minWidth: 48, minHeight: 24 },
-  growing: { flex: 1 },
-  shrinking: { flexShrink: 1 },
+  columns: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  narrowColumns: { gap: spacing.xs },
+  centered: { alignItems: 'center' },
+  flexible: { flex: 1 },
+  // Puts the time on the baseline of the destination, whose font is smaller.
+  time: { flexDirection: 'row', gap: 1, marginTop: -1 },
+  timeCaption: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
+  viaLine: { marginTop: 2 },
 });

@@ -11,6 +11,7 @@ import {
   getCountdownMinutes,
 } from '../../i18n/formatTime';
 import {
+  abbreviateStopName,
   formatCancellation,
   formatConditions,
   formatDelay,
@@ -24,7 +25,7 @@ interface CountdownTexts {
   countdownText: string;
   /** "min" behind a number of minutes. */
   countdownUnit: string | null;
-  /** "morgen" for a clock time after the coming night. */
+  /** "morgen" under a clock time, as formatDistantDay gives it. */
   countdownDay: string | null;
 }
 
@@ -116,11 +117,10 @@ function formatConditionText(
   return joinCaptionParts(texts) || null;
 }
 
-function formatMainCalls(departure: Departure): string | null {
-  const stopNames = getMainCallNames(departure).join(', ');
-  return departure.mode !== 'train' || departure.cancelled || stopNames === ''
+function formatCalls(names: string[]): string | null {
+  return names.length === 0
     ? null
-    : i18n.t('board.row.via', { stopNames });
+    : i18n.t('board.row.via', { stopNames: names.join(', ') });
 }
 
 export function createDepartureRowModel(
@@ -131,7 +131,8 @@ export function createDepartureRowModel(
   const { cancelled, destination, realtime } = departure;
   const time = getDepartureTime(departure);
   const delayMinutes = cancelled ? 0 : departure.delayMin;
-  const viaText = formatMainCalls(departure);
+  const callNames =
+    departure.mode === 'train' && !cancelled ? getMainCallNames(departure) : [];
   const hasNotice = departure.noticeTitles.length > 0;
   const isExpired = !cancelled && getExpiryTime(time) <= now;
   const expiredText = isExpired && i18n.t(`board.row.expired.${direction}`);
@@ -157,7 +158,7 @@ export function createDepartureRowModel(
     cancellationText: formatCancellation(departure),
     dangerText: formatConditionText(departure, 'danger'),
     warningText: formatConditionText(departure, 'warning'),
-    viaText: viaText && viaText.replace(/ Centraal\b/g, '\u00a0C.'),
+    viaText: formatCalls(callNames.map(abbreviateStopName)),
     hasNotice,
     isMuted: cancelled || isExpired,
     isReplacement,
@@ -165,7 +166,7 @@ export function createDepartureRowModel(
     isLive: realtime && isFresh && !cancelled && !isExpired,
     accessibilityLabel: joinSpokenParts([
       formatSpokenBoardRow(row, direction, formatSpokenCountdown(time, now)),
-      viaText,
+      formatCalls(callNames),
       hasNotice && i18n.t('board.row.spokenNotice'),
     ]),
     ...getCountdownTexts(time, now),

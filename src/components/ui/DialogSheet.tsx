@@ -4,10 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import {
   useEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -15,18 +15,20 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { createStylesHook, spacing } from '../../theme';
+import { createStylesHook, sizes, spacing } from '../../theme';
 import { useSheetModality } from './DialogSheetProvider';
-import { IconButton } from './IconButton';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { COMMON_SHEET_PROPS, SheetHandle } from './SheetSurface';
-import { Text } from './Text';
 
-interface DialogSheetProps extends PropsWithChildren {
-  /** A heading, or an element that replaces it. */
-  title: string | ReactElement;
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface DialogSheetProps extends PropsWithChildren<SheetHeaderProps> {
   /** Stays below the title while `children` scroll. */
   fixedContent?: ReactElement | false;
-  onClose: () => void;
+  /** For a list that a field filters: the field stays in position while the list shortens. */
+  isFullHeight?: boolean;
+  /** For a time wheel or a map: only the handle then drags the sheet. */
+  hasOwnGestures?: boolean;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -50,13 +52,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function DialogSheet({
   title,
   fixedContent,
+  isFullHeight,
+  hasOwnGestures,
   onClose,
   children,
 }: DialogSheetProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const [headerHeight, setHeaderHeight] = useState(sizes.touchTarget);
   useAndroidBackButton(onClose);
   useSheetModality();
 
@@ -81,43 +85,34 @@ export function DialogSheet({
       topInset={insets.top + spacing.sm}
       backdropComponent={Backdrop}
       handleComponent={SheetHandle}
-      // A content drag would compete with time wheels and horizontal lists.
-      enableContentPanningGesture={false}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isFullHeight}
+      enableContentPanningGesture={!hasOwnGestures}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
     >
+      {/* The library sizes the sheet to the scroll content, so the header lies over its padding. */}
+      <View
+        onAccessibilityEscape={onClose}
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        style={styles.header}
+      >
+        <SheetHeader title={title} onClose={onClose} />
+        {fixedContent && (
+          <View style={styles.fixedContent}>{fixedContent}</View>
+        )}
+      </View>
       <BottomSheetScrollView
         onAccessibilityEscape={onClose}
         keyboardShouldPersistTaps="handled"
-        stickyHeaderIndices={[0]}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: insets.bottom + spacing.lg },
+          {
+            paddingTop: headerHeight + spacing.xs,
+            paddingBottom: insets.bottom + spacing.lg,
+          },
         ]}
       >
-        <View style={styles.fixedHeader}>
-          <View style={styles.header}>
-            {typeof title === 'string' ? (
-              <Text
-                variant="headline"
-                accessibilityRole="header"
-                style={styles.title}
-              >
-                {title}
-              </Text>
-            ) : (
-              title
-            )}
-            <IconButton
-              icon={X}
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
-          {fixedContent && (
-            <View style={styles.fixedContent}>{fixedContent}</View>
-          )}
-        </View>
         {children}
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -125,14 +120,15 @@ export function DialogSheet({
 }
 
 const useStyles = createStylesHook(colors => ({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginRight: -spacing.md,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    zIndex: 1,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.cardBackground,
   },
-  fixedHeader: { backgroundColor: colors.cardBackground },
-  fixedContent: { paddingVertical: spacing.xs },
-  title: { flex: 1 },
+  fixedContent: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

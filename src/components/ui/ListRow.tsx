@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinSpokenParts } from '../../i18n/formatText';
 import { sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -25,6 +26,7 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const accessibilityLabel = joinSpokenParts([title, subtitle]);
   const content = (
     <>
@@ -38,7 +40,9 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} color="captionText" />}
+      {hasChevron && !hasLargeText && (
+        <Icon icon={ChevronRight} color="captionText" />
+      )}
     </>
   );
 

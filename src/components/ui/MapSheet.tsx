@@ -34,7 +34,7 @@ function ToggleHandle(): ReactElement {
   return (
     <Touchable
       accessibilityLabel={t('common.expandSheet')}
-      hitSlop={spacing.md}
+      hitSlop={spacing.lg}
       onPress={toggleHeight}
     >
       <SheetHandle />

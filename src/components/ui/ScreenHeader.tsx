@@ -3,12 +3,17 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinSpokenParts } from '../../i18n/formatText';
-import { MAX_BAR_FONT_SCALE, sizes, spacing, typography } from '../../theme';
+import {
+  estimateTextWidth,
+  MAX_BAR_FONT_SCALE,
+  sizes,
+  spacing,
+} from '../../theme';
 import { Text } from './Text';
 
 const SIDE_BUTTON_WIDTH = sizes.touchTarget + spacing.lg;
-/** The average width of a bold character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.54;
+/** Two lines of this height fit in iOS's 44 dp bar at MAX_BAR_FONT_SCALE. */
+const WRAPPED_LINE_HEIGHT = 18;
 
 interface HeaderTitleProps {
   title: string;
@@ -23,16 +28,14 @@ function HeaderTitle({
   rightButtonCount = 0,
 }: HeaderTitleProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const characterWidthRatio =
-    CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_BAR_FONT_SCALE);
+  const titleScale = Math.min(fontScale, MAX_BAR_FONT_SCALE);
   // The native header does not limit the width of a custom title.
   const maxWidth =
     width -
     2 * SIDE_BUTTON_WIDTH -
     Math.max(0, rightButtonCount - 1) * sizes.touchTarget;
   const fitsOneLine = (variant: 'rowTitle' | 'label'): boolean =>
-    title.length * typography[variant].fontSize * characterWidthRatio <=
-    maxWidth;
+    estimateTextWidth(title, variant) * titleScale <= maxWidth;
   // A long title gets smaller, and beside buttons then takes the subtitle's line.
   const isWrapped = rightButtonCount > 0 && !fitsOneLine('label');
   const isSmall = !fitsOneLine('rowTitle');
@@ -55,8 +58,10 @@ function HeaderTitle({
         weight="bold"
         {...textProps}
         numberOfLines={isWrapped ? 2 : 1}
+        style={[styles.text, isWrapped && styles.wrapped]}
       >
-        {title}
+        {/* A word joiner keeps "'s-" with the rest of its name. */}
+        {isWrapped ? title.replace("'s-", "'s-\u2060") : title}
       </Text>
       {subtitle && !isWrapped ? (
         <Text variant="tag" weight="medium" color="captionText" {...textProps}>
@@ -97,4 +102,7 @@ export function ScreenHeader({
   return null;
 }
 
-const styles = StyleSheet.create({ text: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  text: { textAlign: 'center' },
+  wrapped: { lineHeight: WRAPPED_LINE_HEIGHT },
+});

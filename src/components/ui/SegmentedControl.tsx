@@ -96,7 +96,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.input - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.raisedBackground },

@@ -3,7 +3,7 @@ import type {
   BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import {
   ANIMATION_DURATION_MS,
   createStylesHook,
@@ -12,8 +12,13 @@ import {
   spacing,
 } from '../../theme';
 
+/** The rounded surface of a sheet, or of a panel that looks like one. */
+export function SheetSurface({ style, children }: ViewProps): ReactElement {
+  return <View style={[style, useStyles().surface]}>{children}</View>;
+}
+
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+  return <SheetSurface style={[style, useStyles().background]} />;
 }
 
 export function SheetHandle(): ReactElement {
@@ -33,13 +38,14 @@ export const COMMON_SHEET_PROPS = {
 } satisfies Partial<BottomSheetProps>;
 
 const useStyles = createStylesHook(colors => ({
-  background: {
+  surface: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.cardBackground,
-    boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'none',
+    // A shadow alone leaves no edge on a dark screen.
+    boxShadow: `0 0 0 1px ${colors.border}, ${FLOATING_SHADOW}`,
   },
+  background: { pointerEvents: 'none' },
   handle: {
     width: 40,
     height: 4,

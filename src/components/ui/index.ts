@@ -19,6 +19,8 @@ export * from './ScreenHeader';
 export * from './ScreenScrollView';
 export * from './SectionTitle';
 export * from './SegmentedControl';
+export * from './SheetHeader';
+export * from './SheetSurface';
 export * from './Skeleton';
 export * from './StateMessage';
 export * from './Switch';

@@ -13,6 +13,7 @@ import {
   getCountdownMinutes,
 } from '../../i18n/formatTime';
 import {
+  abbreviateStopName,
   formatCancellation,
   formatConditions,
   formatDelay,
@@ -66,18 +67,13 @@ function formatTimes(
   if (reachableIndex === -1) {
     return { earlierText: '', reachableText: '', laterText: texts.join(', ') };
   }
-  const joinTexts = (parts: (string | null)[]): string =>
-    parts.filter(Boolean).join(', ');
+  const day = formatDistantDay(times[reachableIndex], now) ?? '';
   return {
-    earlierText: joinTexts([
-      ...texts.slice(0, reachableIndex),
-      formatDistantDay(times[reachableIndex], now),
-    ]),
+    earlierText: [...texts.slice(0, reachableIndex), day].join(', ').trim(),
     reachableText: values[reachableIndex],
-    laterText: joinTexts([
-      units[reachableIndex],
-      ...texts.slice(reachableIndex + 1),
-    ]),
+    laterText: [units[reachableIndex], ...texts.slice(reachableIndex + 1)]
+      .filter(Boolean)
+      .join(', '),
   };
 }
 
@@ -123,7 +119,7 @@ function listDifferenceTags(row: LiveRow, mainRow: LiveRow): TagProps[] {
   return tags;
 }
 
-/** "10:03 rijdt niet", "10:09, 10:24 naar Hoofddorpplein" or "10:12 +4" */
+/** "10:03 rijdt niet", "10:09, 10:24: naar Hoofddorpplein" or "10:12 +4" */
 function listOtherRunTags(rows: LiveRow[], mainRow: LiveRow): TagProps[] {
   const runTags = rows.flatMap(row =>
     listDifferenceTags(row, mainRow).map(tag => ({
@@ -131,10 +127,13 @@ function listOtherRunTags(rows: LiveRow[], mainRow: LiveRow): TagProps[] {
       time: formatClockTime(Date.parse(row.departure.plannedTime)),
     })),
   );
-  return groupItems(runTags, ({ label }) => label).map(tags => ({
-    label: `${tags.map(({ time }) => time).join(', ')} ${lowercaseFirstLetter(tags[0].label)}`,
-    severity: tags[0].severity,
-  }));
+  return groupItems(runTags, ({ label }) => label).map(tags => {
+    const [{ label, severity }] = tags;
+    const times = tags.map(({ time }) => time).join(', ');
+    // After several times, a colon avoids the plural of the label's verb.
+    const separator = tags.length > 1 ? ': ' : ' ';
+    return { label: times + separator + lowercaseFirstLetter(label), severity };
+  });
 }
 
 export function createDirectionRowModel(
@@ -166,7 +165,7 @@ export function createDirectionRowModel(
 
   return {
     line: { mode, line, lineColor },
-    destination,
+    destination: abbreviateStopName(destination),
     delayText: cancelled ? null : formatDelay(departure.delayMin),
     tags: [...(cancelled ? [] : listVehicleTags(mainRow)), ...otherTags],
     isCancelled: cancelled,

@@ -1,7 +1,7 @@
 export {
-  DisruptionCards,
+  DisruptionCallouts,
   JourneyDisruptions,
-} from './components/DisruptionCards';
+} from './components/DisruptionCallouts';
 export { createDisruptionTag } from './disruptionAppearance';
 export {
   useJourneyDisruptions,

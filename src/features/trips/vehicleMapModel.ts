@@ -92,6 +92,10 @@ export function createMapOverlays({
         color:
           progress < vehicleProgress || stop.cancelled ? passedColor : color,
         label: stop === selectedStop ? stop.name : undefined,
+        // The label leaves the route to the stop in view.
+        isLabelBelow:
+          index > 0 &&
+          route.stops[index - 1].stop.coordinates.lat > stop.coordinates.lat,
         isLabelProminent: true,
       },
     }),

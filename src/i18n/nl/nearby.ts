@@ -1,7 +1,6 @@
 export const nearby = {
-  title: 'Binnen {{radius}}',
-  stopCount_one: '{{count}} halte',
-  stopCount_other: '{{count}} haltes',
+  stopCount_one: '{{count}} halte binnen {{radius}}',
+  stopCount_other: '{{count}} haltes binnen {{radius}}',
   locating: 'Locatie bepalen…',
   searchStop: 'Zoek een halte',
   devicePosition: 'Jouw locatie',

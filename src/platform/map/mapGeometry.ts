@@ -10,7 +10,9 @@ const NETHERLANDS_REGION: Region = {
 };
 
 /** About 550 m of latitude. Fitting a single point would select the maximum zoom. */
-const MIN_REGION_DEGREES = 0.005;
+const SINGLE_POINT_REGION_DEGREES = 0.005;
+/** About 110 m of latitude, which separates the two sides of a road. */
+const MIN_REGION_DEGREES = 0.001;
 
 export function convertToLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
@@ -21,11 +23,13 @@ export function calculateRegion(coordinates: Coordinates[]): Region {
     return NETHERLANDS_REGION;
   }
   const { minLat, maxLat, minLng, maxLng } = getBounds(coordinates);
+  const minDegrees =
+    coordinates.length === 1 ? SINGLE_POINT_REGION_DEGREES : MIN_REGION_DEGREES;
   return {
     latitude: (minLat + maxLat) / 2,
     longitude: (minLng + maxLng) / 2,
-    latitudeDelta: Math.max(maxLat - minLat, MIN_REGION_DEGREES),
-    longitudeDelta: Math.max(maxLng - minLng, MIN_REGION_DEGREES),
+    latitudeDelta: Math.max(maxLat - minLat, minDegrees),
+    longitudeDelta: Math.max(maxLng - minLng, minDegrees),
   };
 }
 

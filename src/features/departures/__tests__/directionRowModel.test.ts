@@ -35,8 +35,8 @@ function getTagLabels(runs) {
 
 test.each([
   [['10:02', '10:09', '10:17', '10:25'], 0, '[2] 9, 17 min'],
-  [['10:02', '10:09', '10:17', '10:25'], 3, '2 [9] 17 min'],
-  [['10:02', '10:09', '10:17', '10:25'], 18, '9, 17 [25] min'],
+  [['10:02', '10:09', '10:17', '10:25'], 3, '2, [9] 17 min'],
+  [['10:02', '10:09', '10:17', '10:25'], 18, '9, 17, [25] min'],
   [['10:00', '10:30', '11:00'], 0, '[Nu] 30 min, 11:00'],
   [['10:55', '11:55'], 0, '[55] min, 11:55'],
   [['10:02'], 3, '[] 2 min'],
@@ -105,7 +105,9 @@ test('a later run that ends earlier shows its own destination', () => {
 
 test('later runs with one difference share a tag', () => {
   const runs = ['10:09', '10:17'].map(time => ({ time, cancelled: true }));
-  expect(getTagLabels(['10:02', ...runs])).toEqual(['10:09, 10:17 rijdt niet']);
+  expect(getTagLabels(['10:02', ...runs])).toEqual([
+    '10:09, 10:17: rijdt niet',
+  ]);
 });
 
 test('the delay of a later run follows its planned time', () => {

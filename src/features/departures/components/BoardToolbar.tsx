@@ -2,19 +2,77 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Info from 'lucide-react-native/icons/info';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SegmentedControl } from '../../../components/ui';
+import { ScrollView, View } from 'react-native';
+import { Chip, SegmentedControl } from '../../../components/ui';
 import type { LiveBoard } from '../../../data/hooks/useBoards';
 import type { BoardDirection } from '../../../domain/types';
+import { capitalizeFirstLetter } from '../../../domain/search/text';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime, formatDayAndTime } from '../../../i18n/formatTime';
 import { createStylesHook, spacing } from '../../../theme';
 import type { BoardControls } from '../hooks/useBoardControls';
-import { BoardChip } from './BoardChip';
 import type { BoardSheetName } from './BoardSheet';
+
+interface FilterChipProps {
+  /** True leaves only what identifies the chip. */
+  isCompact: boolean;
+  onPress: () => void;
+  onClear: () => void;
+}
+
+function LineFilterChip({
+  count,
+  isCompact,
+  onPress,
+  onClear,
+}: FilterChipProps & { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const isSelected = count > 0;
+  const placeholder = isCompact ? '' : t('board.lineFilter.chip');
+  const clearAction = { label: t('board.lineFilter.clear'), onPress: onClear };
+  return (
+    <Chip
+      icon={ListFilter}
+      label={isSelected ? String(count) : placeholder}
+      accessibilityLabel={joinSpokenParts([
+        t('board.lineFilter.title'),
+        isSelected && t('board.lineFilter.selectedCount', { count }),
+      ])}
+      isSelected={isSelected}
+      clearAction={isSelected && !isCompact ? clearAction : undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+function CallFilterChip({
+  stopName,
+  isCompact,
+  onPress,
+  onClear,
+}: FilterChipProps & { stopName: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const title = t('board.callFilter.title');
+  return stopName === null ? (
+    <Chip
+      icon={isCompact ? Search : undefined}
+      label={isCompact ? '' : title}
+      accessibilityLabel={title}
+      onPress={onPress}
+    />
+  ) : (
+    <Chip
+      label={stopName}
+      accessibilityLabel={t('board.callFilter.spokenChip', { stopName })}
+      isSelected
+      clearAction={{ label: t('board.callFilter.clear'), onPress: onClear }}
+      onPress={onPress}
+    />
+  );
+}
 
 interface BoardToolbarProps {
   board: LiveBoard;
@@ -24,6 +82,7 @@ interface BoardToolbarProps {
   onOpenSheet: (name: BoardSheetName) => void;
 }
 
+/** One row of controls. They scroll when they do not fit; the notices chip stays in view. */
 export function BoardToolbar({
   board: { allDepartures, notices },
   controls: { selection, updateFilters },
@@ -34,104 +93,88 @@ export function BoardToolbar({
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { direction, mode, startTime, lineFilter, callName } = selection;
-  const lineCount = lineFilter.length;
-  const timeLabel = startTime
-    ? formatDayAndTime(startTime, now)
-    : t('time.now');
-
-  const hasCallChip =
-    callName !== null ||
-    ((mode === null || mode === 'train') &&
-      lineCount === 0 &&
-      allDepartures.some(({ laterCalls }) => laterCalls !== null));
-  // Chips lose their icon or label to stay in one row. The options also open the line filter.
+  const time = startTime ? formatDayAndTime(startTime, now) : t('time.now');
   const hasNotices = notices.length > 0;
-  const isCrowded = isNarrow || startTime !== null;
-  const hasRoomForAll = !isCrowded && !hasNotices;
-  const hasLineChip = !hasCallChip || (mode === null && hasRoomForAll);
-  const hasCallLabel = !(isCrowded && hasNotices) && !(isNarrow && startTime);
+  const hasFilter = callName !== null || lineFilter.length > 0;
+  const hasCallChip = hasFilter
+    ? callName !== null
+    : (mode === null || mode === 'train') &&
+      allDepartures.some(({ laterCalls }) => laterCalls !== null);
+  const hasLineChip = !hasCallChip || mode === null;
+  const isCompact =
+    [isNarrow, hasNotices, startTime !== null].filter(Boolean).length > 1;
+  const margin = isNarrow ? spacing.sm : spacing.lg;
+
+  // The chip of an active filter is the last one.
+  function scrollToActiveFilter(): void {
+    if (hasFilter) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   return (
-    <View style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
-      <SegmentedControl<BoardDirection>
-        isCompact
-        segments={[
-          { value: 'departures', label: t('transit.departure') },
-          { value: 'arrivals', label: t('transit.arrival') },
+    <View style={styles.toolbar}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={scrollToActiveFilter}
+        contentContainerStyle={[
+          styles.controls,
+          { paddingLeft: margin, paddingRight: hasNotices ? 0 : margin },
         ]}
-        selectedValue={direction}
-        onChange={value => updateFilters({ direction: value })}
-        style={styles.directions}
-      />
-      <BoardChip
-        variant={startTime ? 'selected' : 'plain'}
-        label={
-          startTime && (hasNotices || isNarrow)
-            ? formatClockTime(startTime)
-            : timeLabel
-        }
-        trailingIcon={!isNarrow && !startTime && ChevronDown}
-        accessibilityLabel={t('board.startTime.spokenChip', {
-          time: timeLabel,
-        })}
-        onPress={() => onOpenSheet('startTime')}
-      />
-      {hasLineChip && (
-        <BoardChip
-          variant={lineCount > 0 ? 'selected' : 'plain'}
-          icon={ListFilter}
+      >
+        <SegmentedControl<BoardDirection>
+          isCompact
+          segments={[
+            { value: 'departures', label: t('transit.departure') },
+            { value: 'arrivals', label: t('transit.arrival') },
+          ]}
+          selectedValue={direction}
+          onChange={value => updateFilters({ direction: value })}
+          style={styles.directions}
+        />
+        <Chip
           label={
-            lineCount > 0
-              ? String(lineCount)
-              : !isCrowded && !hasCallChip && t('board.lineFilter.chip')
+            isNarrow && startTime
+              ? formatClockTime(startTime)
+              : capitalizeFirstLetter(time)
           }
-          accessibilityLabel={joinSpokenParts([
-            t('board.lineFilter.title'),
-            lineCount > 0 &&
-              t('board.lineFilter.selectedCount', { count: lineCount }),
-          ])}
-          onPress={() => onOpenSheet('lineFilter')}
-          clearAction={
-            isCrowded && hasNotices
-              ? undefined
-              : {
-                  label: t('board.lineFilter.clear'),
-                  onPress: onClearLineFilter,
-                }
-          }
+          trailingIcon={isNarrow || startTime ? undefined : ChevronDown}
+          accessibilityLabel={t('board.startTime.spokenChip', { time })}
+          isSelected={startTime !== null}
+          onPress={() => onOpenSheet('startTime')}
         />
-      )}
-      {hasCallChip && (
-        <BoardChip
-          variant={callName ? 'selected' : 'plain'}
-          icon={
-            !callName &&
-            ((hasRoomForAll && !hasLineChip) || !hasCallLabel) &&
-            Search
-          }
-          label={callName ?? (hasCallLabel && t('board.callFilter.title'))}
-          accessibilityLabel={
-            callName
-              ? t('board.callFilter.spokenChip', { stopName: callName })
-              : t('board.callFilter.title')
-          }
-          onPress={() => onOpenSheet('callFilter')}
-          clearAction={{
-            label: t('board.callFilter.clear'),
-            onPress: () => updateFilters({ callName: null }),
-          }}
-        />
-      )}
+        {hasCallChip && (
+          <CallFilterChip
+            stopName={callName}
+            isCompact={isCompact}
+            onPress={() => onOpenSheet('callFilter')}
+            onClear={() => updateFilters({ callName: null })}
+          />
+        )}
+        {hasLineChip && (
+          <LineFilterChip
+            count={lineFilter.length}
+            isCompact={isCompact || hasCallChip}
+            onPress={() => onOpenSheet('lineFilter')}
+            onClear={onClearLineFilter}
+          />
+        )}
+      </ScrollView>
       {hasNotices && (
-        <BoardChip
-          variant="warning"
+        <Chip
           icon={Info}
           label={String(notices.length)}
           accessibilityLabel={t('board.notices.count', {
             count: notices.length,
           })}
+          isWarning
           onPress={() => onOpenSheet('notices')}
+          style={[styles.notices, { marginRight: margin }]}
         />
       )}
     </View>
@@ -141,15 +184,12 @@ export function BoardToolbar({
 const useStyles = createStylesHook(colors => ({
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 2,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  narrowToolbar: { columnGap: 0, paddingLeft: spacing.sm },
-  directions: { marginRight: 2 },
+  controls: { alignItems: 'center', gap: spacing.xs },
+  directions: { width: 'auto' },
+  notices: { marginLeft: spacing.xs },
 }));

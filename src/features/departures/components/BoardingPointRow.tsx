@@ -73,13 +73,17 @@ export function BoardingPointRow({
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    gap: spacing.xs + 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   selected: { backgroundColor: colors.primaryBackground },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: 6,
+    columnGap: spacing.xs + 2,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flexShrink: 1 },

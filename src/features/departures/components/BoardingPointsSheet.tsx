@@ -14,20 +14,40 @@ import {
   type BoardingPointLines,
 } from '../../../domain/boards/boardingPoints';
 import type { MapMarker } from '../../../services';
-import { getLineColor, radii } from '../../../theme';
+import { MODE_COLORS, radii } from '../../../theme';
 import type { ScreenSelection } from '../hooks/useBoardControls';
 import { useStopDepartures } from '../hooks/useStopDepartures';
 import { BoardingPointRow, formatBoardingPoint } from './BoardingPointRow';
 
-const MAP_HEIGHT_RATIO = 0.33;
+const MAP_HEIGHT_RATIO = 0.38;
 const MAP_PADDING = { top: 0, bottom: 0 };
-/** The labels of more points would cover each other. */
-const MAX_LABEL_COUNT = 8;
 
 interface BoardingPointsSheetProps {
   selection: ScreenSelection;
   stopName: string;
   onClose: () => void;
+}
+
+/** A marker carries its platform. Only the selected one has a label, which would cover others. */
+function createMarker(
+  point: BoardingPointLines,
+  isSelected: boolean,
+): MapMarker {
+  const { key, mode, platform } = point;
+  const title = formatBoardingPoint(point);
+  return {
+    id: key,
+    coordinates: point.point,
+    accessibilityLabel: title,
+    symbol: {
+      kind: 'stop',
+      mode,
+      color: MODE_COLORS[mode],
+      platform,
+      label: isSelected ? title : undefined,
+      isLabelProminent: true,
+    },
+  };
 }
 
 export function BoardingPointsSheet({
@@ -51,29 +71,6 @@ export function BoardingPointsSheet({
   );
   const selectedKey = pressedKey ?? points.at(0)?.key;
 
-  function createMarker(point: BoardingPointLines): MapMarker {
-    const { key, mode, platform } = point;
-    const isSelected = key === selectedKey;
-    const title = formatBoardingPoint(point);
-    const lineNames = new Set(point.lines.map(({ line }) => line.line));
-    const label =
-      (platform && (isSelected ? title : platform)) ||
-      [...lineNames].join(', ');
-    return {
-      id: key,
-      coordinates: point.point,
-      accessibilityLabel: title,
-      symbol: {
-        ...(isSelected ? { kind: 'stop', mode } : { kind: 'routeStop' }),
-        color: getLineColor({ mode, lineColor: null }),
-        label:
-          isSelected || points.length <= MAX_LABEL_COUNT ? label : undefined,
-        isLabelBelow: isSelected,
-        isLabelProminent: isSelected,
-      },
-    };
-  }
-
   const map = isMapAvailable && points.length > 0 && (
     <View style={[styles.map, { height }]}>
       <TransitMap
@@ -82,7 +79,9 @@ export function BoardingPointsSheet({
           coordinates: points.map(({ point }) => point),
         }}
         polylines={[]}
-        markers={points.map(createMarker)}
+        markers={points.map(point =>
+          createMarker(point, point.key === selectedKey),
+        )}
         padding={MAP_PADDING}
         onMarkerPress={key => {
           setPressedKey(key);
@@ -96,6 +95,7 @@ export function BoardingPointsSheet({
     <DialogSheet
       title={t('board.boardingPoints.title')}
       fixedContent={map}
+      hasOwnGestures
       onClose={onClose}
     >
       <ProviderContent

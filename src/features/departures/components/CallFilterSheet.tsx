@@ -44,6 +44,7 @@ export function CallFilterSheet({
   return (
     <DialogSheet
       title={t('board.callFilter.title')}
+      isFullHeight
       fixedContent={
         <TextField
           label={t('board.callFilter.searchLabel')}

@@ -11,33 +11,90 @@ import {
   LineBadge,
   LiveMark,
 } from '../../../components/transit';
-import { SkeletonBlock, Tag, Text } from '../../../components/ui';
+import {
+  calculateMaxFontScale,
+  SkeletonBlock,
+  Tag,
+  Text,
+} from '../../../components/ui';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { spacing } from '../../../theme';
+import { estimateLongestWordWidth, spacing } from '../../../theme';
 import type { DirectionRowModel } from '../directionRowModel';
 
-// In dp at font scale 1.
-const LETTER_WIDTH = 7.5;
-const REACHABLE_TIME_WIDTH = 36;
-const LATER_TIMES_WIDTH = 64;
+/** Fits "48, 58 min" at font scale 1. */
+export const LATER_TIMES_WIDTH = 66;
+
+interface DirectionRowProps extends DirectionRowModel {
+  /** The width of the column of later times. Null puts them under the emphasised time. */
+  laterTimesWidth: number | null;
+}
+
+function Destination({
+  destination,
+  delayText,
+  isCancelled,
+}: DirectionRowModel): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // The times move to the next line before a word of the destination has to break.
+  const flexBasis = estimateLongestWordWidth(destination, 'body') * fontScale;
+  return (
+    <Text
+      weight="medium"
+      color={isCancelled ? 'captionText' : 'text'}
+      isStruckThrough={isCancelled}
+      maxFontSizeMultiplier={calculateMaxFontScale(destination, 'body')}
+      style={[styles.destination, { flexBasis }]}
+    >
+      <NativeText>{destination}</NativeText>
+      {delayText && (
+        <Text variant="caption" weight="bold" color="danger">
+          {` ${delayText}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+/** The line under the destination: the tags, and later times that have no column. */
+function DirectionDetails({
+  tags,
+  isScheduleOnly,
+  laterText,
+  laterTimesWidth,
+}: DirectionRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.details}>
+      {laterTimesWidth === null && laterText !== '' && (
+        <Text variant="caption" color="captionText">
+          {laterText}
+        </Text>
+      )}
+      <View style={styles.tags}>
+        {tags.map((tag, index) => (
+          <Tag key={index} {...tag} />
+        ))}
+        {isScheduleOnly && (
+          <Text variant="caption" color="captionText">
+            {t('transit.scheduleOnly')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
 
 function DirectionTimes({
   earlierText,
   reachableText,
   laterText,
   isLive,
-}: DirectionRowModel): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const laterWidth = LATER_TIMES_WIDTH * fontScale;
+  laterTimesWidth,
+}: DirectionRowProps): ReactElement {
   // A text that starts with the unit belongs to the emphasised number.
   const textAlign = /^\d/.test(laterText) || !reachableText ? 'right' : 'left';
   return (
-    <View
-      style={[
-        styles.times,
-        { minWidth: laterWidth + REACHABLE_TIME_WIDTH * fontScale },
-      ]}
-    >
+    <View style={styles.times}>
       {earlierText !== '' && (
         <Text variant="caption" color="captionText" style={styles.earlierTimes}>
           {earlierText}
@@ -49,66 +106,48 @@ function DirectionTimes({
       <View style={styles.liveMark}>
         <LiveMark isLive={isLive} />
       </View>
-      <Text
-        variant="caption"
-        color="captionText"
-        style={{ minWidth: laterWidth, textAlign }}
-      >
-        {laterText}
-      </Text>
+      {laterTimesWidth !== null && (
+        <Text
+          variant="caption"
+          color="captionText"
+          style={[styles.laterTimes, { minWidth: laterTimesWidth, textAlign }]}
+        >
+          {laterText}
+        </Text>
+      )}
     </View>
   );
 }
 
 /** One line in one direction with its next times. The parent control speaks `spokenText`. */
 export const DirectionRow = memo(
-  function DirectionRow(row: DirectionRowModel): ReactElement {
-    const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
-    const hasLargeText = useHasLargeText();
-    const { destination, delayText, tags, isCancelled, isScheduleOnly } = row;
-    // A no-break space keeps the delay with the last word.
-    const delaySuffix = delayText ? `\u00a0${delayText}` : '';
-    // The times move to the next line before a word of the destination has to break.
-    const letterCount = Math.max(
-      ...(destination + delaySuffix).split(' ').map(word => word.length),
+  function DirectionRow(row: DirectionRowProps): ReactElement {
+    const badge = (
+      <LineBadge {...row.line} isMuted={row.isCancelled} style={styles.badge} />
     );
-
-    return (
-      <View style={[styles.row, hasLargeText && styles.stackedRow]}>
-        <LineBadge {...row.line} isMuted={isCancelled} style={styles.badge} />
-        <View style={!hasLargeText && styles.flexible}>
+    if (useHasLargeText()) {
+      return (
+        <View style={styles.stackedRow}>
           <View style={styles.columns}>
-            <Text
-              weight="medium"
-              color={isCancelled ? 'captionText' : 'text'}
-              isStruckThrough={isCancelled}
-              style={[
-                styles.destination,
-                { flexBasis: letterCount * LETTER_WIDTH * fontScale },
-              ]}
-            >
-              <NativeText>{destination}</NativeText>
-              {delayText && (
-                <Text variant="caption" weight="bold" color="danger">
-                  {delaySuffix}
-                </Text>
-              )}
-            </Text>
-            {!isCancelled && <DirectionTimes {...row} />}
+            {badge}
+            <DirectionTimes {...row} laterTimesWidth={null} />
           </View>
-          {(tags.length > 0 || isScheduleOnly) && (
-            <View style={styles.details}>
-              {tags.map((tag, index) => (
-                <Tag key={index} {...tag} />
-              ))}
-              {isScheduleOnly && (
-                <Text variant="tag" weight="medium" color="captionText">
-                  {t('transit.scheduleOnly')}
-                </Text>
-              )}
-            </View>
-          )}
+          <View style={styles.columns}>
+            <Destination {...row} />
+          </View>
+          <DirectionDetails {...row} laterTimesWidth={null} />
+        </View>
+      );
+    }
+    return (
+      <View style={styles.row}>
+        {badge}
+        <View style={styles.flexible}>
+          <View style={styles.columns}>
+            <Destination {...row} />
+            {!row.isCancelled && <DirectionTimes {...row} />}
+          </View>
+          <DirectionDetails {...row} />
         </View>
       </View>
     );
@@ -131,7 +170,7 @@ export function DirectionRowSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: spacing.sm + 2 },
-  stackedRow: { flexDirection: 'column' },
+  stackedRow: { paddingVertical: spacing.xs },
   skeleton: { alignItems: 'center' },
   badge: { alignSelf: 'flex-start' },
   flexible: { flex: 1 },
@@ -140,22 +179,26 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     columnGap: spacing.xs,
-    paddingVertical: 2,
+    paddingTop: 2,
   },
   destination: { flexGrow: 1, flexShrink: 1, paddingTop: 1 },
-  times: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    marginLeft: 'auto',
-  },
-  earlierTimes: { marginRight: 6 },
-  liveMark: { alignSelf: 'flex-start', marginLeft: 1, marginRight: 3 },
+  times: { flexDirection: 'row', alignItems: 'baseline', marginLeft: 'auto' },
+  earlierTimes: { marginRight: spacing.xs },
+  liveMark: { alignSelf: 'flex-start', marginLeft: 1 },
+  laterTimes: { marginLeft: 3 },
+  // Reversed, so that tags that need the full width wrap below the times.
   details: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+  },
+  tags: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs + 2,
     rowGap: 2,
+    flexGrow: 1,
   },
 });

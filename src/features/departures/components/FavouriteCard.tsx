@@ -16,7 +16,8 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
 import { useDirectionSummary } from '../hooks/useDirectionSummary';
-import { DirectionRows, StopSummary } from './StopSummary';
+import { DirectionRows } from './DirectionRows';
+import { StopSummary } from './StopSummary';
 
 const COLLAPSED_ROW_COUNT = 3;
 /** Holds three runs of a line that leaves every quarter of an hour. */

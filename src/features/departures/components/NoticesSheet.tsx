@@ -39,11 +39,11 @@ export function NoticesSheet({
               {lines.length > 0 && (
                 <View style={styles.lines}>
                   {lines.map((line, lineIndex) => (
-                    <LineBadge key={lineIndex} {...line} />
+                    <LineBadge key={lineIndex} {...line} isCompact />
                   ))}
                 </View>
               )}
-              <Text weight="semiBold">{title}</Text>
+              <Text weight={text === '' ? 'regular' : 'semiBold'}>{title}</Text>
               {text !== '' && <Text color="secondaryText">{text}</Text>}
             </View>
           );

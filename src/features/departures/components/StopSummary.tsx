@@ -11,8 +11,6 @@ import {
 } from '../../../components/ui';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { sizes, spacing } from '../../../theme';
-import type { DirectionSummary } from '../hooks/useDirectionSummary';
-import { DirectionRow, DirectionRowSkeleton } from './DirectionRow';
 
 interface StopSummaryProps extends PropsWithChildren {
   stopName: string;
@@ -81,21 +79,6 @@ export function StopSummary({
   );
 }
 
-export function DirectionRows({
-  rows,
-  message,
-}: Pick<DirectionSummary, 'rows' | 'message'>): ReactNode {
-  if (message !== null) {
-    return <Text color="captionText">{message}</Text>;
-  }
-  // Index keys let the list reuse these views when it recycles the parent.
-  return rows.length > 0 ? (
-    rows.map((row, index) => <DirectionRow key={index} {...row} />)
-  ) : (
-    <DirectionRowSkeleton />
-  );
-}
-
 const styles = StyleSheet.create({
   summary: {
     gap: spacing.sm,
@@ -109,7 +92,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs + 2,
   },
   name: { flexShrink: 1 },
   // The tag lies over the top edge, so that it moves no row when it appears.

@@ -8,7 +8,7 @@ import type { LoadState } from '../../../data/hooks/useLoadState';
 import type { DisruptionMatch } from '../../../domain/disruptions/disruptionMatches';
 import type { Mode } from '../../../domain/types';
 import { createStylesHook, spacing } from '../../../theme';
-import { DisruptionCards } from '../../disruptions';
+import { DisruptionCallouts } from '../../disruptions';
 import { BoardList } from '../components/BoardList';
 import type { BoardSheetName } from '../components/BoardSheet';
 import { BoardToolbar } from '../components/BoardToolbar';
@@ -91,7 +91,7 @@ export function StopBoardScreenView({
           hasStationLayout={hasTrains}
           header={
             <View style={disruptionMatches.length > 0 && styles.disruptions}>
-              <DisruptionCards matches={disruptionMatches} now={now} />
+              <DisruptionCallouts matches={disruptionMatches} now={now} />
             </View>
           }
           emptyMessage={

@@ -96,7 +96,7 @@ export function DisruptionDetails(props: DisruptionDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { phases, busStops } = props.disruption;
   return (
-    <>
+    <View style={styles.details}>
       {phases.length > 1 ? (
         <PhaseCards {...props} />
       ) : (
@@ -116,11 +116,12 @@ export function DisruptionDetails(props: DisruptionDetailsProps): ReactElement {
           </ListCard>
         </>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  details: { gap: spacing.md, paddingTop: spacing.xs },
   phase: { gap: spacing.sm, padding: spacing.lg },
   advice: { flexDirection: 'row', gap: spacing.md },
   adviceIcon: { paddingTop: 2 },

@@ -132,6 +132,7 @@ export function DisruptionList({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={loadState.isRefreshing}
       onRefresh={() => retryLoad(loadState)}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, Tag, Text, Touchable } from '../../../components/ui';
 import type { DisruptionSelection } from '../../../domain/disruptions/disruptionList';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { describeDisruption } from '../../../i18n/describeDisruption';
-import { joinSpokenParts } from '../../../i18n/formatText';
+import {
+  describeDisruption,
+  formatSpokenDisruption,
+} from '../../../i18n/describeDisruption';
+import { bindNumbersToUnits, joinSpokenParts } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
 import { getDisruptionAppearance } from '../disruptionAppearance';
 
@@ -23,17 +26,13 @@ export const DisruptionRow = memo(function DisruptionRow({
   onPress,
 }: DisruptionRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const { typeText, heading, summary, locationText, periodText } =
-    describeDisruption({ disruption, phase }, now);
+  const description = describeDisruption({ disruption, phase }, now);
+  const { typeText, heading, summary, locationText, periodText } = description;
 
   return (
     <Touchable
       accessibilityLabel={joinSpokenParts([
-        typeText,
-        heading,
-        summary,
-        locationText,
-        periodText,
+        formatSpokenDisruption(description),
         relevanceText,
       ])}
       onPress={() => onPress(disruption.id)}
@@ -56,7 +55,7 @@ export const DisruptionRow = memo(function DisruptionRow({
           </Text>
         )}
         <Text variant="caption" color="captionText">
-          {periodText ?? typeText}
+          {bindNumbersToUnits(periodText ?? typeText)}
         </Text>
         {relevanceText && (
           <View style={styles.relevance}>

@@ -96,7 +96,7 @@ export function DisruptionsScreenView({
             hasCurrentStatus ? (
               <Callout
                 icon={absence.icon}
-                severity={isCertain ? 'success' : 'neutral'}
+                severity={isCertain ? 'success' : 'warning'}
                 text={isCertain ? absence.title : absence.text}
               />
             ) : null

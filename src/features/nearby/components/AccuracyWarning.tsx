@@ -1,8 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Callout } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Callout } from '../../../components/ui';
 import { useServices } from '../../../services';
 import { spacing } from '../../../theme';
 
@@ -25,23 +26,20 @@ export function AccuracyWarning({
   }
 
   return (
-    <View style={styles.warning}>
-      <Callout
-        icon={LocateOff}
-        severity="warning"
-        text={t('nearby.approximatePosition')}
-      />
-      {isPermissionLimited && (
-        <Button
-          variant="text"
-          label={t('nearby.enablePrecisePosition')}
-          onPress={() => permissionService.openSettings()}
-        />
-      )}
-    </View>
+    <Callout
+      icon={LocateOff}
+      severity="warning"
+      text={t('nearby.approximatePosition')}
+      {...(isPermissionLimited && {
+        detail: t('nearby.enablePrecisePosition'),
+        trailingIcon: ChevronRight,
+        onPress: () => permissionService.openSettings(),
+      })}
+      style={styles.warning}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  warning: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  warning: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
 });

@@ -15,7 +15,6 @@ import { i18n } from '../../../i18n/i18n';
 import type { MapCamera, MapMarker } from '../../../services';
 import { MODE_COLORS, spacing } from '../../../theme';
 
-const CAMERA_STOP_COUNT = 3;
 /** One name above its pin and one below, so that they cannot overlap. */
 const NAMED_STOP_COUNT = 2;
 const LABEL_MARGIN = spacing.md;
@@ -63,7 +62,7 @@ export const NearbyMap = memo(function NearbyMap({
       stops.at(0)?.id,
       recenterCount,
     ]),
-    coordinates: [position, ...stops.slice(0, CAMERA_STOP_COUNT)],
+    coordinates: [position, ...namedStops],
   };
   const deviceMarker: MapMarker = {
     id: 'devicePosition',

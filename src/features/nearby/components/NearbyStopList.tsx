@@ -2,21 +2,15 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LoadErrorMessage, retryLoad } from '../../../components/states';
-import {
-  Divider,
-  List,
-  StateMessage,
-  Text,
-  type Action,
-} from '../../../components/ui';
+import { List, StateMessage, Text, type Action } from '../../../components/ui';
 import type { LoadState } from '../../../data/hooks/useLoadState';
 import { getStopKey } from '../../../domain/boards/stopBoard';
 import { NEARBY_RADIUS_METERS } from '../../../domain/limits';
 import type { Stop } from '../../../domain/types';
 import { formatDistance } from '../../../i18n/formatTransit';
-import { sizes, spacing } from '../../../theme';
+import { createStylesHook, sizes, spacing } from '../../../theme';
 import { NearbySkeleton } from './NearbySkeleton';
 import { NearbyStopRow, type NearbyEntry } from './NearbyStopRow';
 
@@ -28,6 +22,10 @@ export interface NearbyStopListProps {
   onOpenStop: (stop: Stop) => void;
 }
 
+function StopSeparator(): ReactElement {
+  return <View style={useStyles().separator} />;
+}
+
 export function NearbyStopList({
   entries,
   loadState,
@@ -37,7 +35,11 @@ export function NearbyStopList({
   onOpenStop,
 }: NearbyStopListProps & { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const SheetScrollView = useBottomSheetScrollableCreator();
+  // DataAgeBanner covers the end of the list.
+  const paddingBottom =
+    (sizes.touchTarget + spacing.xl) * useWindowDimensions().fontScale;
 
   function renderEmptyState(): ReactElement {
     if (loadState.status === 'fresh') {
@@ -81,33 +83,28 @@ export function NearbyStopList({
       renderScrollComponent={SheetScrollView}
       // By default the list scrolls along with its first item when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Divider}
+      ItemSeparatorComponent={StopSeparator}
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={
         entries.length > 0 ? (
-          <View style={styles.footer}>
-            <Text variant="caption" color="captionText">
-              {t('nearby.title', {
-                radius: formatDistance(NEARBY_RADIUS_METERS),
-              })}
-            </Text>
-            <Text variant="caption" color="captionText">
-              {t('nearby.stopCount', { count: entries.length })}
-            </Text>
-          </View>
+          <Text
+            variant="caption"
+            color="captionText"
+            style={[styles.footer, { paddingBottom }]}
+          >
+            {t('nearby.stopCount', {
+              count: entries.length,
+              radius: formatDistance(NEARBY_RADIUS_METERS),
+            })}
+          </Text>
         ) : null
       }
     />
   );
 }
 
-const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    padding: spacing.lg,
-    // Leaves room for the banner.
-    paddingBottom: sizes.touchTarget + spacing.lg,
-  },
-});
+const useStyles = createStylesHook(colors => ({
+  separator: { height: 1, backgroundColor: colors.border },
+  footer: { padding: spacing.lg, textAlign: 'center' },
+}));

@@ -89,7 +89,7 @@ export function NearbyStopRow({
               mode={mode}
               line={line}
               lineColor={lineColor}
-              style={styles.badge}
+              isCompact
             />
           ))}
         </View>
@@ -108,6 +108,5 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
   },
   walkText: { flexShrink: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  badge: { minWidth: 48 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
 });

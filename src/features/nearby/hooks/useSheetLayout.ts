@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-const INITIAL_SNAP_INDEX = 1;
 const COLLAPSED_PERCENTAGE = 22;
 const INITIAL_PERCENTAGE = 70;
 const EXPANDED_PERCENTAGE = 98;
-/** The sheet height that shows an empty or failure message with its button. */
+/** The sheet height that shows an empty or error message with its button, at font scale 1. */
 const MESSAGE_SHEET_HEIGHT = 340;
 
 interface SheetLayout {
@@ -17,30 +16,27 @@ interface SheetLayout {
 }
 
 export function useSheetLayout(hasMessage: boolean): SheetLayout {
-  const [screenHeight, setScreenHeight] = useState(
-    useWindowDimensions().height,
-  );
-  const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const [screenHeight, setScreenHeight] = useState(windowHeight);
+  const [isCollapsed, setIsCollapsed] = useState(false);
 
   function updateScreenHeight(height: number): void {
     setScreenHeight(height);
     if (height === 0) {
-      setSnapIndex(INITIAL_SNAP_INDEX);
+      setIsCollapsed(false);
     }
   }
 
   const minPercentage = hasMessage
-    ? (100 * MESSAGE_SHEET_HEIGHT) / screenHeight
+    ? (100 * MESSAGE_SHEET_HEIGHT * fontScale) / screenHeight
     : 0;
   const initialPercentage = Math.min(
     Math.max(INITIAL_PERCENTAGE, minPercentage),
     EXPANDED_PERCENTAGE,
   );
-  const percentage = [
-    COLLAPSED_PERCENTAGE,
-    initialPercentage,
-    EXPANDED_PERCENTAGE,
-  ][snapIndex];
+  const coveredPercentage = isCollapsed
+    ? COLLAPSED_PERCENTAGE
+    : initialPercentage;
 
   return {
     snapPoints: [
@@ -48,8 +44,8 @@ export function useSheetLayout(hasMessage: boolean): SheetLayout {
       `${initialPercentage}%`,
       `${EXPANDED_PERCENTAGE}%`,
     ],
-    mapPadding: (screenHeight * Math.min(percentage, initialPercentage)) / 100,
-    setSnapIndex,
+    mapPadding: (screenHeight * coveredPercentage) / 100,
+    setSnapIndex: index => setIsCollapsed(index === 0),
     updateScreenHeight,
   };
 }

@@ -5,19 +5,15 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  type LayoutRectangle,
-} from 'react-native';
+import { ScrollView, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { spacing } from '../../../theme';
 import type { TripStopModel } from '../tripStopModel';
 import { TripStopRow } from './TripStopRow';
 
-/** The part of the window height that stays visible above the traveller's stop. */
-const LEADING_WINDOW_FRACTION = 0.25;
+/** The largest part of the viewport that lies above the traveller's stop at first. */
+const LEADING_VIEWPORT_FRACTION = 0.55;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface TripStopListProps extends PropsWithChildren {
@@ -34,7 +30,6 @@ export function TripStopList({
   onStopPress,
   children,
 }: TripStopListProps): ReactElement {
-  const { height: windowHeight } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -46,18 +41,22 @@ export function TripStopList({
   const recordRowLayout = useCallback(
     (index: number, layout: LayoutRectangle) => {
       if (index === selectedIndex && !rowLayoutsRef.current.has(index)) {
-        const y = Math.max(
-          0,
-          layout.y - windowHeight * LEADING_WINDOW_FRACTION,
-        );
         // The native scroll view receives its content size after this event.
-        requestAnimationFrame(() =>
-          scrollViewRef.current?.scrollTo({ y, animated: false }),
-        );
+        requestAnimationFrame(() => {
+          const minY =
+            layout.y - viewportRef.current.height * LEADING_VIEWPORT_FRACTION;
+          // The viewport starts at the top of a row, so that no row is cut off.
+          const rowTops = [
+            0,
+            ...[...rowLayoutsRef.current.values()].map(row => row.y),
+          ];
+          const y = Math.min(...rowTops.filter(top => top >= minY));
+          scrollViewRef.current?.scrollTo({ y, animated: false });
+        });
       }
       rowLayoutsRef.current.set(index, layout);
     },
-    [selectedIndex, windowHeight],
+    [selectedIndex],
   );
 
   useEffect(() => {

@@ -14,10 +14,10 @@ import {
 } from '../../../components/transit';
 import { Tag, Text, Touchable } from '../../../components/ui';
 import {
+  estimateLongestWordWidth,
   getVisibleStrokeColor,
   sizes,
   spacing,
-  typography,
   useTheme,
 } from '../../../theme';
 import {
@@ -25,9 +25,6 @@ import {
   formatStopRole,
   type TripStopModel,
 } from '../tripStopModel';
-
-/** An upper bound for the average width of a character of a stop name. */
-const CHARACTER_WIDTH = 0.62 * typography.rowTitle.fontSize;
 
 interface TripStopRowProps extends TripStopModel {
   onPress: (stopIndex: number) => void;
@@ -43,9 +40,8 @@ export const TripStopRow = memo(function TripStopRow({
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   // The name wraps beside its tag, unless its longest word needs the whole line.
-  const longestWordLength = Math.max(
-    ...stop.name.split(' ').map(word => word.length),
-  );
+  const flexBasis =
+    (estimateLongestWordWidth(stop.name, 'rowTitle') + spacing.xs) * fontScale;
   const isCancelled = stop.cancellationText !== null;
   const nameColor = stop.isPassed || isCancelled ? 'captionText' : 'text';
   const roleLabel = formatStopRole(stop);
@@ -96,10 +92,7 @@ export const TripStopRow = memo(function TripStopRow({
             weight={stop.isSelected || stop.isOpen ? 'bold' : 'medium'}
             color={stop.isOpen ? 'primaryText' : nameColor}
             isStruckThrough={isCancelled}
-            style={[
-              styles.name,
-              { flexBasis: longestWordLength * CHARACTER_WIDTH * fontScale },
-            ]}
+            style={[styles.name, { flexBasis }]}
           >
             {stop.name}
           </Text>

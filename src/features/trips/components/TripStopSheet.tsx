@@ -3,15 +3,16 @@ import { useIsFocused } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
 import Route from 'lucide-react-native/icons/route';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Text } from '../../../components/ui';
 import {
+  Button,
   COMMON_SHEET_PROPS,
   SheetHandle,
-} from '../../../components/ui/SheetSurface';
+  SheetHeader,
+  Text,
+} from '../../../components/ui';
 import {
   calculateMinutesBetween,
   getEffectiveTime,
@@ -108,24 +109,14 @@ export function TripStopSheet({
           }
           style={[styles.content, { paddingBottom }]}
         >
-          <View style={styles.header}>
-            <View aria-live="polite" style={styles.title}>
-              <Text variant="headline" accessibilityRole="header">
-                {stop.name}
-              </Text>
-              <Text
-                variant="caption"
-                color={row.cancellationText ? 'danger' : 'captionText'}
-              >
-                {row.cancellationText ?? formatCaption(stop, row, section)}
-              </Text>
-            </View>
-            <IconButton
-              icon={X}
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
+          <SheetHeader title={stop.name} onClose={onClose}>
+            <Text
+              variant="caption"
+              color={row.cancellationText ? 'danger' : 'captionText'}
+            >
+              {row.cancellationText ?? formatCaption(stop, row, section)}
+            </Text>
+          </SheetHeader>
           {section && (
             <Button
               icon={Bookmark}
@@ -159,12 +150,6 @@ export function TripStopSheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.md,
-  },
-  title: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -135,7 +135,7 @@ export function TripDetailScreenView({
         position={hasMapButton ? 'inline' : 'bottom'}
       />
       {hasMapButton && (
-        <View style={{ paddingBottom }}>
+        <View style={[styles.footer, { paddingBottom }]}>
           <Button
             icon={MapIcon}
             label={t('trips.followOnMap')}
@@ -159,5 +159,6 @@ export function TripDetailScreenView({
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.cardBackground },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider },
   button: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
 }));

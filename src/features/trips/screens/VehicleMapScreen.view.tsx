@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ProviderContent } from '../../../components/states';
 import {
   DepartureRow,
   DepartureRowSkeleton,
   type DepartureRowModel,
 } from '../../../components/transit';
-import { MapBackButton, Skeleton } from '../../../components/ui';
+import { MapBackButton, SheetSurface, Skeleton } from '../../../components/ui';
 import type { Trip, TripStop } from '../../../domain/types';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { LoadState } from '../../../data/hooks/useLoadState';
-import {
-  createStylesHook,
-  FLOATING_SHADOW,
-  radii,
-  spacing,
-} from '../../../theme';
+import { spacing } from '../../../theme';
 import { PositionStatus } from '../components/PositionStatus';
 import { TripMap } from '../components/TripMap';
 import type { VehiclePositionState } from '../../../data/hooks/useVehiclePosition';
@@ -41,7 +36,6 @@ export function VehicleMapScreenView({
   onStopPress,
   onBackPress,
 }: VehicleMapScreenViewProps): ReactElement {
-  const styles = useStyles();
   const paddingBottom = useBottomInset() + spacing.lg;
 
   return (
@@ -54,7 +48,7 @@ export function VehicleMapScreenView({
           onStopPress={onStopPress}
         />
       )}
-      <View style={[styles.panel, { paddingBottom }]}>
+      <SheetSurface style={[styles.panel, { paddingBottom }]}>
         <ProviderContent
           loadState={loadState}
           isBottomAligned
@@ -64,28 +58,27 @@ export function VehicleMapScreenView({
             </Skeleton>
           }
         >
-          {departureRow && (
-            <DepartureRow {...departureRow} onPress={onDeparturePress} />
-          )}
-          <View style={styles.positionStatus}>
-            <PositionStatus {...positionState} />
-          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {departureRow && (
+              <DepartureRow {...departureRow} onPress={onDeparturePress} />
+            )}
+            <View style={styles.positionStatus}>
+              <PositionStatus {...positionState} />
+            </View>
+          </ScrollView>
         </ProviderContent>
-      </View>
+      </SheetSurface>
       <MapBackButton onPress={onBackPress} />
     </View>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end' },
-  panel: {
-    maxHeight: '80%',
-    overflow: 'hidden',
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.cardBackground,
-    boxShadow: FLOATING_SHADOW,
-  },
+  panel: { maxHeight: '70%', overflow: 'hidden' },
+  content: { paddingTop: spacing.sm },
   positionStatus: { paddingHorizontal: spacing.lg },
-}));
+});

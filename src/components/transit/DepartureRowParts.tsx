@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import { Icon, Tag, Text } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
 
-interface RowPartProps {
+export interface RowPartProps {
   row: DepartureRowModel;
 }
 
@@ -34,6 +34,12 @@ export function DepartureSubtitle({
   return <View style={styles.subtitle}>{children}</View>;
 }
 
+export function CancellationTag({ row }: RowPartProps): ReactElement | null {
+  return row.cancellationText === null ? null : (
+    <Tag label={row.cancellationText} severity="danger" />
+  );
+}
+
 /** What the traveller must know before boarding, as items of a DepartureSubtitle. */
 export function DepartureConditions({ row }: RowPartProps): ReactElement {
   const { t } = useTranslation();
@@ -53,6 +59,11 @@ export function DepartureConditions({ row }: RowPartProps): ReactElement {
       {row.isReplacement && (
         <Tag label={t('transit.replacementTrain')} severity="primary" />
       )}
+      {row.isScheduleOnly && (
+        <Text variant="caption" color="captionText">
+          {t('transit.scheduleOnly')}
+        </Text>
+      )}
     </>
   );
 }
@@ -63,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs + 2,
     rowGap: 2,
     marginTop: 2,
   },
