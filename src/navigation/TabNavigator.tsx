@@ -3,10 +3,17 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/ui';
 import { i18n } from '../i18n/i18n';
-import { iconSizes, MAX_BAR_FONT_SCALE, sizes, useTheme } from '../theme';
+import {
+  iconSizes,
+  MAX_BAR_FONT_SCALE,
+  sizes,
+  spacing,
+  useTheme,
+} from '../theme';
 import type { TabParamList } from '../types/navigation';
 import { SHARED_SCREENS, Stack, STACK_SCREEN_OPTIONS } from './stack';
 import { TabHeader } from './TabHeader';
@@ -49,7 +56,7 @@ function createTabOptions({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={{ color }}
+        style={[styles.label, { color }]}
       >
         {label}
       </Text>
@@ -83,3 +90,8 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // An enlarged label needs the padding of its tab.
+  label: { maxWidth: '120%', marginHorizontal: -spacing.xs },
+});

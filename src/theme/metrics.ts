@@ -15,6 +15,7 @@ export const sizes = {
   header: 56,
   tabBar: 56,
   button: 54,
+  chip: 38,
   tile: 38,
 };
 

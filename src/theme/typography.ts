@@ -25,3 +25,6 @@ export type TextVariant = keyof typeof typography;
 
 /** The font scale limit in navigation bars, whose height the platform fixes. */
 export const MAX_BAR_FONT_SCALE = 1.2;
+
+/** The font scale limit of titles and controls that stay on screen while content scrolls. */
+export const MAX_FIXED_FONT_SCALE = 1.5;

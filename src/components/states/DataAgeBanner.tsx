@@ -1,4 +1,5 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,8 +7,14 @@ import type { LoadState } from '../../data/hooks/useLoadState';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../services';
-import { createStylesHook, sizes, spacing, useTheme } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import {
+  createStylesHook,
+  MAX_FIXED_FONT_SCALE,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../theme';
+import { Icon, Text, Touchable, type TextProps } from '../ui';
 import { createDataAgeTag } from './createDataAgeTag';
 import { ERROR_ICONS } from './LoadErrorMessage';
 import { retryLoad } from './retryLoad';
@@ -50,57 +57,56 @@ export function DataAgeBanner({
   const color = isOffline ? 'warning' : 'secondaryText';
   const actionLabel = isOffline ? t('common.retry') : t('states.refresh');
 
+  const textProps: TextProps = {
+    variant: 'caption',
+    weight: 'semiBold',
+    color,
+    maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+  };
+
   return (
     <View
       style={[
         styles.banner,
-        !hasLargeText && styles.columns,
         isOffline && styles.offline,
         position === 'overlay' && styles.overlay,
         position !== 'inline' && { paddingBottom: bottomInset },
       ]}
     >
-      <View style={[styles.status, !hasLargeText && styles.flexible]}>
-        {loadState.isRefreshing ? (
-          <ActivityIndicator color={colors[color]} />
-        ) : (
-          <Icon
-            icon={isOffline ? ERROR_ICONS[errorKind] : ClockAlert}
-            color={color}
-          />
-        )}
-        <Text
-          variant="caption"
-          weight="semiBold"
+      {loadState.isRefreshing ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon
+          icon={isOffline ? ERROR_ICONS[errorKind] : ClockAlert}
           color={color}
-          aria-live="polite"
-          style={styles.flexible}
-        >
-          {label}
-        </Text>
-      </View>
+        />
+      )}
+      <Text {...textProps} aria-live="polite" style={styles.label}>
+        {label}
+      </Text>
       <Touchable
         accessibilityLabel={actionLabel}
         disabled={loadState.isRefreshing}
         onPress={() => retryLoad(loadState)}
         style={styles.retryButton}
       >
-        <Text
-          variant="caption"
-          weight="semiBold"
-          color={color}
-          style={styles.retryText}
-        >
-          {actionLabel}
-        </Text>
+        {hasLargeText ? (
+          <Icon icon={RefreshCw} size="lg" color={color} />
+        ) : (
+          <Text {...textProps} style={styles.retryText}>
+            {actionLabel}
+          </Text>
+        )}
       </Touchable>
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
@@ -108,16 +114,12 @@ const useStyles = createStylesHook(colors => ({
   },
   offline: { backgroundColor: colors.warningBackground },
   overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
-  flexible: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.xs },
   retryButton: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  retryText: { textAlign: 'right', textDecorationLine: 'underline' },
+  retryText: { textDecorationLine: 'underline' },
 }));

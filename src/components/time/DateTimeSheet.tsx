@@ -95,7 +95,20 @@ export function DateTimeSheet({
   ];
 
   return (
-    <DialogSheet title={title} hasOwnGestures onClose={onClose}>
+    <DialogSheet
+      title={title}
+      footer={
+        <Button
+          label={applyLabel}
+          onPress={() => {
+            onApply();
+            onClose();
+          }}
+        />
+      }
+      hasOwnGestures
+      onClose={onClose}
+    >
       <View>
         {header}
         <DayPicker
@@ -121,13 +134,6 @@ export function DateTimeSheet({
           />
         ))}
       </View>
-      <Button
-        label={applyLabel}
-        onPress={() => {
-          onApply();
-          onClose();
-        }}
-      />
     </DialogSheet>
   );
 }

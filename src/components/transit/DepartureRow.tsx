@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { SkeletonBlock, Touchable } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
-import { LINE_BADGE_SIZE, LineBadge } from './LineBadge';
+import { LINE_BADGE_SIZE } from './LineBadge';
 import { StationRowColumns } from './StationRowColumns';
 import { StopRowColumns } from './StopRowColumns';
 

@@ -17,9 +17,9 @@ import { PlatformSign } from './PlatformSign';
 
 // In dp at font scale 1.
 /** Fits "+12 10:03". */
-const TIME_COLUMN_WIDTH = 68;
+const TIME_COLUMN_WIDTH = 70;
 /** The margins, the time column, the badge and the platform. */
-const FIXED_COLUMNS_WIDTH = 216;
+const FIXED_COLUMNS_WIDTH = 218;
 
 /** The planned time, above the countdown or the delay with the expected time. */
 function TimeColumn({ row }: RowPartProps): ReactElement {

@@ -5,8 +5,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   createStylesHook,
+  MAX_FIXED_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -49,6 +51,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isTall = variant === 'primary' && !isCompact;
   const enabledColor = variant === 'primary' ? 'onPrimary' : 'primaryText';
   const color: ColorName = isDisabled ? 'secondaryText' : enabledColor;
@@ -68,11 +71,14 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} />}
+      {icon && !isLoading && !hasLargeText && (
+        <Icon icon={icon} color={color} />
+      )}
       <Text
         variant={isTall ? 'rowTitle' : 'body'}
         weight="bold"
         color={color}
+        maxFontSizeMultiplier={isTall ? MAX_FIXED_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -93,6 +93,7 @@ const useStyles = createStylesHook(colors => ({
     paddingVertical: spacing.xs,
   },
   pill: {
+    minHeight: sizes.chip,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

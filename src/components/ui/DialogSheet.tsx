@@ -25,6 +25,8 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 interface DialogSheetProps extends PropsWithChildren<SheetHeaderProps> {
   /** Stays below the title while `children` scroll. */
   fixedContent?: ReactElement | false;
+  /** Stays at the bottom while `children` scroll; usually the main button. */
+  footer?: ReactElement;
   /** For a list that a field filters: the field stays in position while the list shortens. */
   isFullHeight?: boolean;
   /** For a time wheel or a map: only the handle then drags the sheet. */
@@ -52,6 +54,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function DialogSheet({
   title,
   fixedContent,
+  footer,
   isFullHeight,
   hasOwnGestures,
   onClose,
@@ -61,6 +64,10 @@ export function DialogSheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const [headerHeight, setHeaderHeight] = useState(sizes.touchTarget);
+  const paddingBottom = insets.bottom + spacing.lg;
+  const [footerHeight, setFooterHeight] = useState(
+    spacing.sm + sizes.button + paddingBottom,
+  );
   useAndroidBackButton(onClose);
   useSheetModality();
 
@@ -91,44 +98,54 @@ export function DialogSheet({
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
     >
-      {/* The library sizes the sheet to the scroll content, so the header lies over its padding. */}
-      <View
-        onAccessibilityEscape={onClose}
-        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-        style={styles.header}
-      >
-        <SheetHeader title={title} onClose={onClose} />
-        {fixedContent && (
-          <View style={styles.fixedContent}>{fixedContent}</View>
+      {/* The library sizes the sheet to the scroll content, so the bars lie over its padding. */}
+      <View onAccessibilityEscape={onClose} style={styles.sheet}>
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          style={[styles.bar, styles.header]}
+        >
+          <SheetHeader title={title} onClose={onClose} />
+          {fixedContent && (
+            <View style={styles.fixedContent}>{fixedContent}</View>
+          )}
+        </View>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            {
+              paddingTop: headerHeight + spacing.xs,
+              paddingBottom: footer ? footerHeight : paddingBottom,
+            },
+          ]}
+        >
+          {children}
+        </BottomSheetScrollView>
+        {footer && (
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.bar, styles.footer, { paddingBottom }]}
+          >
+            {footer}
+          </View>
         )}
       </View>
-      <BottomSheetScrollView
-        onAccessibilityEscape={onClose}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          {
-            paddingTop: headerHeight + spacing.xs,
-            paddingBottom: insets.bottom + spacing.lg,
-          },
-        ]}
-      >
-        {children}
-      </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  header: {
+  sheet: { flex: 1 },
+  bar: {
     position: 'absolute',
-    top: 0,
     right: 0,
     left: 0,
     zIndex: 1,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.cardBackground,
   },
+  header: { top: 0 },
+  footer: { bottom: 0, paddingTop: spacing.sm },
   fixedContent: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

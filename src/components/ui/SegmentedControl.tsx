@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TRACK_INSET = 5;
+const TRACK_INSET = (sizes.touchTarget - sizes.chip) / 2;
 const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> {

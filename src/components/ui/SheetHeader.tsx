@@ -2,12 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { MAX_FIXED_FONT_SCALE, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-/** A larger title would leave little of a small screen for the sheet's content. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 export interface SheetHeaderProps {
   /** A heading, or an element that replaces it. */
@@ -30,7 +27,7 @@ export function SheetHeader({
             variant="headline"
             accessibilityRole="header"
             aria-live="polite"
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </Text>

@@ -1,10 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const MAX_WIDTH = 348;
+const TILE_SIZE = 72;
 
 export interface StateMessageProps {
   icon: LucideIcon;
@@ -26,11 +30,14 @@ export function StateMessage({
   isInline,
 }: StateMessageProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const message = (
     <View style={styles.message}>
-      <View style={styles.tile}>
-        <Icon icon={icon} size="xl" color="primaryText" />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.tile}>
+          <Icon icon={icon} size="xl" color="primaryText" />
+        </View>
+      )}
       <Text
         variant="section"
         accessibilityRole="header"
@@ -63,14 +70,14 @@ const useStyles = createStylesHook(colors => ({
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   message: {
     width: '100%',
-    maxWidth: 348,
+    maxWidth: MAX_WIDTH,
     alignSelf: 'center',
     gap: spacing.sm,
     padding: spacing.xl,
   },
   tile: {
-    width: 72,
-    height: 72,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

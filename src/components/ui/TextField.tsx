@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import {
   createStylesHook,
   fontFamilies,
+  MAX_FIXED_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -60,6 +61,7 @@ export function TextField({
         placeholder={label}
         placeholderTextColor={colors.captionText}
         cursorColor={colors.primaryText}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         autoComplete="off"
         autoCorrect={false}
         onFocus={() => setIsFocused(true)}

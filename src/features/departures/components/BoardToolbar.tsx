@@ -1,7 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Info from 'lucide-react-native/icons/info';
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import Search from 'lucide-react-native/icons/search';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -9,70 +7,13 @@ import { Chip, SegmentedControl } from '../../../components/ui';
 import type { LiveBoard } from '../../../data/hooks/useBoards';
 import type { BoardDirection } from '../../../domain/types';
 import { capitalizeFirstLetter } from '../../../domain/search/text';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
-import { joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime, formatDayAndTime } from '../../../i18n/formatTime';
 import { createStylesHook, spacing } from '../../../theme';
 import type { BoardControls } from '../hooks/useBoardControls';
 import type { BoardSheetName } from './BoardSheet';
-
-interface FilterChipProps {
-  /** True leaves only what identifies the chip. */
-  isCompact: boolean;
-  onPress: () => void;
-  onClear: () => void;
-}
-
-function LineFilterChip({
-  count,
-  isCompact,
-  onPress,
-  onClear,
-}: FilterChipProps & { count: number }): ReactElement {
-  const { t } = useTranslation();
-  const isSelected = count > 0;
-  const placeholder = isCompact ? '' : t('board.lineFilter.chip');
-  const clearAction = { label: t('board.lineFilter.clear'), onPress: onClear };
-  return (
-    <Chip
-      icon={ListFilter}
-      label={isSelected ? String(count) : placeholder}
-      accessibilityLabel={joinSpokenParts([
-        t('board.lineFilter.title'),
-        isSelected && t('board.lineFilter.selectedCount', { count }),
-      ])}
-      isSelected={isSelected}
-      clearAction={isSelected && !isCompact ? clearAction : undefined}
-      onPress={onPress}
-    />
-  );
-}
-
-function CallFilterChip({
-  stopName,
-  isCompact,
-  onPress,
-  onClear,
-}: FilterChipProps & { stopName: string | null }): ReactElement {
-  const { t } = useTranslation();
-  const title = t('board.callFilter.title');
-  return stopName === null ? (
-    <Chip
-      icon={isCompact ? Search : undefined}
-      label={isCompact ? '' : title}
-      accessibilityLabel={title}
-      onPress={onPress}
-    />
-  ) : (
-    <Chip
-      label={stopName}
-      accessibilityLabel={t('board.callFilter.spokenChip', { stopName })}
-      isSelected
-      clearAction={{ label: t('board.callFilter.clear'), onPress: onClear }}
-      onPress={onPress}
-    />
-  );
-}
+import { CallFilterChip, LineFilterChip } from './FilterChips';
 
 interface BoardToolbarProps {
   board: LiveBoard;
@@ -82,7 +23,7 @@ interface BoardToolbarProps {
   onOpenSheet: (name: BoardSheetName) => void;
 }
 
-/** One row of controls. They scroll when they do not fit; the notices chip stays in view. */
+/** One row of controls. They scroll when they do not fit. */
 export function BoardToolbar({
   board: { allDepartures, notices },
   controls: { selection, updateFilters },
@@ -93,6 +34,7 @@ export function BoardToolbar({
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const scrollViewRef = useRef<ScrollView>(null);
   const { direction, mode, startTime, lineFilter, callName } = selection;
   const time = startTime ? formatDayAndTime(startTime, now) : t('time.now');
@@ -102,7 +44,9 @@ export function BoardToolbar({
     ? callName !== null
     : (mode === null || mode === 'train') &&
       allDepartures.some(({ laterCalls }) => laterCalls !== null);
-  const hasLineChip = !hasCallChip || mode === null;
+  // Without its chip, the line filter opens from the stop's options.
+  const isRowFull = hasNotices && (hasCallChip || startTime !== null);
+  const hasLineChip = hasFilter ? callName === null : !isRowFull;
   const isCompact =
     [isNarrow, hasNotices, startTime !== null].filter(Boolean).length > 1;
   const margin = isNarrow ? spacing.sm : spacing.lg;
@@ -113,6 +57,17 @@ export function BoardToolbar({
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
   }
+
+  const noticesChip = hasNotices && (
+    <Chip
+      icon={Info}
+      label={String(notices.length)}
+      accessibilityLabel={t('board.notices.count', { count: notices.length })}
+      isWarning
+      onPress={() => onOpenSheet('notices')}
+      style={[styles.notices, { marginRight: margin }]}
+    />
+  );
 
   return (
     <View style={styles.toolbar}>
@@ -164,19 +119,9 @@ export function BoardToolbar({
             onClear={onClearLineFilter}
           />
         )}
+        {hasLargeText && noticesChip}
       </ScrollView>
-      {hasNotices && (
-        <Chip
-          icon={Info}
-          label={String(notices.length)}
-          accessibilityLabel={t('board.notices.count', {
-            count: notices.length,
-          })}
-          isWarning
-          onPress={() => onOpenSheet('notices')}
-          style={[styles.notices, { marginRight: margin }]}
-        />
-      )}
+      {!hasLargeText && noticesChip}
     </View>
   );
 }

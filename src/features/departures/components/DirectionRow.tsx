@@ -130,12 +130,12 @@ export const DirectionRow = memo(
         <View style={styles.stackedRow}>
           <View style={styles.columns}>
             {badge}
-            <DirectionTimes {...row} laterTimesWidth={null} />
+            <DirectionTimes {...row} laterTimesWidth={0} />
           </View>
           <View style={styles.columns}>
             <Destination {...row} />
           </View>
-          <DirectionDetails {...row} laterTimesWidth={null} />
+          <DirectionDetails {...row} laterTimesWidth={0} />
         </View>
       );
     }

@@ -113,5 +113,9 @@ export function StopBoardScreenView({
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.cardBackground },
-  disruptions: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  disruptions: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 }));

@@ -2,7 +2,7 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { LoadErrorMessage, retryLoad } from '../../../components/states';
 import { List, StateMessage, Text, type Action } from '../../../components/ui';
 import type { LoadState } from '../../../data/hooks/useLoadState';
@@ -37,9 +37,6 @@ export function NearbyStopList({
   const { t } = useTranslation();
   const styles = useStyles();
   const SheetScrollView = useBottomSheetScrollableCreator();
-  // DataAgeBanner covers the end of the list.
-  const paddingBottom =
-    (sizes.touchTarget + spacing.xl) * useWindowDimensions().fontScale;
 
   function renderEmptyState(): ReactElement {
     if (loadState.status === 'fresh') {
@@ -88,11 +85,7 @@ export function NearbyStopList({
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={
         entries.length > 0 ? (
-          <Text
-            variant="caption"
-            color="captionText"
-            style={[styles.footer, { paddingBottom }]}
-          >
+          <Text variant="caption" color="captionText" style={styles.footer}>
             {t('nearby.stopCount', {
               count: entries.length,
               radius: formatDistance(NEARBY_RADIUS_METERS),
@@ -106,5 +99,10 @@ export function NearbyStopList({
 
 const useStyles = createStylesHook(colors => ({
   separator: { height: 1, backgroundColor: colors.border },
-  footer: { padding: spacing.lg, textAlign: 'center' },
+  footer: {
+    padding: spacing.lg,
+    // DataAgeBanner can cover the end of the list.
+    paddingBottom: sizes.touchTarget + spacing.xl,
+    textAlign: 'center',
+  },
 }));

@@ -11,6 +11,7 @@ import type { NearbyBoard } from '../../../data/hooks/useNearbyStops';
 import type { StopDirections } from '../../../domain/nearby/nearbyDirections';
 import { estimateWalkMinutes } from '../../../domain/nearby/nearbyStops';
 import type { Stop } from '../../../domain/types';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatDuration } from '../../../i18n/formatTime';
 import { formatDistance, formatLineName } from '../../../i18n/formatTransit';
@@ -40,6 +41,7 @@ export function NearbyStopRow({
   onPress,
 }: NearbyStopRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { stop, distanceMeters, directions, lines, dataState } = entry;
   const walkMinutes = estimateWalkMinutes(
     distanceMeters,
@@ -61,7 +63,7 @@ export function NearbyStopRow({
     <StopSummary
       stopName={stop.name}
       headingDetails={
-        <View style={styles.walk}>
+        <View style={[styles.walk, !hasLargeText && styles.trailing]}>
           <Icon icon={Footprints} size="sm" color="captionText" />
           <Text variant="caption" color="captionText" style={styles.walkText}>
             {joinCaptionParts([distance, formatDuration(displayedMinutes)])}
@@ -105,8 +107,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginLeft: 'auto',
   },
+  trailing: { marginLeft: 'auto' },
   walkText: { flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
 });

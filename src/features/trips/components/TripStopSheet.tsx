@@ -28,6 +28,7 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import {
   joinCaptionParts,
   lowercaseFirstLetter,
+  preventLineBreaks,
 } from '../../../i18n/formatText';
 import { formatClockTime, formatDuration } from '../../../i18n/formatTime';
 import { formatPlatform } from '../../../i18n/formatTransit';
@@ -69,7 +70,9 @@ function formatCaption(
     row.restrictionText,
     row.isPassed && i18n.t('trips.passedStop'),
     rideMinutes
-      ? i18n.t('trips.rideDuration', { duration: formatDuration(rideMinutes) })
+      ? i18n.t('trips.rideDuration', {
+          duration: preventLineBreaks(formatDuration(rideMinutes)),
+        })
       : null,
   ];
   return joinCaptionParts([
