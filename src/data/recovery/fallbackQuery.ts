@@ -41,10 +41,8 @@ export function createFallbackQuery(
     );
   }
 
-  /** A vehicle that the traveller cannot take hides the connections after it. */
   async function requestJourneysAfter(
     missedLeg: TransitLeg,
-    retryCount: number,
     signal?: AbortSignal,
   ): Promise<Journey[]> {
     const time = Math.max(
@@ -55,12 +53,21 @@ export function createFallbackQuery(
       ...createRecoveryRequest(journey, point, options, getExpiryTime(time)),
       isEarliestOnly: true,
     };
-    const page = await planRateLimiter.scheduleRequest(
-      () => requestJourneyPage(dataLayer, request, null, signal),
-      signal,
-    );
-    const results = page.journeys.map(result =>
+    const page = await requestJourneyPage(dataLayer, request, null, signal);
+    return page.journeys.map(result =>
       correctFirstWalk(result, point.location, options.walkingSpeed),
+    );
+  }
+
+  /** A vehicle that the traveller cannot take hides the connections after it. */
+  async function findConnections(
+    missedLeg: TransitLeg,
+    retryCount: number,
+    signal?: AbortSignal,
+  ): Promise<Journey[]> {
+    const results = await planRateLimiter.scheduleRequest(
+      () => requestJourneysAfter(missedLeg, signal),
+      signal,
     );
     const isUsable = ({ legs }: Journey): boolean =>
       isConnectionUsable(legs, getLiveLeg());
@@ -72,7 +79,7 @@ export function createFallbackQuery(
       .find(isTransitLeg);
     return [
       ...results.filter(isUsable),
-      ...(await requestJourneysAfter(
+      ...(await findConnections(
         unusableLeg ?? missedLeg,
         retryCount + 1,
         signal,
@@ -83,7 +90,7 @@ export function createFallbackQuery(
   return {
     key: ['fallback', legKey, journey.to, point.parkedBikeLeg?.from, options],
     async loadValue({ signal }) {
-      const results = await requestJourneysAfter(leg, 0, signal);
+      const results = await findConnections(leg, 0, signal);
       return createFallback(
         getLiveLeg(),
         results,
