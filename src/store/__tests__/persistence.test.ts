@@ -8,9 +8,10 @@ import {
   createTestJourney,
   createTransitLeg,
 } from '../../../dev/testing/factories';
-import { createUserDataStore, loadUserData } from '..';
+import { createUserDataStore, EMPTY_USER_DATA, loadUserData } from '..';
 import { createTestStore } from './createTestStore';
 import formatVersion1 from './formatVersion1.json';
+import formatVersion2 from './formatVersion2.json';
 
 const storedJourney = createTestJourney();
 const newJourney = createTestJourney([createTransitLeg({ line: 'SPR' })]);
@@ -31,6 +32,27 @@ test.each(Object.entries(formatVersion1))(
     expect(Object.values(userData).flat()).toMatchObject([expectedItem]);
   },
 );
+
+test.each(Object.entries(formatVersion2))(
+  'the format version 2 record %s opens unchanged',
+  async (key, record) => {
+    const userData = await loadUserData(
+      createFakeStorage({ [key]: JSON.stringify(record) }),
+    );
+
+    expect(JSON.parse(encodeUserData(userData)[key])).toStrictEqual(record);
+  },
+);
+
+test('the format version 2 fixture has every collection', () => {
+  const collectionNames = Object.keys(formatVersion2).map(
+    key => key.split('/')[1],
+  );
+
+  expect(new Set(collectionNames)).toEqual(
+    new Set(Object.keys(EMPTY_USER_DATA)),
+  );
+});
 
 test.each([
   [['itinerary-1'], 'itinerary-1'],
