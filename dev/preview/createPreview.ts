@@ -1,6 +1,8 @@
+import { createHttpTravelProvider } from '../../src/api/createHttpTravelProvider';
 import { createDataLayer } from '../../src/data/createDataLayer';
 import type { DataLayer } from '../../src/data/DataLayer';
 import { formatIsoTime } from '../../src/domain/time/time';
+import { parseProviderConfig } from '../../src/platform/parseProviderConfig';
 import type { Services } from '../../src/services';
 import { DEFAULT_CLOCK_START_TIME } from '../fakes/createFakeClock';
 import {
@@ -11,7 +13,7 @@ import {
 import type { ScenarioStep } from '../scenarios/Scenario';
 import { startScenarios } from '../scenarios/start';
 import { createPersistentStorage, readSavedRecords } from './browserStorage';
-import { createPreviewProvider } from './createPreviewProvider';
+import { getProviderVariables } from './getProviderVariables';
 import type { PreviewParameters } from './parsePreviewParameters';
 
 export interface Preview {
@@ -22,20 +24,26 @@ export interface Preview {
   steps: ScenarioStep[];
 }
 
-function applyParameters({
-  scenario,
-  clockStartTime,
-  position,
-  link,
-}: PreviewParameters): FakeServicesOptions {
+function applyParameters(
+  { scenario, clockStartTime, position, link }: PreviewParameters,
+  hasSampleData: boolean,
+): FakeServicesOptions {
   const defaultStartTime = startScenarios.includes(scenario)
     ? formatIsoTime(Date.now())
     : DEFAULT_CLOCK_START_TIME;
+  const startTime =
+    clockStartTime ?? scenario.clockStartTime ?? defaultStartTime;
+  // A real provider could not refresh a sample journey.
+  const dayState =
+    hasSampleData && scenario.createDayState?.(Date.parse(startTime));
   return {
     ...scenario,
-    clockStartTime:
-      clockStartTime ?? scenario.clockStartTime ?? defaultStartTime,
+    clockStartTime: startTime,
     link: link ?? scenario.link,
+    ...(dayState && {
+      position: dayState.position,
+      userData: { ...scenario.userData, savedJourneys: dayState.savedJourneys },
+    }),
     ...(position && {
       position,
       permissions: { ...scenario.permissions, location: 'granted' },
@@ -62,8 +70,9 @@ export function createPreview(parameters: PreviewParameters): Preview {
   // Steps start from the scenario's own screen and depend on its initial data.
   const steps = link === undefined ? (scenario.steps ?? []) : [];
   const savedRecords = steps.length === 0 ? readSavedRecords(scenario) : null;
+  const variables = getProviderVariables(parameters);
   const fakeServices = createFakeServices({
-    ...applyParameters(parameters),
+    ...applyParameters(parameters, variables === null),
     ...(savedRecords && { userData: {}, storageRecords: savedRecords }),
   });
   addBrowserListeners(fakeServices);
@@ -74,7 +83,12 @@ export function createPreview(parameters: PreviewParameters): Preview {
     ...(DATA_SOURCES_URL && {
       appInfo: { ...fakeServices.appInfo, dataSourcesUrl: DATA_SOURCES_URL },
     }),
-    travelProvider: createPreviewProvider(parameters, fakeServices),
+    ...(variables && {
+      travelProvider: createHttpTravelProvider(
+        parseProviderConfig(variables, null),
+        fakeServices.clock,
+      ),
+    }),
     shareService: { shareText: async text => alert(text) },
     storage: createPersistentStorage(fakeServices.storage, scenario),
   };

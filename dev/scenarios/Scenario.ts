@@ -1,3 +1,4 @@
+import type { Journey } from '../../src/domain/types';
 import type {
   FakeServices,
   FakeServicesOptions,
@@ -19,11 +20,17 @@ export type ScenarioStep =
   | { waitFor: TextMatcher }
   | { run: (services: FakeServices) => void | Promise<void> };
 
+export interface DayState extends Pick<FakeServicesOptions, 'position'> {
+  savedJourneys: Journey[];
+}
+
 /** A named state of the app, which the preview and Jest reach through the real screens. */
 export interface Scenario extends FakeServicesOptions {
   /** A unique camelCase name: the `scenario` parameter and the screenshot's file name. */
   name: string;
   description: string;
+  /** Adds sample data that depends on the time at which the preview starts. */
+  createDayState?: (now: number) => DayState;
   steps?: ScenarioStep[];
   /** Text or a label that is on the screen once the state is reached. */
   expectedText: TextMatcher;

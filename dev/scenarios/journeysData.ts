@@ -4,7 +4,7 @@ import { isTransitLeg } from '../../src/domain/journeys/leg';
 import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
 import { LINK_PREFIX } from '../../src/domain/links';
 import { DAY_MS, formatIsoTime } from '../../src/domain/time/time';
-import type { Journey, TransitLeg } from '../../src/domain/types';
+import type { Journey, StreetModes, TransitLeg } from '../../src/domain/types';
 import type {
   FakeServices,
   FakeServicesOptions,
@@ -14,20 +14,22 @@ import { getSampleLocation } from '../fakes/travel/sampleData';
 import { parseTestTime } from '../testing/factories';
 import { COMMUTER } from './commuter';
 
-/**
- * Returns the first sample journey at or after `clockTime`, as saved on an
- * earlier evening: without real-time data, which a refresh then adds.
- */
-export function createSavedJourney(
-  fromLabel: string,
-  toLabel: string,
-  clockTime: string,
-  dayOffset = 0,
-  streetModes = WALKING_MODES,
-): Journey {
-  const time = parseTestTime(clockTime) + dayOffset * DAY_MS;
-  const saveTime =
-    parseTestTime('20:15') + (Math.min(dayOffset, 0) - 1) * DAY_MS;
+interface SavedJourneyRequest {
+  fromLabel: string;
+  toLabel: string;
+  time: number;
+  saveTime: number;
+  streetModes: StreetModes;
+}
+
+/** Returns the first sample journey at or after `time`, with the data of `saveTime`. */
+export function planSavedJourney({
+  fromLabel,
+  toLabel,
+  time,
+  saveTime,
+  streetModes,
+}: SavedJourneyRequest): Journey {
   const request = {
     from: getSampleLocation(fromLabel),
     to: getSampleLocation(toLabel),
@@ -40,6 +42,23 @@ export function createSavedJourney(
   const { journeys } = planJourney(request, null, saveTime);
   const journey = journeys.find(hasVehicle) ?? journeys[0];
   return { ...journey, savedAt: formatIsoTime(saveTime) };
+}
+
+/** Saved on an earlier evening, and so without real-time data until a refresh. */
+export function createSavedJourney(
+  fromLabel: string,
+  toLabel: string,
+  clockTime: string,
+  dayOffset = 0,
+  streetModes = WALKING_MODES,
+): Journey {
+  return planSavedJourney({
+    fromLabel,
+    toLabel,
+    time: parseTestTime(clockTime) + dayOffset * DAY_MS,
+    saveTime: parseTestTime('20:15') + (Math.min(dayOffset, 0) - 1) * DAY_MS,
+    streetModes,
+  });
 }
 
 /** Their states at the default clock time, 09:58, after a refresh. */

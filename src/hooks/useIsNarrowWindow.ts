@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_REGULAR_WIDTH = 385;
 
 /** Returns true on a small phone, and on a larger one with enlarged text. */
-export function useIsNarrowWindow(): boolean {
+export function useIsNarrowWindow(minWidth = MIN_REGULAR_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

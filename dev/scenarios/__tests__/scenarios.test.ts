@@ -1,5 +1,6 @@
 import { SCENARIOS } from '..';
 import { findAccessibilityViolations } from '../../testing/findAccessibilityViolations';
+import { findRawTextNodes } from '../../testing/findRawTextNodes';
 import { renderApp } from '../../testing/renderApp';
 
 test('every scenario has a unique name', () => {
@@ -9,7 +10,7 @@ test('every scenario has a unique name', () => {
 });
 
 test.each(SCENARIOS)(
-  'scenario $name shows expectedText, and each control has a role and a label',
+  'scenario $name shows expectedText, with labelled controls and all text inside Text',
   async scenario => {
     const { runSteps } = await renderApp(scenario);
 
@@ -19,5 +20,6 @@ test.each(SCENARIOS)(
     ]);
 
     expect(findAccessibilityViolations()).toEqual([]);
+    expect(findRawTextNodes()).toEqual([]);
   },
 );
