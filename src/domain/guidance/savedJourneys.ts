@@ -22,16 +22,16 @@ export function groupSavedJourneys(
   const getAgeMs = (journey: Journey): number =>
     now - getJourneyEndTime(journey);
   const active = findActiveJourney(journeys, now);
-  const past = journeys
+  const endedJourneys = journeys
     .filter(journey => journey !== active && getAgeMs(journey) >= 0)
     .reverse();
   return {
     active,
     upcoming: journeys.filter(
-      journey => journey !== active && !past.includes(journey),
+      journey => journey !== active && !endedJourneys.includes(journey),
     ),
-    past,
-    old: past.filter(
+    past: endedJourneys,
+    old: endedJourneys.filter(
       journey => getAgeMs(journey) > OLD_JOURNEY_AGE_DAYS * DAY_MS,
     ),
   };

@@ -1,4 +1,11 @@
-import { getNextLocalTime, HOUR_MS, NIGHT_END_HOUR } from '../time/time';
+import {
+  getNextLocalTime,
+  HOUR_MS,
+  MINUTE_MS,
+  NIGHT_END_HOUR,
+} from '../time/time';
+import type { Leg } from '../types';
+import { getLegArrivalTime, getLegDepartureTime } from './leg';
 
 /** Hourly night trains are not a gap. */
 const MIN_NIGHT_GAP_MS = 2 * HOUR_MS;
@@ -16,4 +23,20 @@ export function isNightGap(earlierTime: number, laterTime: number): boolean {
     laterTime - earlierTime >= MIN_NIGHT_GAP_MS &&
     laterTime >= getNightEndTime(earlierTime) - MAX_EARLY_START_MS
   );
+}
+
+/** Returns the total wait of a journey that strands until the morning; otherwise 0. */
+export function getOvernightWaitMinutes(legs: Leg[]): number {
+  const waitMs = legs
+    .slice(1)
+    .reduce(
+      (total, leg, index) =>
+        total + getLegDepartureTime(leg) - getLegArrivalTime(legs[index]),
+      0,
+    );
+  const isOvernight = isNightGap(
+    getLegDepartureTime(legs[0]),
+    getLegArrivalTime(legs[legs.length - 1]),
+  );
+  return isOvernight && waitMs >= MIN_NIGHT_GAP_MS ? waitMs / MINUTE_MS : 0;
 }

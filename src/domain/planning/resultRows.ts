@@ -5,7 +5,7 @@ import {
   sortJourneys,
 } from '../journeys/journey';
 import { isJourneyFeasible } from '../journeys/journeyStatus';
-import { isNightGap } from '../journeys/night';
+import { getOvernightWaitMinutes, isNightGap } from '../journeys/night';
 import { calculateMinutesBetween } from '../time/time';
 import type { Journey, PlanTime } from '../types';
 import { findFastestJourney, getAvailableJourneys } from './journeyList';
@@ -50,7 +50,8 @@ function findNightGaps(
       gaps.lastJourneys.add(previousFeasibleJourney);
     }
     previousTime = time;
-    if (isJourneyFeasible(journey.legs)) {
+    const { legs } = journey;
+    if (isJourneyFeasible(legs) && getOvernightWaitMinutes(legs) === 0) {
       previousFeasibleJourney = journey;
     }
   }

@@ -8,6 +8,7 @@ export const journeys = {
   depart: 'Vertrek {{time}}',
   spokenBoarding: 'instappen {{time}}',
   parkedBike: 'Je fiets staat bij {{name}}',
+  overnightWait: '{{duration}} wachten in de nacht',
   results: {
     options: 'Opties',
     earlier: 'Eerder',

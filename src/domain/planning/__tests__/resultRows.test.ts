@@ -30,6 +30,28 @@ describe('at night', () => {
     expect(rows.map(row => row.isLastOfNight)).toEqual([true, false, false]);
   });
 
+  test.each([
+    [0, '04:30'],
+    [1, '02:30'],
+  ])(
+    'the last journey has index %i when the second waits from 01:30 to %s',
+    (expectedIndex, clockTime) => {
+      const legs = [
+        createDirectJourney('01:00', '01:30'),
+        createDirectJourney(clockTime, '05:00'),
+      ].flatMap(journey => journey.legs);
+      const journeys = [
+        createDirectJourney('00:11', '01:16'),
+        createTestJourney(legs),
+        firstTrain,
+      ];
+
+      const rows = buildResultRows(journeys, DEPART_NOW, NOW);
+
+      expect(rows.findIndex(row => row.isLastOfNight)).toBe(expectedIndex);
+    },
+  );
+
   test('a faster journey after the gap is not marked as the fastest', () => {
     const journeys = [createDirectJourney('00:11', '01:46'), firstTrain];
     expect(buildResultRows(journeys, DEPART_NOW, NOW)[1].isFastest).toBe(false);

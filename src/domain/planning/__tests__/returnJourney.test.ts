@@ -9,9 +9,9 @@ import { createReturnSearch } from '../returnJourney';
 
 const journey = createTestJourney();
 
-function createSearch(clockTime: string, outwardJourney = journey) {
+function createSearch(clockTime: string, outboundJourney = journey) {
   return createReturnSearch(
-    outwardJourney,
+    outboundJourney,
     parseTestTime(clockTime),
     'Vertrekpunt',
   );
