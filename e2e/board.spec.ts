@@ -43,3 +43,21 @@ test('the close button of a long line picker stays in view', async ({
   ).not.toBeInViewport();
   await expect(page.getByLabel('Sluiten', { exact: true })).toBeInViewport();
 });
+
+for (const [scenario, chipLabel] of [
+  ['boardTomorrow', '1 melding'],
+  ['boardCallFilter', 'Stationsfilter wissen'],
+]) {
+  test(`"${chipLabel}" is in view on the one row of controls of ${scenario} at 320 dp`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openPreview(page, { scenario });
+    const chip = page.getByLabel(chipLabel);
+
+    await expect(chip).toBeInViewport({ ratio: 1 });
+    expect((await chip.boundingBox())?.y).toBe(
+      (await page.getByLabel(/^Tijdstip/).boundingBox())?.y,
+    );
+  });
+}

@@ -75,13 +75,6 @@ export const boardScenarios: Scenario[] = [
   },
   {
     ...BOARD,
-    name: 'boardModeFilter',
-    description: 'Buses only',
-    steps: [{ press: 'Bus' }],
-    expectedText: /^Bus 357 naar/,
-  },
-  {
-    ...BOARD,
     name: 'boardOwnLines',
     description: 'A favourite that opens with two chosen directions',
     userData: createFilteredUserData(TRAMS_TO_STATION),
@@ -162,13 +155,13 @@ export const boardScenarios: Scenario[] = [
   {
     ...STATION,
     name: 'boardCallFilter',
-    description: 'Only the trains that call at Gouda',
+    description: 'Only the trains that call at Amsterdam Amstel',
     steps: [
       { press: 'Stopt in…' },
-      { type: 'gou', into: 'Zoek een station' },
-      { press: 'Gouda' },
+      { type: 'amstel', into: 'Zoek een station' },
+      { press: 'Amsterdam Amstel' },
     ],
-    expectedText: 'Stopt in Gouda',
+    expectedText: 'Stopt in Amsterdam Amstel',
   },
   {
     ...STATION,

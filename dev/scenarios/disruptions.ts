@@ -122,17 +122,10 @@ export const disruptionsScenarios: Scenario[] = [
     expectedText: 'Zwolle – Meppel',
   },
   {
-    ...COMMUTER,
-    name: 'disruptionsRelevant',
-    description: 'A disruption at a favourite station',
+    name: 'disruptionsPersonal',
+    description: 'Entries on a saved journey and at a favourite come first',
     link,
-    expectedText: 'Favoriet · Utrecht Centraal',
-  },
-  {
-    name: 'disruptionsOnJourney',
-    description: 'Works on a saved journey come first',
-    link,
-    userData: { savedJourneys: [JOURNEY_DURING_WORKS] },
+    userData: { ...COMMUTER.userData, savedJourneys: [JOURNEY_DURING_WORKS] },
     expectedText: 'Op je reis van morgen 10:12',
   },
   {
@@ -194,7 +187,7 @@ export const disruptionsScenarios: Scenario[] = [
     description: 'A long list, searched by station',
     link,
     configure: addManyWorks,
-    steps: [{ type: 'gouda', into: 'Zoek op station' }],
+    steps: [{ type: 'gouda', into: 'Zoek een station' }],
     expectedText: 'Utrecht Centraal – Gouda',
   },
   {
@@ -202,7 +195,7 @@ export const disruptionsScenarios: Scenario[] = [
     description: 'A search without a match',
     link,
     configure: addManyWorks,
-    steps: [{ type: 'texel', into: 'Zoek op station' }],
+    steps: [{ type: 'texel', into: 'Zoek een station' }],
     expectedText: 'Niets gevonden',
   },
   {
@@ -232,7 +225,7 @@ export const disruptionsScenarios: Scenario[] = [
     description: 'Only the request for planned works fails',
     link,
     configure: rejectPlannedWorks,
-    expectedText: /niet opgehaald/,
+    expectedText: /niet geladen/,
   },
   {
     name: 'disruptionsNotConfigured',

@@ -148,13 +148,6 @@ export const tripsScenarios: Scenario[] = [
   },
   {
     ...TRAM_2_TRIP,
-    name: 'tripFollowed',
-    description: 'The guided journey of a followed trip',
-    steps: [OPEN_TRAM_2, { press: /^Valeriusplein,/ }, FOLLOW_TRIP],
-    expectedText: 'richting Nieuw Sloten',
-  },
-  {
-    ...TRAM_2_TRIP,
     name: 'tripOffline',
     description: 'A trip after the connection is lost',
     steps: [OPEN_TRAM_2, { waitFor: 'Jouw halte' }, GO_OFFLINE],

@@ -55,7 +55,7 @@ export const NEARBY = {
   endpoint: 'mapStops',
   options: { link: createTabLink('nearby'), position: DELFT },
   steps: [],
-  expectedText: '1 halte',
+  expectedText: '1 halte binnen 1 km',
 };
 
 export const NEARBY_DEPARTURES = { ...NEARBY, endpoint: 'stopTimes' };

@@ -25,7 +25,6 @@ export const lightColors = {
   success: '#15803D',
   successBackground: '#F0FDF4',
   favourite: '#F5B000',
-  backdrop: '#000000',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -56,7 +55,6 @@ export const darkColors: Colors = {
   success: '#4ADE80',
   successBackground: '#12301E',
   favourite: '#F5B000',
-  backdrop: '#000000',
 };
 
 export type Severity = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';

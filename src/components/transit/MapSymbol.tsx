@@ -6,6 +6,7 @@ import type { MapMarkerSymbol } from '../../services';
 import {
   createStylesHook,
   getContrastingTextColor,
+  MAX_BAR_FONT_SCALE,
   radii,
   spacing,
   useTheme,
@@ -15,7 +16,10 @@ import { MODE_ICONS } from './icons';
 
 const DISC_SIZE = 30;
 const RING_SIZE = 14;
+const HALO_SIZE = 48;
+const DEVICE_DOT_SIZE = 18;
 const LABEL_HEIGHT = 24;
+const MAX_LABEL_WIDTH = 260;
 
 const Z_INDEXES: Record<MapMarkerSymbol['kind'], number> = {
   routeStop: 10,
@@ -132,7 +136,7 @@ export function MapSymbol({ symbol }: MapSymbolProps): ReactElement {
           variant="tag"
           color={isLabelProminent ? 'cardBackground' : 'text'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {label}
         </Text>
@@ -155,15 +159,15 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
   },
   haloBox: {
-    width: 56,
-    height: 56,
+    width: HALO_SIZE,
+    height: HALO_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
   halo: { borderRadius: radii.pill, opacity: 0.18 },
   deviceDot: {
-    width: 18,
-    height: 18,
+    width: DEVICE_DOT_SIZE,
+    height: DEVICE_DOT_SIZE,
     borderWidth: 3,
     borderColor: colors.onPrimary,
     borderRadius: radii.pill,
@@ -181,7 +185,7 @@ const useStyles = createStylesHook(colors => ({
   reversed: { flexDirection: 'column-reverse' },
   label: {
     height: LABEL_HEIGHT,
-    maxWidth: 180,
+    maxWidth: MAX_LABEL_WIDTH,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderWidth: 1,

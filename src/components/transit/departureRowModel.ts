@@ -71,7 +71,7 @@ export interface DepartureRowModel
   accessibilityLabel: string;
 }
 
-export interface DepartureRowContext {
+interface DepartureRowContext {
   now: number;
   direction: BoardDirection;
   /** True when the response that holds the row has status "fresh". */

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Button, type Action } from './Button';
@@ -31,6 +32,9 @@ export function StateMessage({
 }: StateMessageProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const marginBottom = useBottomInset() + spacing.md;
+  // Large text would push the action below the screen's edge.
+  const isActionFixed = hasLargeText && !isInline;
   const message = (
     <View style={styles.message}>
       {!hasLargeText && (
@@ -49,7 +53,7 @@ export function StateMessage({
       <Text color="secondaryText" style={styles.centeredText}>
         {text}
       </Text>
-      {action && <Button {...action} style={styles.action} />}
+      {action && !isActionFixed && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
@@ -57,12 +61,12 @@ export function StateMessage({
   return isInline ? (
     message
   ) : (
-    <ScrollView
+    <><ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContent}
     >
       {message}
-    </ScrollView>
+    </ScrollView>{action && isActionFixed && <Button {...action} style={[styles.fixedAction, { marginBottom }]} />}</>
   );
 }
 
@@ -86,5 +90,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.illustrationBackground,
   },
   centeredText: { textAlign: 'center' },
+  fixedAction: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
   action: { marginTop: spacing.md },
 }));

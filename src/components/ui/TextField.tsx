@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
   createStylesHook,
+  estimateTextWidth,
   fontFamilies,
   MAX_FIXED_FONT_SCALE,
   radii,
@@ -16,6 +17,9 @@ import {
 } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+
+/** The screen's margins, the icon and the input's padding, in dp. */
+const NON_TEXT_WIDTH = 84;
 
 interface TextFieldProps extends Pick<
   TextInputProps,
@@ -43,6 +47,9 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // A placeholder cannot wrap, so the text grows only as far as `label` fits.
+  const fittingFontScale =
+    (useWindowDimensions().width - NON_TEXT_WIDTH) / estimateTextWidth(label, 'rowTitle');
 
   return (
     <View
@@ -61,7 +68,7 @@ export function TextField({
         placeholder={label}
         placeholderTextColor={colors.captionText}
         cursorColor={colors.primaryText}
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        maxFontSizeMultiplier={Math.max(1, Math.min(fittingFontScale, MAX_FIXED_FONT_SCALE))}
         autoComplete="off"
         autoCorrect={false}
         onFocus={() => setIsFocused(true)}

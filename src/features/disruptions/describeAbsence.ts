@@ -7,7 +7,7 @@ import { capitalizeFirstLetter } from '../../domain/search/text';
 import { formatSpokenClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 
-export interface Absence {
+interface Absence {
   icon: LucideIcon;
   title: string;
   text: string;
@@ -15,7 +15,7 @@ export interface Absence {
   isCertain: boolean;
 }
 
-export interface ListState {
+interface ListState {
   loadState: DataState;
   plannedLoadState: DataState;
   isComplete: boolean;

@@ -32,7 +32,7 @@ export const board = {
     title: 'Geen trein die in {{stopName}} stopt',
     action: 'Toon alle treinen',
   },
-  searchedUntil: 'Er is gezocht tot {{time}}.',
+  searchedUntil: 'We hebben gezocht tot {{time}}.',
   footer: {
     loadLater: 'Latere ritten',
     failed: 'Latere ritten zijn niet geladen.',
@@ -83,8 +83,8 @@ export const board = {
   },
   boardingPoints: {
     title: 'Waar stap ik in?',
-    text: 'De instappunten met hun lijnen',
+    text: 'Zie waar elke lijn vertrekt',
     direction: 'Richting {{destination}}',
-    empty: 'Zonder vertrekken zijn de instappunten niet bekend.',
+    empty: 'Zodra hier iets vertrekt, zie je waar je instapt.',
   },
 } as const;

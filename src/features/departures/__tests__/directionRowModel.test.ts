@@ -118,3 +118,9 @@ test('the delay of a later run follows its planned time', () => {
     ]),
   ).toEqual(['10:12 +4']);
 });
+
+test('"Centraal" is abbreviated on screen and spoken in full', () => {
+  const model = createModel([{ time: '10:02', destination: 'Den Haag Centraal' }]);
+  expect(model.destination).toBe('Den Haag\u00a0C.');
+  expect(model.spokenText).toContain('naar Den Haag Centraal');
+});

@@ -79,6 +79,7 @@ export function BoardToolbar({
         onContentSizeChange={scrollToActiveFilter}
         contentContainerStyle={[
           styles.controls,
+          isNarrow && hasNotices && styles.denseControls,
           { paddingLeft: margin, paddingRight: hasNotices ? 0 : margin },
         ]}
       >
@@ -135,6 +136,7 @@ const useStyles = createStylesHook(colors => ({
     borderBottomColor: colors.divider,
   },
   controls: { alignItems: 'center', gap: spacing.xs },
+  denseControls: { gap: 2 },
   directions: { width: 'auto' },
   notices: { marginLeft: spacing.xs },
 }));

@@ -116,12 +116,12 @@ test('the detail gives each phase its own dates and section', async () => {
 
 test('a short list has no search field', async () => {
   await renderApp({ link });
-  expect(screen.queryByLabelText('Zoek op station')).toBeNull();
+  expect(screen.queryByLabelText('Zoek een station')).toBeNull();
 });
 
 test('a search keeps only the entries that name the station', async () => {
   const { runSteps } = await renderApp({ link, configure: addManyWorks });
-  await runSteps([{ type: ' MEPPEL', into: 'Zoek op station' }]);
+  await runSteps([{ type: ' MEPPEL', into: 'Zoek een station' }]);
   expect(screen.getByLabelText(/^(Storing|Werkzaamheden),/)).toHaveTextContent(
     /Zwolle – Meppel/,
   );

@@ -83,5 +83,5 @@ export function NearbyScreenView({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  locating: { paddingHorizontal: spacing.lg },
+  locating: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });
