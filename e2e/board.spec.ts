@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { dragElement } from './dragElement';
 import { openPreview, test } from './previewTest';
 
 async function scrollBoard(page: Page, distance: number): Promise<void> {
@@ -61,3 +62,12 @@ for (const [scenario, chipLabel] of [
     );
   });
 }
+
+test('dragging the title of a sheet down closes it', async ({ page }) => {
+  await openPreview(page, { scenario: 'boardNotice' });
+  const title = page.getByText('Meldingen', { exact: true });
+
+  await dragElement(title, { x: 0, y: 250 });
+
+  await expect(title).toHaveCount(0);
+});

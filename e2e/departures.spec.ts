@@ -26,6 +26,18 @@ test('dragging the Nearby sheet up reveals further stops', async ({ page }) => {
   await expect(row).toBeInViewport();
 });
 
+test('dragging a row of the Nearby sheet moves the sheet and opens no board', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'nearby' });
+  const rows = page.getByLabel(/ lopen\. /);
+  await expect(rows.nth(4)).not.toBeInViewport();
+
+  await dragElement(rows.first(), { x: 0, y: -280 });
+
+  await expect(rows.nth(4)).toBeInViewport();
+});
+
 test('the Nearby sheet has its initial height after returning from another tab', async ({
   page,
 }) => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { applyPageTheme } from './applyPageTheme';
+import { cancelClicksAfterDrags } from './cancelClicksAfterDrags';
 import { createPreview } from './createPreview';
 import { DesktopPage } from './DesktopPage';
 import { ErrorMessage } from './ErrorMessage';
@@ -8,6 +9,7 @@ import { parsePreviewParameters } from './parsePreviewParameters';
 
 // In a browser, React Navigation replaces the title with the route name.
 Object.defineProperty(document, 'title', { set: () => {} });
+cancelClicksAfterDrags();
 
 const wideWindowQuery = matchMedia('(min-width: 860px)');
 

@@ -1,10 +1,14 @@
 import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { estimateLongestWordWidth, spacing } from '../../theme';
 import { Icon, Tag, Text } from '../ui';
 import type { DepartureRowModel } from './departureRowModel';
+
+/** The margins and the columns beside the title, in dp at font scale 1. */
+const NON_TITLE_WIDTH = 166;
 
 export interface RowPartProps {
   row: DepartureRowModel;
@@ -12,10 +16,15 @@ export interface RowPartProps {
 
 /** The destination, with a mark when a notice concerns the row. */
 export function DepartureTitle({ row }: RowPartProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsColumn =
+    useHasLargeText() ||
+    estimateLongestWordWidth(row.title, 'rowTitle') <=
+      width / fontScale - NON_TITLE_WIDTH;
   return (
     <View style={styles.title}>
       <Text
-        variant="rowTitle"
+        variant={fitsColumn ? 'rowTitle' : 'label'}
         color={row.isMuted ? 'captionText' : 'text'}
         isStruckThrough={row.cancelled}
         style={styles.text}

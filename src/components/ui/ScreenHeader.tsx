@@ -8,12 +8,15 @@ import {
   MAX_BAR_FONT_SCALE,
   sizes,
   spacing,
+  type TextVariant,
 } from '../../theme';
 import { Text } from './Text';
 
 const SIDE_BUTTON_WIDTH = sizes.touchTarget + spacing.lg;
 /** Two lines of this height fit in iOS's 44 dp bar at MAX_BAR_FONT_SCALE. */
 const WRAPPED_LINE_HEIGHT = 18;
+/** Below 2, because a line ends at a word. */
+const MAX_WRAPPED_LINE_COUNT = 1.6;
 
 interface HeaderTitleProps {
   title: string;
@@ -34,11 +37,14 @@ function HeaderTitle({
     width -
     2 * SIDE_BUTTON_WIDTH -
     Math.max(0, rightButtonCount - 1) * sizes.touchTarget;
-  const fitsOneLine = (variant: 'rowTitle' | 'label'): boolean =>
-    estimateTextWidth(title, variant) * titleScale <= maxWidth;
+  const estimateLineCount = (variant: TextVariant): number =>
+    (estimateTextWidth(title, variant) * titleScale) / maxWidth;
   // A long title gets smaller, and beside buttons then takes the subtitle's line.
-  const isWrapped = rightButtonCount > 0 && !fitsOneLine('label');
-  const isSmall = !fitsOneLine('rowTitle');
+  const isWrapped = rightButtonCount > 0 && estimateLineCount('label') > 1;
+  const singleLineVariant =
+    estimateLineCount('rowTitle') > 1 ? 'label' : 'rowTitle';
+  const wrappedVariant =
+    estimateLineCount('label') > MAX_WRAPPED_LINE_COUNT ? 'tag' : 'label';
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
@@ -54,7 +60,7 @@ function HeaderTitle({
       style={{ maxWidth }}
     >
       <Text
-        variant={isSmall ? 'label' : 'rowTitle'}
+        variant={isWrapped ? wrappedVariant : singleLineVariant}
         weight="bold"
         {...textProps}
         numberOfLines={isWrapped ? 2 : 1}

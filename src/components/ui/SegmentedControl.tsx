@@ -86,12 +86,12 @@ const useStyles = createStylesHook(colors => ({
   },
   touchTarget: {
     flexShrink: 1,
-    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
     paddingVertical: TRACK_INSET + TRACK_PADDING,
   },
   growing: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: sizes.chip - 2 * TRACK_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

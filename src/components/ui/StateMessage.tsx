@@ -61,12 +61,17 @@ export function StateMessage({
   return isInline ? (
     message
   ) : (
-    <><ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}
-    >
-      {message}
-    </ScrollView>{action && isActionFixed && <Button {...action} style={[styles.fixedAction, { marginBottom }]} />}</>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        {message}
+      </ScrollView>
+      {action && isActionFixed && (
+        <Button {...action} style={[styles.fixedAction, { marginBottom }]} />
+      )}
+    </>
   );
 }
 

@@ -2,7 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import {
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
   createStylesHook,
@@ -49,7 +54,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A placeholder cannot wrap, so the text grows only as far as `label` fits.
   const fittingFontScale =
-    (useWindowDimensions().width - NON_TEXT_WIDTH) / estimateTextWidth(label, 'rowTitle');
+    (useWindowDimensions().width - NON_TEXT_WIDTH) /
+    estimateTextWidth(label, 'rowTitle');
 
   return (
     <View
@@ -68,7 +74,10 @@ export function TextField({
         placeholder={label}
         placeholderTextColor={colors.captionText}
         cursorColor={colors.primaryText}
-        maxFontSizeMultiplier={Math.max(1, Math.min(fittingFontScale, MAX_FIXED_FONT_SCALE))}
+        maxFontSizeMultiplier={Math.max(
+          1,
+          Math.min(fittingFontScale, MAX_FIXED_FONT_SCALE),
+        )}
         autoComplete="off"
         autoCorrect={false}
         onFocus={() => setIsFocused(true)}

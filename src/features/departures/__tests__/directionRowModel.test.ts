@@ -120,7 +120,9 @@ test('the delay of a later run follows its planned time', () => {
 });
 
 test('"Centraal" is abbreviated on screen and spoken in full', () => {
-  const model = createModel([{ time: '10:02', destination: 'Den Haag Centraal' }]);
+  const model = createModel([
+    { time: '10:02', destination: 'Den Haag Centraal' },
+  ]);
   expect(model.destination).toBe('Den Haag\u00a0C.');
   expect(model.spokenText).toContain('naar Den Haag Centraal');
 });

@@ -45,7 +45,9 @@ export function BoardToolbar({
     : (mode === null || mode === 'train') &&
       allDepartures.some(({ laterCalls }) => laterCalls !== null);
   // Without its chip, the line filter opens from the stop's options.
-  const isRowFull = hasNotices && (hasCallChip || startTime !== null);
+  const isRowFull = hasCallChip
+    ? hasNotices || isNarrow
+    : hasNotices && startTime !== null;
   const hasLineChip = hasFilter ? callName === null : !isRowFull;
   const isCompact =
     [isNarrow, hasNotices, startTime !== null].filter(Boolean).length > 1;

@@ -169,7 +169,7 @@ export function DirectionRowSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', columnGap: spacing.sm + 2 },
+  row: { flexDirection: 'row', columnGap: spacing.sm },
   stackedRow: { paddingVertical: spacing.xs },
   skeleton: { alignItems: 'center' },
   badge: { alignSelf: 'flex-start' },

@@ -10,7 +10,7 @@ import {
 
 // In dp at font scale 1.
 /** Fits "48 min, 20:48". */
-const LATER_CLOCK_TIMES_WIDTH = 86;
+const LATER_CLOCK_TIMES_WIDTH = 84;
 /** In a narrower window, a column of later times leaves too little for the destination. */
 const MIN_SINGLE_LINE_WINDOW_WIDTH = 370;
 

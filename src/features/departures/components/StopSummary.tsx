@@ -16,6 +16,8 @@ interface StopSummaryProps extends PropsWithChildren {
   stopName: string;
   /** Follows the name in the heading. */
   headingDetails: ReactNode;
+  /** Stays beside the chevron when the name wraps. */
+  trailingDetails?: ReactNode;
   spokenDetails: string;
   /** What a screen reader says for `children`. */
   spokenText: string;
@@ -29,6 +31,7 @@ interface StopSummaryProps extends PropsWithChildren {
 export function StopSummary({
   stopName,
   headingDetails,
+  trailingDetails,
   spokenDetails,
   spokenText,
   ageTag,
@@ -55,6 +58,7 @@ export function StopSummary({
             </Text>
             {headingDetails}
           </View>
+          {trailingDetails}
           <Icon icon={ChevronRight} color="captionText" />
         </View>
         {children}

@@ -58,18 +58,20 @@ export function NearbyStopRow({
   const distance = formatDistance(distanceMeters);
   const displayedMinutes = Math.max(walkMinutes, 1);
   const hasOnlyBadges = directions.length === 0 && lines.length > 0;
+  const walk = (
+    <View style={styles.walk}>
+      <Icon icon={Footprints} size="sm" color="captionText" />
+      <Text variant="caption" color="captionText" style={styles.walkText}>
+        {joinCaptionParts([distance, formatDuration(displayedMinutes)])}
+      </Text>
+    </View>
+  );
 
   return (
     <StopSummary
       stopName={stop.name}
-      headingDetails={
-        <View style={[styles.walk, !hasLargeText && styles.trailing]}>
-          <Icon icon={Footprints} size="sm" color="captionText" />
-          <Text variant="caption" color="captionText" style={styles.walkText}>
-            {joinCaptionParts([distance, formatDuration(displayedMinutes)])}
-          </Text>
-        </View>
-      }
+      headingDetails={hasLargeText && walk}
+      trailingDetails={!hasLargeText && walk}
       spokenDetails={joinSpokenParts([
         distance,
         t('nearby.spokenWalk', { count: displayedMinutes }),
@@ -108,7 +110,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  trailing: { marginLeft: 'auto' },
   walkText: { flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
 });

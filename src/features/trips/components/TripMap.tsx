@@ -59,7 +59,10 @@ export const TripMap = memo(function TripMap({
           key: cameraKey,
           coordinates: getCameraCoordinates(route, selectedStop, vehicle),
         }}
-        padding={{ top: top + sizes.touchTarget, bottom: radii.sheet + spacing.sm }}
+        padding={{
+          top: top + sizes.touchTarget,
+          bottom: radii.sheet + spacing.sm,
+        }}
         onGestureStart={() => setPausedCameraKey(cameraKey)}
         onMarkerPress={openMarkerStop}
       >
