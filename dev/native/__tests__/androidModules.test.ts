@@ -97,26 +97,29 @@ describe.each(APPLICATION_MODULES)('module %s', moduleName => {
 });
 
 // Without the SDK, no compiler checks a TurboModule against its generated class.
-describe.each(['SharedStore', 'WearChannel'])('%sModule', name => {
-  const source = readText(
-    `android/app/src/main/java/nl/zometeen/app/bridge/${name}Module.kt`,
-  );
-
-  test('imports its spec from the codegen package', () => {
-    expect(findCaptures(source, /^import (.+)/gm)).toContain(
-      `${codegenConfig.android.javaPackageName}.Native${name}Spec`,
+describe.each(['SharedStore', 'TaskRunner', 'WearChannel'])(
+  '%sModule',
+  name => {
+    const source = readText(
+      `android/app/src/main/java/nl/zometeen/app/bridge/${name}Module.kt`,
     );
-  });
 
-  test('overrides each method of its spec', () => {
-    const spec = readText(`${codegenConfig.jsSrcsDir}/Native${name}.ts`);
+    test('imports its spec from the codegen package', () => {
+      expect(findCaptures(source, /^import (.+)/gm)).toContain(
+        `${codegenConfig.android.javaPackageName}.Native${name}Spec`,
+      );
+    });
 
-    expectAllDeclared(
-      findCaptures(spec, /^ {2}(\w+)\(/gm),
-      findCaptures(source, /override fun (\w+)/g),
-    );
-  });
-});
+    test('overrides each method of its spec', () => {
+      const spec = readText(`${codegenConfig.jsSrcsDir}/Native${name}.ts`);
+
+      expectAllDeclared(
+        findCaptures(spec, /^ {2}(\w+)\(/gm),
+        findCaptures(source, /override fun (\w+)/g),
+      );
+    });
+  },
+);
 
 test('the phone requests only the permissions that it uses', () => {
   expect(listPermissions('app')).toEqual([

@@ -7,10 +7,28 @@ import {
   type WidgetRefreshTaskData,
 } from '../../companion';
 import type { DataLayer } from '../../data/DataLayer';
+import { SECOND_MS } from '../../domain/time/time';
 import type { AppStateMonitor } from '../../services';
+import NativeTaskRunner from './specs/NativeTaskRunner';
 
 // The shortest interval that either system accepts.
 const FETCH_INTERVAL_MINUTES = 15;
+
+const TIMER_TASK_NAME = 'ZometeenTimers';
+/** Covers the timeouts of two consecutive requests. */
+const TIMER_TASK_DURATION_MS = 22 * SECOND_MS;
+
+/**
+ * In the background, Android runs timers only during a headless task. Without
+ * them a request neither retries nor times out, and blocks later refreshes.
+ */
+function keepTimersRunning(): void {
+  NativeTaskRunner?.startTask(TIMER_TASK_NAME);
+}
+
+function runTimerTask(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, TIMER_TASK_DURATION_MS));
+}
 
 async function runFetchTask(
   dataLayer: DataLayer,
@@ -29,7 +47,11 @@ function scheduleFetchTask(dataLayer: DataLayer): void {
       startOnBoot: true,
       enableHeadless: true,
     },
-    taskId => runFetchTask(dataLayer, taskId),
+    // While the activity exists, the library calls this without a headless task.
+    taskId => {
+      keepTimersRunning();
+      return runFetchTask(dataLayer, taskId);
+    },
     taskId => BackgroundFetch.finish(taskId),
   ).catch(() => {
     // iOS rejects when Background App Refresh is off. The widget extension
@@ -69,6 +91,12 @@ export function registerBackgroundTasks(dataLayer: DataLayer): void {
       ({ isManual }: WidgetRefreshTaskData) =>
         updateCompanions(dataLayer, isManual ? 'button' : 'background'),
   );
+  AppRegistry.registerHeadlessTask(TIMER_TASK_NAME, () => runTimerTask);
+  appStateMonitor.addListener(isActive => {
+    if (!isActive) {
+      keepTimersRunning();
+    }
+  });
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? BackgroundFetch.finish(taskId) : runFetchTask(dataLayer, taskId),
   );

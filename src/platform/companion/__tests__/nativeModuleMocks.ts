@@ -7,6 +7,8 @@ export const sharedStoreModule = {
   reloadWidgets: jest.fn(),
 };
 
+export const taskRunnerModule = { startTask: jest.fn() };
+
 export const wearChannelModule = { sendState: jest.fn(), sendReply: jest.fn() };
 
 export const watchConnectivityModule = {
@@ -24,5 +26,6 @@ export const watchSessionModule = {
 
 NativeModules.NativeWatchSession = watchSessionModule;
 NativeModules.NativeSharedStore = sharedStoreModule;
+NativeModules.NativeTaskRunner = taskRunnerModule;
 NativeModules.NativeWearChannel = wearChannelModule;
 NativeModules.WatchConnectivity = watchConnectivityModule;

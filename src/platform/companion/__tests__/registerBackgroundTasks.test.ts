@@ -1,6 +1,8 @@
+import { taskRunnerModule } from './nativeModuleMocks';
 import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { REQUEST_TIMEOUT_MS } from '../../../api/http/sendRequest';
 import { createDataLayer } from '../../../data/createDataLayer';
 import { registerBackgroundTasks } from '../registerBackgroundTasks';
 
@@ -105,6 +107,36 @@ describe('registerBackgroundTasks', () => {
     expect(warn).toHaveBeenCalledTimes(1);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
+
+  test('starts the timer task when the app enters the background on Android', () => {
+    const { appStateMonitor } = launchInBackground('android');
+    [true, false].forEach(appStateMonitor.setActive);
+    expect(taskRunnerModule.startTask.mock.calls).toEqual([['ZometeenTimers']]);
+  });
+
+  test('starts the timer task for a fetch event that is not headless', async () => {
+    launchInBackground('android').appStateMonitor.setActive(true);
+    const [, handleEvent] = BackgroundFetch.configure.mock.lastCall;
+    await handleEvent('fetch');
+    expect(taskRunnerModule.startTask.mock.calls).toEqual([['ZometeenTimers']]);
+  });
+
+  test.each([
+    [REQUEST_TIMEOUT_MS, 0],
+    [29_000, 1],
+  ])(
+    'after %i ms the timer task has finished %i times',
+    async (durationMs, expectedCount) => {
+      launchInBackground('android');
+      const getTask = new Map(registerHeadlessTask.mock.calls).get(
+        'ZometeenTimers',
+      );
+      const onFinish = jest.fn();
+      void getTask()().then(onFinish);
+      await jest.advanceTimersByTimeAsync(durationMs);
+      expect(onFinish).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   test('schedules the fetch on Android only at the first activation', async () => {
     const { appStateMonitor } = launchInBackground('android');
