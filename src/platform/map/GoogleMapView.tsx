@@ -18,6 +18,11 @@ import { calculateRegion, getRegionCorners } from './mapGeometry';
 
 /** Google Maps cannot fit a region when the padding leaves no visible area. */
 const MIN_VISIBLE_HEIGHT = 120;
+/**
+ * Android runs a view command before the props of the same frame, and a new
+ * `mapPadding` cancels the camera's animation. A fit therefore waits for the props.
+ */
+const FIT_DELAY_MS = 50;
 
 export function GoogleMapView({
   camera,
@@ -41,7 +46,10 @@ export function GoogleMapView({
   );
 
   useEffect(() => {
-    if (canMoveCamera && camera.key !== fittedKeyRef.current) {
+    if (!canMoveCamera || camera.key === fittedKeyRef.current) {
+      return;
+    }
+    const timeoutId = setTimeout(() => {
       mapRef.current?.fitToCoordinates(
         getRegionCorners(calculateRegion(camera.coordinates)),
         {
@@ -50,7 +58,8 @@ export function GoogleMapView({
         },
       );
       fittedKeyRef.current = camera.key;
-    }
+    }, FIT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [canMoveCamera, camera]);
 
   function handleMoveStart(_: Region, { isGesture }: Details): void {

@@ -10,6 +10,7 @@ jest.mock('react-native-maps', () => ({
 }));
 jest.useFakeTimers();
 
+const FIT_DELAY_MS = 50;
 const SOUTH_WEST = { lat: 52, lon: 4 };
 const NORTH_EAST = { lat: 53, lon: 5 };
 const VEHICLE_MARKER = {
@@ -41,6 +42,7 @@ function renderMap(props = {}) {
     nativeEvent: { layout: { height: 800 } },
   });
   fireEvent(getMap(), 'mapReady');
+  advanceTimers(FIT_DELAY_MS);
   return { fitToCoordinates };
 }
 
@@ -71,6 +73,7 @@ test('GoogleMapView keeps the camera when only camera.coordinates changes', () =
   const { fitToCoordinates } = renderMap();
 
   updateMap({ camera: { key: 'route', coordinates: [NORTH_EAST] } });
+  advanceTimers(FIT_DELAY_MS);
 
   expect(fitToCoordinates).toHaveBeenCalledTimes(1);
 });
@@ -79,8 +82,21 @@ test('GoogleMapView animates the camera when camera.key changes', () => {
   const { fitToCoordinates } = renderMap();
 
   updateMap({ camera: { key: 'vehicle', coordinates: [NORTH_EAST] } });
+  advanceTimers(FIT_DELAY_MS);
 
   expect(fitToCoordinates.mock.lastCall[1].animated).toBe(true);
+});
+
+test('GoogleMapView does not fit in the frame that changes the padding', () => {
+  const { fitToCoordinates } = renderMap();
+
+  updateMap({
+    camera: { key: 'lowSheet', coordinates: [NORTH_EAST] },
+    padding: { top: 47, bottom: 100 },
+  });
+  advanceTimers(17);
+
+  expect(fitToCoordinates).toHaveBeenCalledTimes(1);
 });
 
 test.each([
