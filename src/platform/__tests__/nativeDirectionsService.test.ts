@@ -1,37 +1,48 @@
 import { Linking, Platform } from 'react-native';
 import { nativeDirectionsService } from '../nativeDirectionsService';
 
-const FROM = { lat: 52.1, lon: 4.3 };
 const TO = { lat: 52.2, lon: 4.4 };
+const WALK = { from: { lat: 52.1, lon: 4.3 }, to: TO, mode: 'walk' };
+const BIKE_RIDE = { from: null, to: TO, mode: 'bike' };
+
+const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+
+async function getOpenedUrl(platform, version, request) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  await nativeDirectionsService.openDirections(request);
+  return openUrl.mock.lastCall[0];
+}
 
 test.each([
-  [
-    'ios',
-    FROM,
-    'walk',
-    'https://maps.apple.com/?daddr=52.2,4.4&saddr=52.1,4.3&dirflg=w',
-  ],
-  ['ios', null, 'bike', 'https://maps.apple.com/?daddr=52.2,4.4'],
-  [
-    'android',
-    FROM,
-    'walk',
-    'https://www.google.com/maps/dir/?api=1&destination=52.2%2C4.4&origin=52.1%2C4.3&travelmode=walking',
-  ],
-  [
-    'android',
-    null,
-    'bike',
-    'https://www.google.com/maps/dir/?api=1&destination=52.2%2C4.4&travelmode=bicycling',
-  ],
-] as const)(
-  'openDirections on %s with from %j and mode %s opens %s',
-  async (platform, from, mode, expectedUrl) => {
-    jest.replaceProperty(Platform, 'OS', platform);
-    jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  [WALK, 'destination=52.2%2C4.4&origin=52.1%2C4.3&travelmode=walking'],
+  [BIKE_RIDE, 'destination=52.2%2C4.4&travelmode=bicycling'],
+])('Android opens %j in Google Maps', async (request, expectedQuery) => {
+  expect(await getOpenedUrl('android', 36, request)).toBe(
+    `https://www.google.com/maps/dir/?api=1&${expectedQuery}`,
+  );
+});
 
-    await nativeDirectionsService.openDirections({ from, to: TO, mode });
+test.each([
+  ['18.4', WALK, 'destination=52.2,4.4&source=52.1,4.3&mode=walking'],
+  ['26.0.1', BIKE_RIDE, 'destination=52.2,4.4&mode=cycling'],
+])(
+  'iOS %s opens %j as a unified Maps URL',
+  async (version, request, expectedQuery) => {
+    expect(await getOpenedUrl('ios', version, request)).toBe(
+      `https://maps.apple.com/directions?${expectedQuery}`,
+    );
+  },
+);
 
-    expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+test.each([
+  ['18.3.2', WALK, 'daddr=52.2,4.4&saddr=52.1,4.3&dirflg=w'],
+  ['17.7', BIKE_RIDE, 'daddr=52.2,4.4'],
+])(
+  'iOS %s opens %j as a legacy map link',
+  async (version, request, expectedQuery) => {
+    expect(await getOpenedUrl('ios', version, request)).toBe(
+      `https://maps.apple.com/?${expectedQuery}`,
+    );
   },
 );
