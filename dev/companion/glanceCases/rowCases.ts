@@ -1,4 +1,5 @@
 import {
+  createPlace,
   moveNorth,
   DELFT,
   ROTTERDAM,
@@ -158,6 +159,18 @@ export const ROW_CASES: GlanceCase[] = [
         ...moveNorth(DELFT, 200),
       }),
     ],
+  }),
+  createCase('a stop whose name joins that of its station with "station"', {
+    responses: { nearbyStops: [createPlace({ name: 'Delft Campus' })] },
+    rows: [
+      createRow('10:00', BUS, {
+        name: 'Delft, Campusstation',
+        ...moveNorth(DELFT, 200),
+      }),
+    ],
+  }),
+  createCase('a trip that the response lists twice in one minute', {
+    rows: [createRow('10:00', BUS), createRow('10:00', BUS, { track: 'B' })],
   }),
   createCase('the night in which daylight saving time starts', {
     time: '2027-03-27T23:50:00+01:00',

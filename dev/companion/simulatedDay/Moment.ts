@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../../src/domain/types';
 import type { SAVED_JOURNEYS } from './timetable';
 
-/** Widget A with the count of Widget C, or the glance. */
+/** The departures widget with the count of the disruptions widget, or the glance. */
 export interface ExpectedBoard {
   stopName: string;
   updateText: string;

@@ -64,12 +64,11 @@ async function fetchNearestBoard(
   position: WatchPosition,
 ): Promise<GlanceBoard | null> {
   const { services, userDataStore } = dataLayer;
-  const positionExpiryEpochSeconds =
-    position.epochSeconds + MAX_POSITION_AGE_SECONDS;
-  if (
-    convertToEpochSeconds(services.clock.getCurrentTime()) >=
-    positionExpiryEpochSeconds
-  ) {
+  const ageSeconds =
+    convertToEpochSeconds(services.clock.getCurrentTime()) -
+    position.epochSeconds;
+  // The age is negative after the clock is set back.
+  if (Math.abs(ageSeconds) >= MAX_POSITION_AGE_SECONDS) {
     return null;
   }
   const nearbyStops = await fetchNearbyStops(dataLayer, position).catch(
@@ -83,7 +82,8 @@ async function fetchNearestBoard(
     stop &&
     createStopQuery(stop, 'departures', userDataStore.getState().favourites);
   return {
-    positionExpiryEpochSeconds,
+    positionExpiryEpochSeconds:
+      position.epochSeconds + MAX_POSITION_AGE_SECONDS,
     board: query ? await fetchBoardSnapshot(dataLayer, query) : null,
     emptyText: formatNoNearbyStops(),
   };

@@ -32,7 +32,7 @@ function requestGlance(phone, overrides = {}) {
 function failMethod({ services }, methodName) {
   jest
     .spyOn(services.travelProvider, methodName)
-    .mockRejectedValue(new ProviderError('server', 'Simulated failure'));
+    .mockRejectedValue(new ProviderError('server', 'Simulated error'));
 }
 
 test('a glance has the nearest board until 30 minutes after the position was measured', async () => {
@@ -47,17 +47,18 @@ test('a glance has the nearest board until 30 minutes after the position was mea
   });
 });
 
-test.each([null, { epochSeconds: getEpochSeconds('09:28') }])(
-  'a glance has the first favourite for the position %j',
-  async position => {
-    expect(
-      await requestGlance(launchPhone({ userData }), position),
-    ).toMatchObject({
-      board: { stop: { name: 'Utrecht Centraal' } },
-      positionExpiryEpochSeconds: null,
-    });
-  },
-);
+test.each([
+  null,
+  { epochSeconds: getEpochSeconds('09:28') },
+  { epochSeconds: getEpochSeconds('10:58') },
+])('a glance has the first favourite for the position %j', async position => {
+  expect(
+    await requestGlance(launchPhone({ userData }), position),
+  ).toMatchObject({
+    board: { stop: { name: 'Utrecht Centraal' } },
+    positionExpiryEpochSeconds: null,
+  });
+});
 
 test('a glance has no board when no stop is nearby', async () => {
   expect(await requestGlance(launchPhone(), NORTH_SEA)).toMatchObject({
