@@ -56,7 +56,7 @@ async function refreshSnapshot(now) {
   };
 }
 
-test('Widget C counts 1 for disruptions/2025-05-27.json', async () => {
+test('the disruptions widget counts 1 for disruptions/2025-05-27.json', async () => {
   const { snapshot } = await refreshSnapshot(DISRUPTIONS_TIME);
   expect(snapshot.disruptions.count).toBe(1);
 });

@@ -83,7 +83,7 @@ describe('startCompanionSync watch state', () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     jest
       .spyOn(phone.services.watchChannel, 'sendState')
-      .mockRejectedValueOnce(new Error('Simulated failure'));
+      .mockRejectedValueOnce(new Error('Simulated error'));
     await phone.actions.removeSavedJourneys([journey.id]);
     await flushPromises();
     phone.services.appStateMonitor.setActive(false);

@@ -11,7 +11,7 @@ const leidseplein = getSampleStop('leidseplein');
 const rokin = getSampleStop('rokin');
 
 describe('startCompanionSync at start', () => {
-  test('gives Widget C the count 2 when the provider returns 2 disruptions', async () => {
+  test('gives the disruptions widget the count 2 when the provider returns 2 disruptions', async () => {
     const phone = await startPhone();
     expect(phone.getSnapshot().disruptions).toMatchObject({
       count: 2,
@@ -56,7 +56,7 @@ describe('startCompanionSync at start', () => {
       configure: ({ storage }) =>
         jest
           .spyOn(storage, 'getAllKeys')
-          .mockRejectedValue(new Error('Simulated failure')),
+          .mockRejectedValue(new Error('Simulated error')),
     });
     services.appStateMonitor.setActive(false);
     await flushPromises();

@@ -103,7 +103,7 @@ export interface DisruptionSummary {
 
 export interface WidgetSnapshot {
   version: number;
-  /** At most 3. Widget A shows the first, and Widget B shows all. */
+  /** At most 3. The departures widget shows the first, and the favourites widget shows all. */
   boards: BoardSnapshot[];
   /** Shown when `boards` is empty, with `emptyLink` as the tap target. */
   emptyText: string;

@@ -106,7 +106,7 @@ export function getDisruptionCategory(
     : 'announcement';
 }
 
-/** Returns the entries that Widget C and the glance count. */
+/** Returns the entries that the disruptions widget and the glance count. */
 export function getCountedDisruptions(
   disruptions: Disruption[],
   now: number,

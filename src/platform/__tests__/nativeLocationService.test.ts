@@ -59,7 +59,7 @@ test.each([
   ['timeout', 3, 'android', 'Location request timed out.'],
   ['servicesDisabled', 5, 'android', 'Location settings are not satisfied.'],
 ])(
-  'getCurrentPosition returns failure %s for code %i on %s',
+  'getCurrentPosition returns errorKind %s for code %i on %s',
   async (errorKind, code, platform, message) => {
     jest.replaceProperty(Platform, 'OS', platform);
     const result = nativeLocationService.getCurrentPosition();

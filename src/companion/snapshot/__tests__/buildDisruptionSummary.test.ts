@@ -91,8 +91,8 @@ describe('buildDisruptionSummary', () => {
     ['notConfigured', 'Niet beschikbaar'],
     ['server', 'Tijdelijk niet beschikbaar'],
     ['network', 'Tijdelijk niet beschikbaar'],
-  ])('returns no count for a %s failure', (kind, summaryText) => {
-    const reason = new ProviderError(kind, 'Simulated failure');
+  ])('returns no count for a %s error', (kind, summaryText) => {
+    const reason = new ProviderError(kind, 'Simulated error');
     expect(
       buildDisruptionSummary(
         { status: 'rejected', reason },

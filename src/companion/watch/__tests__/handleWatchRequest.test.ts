@@ -15,7 +15,7 @@ function launchFailingPhone(methodName, kind) {
   const phone = launchPhone();
   jest
     .spyOn(phone.services.travelProvider, methodName)
-    .mockRejectedValue(new ProviderError(kind, 'Simulated failure'));
+    .mockRejectedValue(new ProviderError(kind, 'Simulated error'));
   return phone;
 }
 
@@ -126,18 +126,15 @@ describe('handleWatchRequest errors', () => {
     ['rejected', 'unavailable', 'Tijdelijk niet beschikbaar'],
     ['server', 'unavailable', 'Tijdelijk niet beschikbaar'],
     ['invalidResponse', 'unavailable', 'Tijdelijk niet beschikbaar'],
-  ])(
-    'maps a %s failure of a board to code %s',
-    async (kind, code, errorText) => {
-      const phone = launchFailingPhone('getDepartures', kind);
-      expect(await phone.sendRequest(boardRequest)).toEqual({
-        version: 2,
-        type: 'error',
-        code,
-        errorText,
-      });
-    },
-  );
+  ])('maps a %s error of a board to code %s', async (kind, code, errorText) => {
+    const phone = launchFailingPhone('getDepartures', kind);
+    expect(await phone.sendRequest(boardRequest)).toEqual({
+      version: 2,
+      type: 'error',
+      code,
+      errorText,
+    });
+  });
 
   test.each([
     { request: nearbyRequest, methodName: 'getNearbyStops' },
@@ -157,7 +154,7 @@ describe('handleWatchRequest errors', () => {
       configure: ({ storage }) =>
         jest
           .spyOn(storage, 'getAllKeys')
-          .mockRejectedValue(new Error('Simulated failure')),
+          .mockRejectedValue(new Error('Simulated error')),
     });
     expect((await phone.sendRequest(stateRequest)).code).toBe('unavailable');
     expect(phone.getWatchStates()).toEqual([]);

@@ -57,7 +57,7 @@ test('a journey request stores the update for the phone', async () => {
 
 test('a journey request returns an error when the provider fails', async () => {
   const phone = launchWithUpdate({});
-  phone.refreshJourney.mockRejectedValue(new Error('Simulated failure'));
+  phone.refreshJourney.mockRejectedValue(new Error('Simulated error'));
   expect((await phone.requestJourney()).code).toBe('unavailable');
 });
 

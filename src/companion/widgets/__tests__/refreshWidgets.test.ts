@@ -97,7 +97,7 @@ describe('refreshWidgets results', () => {
     const phone = await startRefreshedPhone();
     const [previousBoard] = phone.getSnapshot().boards;
     phone.getDepartures.mockRejectedValueOnce(
-      new ProviderError('timeout', 'Simulated failure'),
+      new ProviderError('timeout', 'Simulated error'),
     );
     await refreshWidgets(phone);
     const { boards } = phone.getSnapshot();
@@ -126,7 +126,7 @@ describe('refreshWidgets results', () => {
   test('removes the count when the disruptions source is no longer configured', async () => {
     const phone = await startRefreshedPhone();
     phone.getDisruptions.mockRejectedValue(
-      new ProviderError('notConfigured', 'Simulated failure'),
+      new ProviderError('notConfigured', 'Simulated error'),
     );
     await refreshWidgets(phone);
     expect(phone.getSnapshot().disruptions).toMatchObject({
@@ -138,7 +138,7 @@ describe('refreshWidgets results', () => {
   test('says that a stop is gone, also at the next update without a request', async () => {
     const phone = await startRefreshedPhone();
     phone.getDepartures.mockRejectedValue(
-      new ProviderError('notFound', 'Simulated failure'),
+      new ProviderError('notFound', 'Simulated error'),
     );
     await refreshWidgets(phone);
     await refreshWidgets(phone);
