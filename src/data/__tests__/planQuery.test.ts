@@ -69,21 +69,33 @@ test('a refresh without a position keeps the approximate one, marked', async () 
   });
 });
 
-test('a search that ends by bike is planned to the stop where a saved journey left it', async () => {
+describe('a search that ends by bike, after a saved ride to a stop', () => {
   const train = createTransitLeg({ depPlanned: createIsoTime('08:00') });
   const ride = createWalkLeg({ mode: 'bike', to: train.to });
   const savedJourneys = [
     createTestJourney([ride, train], { from: journey.to, to: journey.from }),
   ];
 
-  const { travelProvider } = await loadPlan(
-    { streetModes: { to: 'bike' } },
-    { userData: { savedJourneys } },
-  );
+  async function getRequestFrom(from) {
+    const { travelProvider } = await loadPlan(
+      { from, streetModes: { to: 'bike' } },
+      { userData: { savedJourneys } },
+    );
+    return travelProvider.planJourney.mock.calls[0][0];
+  }
 
-  expect(travelProvider.planJourney.mock.calls[0][0].to).toMatchObject(
-    train.to,
-  );
+  test('is planned to that stop', async () => {
+    expect((await getRequestFrom(journey.from)).to).toMatchObject(ride.to);
+  });
+
+  test('starts by bike from that stop', async () => {
+    const { streetModes } = await getRequestFrom({
+      ...journey.from,
+      ...ride.to,
+    });
+
+    expect(streetModes).toEqual({ from: 'bike', to: 'walk' });
+  });
 });
 
 describe('after 20 refreshes in a minute', () => {

@@ -3,7 +3,10 @@ import {
   mergeJourneys,
   type PageDirection,
 } from '../../domain/planning/journeyList';
-import { findParkedBikeLeg } from '../../domain/planning/parkedBike';
+import {
+  findParkedBikeLeg,
+  isNearPlace,
+} from '../../domain/planning/parkedBike';
 import {
   findEndPlaces,
   resolveStreetModes,
@@ -86,10 +89,12 @@ function addParkedBike(
   }
   const { savedJourneys } = userDataStore.getState();
   const time = Date.parse(request.dateTime);
-  return {
-    ...request,
-    parkedBikeLeg: findParkedBikeLeg(savedJourneys, request, time),
-  };
+  const parkedBikeLeg = findParkedBikeLeg(savedJourneys, request.to, time);
+  const isBikeAtOrigin =
+    parkedBikeLeg && isNearPlace(request.from, parkedBikeLeg.from);
+  return isBikeAtOrigin
+    ? { ...request, streetModes: { from: 'bike', to: 'walk' } }
+    : { ...request, parkedBikeLeg };
 }
 
 export async function requestPlan(

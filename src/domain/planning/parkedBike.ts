@@ -53,13 +53,12 @@ export function findOutboundJourney(
     : undefined;
 }
 
-/** Returns the ride to `to` from the stop where the bike waits, unless `from` is at that stop. */
+/** Returns the ride back to `place` from the stop where the bike waits at `time`. */
 export function findParkedBikeLeg(
   savedJourneys: Journey[],
-  { from, to }: Record<'from' | 'to', Coordinates>,
+  place: Coordinates,
   time: number,
 ): StreetLeg | undefined {
-  const journey = findOutboundJourney(savedJourneys, to, time);
-  const leg = journey && getReturnStreetChoices(journey).parkedBikeLeg;
-  return leg && !isNearPlace(from, leg.from) ? leg : undefined;
+  const journey = findOutboundJourney(savedJourneys, place, time);
+  return journey && getReturnStreetChoices(journey).parkedBikeLeg;
 }
