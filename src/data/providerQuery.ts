@@ -43,8 +43,11 @@ function getRefetchDelayMs<Value>(
   if (errorKind === 'network' || errorKind === 'server') {
     return Math.min(refreshIntervalMs, LIVE_REFRESH_INTERVAL_MS);
   }
-  const ageMs = data && !error ? Math.max(0, now - data.receivedAt) : 0;
-  return isPolled && Math.max(SECOND_MS, refreshIntervalMs - ageMs);
+  const lastTime = data && !error ? data.receivedAt : now;
+  const dueTime = isRecent(lastTime, refreshIntervalMs, now)
+    ? lastTime + refreshIntervalMs
+    : now;
+  return isPolled && Math.max(SECOND_MS, dueTime - now);
 }
 
 export function createQueryOptions<Value>(

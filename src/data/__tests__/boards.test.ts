@@ -232,3 +232,17 @@ test.each([
     ).toMatchObject({ tripId: 'hub-0', cancelled });
   },
 );
+
+test('a search among trains, whose rows hold their calls, takes pages of 50', async () => {
+  const trains = createHubDepartures().map(row => ({ ...row, mode: 'train' }));
+  const { dataLayer, getDepartures } = setUpHub([], trains);
+
+  await fetchBoard(dataLayer, {
+    ...SELECTION,
+    lineFilter: [{ mode: 'train', line: 'NJ', destination: 'Wien' }],
+  });
+
+  expect(getDepartures.mock.calls.map(([{ rowCount }]) => rowCount)).toEqual([
+    20, 50, 50, 50,
+  ]);
+});

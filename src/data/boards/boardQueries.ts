@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 import {
-  getSelectionStartTime,
   selectBoard,
   type BoardSelection,
   type SelectedBoard,
@@ -9,7 +8,6 @@ import { findFavourite } from '../../domain/boards/favourites';
 import { getStopKey } from '../../domain/boards/stopBoard';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/time';
 import type { BoardStop, Line } from '../../domain/types';
-import type { BoardRequest } from '../../services/TravelProvider';
 import { lineSchema } from '../../store/persistence/commonSchemas';
 import type { DataLayer } from '../DataLayer';
 import {
@@ -18,66 +16,25 @@ import {
   LIVE_REFRESH_INTERVAL_MS,
   type ProviderQuery,
 } from '../providerQuery';
-import type { ResponseKey } from '../responseCache';
 import {
   createFirstPageRequest,
   createLaterPageRequest,
   createPeriodRequest,
   createRefreshRequest,
-  type BoardRequestFactory,
 } from './boardRequests';
 import {
-  createReplacementBusRequest,
-  createTrainCallsRequest,
-} from './stationRequests';
+  BOARD_QUERY_GROUP,
+  getBoardQueryKey,
+  requestRows,
+  type BoardQuery,
+} from './requestRows';
 
-const REQUEST_GROUP = 'boardRequest';
 const LINES_GROUP = 'stopLines';
 
 const LATER_ROWS_REFRESH_INTERVAL_MS = MINUTE_MS;
 const MAX_CONSECUTIVE_PAGE_COUNT = 4;
 /** What a favourite or widget can show without a connection. Each row is downloaded once for it. */
 export const OFFLINE_PERIOD = { periodMs: HOUR_MS, maxAgeMs: HOUR_MS };
-
-/** The rows go to the board store, so the query itself has no value. */
-export type BoardQuery = ProviderQuery<null>;
-
-/** Sends the request that `createRequest` makes. Resolves with false when it makes none. */
-async function requestRows(
-  { services: { travelProvider, clock }, boardStore, stopIdRepair }: DataLayer,
-  selection: BoardSelection,
-  createRequest: BoardRequestFactory,
-  signal?: AbortSignal,
-): Promise<boolean> {
-  const now = clock.getCurrentTime();
-  const responses = boardStore.getResponses(selection);
-  const request = createRequest(responses, selection, now);
-  if (request === null) {
-    return false;
-  }
-  const stop: BoardRequest['stop'] = {
-    kind: responses.at(-1)?.stop.kind,
-    ...stopIdRepair.applyCurrentId(selection.stop),
-  };
-  const addResponse = boardStore.startRequest(selection);
-  const board = await travelProvider.getDepartures(
-    { ...request, stop, direction: selection.direction },
-    signal,
-  );
-  stopIdRepair.recordCurrentId(selection.stop, board.stop.id);
-  addResponse({
-    ...board,
-    mode: request.mode,
-    startTime: getSelectionStartTime(request, now),
-    isPartial: false,
-  });
-  return true;
-}
-
-function getQueryKey(name: string, selection: BoardSelection): ResponseKey {
-  const { stop, direction, mode = null, startTime = null } = selection;
-  return [REQUEST_GROUP, name, getStopKey(stop), direction, mode, startTime];
-}
 
 /**
  * A stop's board, card, widget and watch share this query, whatever their filters.
@@ -88,7 +45,7 @@ export function createFirstPageQuery(
   selection: BoardSelection,
 ): BoardQuery {
   return {
-    key: getQueryKey('firstPage', selection),
+    key: getBoardQueryKey('firstPage', selection),
     async loadValue({ signal }) {
       await requestRows(dataLayer, selection, createFirstPageRequest, signal);
 
@@ -105,7 +62,6 @@ export function createFirstPageQuery(
           ),
         ]);
       }
-      return null;
     },
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPolled: true,
@@ -136,7 +92,7 @@ export function createLaterRowsQuery(
   const { rowCount, periodMs, livePeriodMs, lineFilter, callName } = selection;
   return {
     key: [
-      ...getQueryKey('laterRows', selection),
+      ...getBoardQueryKey('laterRows', selection),
       { rowCount, periodMs, livePeriodMs, lineFilter, callName },
     ],
     async loadValue({ signal }) {
@@ -147,46 +103,10 @@ export function createLaterRowsQuery(
         // A delay can have moved a row beyond the refreshed period.
         await requestMissingRows(signal);
       }
-      return null;
     },
     refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
     isPolled: true,
     isAbortable: true,
-  };
-}
-
-/** Adds the later calls to the trains of a board of all modes. */
-export function createTrainCallsQuery(
-  dataLayer: DataLayer,
-  selection: BoardSelection,
-): BoardQuery {
-  return {
-    key: [
-      ...getQueryKey('trainCalls', selection),
-      selection.rowCount,
-      selection.periodMs,
-    ],
-    async loadValue() {
-      await requestRows(dataLayer, selection, createTrainCallsRequest);
-      return null;
-    },
-    refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
-  };
-}
-
-/** Adds the buses that replace a train to a board of trains. */
-export function createReplacementBusQuery(
-  dataLayer: DataLayer,
-  selection: BoardSelection,
-): BoardQuery {
-  return {
-    key: getQueryKey('replacementBuses', selection),
-    async loadValue() {
-      await requestRows(dataLayer, selection, createReplacementBusRequest);
-      return null;
-    },
-    refreshIntervalMs: LATER_ROWS_REFRESH_INTERVAL_MS,
-    isPolled: true,
   };
 }
 
@@ -229,6 +149,6 @@ export async function fetchBoard(
 
 export function clearBoards(dataLayer: DataLayer): void {
   dataLayer.boardStore.clearBoards();
-  clearResponses(dataLayer, REQUEST_GROUP);
+  clearResponses(dataLayer, BOARD_QUERY_GROUP);
   clearResponses(dataLayer, LINES_GROUP);
 }

@@ -11,7 +11,6 @@ import {
   type ReceivedRow,
   type SelectedBoard,
 } from '../../domain/boards/boardSelection';
-import { hasEveryLine } from '../../domain/boards/lineFilter';
 import {
   DAY_MS,
   HOUR_MS,
@@ -19,8 +18,8 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../domain/time/time';
-import type { Departure } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
+import { calculateSearchRowCount } from './calculateSearchRowCount';
 
 const PAGE_ROW_COUNT = 30;
 /** One screen of rows, and those that expire between two polls. */
@@ -35,12 +34,6 @@ const MAX_COVERAGE_AGE_MS = 30 * MINUTE_MS;
 const MIN_REFRESH_AGE_MS = 15 * SECOND_MS;
 const EARLY_MARGIN_MS = 2 * MINUTE_MS;
 const DELAY_MARGIN_MS = 3 * MINUTE_MS;
-
-// The provider cannot filter by line or call, so a search reads the other rows too.
-const SEARCH_PAGE_ROW_COUNT = 150;
-const MAX_SEARCH_ROWS_PER_RESULT = 8;
-/** The limit while a chosen line has no row at all: 2.5 hours at 3 rows a minute. */
-const MAX_SEARCH_ROW_COUNT = 450;
 
 /** Returns null when the selection needs no such request. */
 export type BoardRequestFactory = (
@@ -99,28 +92,6 @@ export const createPeriodRequest: BoardRequestFactory = (
   };
 };
 
-/** Returns the size of a search's next page, after `results` in `readRowCount` rows; 0 ends it. */
-function calculateSearchRowCount(
-  { rowCount, lineFilter = [] }: BoardSelection,
-  results: Departure[],
-  readRowCount: number,
-): number {
-  const isLineMissing =
-    results.length === 0 || !hasEveryLine(results, lineFilter);
-  if (isLineMissing && readRowCount < MAX_SEARCH_ROW_COUNT) {
-    return SEARCH_PAGE_ROW_COUNT;
-  }
-  if (readRowCount >= rowCount * MAX_SEARCH_ROWS_PER_RESULT) {
-    return 0;
-  }
-  const missingResultCount = Math.max(0, rowCount - results.length);
-  const rowsPerResult = readRowCount / Math.max(1, results.length);
-  return Math.min(
-    SEARCH_PAGE_ROW_COUNT,
-    Math.ceil(missingResultCount * rowsPerResult),
-  );
-}
-
 /** Asks for the rows that follow the known ones, while the selection has fewer than its `rowCount`. */
 const createRowCountRequest: BoardRequestFactory = (
   responses,
@@ -141,7 +112,7 @@ const createRowCountRequest: BoardRequestFactory = (
   const missingRowCount =
     lineFilter.length > 0 || callName
       ? calculateSearchRowCount(
-          selection,
+          { ...selection, mode },
           rows.map(({ departure }) => departure),
           selectBoard(usableResponses, { mode, startTime }, now).rows.length,
         )

@@ -25,6 +25,8 @@ import { useExpiryTimer } from './useExpiryTimer';
 import { useLoadState, type LoadState } from './useLoadState';
 import { useProviderQueries } from './useProviderQuery';
 
+const LOADING_STATE: DataState = { status: 'loading', errorKind: null };
+
 export interface NearbyBoard extends NearbyStop {
   rows: LiveRow[];
   /** Later rows are unknown. */
@@ -92,22 +94,20 @@ function getStopState(
 /** Returns the stops within 1 km of `position`, nearest first, and keeps their rows up to date. */
 export function useNearbyStops(position: Coordinates | null): NearbyState {
   const dataLayer = useDataLayer();
-  const positions = position ? [position] : [];
-  const stopsQueries = positions.map(item =>
-    createNearbyStopsQuery(dataLayer, item),
-  );
-  const departuresQueries = positions.map(item =>
-    createNearbyDeparturesQuery(dataLayer, item),
-  );
-  const stopsResults = useProviderQueries(stopsQueries);
-  const [stopsState, pollState] = [
-    stopsResults,
-    useProviderQueries(departuresQueries),
-  ].map(results => combineDataStates(results.map(item => item.dataState)));
+  const stopsQueries = position
+    ? [createNearbyStopsQuery(dataLayer, position)]
+    : [];
+  const departuresQueries = position
+    ? [createNearbyDeparturesQuery(dataLayer, position)]
+    : [];
+  const stopsResult = useProviderQueries(stopsQueries).at(0);
+  const stopsState = stopsResult?.dataState ?? LOADING_STATE;
+  const pollState =
+    useProviderQueries(departuresQueries).at(0)?.dataState ?? LOADING_STATE;
 
   const nearbyStops = useKnownStops(
     position,
-    stopsResults.at(0)?.value,
+    stopsResult?.value,
     stopsState.errorKind !== null,
   );
   const liveBoards = useCachedBoards(

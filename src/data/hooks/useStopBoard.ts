@@ -1,17 +1,16 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { BoardSelection } from '../../domain/boards/boardSelection';
 import { findFavourite } from '../../domain/boards/favourites';
-import { isMissingCalls } from '../../domain/boards/laterCalls';
 import { isCompleteStop } from '../../domain/boards/stopBoard';
 import { restoreStop } from '../../domain/places/stop';
 import { HOUR_MS } from '../../domain/time/time';
 import type { Line, Stop } from '../../domain/types';
 import { useUserData, useUserDataActions } from '../../store';
+import { createStopLinesQuery } from '../boards/boardQueries';
 import {
   createReplacementBusQuery,
-  createStopLinesQuery,
   createTrainCallsQuery,
-} from '../boards/boardQueries';
+} from '../boards/stationQueries';
 import { useDataLayer } from './DataLayerContext';
 import { useBoard, type LiveBoard } from './useBoards';
 import type { LoadState } from './useLoadState';
@@ -52,10 +51,9 @@ export function useStopBoard(selection: BoardSelection): StopBoard {
     ...createTrainCallsQuery(dataLayer, { ...boardSelection, periodMs: 0 }),
     isPolled: true,
     isEnabled:
+      selection.direction === 'departures' &&
       !selection.mode &&
-      board.rows
-        .slice(0, selection.rowCount)
-        .some(({ departure }) => isMissingCalls(departure)),
+      board.rows.some(({ departure }) => departure.mode === 'train'),
   });
   useProviderQuery({
     ...createReplacementBusQuery(dataLayer, boardSelection),

@@ -4,6 +4,7 @@ import {
   NEARBY_REQUEST_RADIUS_METERS,
   roundPosition,
 } from '../../domain/nearby/nearbyStops';
+import { restoreNotices } from '../../domain/nearby/restoreNotices';
 import { HOUR_MS } from '../../domain/time/time';
 import type { Coordinates, Stop } from '../../domain/types';
 import type {
@@ -64,17 +65,23 @@ async function requestAreaRows(
   position: Coordinates,
   signal: AbortSignal | undefined,
 ): Promise<AreaDepartures> {
+  const { boardStore, services } = dataLayer;
   const stopsQuery = createNearbyStopsQuery(dataLayer, position);
-  const addResponses = dataLayer.boardStore.startAreaRequest();
+  const addResponses = boardStore.startAreaRequest();
   const [area, { value: stops }] = await Promise.all([
-    dataLayer.services.travelProvider.getAreaDepartures(request, signal),
+    services.travelProvider.getAreaDepartures(request, signal),
     getCachedResponse(dataLayer, stopsQuery) ??
       fetchResponse(dataLayer, stopsQuery),
   ]);
   const responses = splitDeparturesByStop(area.departures, stops, request).map(
-    response => ({
-      ...response,
-      notices: [],
+    ({ stop, departures, isPartial }) => ({
+      ...restoreNotices(
+        departures,
+        boardStore.getResponses({ stop, direction: 'departures' }),
+        request.startTime,
+      ),
+      stop,
+      isPartial,
       mode: null,
       startTime: request.startTime,
       endTime: area.endTime,

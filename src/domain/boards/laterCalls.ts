@@ -9,14 +9,6 @@ function getCallNames({ laterCalls, destination }: Departure): string[] {
   return laterCalls?.map(({ name }) => name) ?? [destination];
 }
 
-export function isMissingCalls({
-  mode,
-  cancelled,
-  laterCalls,
-}: Departure): boolean {
-  return mode === 'train' && !cancelled && laterCalls === null;
-}
-
 export function callsAtStop(departure: Departure, stopName: string): boolean {
   return getCallNames(departure).includes(stopName);
 }

@@ -1,3 +1,4 @@
+import { groupItems } from '../collections';
 import { calculateDistanceMeters } from '../places/geometry';
 import { WALKING_METERS_PER_SECOND } from '../journeys/travelOptions';
 import { NEARBY_RADIUS_METERS } from '../limits';
@@ -34,21 +35,23 @@ export function roundPosition(
   };
 }
 
+function removeStopCopies(stops: Stop[], field: 'id' | 'name'): Stop[] {
+  return groupItems(stops, stop => stop[field], isSameStop).map(
+    ([stop]) => stop,
+  );
+}
+
 /** Returns the stops within NEARBY_RADIUS_METERS, each once, nearest first. */
 export function selectNearbyStops(
   stops: Stop[],
   position: Coordinates,
 ): NearbyStop[] {
-  return stops
+  return removeStopCopies(removeStopCopies(stops, 'id'), 'name')
     .map(stop => ({
       stop,
       distanceMeters: calculateDistanceMeters(position, stop),
     }))
     .filter(({ distanceMeters }) => distanceMeters <= NEARBY_RADIUS_METERS)
-    .filter(
-      ({ stop }, index, items) =>
-        items.findIndex(item => isSameStop(item.stop, stop)) === index,
-    )
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
