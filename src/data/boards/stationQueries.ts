@@ -11,7 +11,7 @@ import { createPeriodRequest, type BoardRequestFactory } from './boardRequests';
 import { getBoardQueryKey, requestRows, type BoardQuery } from './requestRows';
 
 /** A train can drop a call while its row stays the same. */
-const MAX_CALLS_AGE_MS = 5 * MINUTE_MS;
+const MAX_CALLS_AGE_MS = 10 * MINUTE_MS;
 /** For the trains that join the selected rows next. */
 const EXTRA_TRAIN_COUNT = 8;
 const MAX_REPLACEMENT_PERIOD_MS = 3 * HOUR_MS;

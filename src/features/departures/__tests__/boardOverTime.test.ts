@@ -69,7 +69,7 @@ test.each([
   },
 );
 
-test('a call that a train drops leaves its row within 6 minutes', async () => {
+test('a call that a train drops leaves its row within 11 minutes', async () => {
   let callNames = ['Gouda', 'Den Haag'];
   const app = await renderBoard({
     getBoard: ({ mode }) => ({
@@ -87,7 +87,7 @@ test('a call that a train drops leaves its row within 6 minutes', async () => {
   await app.runSteps([{ waitFor: /via.Gouda/ }]);
 
   callNames = ['Den Haag'];
-  await app.advanceClock(6 * MINUTE_MS);
+  await app.advanceClock(11 * MINUTE_MS);
 
   expect(screen.queryByText(/via.Gouda/)).toBeNull();
 });
