@@ -46,10 +46,10 @@ test.each([
 );
 
 test('a search for "station delft" lists the railway station first', async () => {
-  server.serveRecording(PROVIDER_PATHS.geocode, ({ query }) =>
-    query.mode
-      ? 'motis-local/delft-geocode-station-mode-rail.json'
-      : 'motis-local/delft-geocode-station.json',
+  serveGeocode('delft-geocode-station');
+  server.serveRecording(
+    PROVIDER_PATHS.mapStops,
+    'motis-options/mapstops-all-stations.json',
   );
 
   await searchText('station delft');

@@ -1,14 +1,15 @@
+import { hasBike } from '../../src/domain/journeys/bike';
+import { createJourney } from '../../src/domain/journeys/journey';
+import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
+import { HOUR_MS } from '../../src/domain/time/time';
 import { ProviderError } from '../../src/services/ProviderError';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { EMPTY_JOURNEY_PAGE } from '../fakes/travel/planner/planJourney';
 import { getSampleLocation } from '../fakes/travel/sampleData';
 import { createSlowReturnSteps, PARKED_BIKE_OPTIONS } from './commute';
 import { COMMUTER } from './commuter';
-import { createResultsLink } from './journeysData';
+import { createResultsLink, createSavedJourney } from './journeysData';
 import type { Scenario, ScenarioStep } from './Scenario';
-import { DEFAULT_TRAVEL_OPTIONS } from '../../src/domain/journeys/travelOptions';
-import { HOUR_MS } from '../../src/domain/time/time';
-import { EMPTY_JOURNEY_PAGE } from '../fakes/travel/planner/planJourney';
-import { hasBike } from '../../src/domain/journeys/bike';
-import type { FakeServices } from '../fakes/createFakeServices';
 
 export const RESULTS_LINK = createResultsLink('Kerkstraat 1', 'Domplein 9');
 export const RESULT_LABEL = /^Vertrek \d\d:\d\d/;
@@ -35,6 +36,29 @@ export function removeBikeRoutes({ travelProvider }: FakeServices): void {
     hasBike(request.streetModes)
       ? EMPTY_JOURNEY_PAGE
       : planJourney(request, cursor);
+}
+
+function offerOvernightJourney({ travelProvider }: FakeServices): void {
+  const lastJourney = createSavedJourney(
+    'Amsterdam Centraal',
+    'Utrecht Centraal',
+    '23:55',
+  );
+  const firstJourney = createSavedJourney(
+    'Utrecht Centraal',
+    'Woerden',
+    '05:00',
+    1,
+  );
+  const journey = createJourney({
+    ...lastJourney,
+    to: firstJourney.to,
+    legs: [...lastJourney.legs, ...firstJourney.legs],
+  });
+  travelProvider.planJourney = async () => ({
+    ...EMPTY_JOURNEY_PAGE,
+    journeys: [journey],
+  });
 }
 
 export const resultsScenarios: Scenario[] = [
@@ -85,6 +109,14 @@ export const resultsScenarios: Scenario[] = [
     link: RESULTS_LINK,
     clockStartTime: '2027-01-09T00:14:00+01:00',
     expectedText: 'Laatste reis vannacht',
+  },
+  {
+    name: 'resultsOvernightWait',
+    description: 'The only journey waits for the first train of the morning',
+    link: createResultsLink('Amsterdam Centraal', 'Woerden'),
+    clockStartTime: '2027-01-08T23:50:00+01:00',
+    configure: offerOvernightJourney,
+    expectedText: /wachten in de nacht/,
   },
   {
     name: 'resultsLastJourney',
