@@ -1,9 +1,9 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import type { ReactTestInstance } from 'react-test-renderer';
 import { createStopLink, createTabLink } from '../../src/domain/links';
 import { loadUserData } from '../../src/store';
 import { createFavourite } from '../testing/factories';
+import { getItemIndex } from '../testing/getItemIndex';
 import { PROVIDER_PATHS } from '../testing/loopbackServer';
 import type { RenderAppOptions } from '../testing/renderApp';
 import { startRecordingServer, type RecordingServer } from './recordingServer';
@@ -63,11 +63,6 @@ async function readBoardRows(options?: RenderAppOptions) {
     }
   }
   return rows;
-}
-
-/** FlashList recycles its cells, so the element order is not the display order. */
-function getItemIndex(element: ReactTestInstance): number {
-  return element.props.index ?? getItemIndex(element.parent!);
 }
 
 describe('delft-stoptimes-departures.json at 07:58', () => {

@@ -181,7 +181,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     paddingTop: 2,
   },
-  destination: { flexGrow: 1, flexShrink: 1, paddingTop: 1 },
+  // With flexShrink as well, Yoga would ignore flexBasis.
+  destination: { flexGrow: 1, maxWidth: '100%', paddingTop: 1 },
   times: { flexDirection: 'row', alignItems: 'baseline', marginLeft: 'auto' },
   earlierTimes: { marginRight: spacing.xs },
   liveMark: { alignSelf: 'flex-start', marginLeft: 1 },

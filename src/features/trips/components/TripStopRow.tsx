@@ -135,7 +135,8 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   title: { alignItems: 'baseline', marginBottom: 2 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink as well, Yoga would ignore flexBasis.
+  name: { flexGrow: 1, maxWidth: '100%' },
   // The expected time under a planned time extends into the row's padding.
   time: { marginBottom: -spacing.sm },
 });
