@@ -36,7 +36,7 @@ export function StateMessage({
   // Large text would push the action below the screen's edge.
   const isActionFixed = hasLargeText && !isInline;
   const message = (
-    <View style={styles.message}>
+    <View style={[styles.message, hasLargeText && styles.dense]}>
       {!hasLargeText && (
         <View style={styles.tile}>
           <Icon icon={icon} size="xl" color="primaryText" />
@@ -84,6 +84,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  dense: { paddingVertical: spacing.sm },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

@@ -19,7 +19,7 @@ export const board = {
       arrivals: 'Geen aankomsten voor deze vervoerswijze',
     },
     text: 'Misschien rijdt hier wel ander vervoer.',
-    action: 'Toon alle vervoerswijzen',
+    action: 'Toon al het vervoer',
   },
   emptyLines: {
     title: {

@@ -101,7 +101,9 @@ export function BoardToolbar({
               ? formatClockTime(startTime)
               : capitalizeFirstLetter(time)
           }
-          trailingIcon={isNarrow || startTime ? undefined : ChevronDown}
+          trailingIcon={
+            isNarrow || startTime || callName ? undefined : ChevronDown
+          }
           accessibilityLabel={t('board.startTime.spokenChip', { time })}
           isSelected={startTime !== null}
           onPress={() => onOpenSheet('startTime')}

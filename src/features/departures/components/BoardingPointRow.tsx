@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
 import { Text, Touchable } from '../../../components/ui';
 import type { BoardingPointLines } from '../../../domain/boards/boardingPoints';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import {
   formatLineDestination,
@@ -36,6 +37,7 @@ export function BoardingPointRow({
   onPress,
 }: BoardingPointRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const title = formatBoardingPoint(point);
   const otherStopName = point.point.name !== stopName && point.point.name;
   return (
@@ -63,7 +65,7 @@ export function BoardingPointRow({
         )}
       </View>
       {point.lines.map(({ key, line, lineDirection }) => (
-        <View key={key} style={styles.line}>
+        <View key={key} style={[styles.line, hasLargeText && styles.wrapping]}>
           <LineBadge {...line} />
           <Text style={styles.text}>{lineDirection.destination}</Text>
         </View>
@@ -86,5 +88,6 @@ const useStyles = createStylesHook(colors => ({
     columnGap: spacing.xs + 2,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   text: { flexShrink: 1 },
 }));

@@ -29,11 +29,13 @@ export function DirectionRows({
   const hasClockTime = rows.some(({ laterText }) =>
     /\d.*, \d+:/.test(laterText),
   );
-  const laterTimesWidth =
-    width / fontScale < MIN_SINGLE_LINE_WINDOW_WIDTH
-      ? null
-      : fontScale *
-        (hasClockTime ? LATER_CLOCK_TIMES_WIDTH : LATER_TIMES_WIDTH);
+  // A train has a second line anyway, for its platform.
+  const hasTwoLines =
+    width / fontScale < MIN_SINGLE_LINE_WINDOW_WIDTH ||
+    rows[0].line.mode === 'train';
+  const laterTimesWidth = hasTwoLines
+    ? null
+    : fontScale * (hasClockTime ? LATER_CLOCK_TIMES_WIDTH : LATER_TIMES_WIDTH);
   // Index keys let the list reuse these views when it recycles the parent.
   return rows.map((row, index) => (
     <DirectionRow key={index} {...row} laterTimesWidth={laterTimesWidth} />

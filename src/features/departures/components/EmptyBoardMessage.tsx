@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MODE_ICONS, NoticeList } from '../../../components/transit';
 import { StateMessage, type StateMessageProps } from '../../../components/ui';
 import type { Notice } from '../../../domain/types';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import { spacing } from '../../../theme';
 import type { BoardControls } from '../hooks/useBoardControls';
@@ -31,6 +32,7 @@ export function EmptyBoardMessage({
   onPlanFromStop,
 }: EmptyBoardMessageProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { direction, mode, lineFilter, callName } = selection;
   const text =
     endTime === Infinity
@@ -82,7 +84,7 @@ export function EmptyBoardMessage({
   return (
     <>
       <NoticeList notices={notices} style={styles.notices} />
-      <View style={styles.message}>
+      <View style={!hasLargeText && styles.message}>
         <StateMessage {...getMessage()} isInline />
       </View>
     </>

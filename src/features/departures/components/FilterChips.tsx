@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/ui';
 import { joinSpokenParts } from '../../../i18n/formatText';
+import { abbreviateStopName } from '../../../i18n/formatTransit';
 
 interface FilterChipProps {
   /** True leaves only what identifies the chip. */
@@ -54,7 +55,7 @@ export function CallFilterChip({
     />
   ) : (
     <Chip
-      label={stopName}
+      label={abbreviateStopName(stopName)}
       accessibilityLabel={t('board.callFilter.spokenChip', { stopName })}
       isSelected
       clearAction={{ label: t('board.callFilter.clear'), onPress: onClear }}

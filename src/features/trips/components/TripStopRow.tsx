@@ -13,6 +13,7 @@ import {
   type RailStroke,
 } from '../../../components/transit';
 import { Tag, Text, Touchable } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import {
   estimateLongestWordWidth,
   getVisibleStrokeColor,
@@ -39,6 +40,7 @@ export const TripStopRow = memo(function TripStopRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   // The name wraps beside its tag, unless its longest word needs the whole line.
   const flexBasis =
     (estimateLongestWordWidth(stop.name, 'rowTitle') + spacing.xs) * fontScale;
@@ -68,7 +70,7 @@ export const TripStopRow = memo(function TripStopRow({
     >
       <TimelineRow
         time={
-          <View style={styles.time}>
+          <View style={!hasLargeText && styles.time}>
             <TimelineTime
               plannedTime={stop.plannedTime}
               expectedTime={stop.expectedTime}
