@@ -7,7 +7,7 @@ import type { DayState } from './Scenario';
 
 const HOME = 'Kerkstraat 1';
 const WORK = 'Oudegracht 158';
-const OUTING = 'Lange Voorhout 74';
+const OUTING = 'Witte de Withstraat 50';
 const FROM_HOME: StreetModes = { from: 'bike', to: 'walk' };
 const TO_HOME: StreetModes = { from: 'walk', to: 'bike' };
 const SATURDAY = 6;
@@ -45,7 +45,7 @@ function listSavedJourneys(now: number, address: string | null): Journey[] {
   const saturdayOffset = SATURDAY - getLocalMoment(now).day() || 7;
 
   return [
-    planOnDay(-1, 17, 'Coolsingel 40', HOME),
+    planOnDay(-1, 17, 'Haarlem', HOME),
     ...(address ? [planOnDay(0, 8, HOME, address)] : []),
     planOnDay(1, 7, HOME, 'Padualaan 101'),
     planOnDay(saturdayOffset, 13, HOME, 'Delft'),

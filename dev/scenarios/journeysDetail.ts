@@ -59,13 +59,6 @@ export const detailScenarios: Scenario[] = [
   },
   {
     ...createDetailOptions(imminent),
-    name: 'journeyShare',
-    description: 'The shared text, in a browser dialog',
-    steps: [{ press: 'Deel deze reis' }],
-    expectedText: 'Deel deze reis',
-  },
-  {
-    ...createDetailOptions(imminent),
     name: 'journeyReturn',
     description: 'The return, planned with one tap',
     steps: [{ press: 'Plan de terugreis' }],
@@ -128,7 +121,7 @@ export const detailScenarios: Scenario[] = [
     name: 'alternatives',
     description: 'Journeys from the stop of the missed transfer',
     steps: [OPEN_ALTERNATIVES],
-    expectedText: /^Kies hoe je verder reist/,
+    expectedText: 'Uitstappen bij Rotterdam Centraal',
   },
   {
     ...createDetailOptions(missedTransfer),

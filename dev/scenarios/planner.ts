@@ -81,7 +81,7 @@ const formScenarios: Scenario[] = [
       ...createSearchSteps('domplein 9'),
       { press: /^Domplein 9, Adres/ },
       { press: 'Reisopties' },
-      { press: 'Vanaf Huidige locatie, Fiets' },
+      { press: 'Vanaf je locatie, Fiets' },
     ],
     expectedText: 'Onthouden voor Thuis',
   },

@@ -35,8 +35,12 @@ export function formatEndLabel(end: JourneyEnd): string {
 }
 
 /** "Domplein 9" for "Domplein 9, Utrecht" */
+export function removeTownSuffix(label: string): string {
+  return label.split(', ')[0];
+}
+
 export function formatShortEndLabel(end: JourneyEnd): string {
-  return formatEndLabel(end).split(', ')[0];
+  return removeTownSuffix(formatEndLabel(end));
 }
 
 /**

@@ -38,6 +38,15 @@ interface BadgeColors {
   textColor: string;
 }
 
+/** The grey of a cancelled or past trip. */
+export function getMutedBadgeColors(colors: Colors): BadgeColors {
+  return {
+    backgroundColor: colors.border,
+    borderColor: colors.border,
+    textColor: colors.secondaryText,
+  };
+}
+
 /** A stopping train's badge is outlined in the line colour; every other badge is filled. */
 export function getBadgeColors(
   line: Pick<Line, 'mode' | 'line' | 'lineColor'>,

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Line } from '../../domain/types';
 import {
   getBadgeColors,
+  getMutedBadgeColors,
   iconSizes,
   radii,
   spacing,
@@ -32,11 +33,7 @@ export function LineBadge({
   const { colors } = useTheme();
   const ModeIcon = MODE_ICONS[mode];
   const { textColor, ...surfaceStyle } = isMuted
-    ? {
-        backgroundColor: colors.border,
-        borderColor: colors.border,
-        textColor: colors.secondaryText,
-      }
+    ? getMutedBadgeColors(colors)
     : getBadgeColors({ mode, line, lineColor }, colors);
 
   return (

@@ -1,12 +1,21 @@
 import type { JourneyProgress } from '../../domain/guidance/journeyProgress';
-import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
+import {
+  calculateLegMinutes,
+  isStreetLeg,
+  isTransitLeg,
+} from '../../domain/journeys/leg';
 import { getRouteCoordinates } from '../../domain/places/geometry';
 import type { Coordinates, Leg } from '../../domain/types';
+import { removeTownSuffix } from '../../i18n/formatJourney';
 import { formatLegEndName } from '../../i18n/formatLeg';
 import type { MapMarker, MapMarkerSymbol, MapPolyline } from '../../services';
 import type { Colors } from '../../theme/colors';
 import { getLineColor, getVisibleStrokeColor } from '../../theme/lineColors';
-import { assignLabelSides, type FrameSize } from './assignLabelSides';
+import {
+  assignLabelSides,
+  type MapFrame,
+  type NamedPoint,
+} from './assignLabelSides';
 
 /** The legs from `startIndex` up to `endIndex`. Without a leg, it is the start of `legs[startIndex]`. */
 export interface MapFocus {
@@ -41,30 +50,43 @@ export function getStepFocus(
 }
 
 /** Returns the start of `legs[index]`; after the last leg, the destination. */
-function getJunction(
-  legs: Leg[],
-  index: number,
-): { name: string; coordinates: Coordinates } {
+function getJunction(legs: Leg[], index: number): NamedPoint {
   const leg = legs[Math.min(index, legs.length - 1)];
   const end = index < legs.length ? 'from' : 'to';
-  return { name: formatLegEndName(leg, end), coordinates: leg[end] };
+  const name = formatLegEndName(leg, end);
+  const coordinates = leg[end];
+  return {
+    name: coordinates.stopId ? name : removeTownSuffix(name),
+    coordinates,
+  };
 }
 
-/** Names the ends of `focus`, its target first; without one, every boarding point. */
+/** Returns the junctions to label, in order of priority. */
+function listLabelIndexes(legs: Leg[], focus: MapFocus | null): number[] {
+  if (focus) {
+    return [...new Set([focus.endIndex, focus.startIndex])];
+  }
+  const boardingIndexes = legs
+    .flatMap((leg, index) =>
+      isTransitLeg(leg) && !leg.isStaySeated ? index : [],
+    )
+    .sort(
+      (first, second) =>
+        calculateLegMinutes(legs[second]) - calculateLegMinutes(legs[first]),
+    );
+  return [legs.length, ...boardingIndexes];
+}
+
 function createLabels(
   legs: Leg[],
   focus: MapFocus | null,
   framedCoordinates: Coordinates[],
-  frame: FrameSize,
+  frame: MapFrame,
 ): Map<number, Label> {
-  const indexes = focus
-    ? [...new Set([focus.endIndex, focus.startIndex])]
-    : legs.flatMap((leg, index) =>
-        isTransitLeg(leg) && !leg.isStaySeated ? index : [],
-      );
+  const indexes = listLabelIndexes(legs, focus);
   const junctions = indexes.map(index => getJunction(legs, index));
   const sides = assignLabelSides(
-    junctions.map(({ coordinates }) => coordinates),
+    junctions,
     framedCoordinates,
     getJunction(legs, legs.length).coordinates,
     frame,
@@ -87,7 +109,7 @@ export function buildJourneyMapModel(
   focus: MapFocus | null,
   passedLegCount: number,
   colors: Colors,
-  frame: FrameSize,
+  frame: MapFrame,
 ): JourneyMapModel {
   const polylines = legs.map((leg, index) => ({
     id: `leg-${index}`,

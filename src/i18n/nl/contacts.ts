@@ -1,10 +1,10 @@
 export const contacts = {
   title: 'Contacten',
-  subtitle: 'Alleen contacten met een adres',
+  subtitle: 'Alleen met een adres',
   searchLabel: 'Zoek een contact',
   unnamed: 'Contact zonder naam',
   allow: 'Toegang geven',
-  limited: 'Je deelt maar een deel van je contacten.',
+  limited: 'Je deelt niet al je contacten',
   shareMore: 'Meer delen',
   access: {
     requestable: {

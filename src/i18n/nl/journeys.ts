@@ -7,21 +7,22 @@ export const journeys = {
   from: 'vanaf {{name}}',
   depart: 'Vertrek {{time}}',
   spokenBoarding: 'instappen {{time}}',
+  late: '{{duration}} te laat',
   parkedBike: 'Je fiets staat bij {{name}}',
   overnightWait: '{{duration}} wachten in de nacht',
   results: {
+    title: 'Reisadviezen',
     options: 'Opties',
     earlier: 'Eerder',
     later: 'Later',
     fastest: 'Snelste',
     departed: 'Vertrokken',
-    late: '{{duration}} te laat',
     latestInTime: 'Laatste op tijd',
     lastTonight: 'Laatste reis vannacht',
     lastThatNight: 'Laatste reis die nacht',
     nightGap: '{{duration}} later',
     walkingFallback:
-      'Geen reis met de fiets gevonden. Bij deze reizen loop je.',
+      'Geen reis met de fiets gevonden. Dit zijn de reizen zonder fiets.',
     optionsIgnored: 'Gezocht zonder je reisopties.',
     pageError: {
       earlier: 'Eerdere reizen laden is niet gelukt',
@@ -41,7 +42,7 @@ export const journeys = {
     empty: {
       title: 'Geen reis gevonden',
       text: 'Probeer een ander tijdstip of een halte in de buurt.',
-      optionsText: 'Misschien zijn je reisopties te streng.',
+      optionsText: 'Met je huidige reisopties vinden we niets.',
       ignoreOptions: 'Zoek zonder reisopties',
     },
   },
@@ -49,7 +50,6 @@ export const journeys = {
   commute: {
     title: { home: 'Naar huis', school: 'Naar school', work: 'Naar werk' },
     here: 'hier',
-    arrival: 'aankomst {{time}}',
     later: 'Daarna',
     spokenLater: 'Daarna, vertrek om {{time}}',
     showAll: 'Alle reizen',

@@ -12,14 +12,22 @@ export const places = {
   own: {
     add: 'Eigen plek toevoegen',
     addChip: 'Plek',
-    examples: 'Bijvoorbeeld je sportclub of familie',
+    examples: 'Zoals je sportclub of familie',
     limitReached: 'Je hebt al {{count}} eigen plekken. Wis er eerst een.',
     newTitle: 'Nieuwe plek',
     editTitle: 'Plek bewerken',
+    name: 'Naam',
+    address: 'Adres',
     nameLabel: 'Naam van de plek',
     changeAddress: 'Adres wijzigen',
     save: 'Bewaar plek',
     remove: 'Plek wissen',
+    discard: {
+      title: 'Plek niet bewaren?',
+      text: 'De naam die je hebt getypt gaat dan verloren.',
+      cancel: 'Verder bewerken',
+      confirm: 'Niet bewaren',
+    },
     nameError: {
       empty: 'Geef deze plek een naam.',
       tooLong: 'Gebruik hooguit {{maxLength}} tekens.',

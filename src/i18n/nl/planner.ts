@@ -37,6 +37,7 @@ export const planner = {
     from: 'Vanaf {{name}}',
     to: 'Naar {{name}}',
     emptyEnd: { from: 'je vertrekpunt', to: 'je bestemming' },
+    currentLocation: 'je locatie',
     walk: 'Lopen',
     bike: 'Fiets',
     remembered: 'Onthouden voor {{name}}',

@@ -12,7 +12,7 @@ export const search = {
   source: { favourite: 'favoriet', recent: 'recent gebruikt' },
   map: {
     title: 'Kies op de kaart',
-    hint: 'Sleep de kaart onder de pin',
+    hint: 'Verschuif de kaart om te kiezen',
     noPoint: 'Kies een punt',
     loading: 'Adres zoeken…',
     nearAddress: 'Bij {{address}}',

@@ -9,6 +9,7 @@ import {
   Skeleton,
   SkeletonBlock,
   Text,
+  type Action,
 } from '../../../components/ui';
 import type { CommuteState } from '../../../data/hooks/useCommute';
 import type { DataState } from '../../../data/hooks/useLoadState';
@@ -62,15 +63,18 @@ interface CommuteCardViewProps {
   onShowAll: () => void;
 }
 
-export function CommuteCardView({
+function CommuteFooter({
   state,
-  now,
   onJourneyPress,
   onShowAll,
 }: CommuteCardViewProps): ReactElement {
   const { t } = useTranslation();
-  const [nextJourney, ...laterJourneys] = state.journeys;
+  const laterJourneys = state.journeys.slice(1);
   const { errorKind } = state.dataState;
+  const action: Action =
+    errorKind !== null && errorKind !== 'offline'
+      ? { label: t('common.retry'), onPress: state.retryRequest }
+      : { label: t('journeys.commute.showAll'), onPress: onShowAll };
 
   function renderLaterJourney(journey: Journey): ReactElement {
     const time = formatClockTime(getJourneyDepartureTime(journey));
@@ -85,6 +89,25 @@ export function CommuteCardView({
   }
 
   return (
+    <>
+      <Divider />
+      <View style={styles.footer}>
+        {laterJourneys.length > 0 && (
+          <Text aria-hidden variant="caption" color="captionText">
+            {t('journeys.commute.later')}
+          </Text>
+        )}
+        {laterJourneys.map(renderLaterJourney)}
+        <Button {...action} variant="text" style={styles.action} />
+      </View>
+    </>
+  );
+}
+
+export function CommuteCardView(props: CommuteCardViewProps): ReactElement {
+  const { state, now, onJourneyPress } = props;
+  const nextJourney = state.journeys.at(0);
+  return (
     <Card>
       {nextJourney ? (
         <NextJourney
@@ -97,30 +120,9 @@ export function CommuteCardView({
       ) : (
         <CommutePlaceholder {...state} />
       )}
-      <Divider />
-      <View style={styles.footer}>
-        {laterJourneys.length > 0 && (
-          <Text aria-hidden variant="caption" color="captionText">
-            {t('journeys.commute.later')}
-          </Text>
-        )}
-        {laterJourneys.map(renderLaterJourney)}
-        {errorKind !== null && errorKind !== 'offline' ? (
-          <Button
-            variant="text"
-            label={t('common.retry')}
-            onPress={state.retryRequest}
-            style={styles.action}
-          />
-        ) : (
-          <Button
-            variant="text"
-            label={t('journeys.commute.showAll')}
-            onPress={onShowAll}
-            style={styles.action}
-          />
-        )}
-      </View>
+      {(nextJourney || state.dataState.errorKind !== 'offline') && (
+        <CommuteFooter {...props} />
+      )}
     </Card>
   );
 }
@@ -140,5 +142,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs / 2,
   },
-  action: { marginLeft: 'auto', paddingHorizontal: 0 },
+  action: { maxWidth: '100%', marginLeft: 'auto', paddingHorizontal: 0 },
 });

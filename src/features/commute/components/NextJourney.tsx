@@ -77,9 +77,7 @@ export function NextJourney({
       ? formatTimeUntil(time, now)
       : formatSpokenClockTime(time, now),
   });
-  const arrival = t('journeys.commute.arrival', {
-    time: formatClockTime(getJourneyArrivalTime(journey)),
-  });
+  const arrivalTime = formatClockTime(getJourneyArrivalTime(journey));
   const disruptionTag = createDisruptionTag(
     useJourneyDisruptions([journey])[0],
   );
@@ -97,7 +95,7 @@ export function NextJourney({
       accessibilityLabel={joinSpokenParts([
         t(`journeys.commute.title.${commute.destination.slot}`),
         `${departure} ${formatCommuteOrigin(commute)}`,
-        arrival,
+        t('guidance.arrival', { time: arrivalTime }),
         formatSpokenLegs(journey),
         formatJourneyTransfers(journey),
         formatSpokenBoarding(journey),
@@ -106,7 +104,7 @@ export function NextJourney({
       onPress={onPress}
       style={style}
     >
-      <CommuteHeading commute={commute} trailingText={arrival} />
+      <CommuteHeading commute={commute} arrivalTime={arrivalTime} />
       <CardRow>
         <Text variant="title">{departure}</Text>
         {hasCountdown && (

@@ -1,15 +1,16 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import UserLock from 'lucide-react-native/icons/user-lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Button,
+  Callout,
   KeyboardAvoidingScreen,
   ScreenHeader,
-  Text,
   TextField,
 } from '../../../components/ui';
 import type { PermissionStatus } from '../../../services';
-import { createStylesHook, radii, spacing } from '../../../theme';
+import { createStylesHook, spacing } from '../../../theme';
 import { ContactAccessMessage } from '../components/ContactAccessMessage';
 import { ContactList } from '../components/ContactList';
 import { UnresolvedAddressSheet } from '../components/UnresolvedAddressSheet';
@@ -66,21 +67,15 @@ export function ContactsScreenView({
             </View>
           )}
           {status === 'limited' && (
-            <View style={styles.limitedNotice}>
-              <Text
-                variant="caption"
-                color="secondaryText"
-                style={styles.limitedText}
-              >
-                {t('contacts.limited')}
-              </Text>
-              <Button
-                variant="text"
-                label={t('contacts.shareMore')}
-                onPress={onOpenSettings}
-                style={styles.limitedButton}
-              />
-            </View>
+            <Callout
+              icon={UserLock}
+              severity="primary"
+              text={t('contacts.limited')}
+              detail={t('contacts.shareMore')}
+              trailingIcon={ChevronRight}
+              onPress={onOpenSettings}
+              style={styles.limitedNotice}
+            />
           )}
           <ContactList
             {...contactEntries}
@@ -108,16 +103,5 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  limitedNotice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.xs,
-    padding: spacing.xs,
-    paddingLeft: spacing.md,
-    borderRadius: radii.input,
-    backgroundColor: colors.primaryBackground,
-  },
-  limitedText: { flex: 1 },
-  limitedButton: { maxWidth: '45%' },
+  limitedNotice: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 }));

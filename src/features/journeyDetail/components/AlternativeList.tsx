@@ -1,9 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { retryLoad } from '../../../components/states';
-import { Button, List, Text, type TagProps } from '../../../components/ui';
+import { MODE_ICONS } from '../../../components/transit';
+import { Button, Callout, List, type TagProps } from '../../../components/ui';
 import type { AlternativesState } from '../../../data/hooks/useAlternatives';
 import type { LoadState } from '../../../data/hooks/useLoadState';
 import {
@@ -18,7 +24,12 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import { formatClockTime, formatDistantDay } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';
-import { JourneyCard, UpdateTime } from '../../journeys';
+import {
+  JourneyCard,
+  JourneyListHeading,
+  UpdateTime,
+  type JourneyListHeadingProps,
+} from '../../journeys';
 
 interface AlternativeListProps extends AlternativesState {
   loadState: LoadState;
@@ -32,21 +43,28 @@ interface ListItem {
   journey: Journey | null;
 }
 
-function formatPointHeading(
+function describePoint(
   { retainedLegs, location }: RecoveryPoint,
   now: number,
-): string {
+): JourneyListHeadingProps {
   if (location.type === 'gps') {
-    return i18n.t('journeyDetail.alternatives.fromDevice');
+    return {
+      icon: LocateFixed,
+      title: i18n.t('journeyDetail.alternatives.fromDevice'),
+    };
   }
   const leg = retainedLegs.at(-1);
   const name = location.label;
   return leg && isTransitLeg(leg) && getLegArrivalTime(leg) >= now
-    ? i18n.t('journeyDetail.alternatives.alightAt', {
-        name,
-        time: formatClockTime(getLegArrivalTime(leg)),
-      })
-    : i18n.t('journeyDetail.alternatives.fromPoint', { name });
+    ? {
+        icon: MODE_ICONS[leg.mode],
+        title: i18n.t('journeyDetail.alternatives.alightAt', { name }),
+        detail: formatClockTime(getLegArrivalTime(leg)),
+      }
+    : {
+        icon: MapPin,
+        title: i18n.t('journeyDetail.alternatives.fromPoint', { name }),
+      };
 }
 
 /** The wait counts for a traveller who is under way, so the earliest arrival is the fastest. */
@@ -94,14 +112,7 @@ export function AlternativeList({
 
   function renderItem({ point, journey }: ListItem): ReactElement {
     return journey === null ? (
-      <Text
-        variant="rowTitle"
-        weight="bold"
-        accessibilityRole="header"
-        style={styles.heading}
-      >
-        {formatPointHeading(point, now)}
-      </Text>
+      <JourneyListHeading {...describePoint(point, now)} />
     ) : (
       <JourneyCard
         journey={journey}
@@ -123,25 +134,18 @@ export function AlternativeList({
       renderItem={({ item }) => renderItem(item)}
       // The alternatives of a nearer stop can arrive last, and belong at the top.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <Text variant="caption" color="captionText" style={styles.instruction}>
-          {t('journeyDetail.alternatives.instruction')}
-        </Text>
-      }
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom }]}>
           {completeness === 'error' && (
-            <>
-              <Text color="warning">
-                {t('journeyDetail.alternatives.incomplete')}
-              </Text>
-              <Button
-                variant="text"
-                label={t('common.retry')}
-                isLoading={loadState.isRefreshing}
-                onPress={() => retryLoad(loadState)}
-              />
-            </>
+            <Callout
+              icon={CircleAlert}
+              severity="warning"
+              text={t('journeyDetail.alternatives.incomplete')}
+              detail={t('common.retry')}
+              trailingIcon={loadState.isRefreshing ? Hourglass : RefreshCw}
+              aria-busy={loadState.isRefreshing}
+              onPress={() => retryLoad(loadState)}
+            />
           )}
           {(loadLater || completeness === 'loading') && (
             <Button
@@ -162,7 +166,9 @@ export function AlternativeList({
 }
 
 const styles = StyleSheet.create({
-  instruction: { paddingHorizontal: spacing.lg },
-  heading: { padding: spacing.lg, paddingBottom: spacing.sm },
-  footer: { alignItems: 'center', paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 });

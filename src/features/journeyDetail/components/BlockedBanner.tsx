@@ -35,7 +35,7 @@ export function BlockedBanner({
 
   return (
     <View style={styles.banner}>
-      <View accessible style={styles.message}>
+      <View accessible accessibilityRole="header" style={styles.message}>
         <Icon icon={TriangleAlert} size="lg" color="danger" />
         <View style={styles.texts}>
           <Text variant="rowTitle" weight="bold" color="danger">
@@ -72,7 +72,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.dangerBackground,
   },
-  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1 },
   confirmButton: { backgroundColor: colors.cardBackground },
 }));

@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PlatformSign } from '../../../components/transit';
 import { TagList, Text } from '../../../components/ui';
 import { countRemainingStops } from '../../../domain/guidance/guidance';
 import type { JourneyStep } from '../../../domain/guidance/journeySteps';
 import { calculateLegMinutes } from '../../../domain/journeys/leg';
 import { calculateMinutesBetween } from '../../../domain/time/time';
 import type { Journey, WalkingSpeed } from '../../../domain/types';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import {
   describeInstruction,
   formatGuidanceTitle,
   listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
-import { bindNumbersToUnits, joinSpokenParts } from '../../../i18n/formatText';
+import { joinSpokenParts } from '../../../i18n/formatText';
 import {
   formatSpokenCountdown,
   getCountdownMinutes,
 } from '../../../i18n/formatTime';
 import { createStylesHook, radii, spacing } from '../../../theme';
+import { Instruction } from '../../journeys';
 
 interface InstructionBannerProps {
   journey: Journey;
@@ -47,9 +46,7 @@ export function InstructionBanner({
 }: InstructionBannerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
   const instruction = describeInstruction(step, now);
-  const { title, platform, caption } = instruction;
   const warnings = listInstructionWarnings(journey, step, walkingSpeed, now);
   // Every other title has the minutes in it.
   const isCountingStops =
@@ -59,28 +56,20 @@ export function InstructionBanner({
   return (
     <View
       accessible
+      accessibilityRole="header"
       accessibilityLabel={joinSpokenParts([
         formatGuidanceTitle(instruction),
-        caption,
+        instruction.caption,
         minutes !== null && formatSpokenCountdown(step.time, now),
         ...warnings.map(({ label }) => label),
       ])}
       style={styles.banner}
     >
-      <View style={hasLargeText ? styles.stack : styles.columns}>
-        <View style={!hasLargeText && styles.texts}>
-          <Text variant="title" color="onPrimary">
-            {bindNumbersToUnits(title)}
-          </Text>
-          <Text weight="medium" color="onPrimary">
-            {caption}
-          </Text>
-        </View>
-        {platform && (
-          <View style={styles.platform}>
-            <PlatformSign {...platform} />
-          </View>
-        )}
+      <Instruction
+        {...instruction}
+        titleColor="onPrimary"
+        captionColor="onPrimary"
+      >
         {minutes !== null && (
           <Text variant="title" color="onPrimary" isTabular>
             {minutes}
@@ -90,7 +79,7 @@ export function InstructionBanner({
             >{` ${t('time.minuteUnit')}`}</Text>
           </Text>
         )}
-      </View>
+      </Instruction>
       {(step.kind === 'alight' || step.kind === 'arrive') && (
         <View style={styles.progressBar}>
           <View style={[StyleSheet.absoluteFill, styles.fill, styles.track]} />
@@ -114,13 +103,6 @@ const useStyles = createStylesHook(colors => ({
     paddingVertical: spacing.md + 2,
     borderRadius: radii.card,
     backgroundColor: colors.primary,
-  },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stack: { alignItems: 'flex-start', gap: spacing.sm },
-  texts: { flex: 1 },
-  platform: {
-    borderRadius: radii.badge,
-    backgroundColor: colors.cardBackground,
   },
   progressBar: { height: 5 },
   fill: {

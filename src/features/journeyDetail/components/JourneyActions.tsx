@@ -7,8 +7,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
-/** With less space for each, the two buttons stack. */
-const MIN_BUTTON_WIDTH = 160;
+/** With less space for each, the buttons stack. */
+const MIN_BUTTON_WIDTH = 166;
 
 export interface JourneyActionHandlers {
   onPlanFromHere: () => void;
@@ -34,35 +34,37 @@ export function JourneyActions({
 }: JourneyActionsProps): ReactElement {
   const { t } = useTranslation();
   const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
-  const buttonStyle = [styles.button, { flexBasis }];
+  const actions = [
+    isGuided && {
+      icon: RefreshCw,
+      label: t('journeyDetail.planFromHere'),
+      onPress: onPlanFromHere,
+    },
+    isGuided &&
+      !isBlocked && {
+        icon: Share,
+        label: t('journeyDetail.shareArrival'),
+        onPress: onShareArrival,
+      },
+    {
+      icon: Undo2,
+      label: t('journeyDetail.planReturn'),
+      onPress: onPlanReturn,
+    },
+  ].filter(action => action !== false);
+
   return (
     <>
-      {isGuided && (
-        <View style={styles.row}>
+      <View style={styles.row}>
+        {actions.map(action => (
           <Button
+            key={action.label}
+            {...action}
             variant="secondary"
-            icon={RefreshCw}
-            label={t('journeyDetail.planFromHere')}
-            onPress={onPlanFromHere}
-            style={buttonStyle}
+            style={[styles.button, { flexBasis }]}
           />
-          {!isBlocked && (
-            <Button
-              variant="secondary"
-              icon={Share}
-              label={t('journeyDetail.shareArrival')}
-              onPress={onShareArrival}
-              style={buttonStyle}
-            />
-          )}
-        </View>
-      )}
-      <Button
-        variant={isGuided ? 'text' : 'secondary'}
-        icon={Undo2}
-        label={t('journeyDetail.planReturn')}
-        onPress={onPlanReturn}
-      />
+        ))}
+      </View>
       {isSaved && (
         <Button
           variant="text"

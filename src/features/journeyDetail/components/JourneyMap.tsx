@@ -7,19 +7,19 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TransitMap, useIsMapAvailable } from '../../../components/transit';
 import { IconButton } from '../../../components/ui';
 import type { Leg } from '../../../domain/types';
-import type { MapMarker, MapViewProps } from '../../../services';
+import type { MapMarker } from '../../../services';
 import { spacing, useTheme } from '../../../theme';
 import { MAP_EDGE_PADDING } from '../../../theme/mapStyles';
 import { useDevicePosition } from '../hooks/useDevicePosition';
 import type { MapFraming } from '../hooks/useMapFraming';
 import { buildJourneyMapModel } from '../journeyMapModel';
+import type { MapArea } from './JourneyMapLayout';
 
-interface JourneyMapProps {
+interface JourneyMapProps extends MapArea {
   legs: Leg[];
   framing: MapFraming;
   passedLegCount: number;
   hasDevicePosition: boolean;
-  padding: MapViewProps['padding'];
 }
 
 export function JourneyMap({
@@ -28,6 +28,7 @@ export function JourneyMap({
   passedLegCount,
   hasDevicePosition,
   padding,
+  buttonGap,
 }: JourneyMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -45,8 +46,9 @@ export function JourneyMap({
       buildJourneyMapModel(legs, focus, passedLegCount, colors, {
         width,
         height,
+        buttonGap,
       }),
-    [legs, focus, passedLegCount, colors, width, height],
+    [legs, focus, passedLegCount, colors, width, height, buttonGap],
   );
   const deviceMarkers: MapMarker[] = position
     ? [

@@ -2,11 +2,13 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
 import { calculateJourneyMinutes } from '../../../domain/journeys/journey';
+import { calculateDayOffset } from '../../../domain/time/time';
 import type { Journey } from '../../../domain/types';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import {
   bindNumbersToUnits,
   joinCaptionParts,
@@ -20,9 +22,6 @@ import {
   formatSpokenPeriod,
 } from '../../../i18n/formatJourney';
 import { JourneyTimes } from '../../journeys';
-
-/** In a narrower window, the button's icon would wrap the times. */
-const MIN_WIDTH_FOR_ICON = 380;
 
 interface JourneySummaryProps {
   journey: Journey;
@@ -42,10 +41,11 @@ export function JourneySummary({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const hasSpaceForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const hasSpaceForIcon = !useIsNarrowWindow();
   const icon = isSaved ? BookmarkCheck : Bookmark;
+  const isToday = calculateDayOffset(Date.parse(journey.departure), now) === 0;
   const captionParts = [
-    formatJourneyDay(journey, now),
+    !isToday && formatJourneyDay(journey, now),
     formatDuration(calculateJourneyMinutes(journey)),
     formatJourneyTransfers(journey),
   ];

@@ -13,7 +13,7 @@ import {
 import type { Journey, Location, Trip } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDeviceLocator } from '../../../hooks/useDeviceLocator';
-import { formatEndName } from '../../../i18n/formatJourney';
+import { formatEndName, removeTownSuffix } from '../../../i18n/formatJourney';
 import { useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { LocationErrorSheet } from '../../places';
@@ -77,7 +77,7 @@ export function AlternativesScreen({
     <>
       <AlternativesScreenView
         alternatives={alternatives}
-        destinationName={formatEndName(journey, 'to', places)}
+        destinationName={removeTownSuffix(formatEndName(journey, 'to', places))}
         isFromDevice={deviceLocation !== null}
         isLocating={locator.isLocating}
         now={now}

@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Route from 'lucide-react-native/icons/route';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ProviderContent } from '../../../components/states';
 import {
   Chip,
@@ -16,8 +17,8 @@ import {
 import type { AlternativesState } from '../../../data/hooks/useAlternatives';
 import type { RecoveryPoint } from '../../../domain/recovery/recoveryPoints';
 import type { Journey } from '../../../domain/types';
-import { spacing, useTheme } from '../../../theme';
-import { JourneyCardSkeleton } from '../../journeys';
+import { createStylesHook } from '../../../theme';
+import { ChipBar, JourneyCardSkeleton } from '../../journeys';
 import { AlternativeList } from '../components/AlternativeList';
 
 interface AlternativesScreenViewProps {
@@ -44,7 +45,7 @@ export function AlternativesScreenView({
   onBack,
 }: AlternativesScreenViewProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { groups, loadState, ignoreOptions } = alternatives;
   const backAction = {
     label: t('journeyDetail.alternatives.back'),
@@ -65,14 +66,14 @@ export function AlternativesScreenView({
   };
 
   return (
-    <>
+    <View style={styles.screen}>
       <ScreenHeader
         title={t('journeyDetail.alternatives.title')}
         subtitle={t('journeyDetail.alternatives.subtitle', {
           name: destinationName,
         })}
       />
-      <View style={styles.chips}>
+      <ChipBar>
         <Chip
           label={t('journeyDetail.alternatives.fromJourney')}
           icon={Route}
@@ -81,22 +82,19 @@ export function AlternativesScreenView({
         />
         <Chip
           label={t('common.currentLocation')}
-          icon={LocateFixed}
+          icon={isLocating ? Hourglass : LocateFixed}
           isSelected={isFromDevice}
           aria-busy={isLocating}
           onPress={onUseDevice}
         />
-        {isLocating && <ActivityIndicator color={colors.primaryText} />}
-      </View>
+      </ChipBar>
       {loadState ? (
         <ProviderContent
           loadState={loadState}
           skeleton={
-            <View style={styles.skeleton}>
-              <Skeleton repeatCount={5}>
-                <JourneyCardSkeleton />
-              </Skeleton>
-            </View>
+            <Skeleton repeatCount={5}>
+              <JourneyCardSkeleton />
+            </Skeleton>
           }
           emptyMessage={isEmpty ? emptyMessage : null}
         >
@@ -115,17 +113,10 @@ export function AlternativesScreenView({
           action={backAction}
         />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-  },
-  skeleton: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.cardBackground },
+}));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { useFallbacks } from '../../../data/hooks/useFallbacks';
@@ -32,6 +32,7 @@ import {
 import type { ScreenProps } from '../../../types/navigation';
 import { useRemoveJourneys } from '../../journeys';
 import { useSaveJourney } from '../../saved';
+import { applyEndNames } from '../applyEndNames';
 import { JourneyNotFound } from '../components/JourneyNotFound';
 import { useReplaceJourney } from '../hooks/useReplaceJourney';
 import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
@@ -57,6 +58,10 @@ function JourneyDetail({
     now,
   );
   const places = useUserData(state => state.places);
+  const namedJourney = useMemo(
+    () => applyEndNames(journey, places),
+    [journey, places],
+  );
   const { walkingSpeed } = useUserData(selectTravelOptions);
   const { saveJourney, limitSheet } = useSaveJourney();
   const removeJourneys = useRemoveJourneys();
@@ -111,10 +116,9 @@ function JourneyDetail({
   return (
     <>
       <JourneyDetailScreenView
-        journey={journey}
+        journey={namedJourney}
         pendingFallbackIndexes={pendingLegIndexes}
         isSaved={savedJourney !== null}
-        places={places}
         walkingSpeed={walkingSpeed}
         loadState={loadState}
         now={now}

@@ -16,7 +16,7 @@ import {
   isBlockingStatus,
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
-import type { Journey, Place, WalkingSpeed } from '../../../domain/types';
+import type { Journey, WalkingSpeed } from '../../../domain/types';
 import { spacing } from '../../../theme';
 import { JourneyDisruptions } from '../../disruptions';
 import { UpdateTime } from '../../journeys';
@@ -42,7 +42,6 @@ interface JourneyDetailScreenViewProps
   journey: Journey;
   pendingFallbackIndexes: number[];
   isSaved: boolean;
-  places: Place[];
   walkingSpeed: WalkingSpeed;
   loadState: LoadState;
   now: number;
@@ -57,7 +56,6 @@ export function JourneyDetailScreenView({
   journey,
   pendingFallbackIndexes,
   isSaved,
-  places,
   walkingSpeed,
   loadState,
   now,
@@ -113,13 +111,13 @@ export function JourneyDetailScreenView({
 
   return (
     <JourneyMapLayout
-      renderMap={padding => (
+      renderMap={area => (
         <JourneyMap
+          {...area}
           legs={journey.legs}
           framing={framing}
           passedLegCount={progress?.legIndex ?? 0}
           hasDevicePosition={isActive}
-          padding={padding}
         />
       )}
       header={
@@ -136,7 +134,9 @@ export function JourneyDetailScreenView({
       onBack={onBack}
       onShare={onShare}
     >
-      {headerBanner && !isUnderWay && summary}
+      {headerBanner && !isUnderWay && (
+        <View style={styles.summary}>{summary}</View>
+      )}
       <View style={styles.alerts}>
         {warning !== headerBanner && warning}
         <JourneyDisruptions journey={journey} />
@@ -146,7 +146,6 @@ export function JourneyDetailScreenView({
         journey={journey}
         pendingFallbackIndexes={pendingFallbackIndexes}
         progress={progress}
-        places={places}
         walkingSpeed={walkingSpeed}
         now={now}
         selectedLegIndex={framing.focus?.startIndex}
@@ -167,6 +166,7 @@ export function JourneyDetailScreenView({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  summary: { paddingTop: spacing.xs },
   alerts: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

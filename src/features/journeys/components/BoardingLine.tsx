@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LiveMark } from '../../../components/transit';
 import { Text } from '../../../components/ui';
 import { useExpiryTimer } from '../../../data/hooks/useExpiryTimer';
@@ -18,7 +17,6 @@ import {
 } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatDelay, formatPlatform } from '../../../i18n/formatTransit';
-import { spacing } from '../../../theme';
 
 interface BoardingLineProps {
   leg: TransitLeg;
@@ -46,39 +44,37 @@ export function BoardingLine({
   const isNewPlatform = hasPlatformChanged(leg.platform, leg.plannedPlatform);
 
   return (
-    <View style={styles.line}>
-      <Text variant="caption" color="captionText" style={styles.text}>
+    <Text variant="caption" color="captionText">
+      <Text
+        variant="caption"
+        weight="bold"
+        isTabular
+        isStruckThrough={isCancelled}
+      >
+        {formatClockTime(getDisplayedTime(depPlanned, depExpected))}
+      </Text>
+      {delay && !isCancelled && (
+        <Text variant="caption" weight="bold" color="danger">
+          {` ${delay}`}
+        </Text>
+      )}
+      {` ${t('journeys.from', { name: leg.fromName })}`}
+      {platform && ' · '}
+      {platform && (
         <Text
           variant="caption"
-          weight="bold"
-          isTabular
-          isStruckThrough={isCancelled}
+          weight={isNewPlatform ? 'bold' : 'medium'}
+          color={isNewPlatform ? 'danger' : 'captionText'}
         >
-          {formatClockTime(getDisplayedTime(depPlanned, depExpected))}
+          {preventLineBreaks(lowercaseFirstLetter(platform))}
         </Text>
-        {delay && !isCancelled && (
-          <Text variant="caption" weight="bold" color="danger">
-            {` ${delay}`}
-          </Text>
-        )}
-        {` ${t('journeys.from', { name: leg.fromName })}`}
-        {platform && ' · '}
-        {platform && (
-          <Text
-            variant="caption"
-            weight={isNewPlatform ? 'bold' : 'medium'}
-            color={isNewPlatform ? 'danger' : 'captionText'}
-          >
-            {preventLineBreaks(lowercaseFirstLetter(platform))}
-          </Text>
-        )}
-      </Text>
-      <LiveMark isLive={isLive} />
-    </View>
+      )}
+      {isLive && (
+        <>
+          {preventLineBreaks(' ')}
+          <LiveMark isLive />
+        </>
+      )}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexShrink: 1 },
-});

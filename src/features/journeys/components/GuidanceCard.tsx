@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
 import {
   Tag,
   TagList,
@@ -11,6 +11,7 @@ import {
 import { getJourneyPhase } from '../../../domain/guidance/guidance';
 import { findNextStep } from '../../../domain/guidance/journeySteps';
 import { getJourneyArrivalTime } from '../../../domain/journeys/journey';
+import { getJourneyProgress } from '../../../domain/guidance/journeyProgress';
 import {
   getJourneyStatus,
   isBlockingStatus,
@@ -22,11 +23,12 @@ import {
   formatGuidanceTitle,
   listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
-import { formatEndName } from '../../../i18n/formatJourney';
+import { formatEndName, removeTownSuffix } from '../../../i18n/formatJourney';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { selectTravelOptions, useUserData } from '../../../store';
 import { CardRow } from './CardRow';
+import { Instruction } from './Instruction';
 import { LegBar } from './LegBar';
 
 export interface GuidanceCardProps extends AccessibilityProps {
@@ -62,14 +64,13 @@ export function GuidanceCard({
     ? listInstructionWarnings(journey, step, walkingSpeed, now)
     : [];
   const tags = [...warnings, ...extraTags];
-  const title = formatGuidanceTitle(text);
   const phase = t(
     getJourneyPhase(journey, now) === 'underWay'
       ? 'guidance.underWay'
       : 'guidance.imminent',
   );
   const destinationParts = [
-    formatEndName(journey, 'to', places),
+    removeTownSuffix(formatEndName(journey, 'to', places)),
     !isBlocked &&
       t('guidance.arrival', {
         time: formatClockTime(getJourneyArrivalTime(journey)),
@@ -82,7 +83,7 @@ export function GuidanceCard({
       isHighlighted
       accessibilityLabel={joinSpokenParts([
         phase,
-        title,
+        formatGuidanceTitle(text),
         text.caption,
         ...tags.map(({ label }) => label),
         ...destinationParts,
@@ -94,21 +95,21 @@ export function GuidanceCard({
           {joinCaptionParts(destinationParts)}
         </Text>
       </CardRow>
-      <View>
-        <Text variant="headline" color={isBlocked ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        <Text variant="caption" color="captionText">
-          {text.caption}
-        </Text>
-      </View>
-      <LegBar legs={journey.legs} />
+      <Instruction
+        {...text}
+        titleColor={isBlocked ? 'danger' : 'text'}
+        captionColor="secondaryText"
+      />
+      <LegBar
+        legs={journey.legs}
+        mutedLegCount={getJourneyProgress(journey, now)?.legIndex}
+      />
+      <TagList tags={tags} />
       {isBlocked && (
         <Text variant="label" color="primaryText">
           {t('guidance.showAlternatives')}
         </Text>
       )}
-      <TagList tags={tags} />
     </TouchableCard>
   );
 }

@@ -1,7 +1,9 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  Icon,
   SkeletonBlock,
   Text,
   Touchable,
@@ -10,6 +12,7 @@ import {
 import {
   calculateJourneyMinutes,
   getJourneyDepartureTime,
+  hasVehicle,
 } from '../../../domain/journeys/journey';
 import {
   getJourneyStatus,
@@ -17,6 +20,7 @@ import {
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
 import type { Journey } from '../../../domain/types';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import {
   formatJourneyTransfers,
   formatSpokenBoarding,
@@ -33,13 +37,16 @@ import { JourneyOutline } from './JourneyOutline';
 import { JourneyTimes } from './JourneyTimes';
 import { LEG_BAR_HEIGHT } from './LegBar';
 
+/** In a narrower window, "2 overstappen" does not fit beside the times. */
+const MIN_WIDTH_FOR_TRANSFER_TEXT = 360;
+
 interface JourneyCardProps {
   journey: Journey;
   now: number;
   /** Shown after the journey's own warnings. */
   extraTags: TagProps[];
   isOffline: boolean;
-  /** Greys the times of a journey that is no longer a choice. */
+  /** Greys a journey that is no longer a choice. */
   isDimmed?: boolean;
   onPress: (journey: Journey) => void;
 }
@@ -57,9 +64,13 @@ export function JourneyCard({
   const styles = useStyles();
   const { walkingSpeed } = useUserData(selectTravelOptions);
   const status = getJourneyStatus(journey.legs, now, walkingSpeed);
-  const tags = [...listJourneyTags(journey, status), ...extraTags];
+  // A later vehicle's platform does not affect the choice; the detail shows it.
+  const warning = status?.kind === 'platformChange' ? null : status;
+  const tags = [...listJourneyTags(journey, warning), ...extraTags];
   const minutes = calculateJourneyMinutes(journey);
   const transfers = formatJourneyTransfers(journey);
+  const hasTransferIcon =
+    useIsNarrowWindow(MIN_WIDTH_FOR_TRANSFER_TEXT) && hasVehicle(journey);
   const color = isDimmed || isBlockingStatus(status) ? 'captionText' : 'text';
 
   return (
@@ -82,14 +93,25 @@ export function JourneyCard({
           color={color}
           isCancelled={isCancellationStatus(status)}
         />
-        <Text variant="caption" color="captionText">
-          {`${transfers} · `}
-          <Text weight="bold" color={color}>
-            {preventLineBreaks(formatDuration(minutes))}
+        <View style={styles.summary}>
+          {hasTransferIcon && (
+            <Icon icon={ArrowRightLeft} size="sm" color="captionText" />
+          )}
+          <Text variant="caption" color="captionText">
+            {hasTransferIcon ? `${journey.transfers}x` : transfers}
+            {' · '}
+            <Text weight="bold" color={color}>
+              {preventLineBreaks(formatDuration(minutes))}
+            </Text>
           </Text>
-        </Text>
+        </View>
       </CardRow>
-      <JourneyOutline journey={journey} tags={tags} isOffline={isOffline} />
+      <JourneyOutline
+        journey={journey}
+        tags={tags}
+        isOffline={isOffline}
+        isDimmed={isDimmed}
+      />
     </Touchable>
   );
 }
@@ -119,6 +141,7 @@ const useStyles = createStylesHook(colors => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.cardBackground,
   },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   skeleton: {
     gap: spacing.sm,
     paddingTop: spacing.md,

@@ -9,6 +9,7 @@ interface JourneyOutlineProps {
   journey: Journey;
   tags: TagProps[];
   isOffline: boolean;
+  isDimmed?: boolean;
 }
 
 /** The rows that a result and the commute share: the legs, the first boarding and tags. */
@@ -16,11 +17,12 @@ export function JourneyOutline({
   journey: { legs },
   tags,
   isOffline,
+  isDimmed,
 }: JourneyOutlineProps): ReactElement {
   const boardingLeg = legs.find(isTransitLeg);
   return (
     <>
-      <LegBar legs={legs} />
+      <LegBar legs={legs} mutedLegCount={isDimmed ? legs.length : 0} />
       {boardingLeg && <BoardingLine leg={boardingLeg} isOffline={isOffline} />}
       <TagList tags={tags} />
     </>

@@ -11,13 +11,14 @@ import {
   selectSummaryLegs,
 } from '../../../domain/journeys/legSummary';
 import type { Leg, StreetLeg, TransitLeg } from '../../../domain/types';
-import { joinCaptionParts } from '../../../i18n/formatText';
+import { joinCaptionParts, preventLineBreaks } from '../../../i18n/formatText';
 import { formatDuration } from '../../../i18n/formatTime';
 import { formatDistance } from '../../../i18n/formatTransit';
 import { i18n } from '../../../i18n/i18n';
 import {
   createStylesHook,
   getBadgeColors,
+  getMutedBadgeColors,
   radii,
   spacing,
   useTheme,
@@ -30,16 +31,24 @@ function getSegmentMinutes(leg: Leg): number {
   return Math.max(1, calculateLegMinutes(leg));
 }
 
-function VehicleSegment({ leg }: { leg: TransitLeg }): ReactElement {
+interface VehicleSegmentProps {
+  leg: TransitLeg;
+  isMuted: boolean;
+}
+
+function VehicleSegment({ leg, isMuted }: VehicleSegmentProps): ReactElement {
   const styles = useStyles();
-  const { textColor, ...colors } = getBadgeColors(leg, useTheme().colors);
+  const { colors } = useTheme();
+  const { textColor, ...surfaceStyle } = isMuted
+    ? getMutedBadgeColors(colors)
+    : getBadgeColors(leg, colors);
   const ModeIcon = MODE_ICONS[leg.mode];
   return (
     <View
       style={[
         styles.segment,
         styles.vehicle,
-        colors,
+        surfaceStyle,
         { flexGrow: getSegmentMinutes(leg) },
       ]}
     >
@@ -61,7 +70,8 @@ function formatStreetLabel(leg: StreetLeg, segmentCount: number): string {
   if (segmentCount === 1) {
     return joinCaptionParts([
       i18n.t(`journeys.wholeWay.${leg.mode}`),
-      leg.walkMeters !== null && formatDistance(leg.walkMeters),
+      leg.walkMeters !== null &&
+        preventLineBreaks(formatDistance(leg.walkMeters)),
     ]);
   }
   const minutes = getSegmentMinutes(leg);
@@ -70,19 +80,28 @@ function formatStreetLabel(leg: StreetLeg, segmentCount: number): string {
     : formatDuration(minutes);
 }
 
+interface LegBarProps {
+  legs: Leg[];
+  /** The vehicles among this many first legs are grey. */
+  mutedLegCount?: number;
+}
+
 /** Each vehicle has the width of its label plus a share by duration; the bar wraps when full. */
 export const LegBar = memo(function LegBar({
   legs,
-}: {
-  legs: Leg[];
-}): ReactElement {
+  mutedLegCount = 0,
+}: LegBarProps): ReactElement {
   const styles = useStyles();
   const segments = selectSummaryLegs(legs);
   return (
     <View style={styles.bar}>
       {segments.map((leg, index) =>
         isTransitLeg(leg) ? (
-          <VehicleSegment key={index} leg={leg} />
+          <VehicleSegment
+            key={index}
+            leg={leg}
+            isMuted={leg.cancelled || legs.indexOf(leg) < mutedLegCount}
+          />
         ) : (
           <View
             key={index}

@@ -1,4 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   cleanPlaceName,
@@ -15,6 +19,7 @@ import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { useServices } from '../../../services';
 import { useUserData } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
+import { DiscardNameSheet } from '../components/DiscardNameSheet';
 import { usePlaceActions } from '../hooks/usePlaceActions';
 import { createPlaceEnd } from '../placeEnds';
 import { OwnPlaceScreenView } from './OwnPlaceScreen.view';
@@ -45,6 +50,15 @@ export function OwnPlaceScreen({
     ...places.filter(place => place.slot !== slot).map(formatPlaceName),
   ]);
 
+  // A ref, because the screen closes before it renders again.
+  const isFinishedRef = useRef(false);
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(name !== '' && name !== initialPlace?.name, ({ data }) =>
+    isFinishedRef.current
+      ? navigation.dispatch(data.action)
+      : setExitAction(data.action),
+  );
+
   async function submitPlace(submittedLocation: Location): Promise<void> {
     setLocation(submittedLocation);
     setIsSubmitted(true);
@@ -52,6 +66,7 @@ export function OwnPlaceScreen({
     if (nameErrorKind !== null || !(await storePlace(draft))) {
       return;
     }
+    isFinishedRef.current = true;
     if (params.field) {
       fillJourneyEnd(params.field, createPlaceEnd(draft));
     } else {
@@ -61,6 +76,7 @@ export function OwnPlaceScreen({
 
   async function removePlace(place: OwnPlace): Promise<void> {
     if (await clearPlace(place)) {
+      isFinishedRef.current = true;
       closeScreen();
     }
   }
@@ -72,15 +88,26 @@ export function OwnPlaceScreen({
   }
 
   return (
-    <OwnPlaceScreenView
-      name={nameText}
-      nameErrorKind={
-        isSubmitted || nameErrorKind === 'tooLong' ? nameErrorKind : null
-      }
-      location={location}
-      onChangeName={setNameText}
-      onSubmit={submitPlace}
-      onRemove={initialPlace && (() => removePlace(initialPlace))}
-    />
+    <>
+      <OwnPlaceScreenView
+        name={nameText}
+        nameErrorKind={
+          isSubmitted || nameErrorKind === 'tooLong' ? nameErrorKind : null
+        }
+        location={location}
+        onChangeName={setNameText}
+        onSubmit={submitPlace}
+        onRemove={initialPlace && (() => removePlace(initialPlace))}
+      />
+      {exitAction && (
+        <DiscardNameSheet
+          onDiscard={() => {
+            setExitAction(null);
+            navigation.dispatch(exitAction);
+          }}
+          onClose={() => setExitAction(null)}
+        />
+      )}
+    </>
   );
 }

@@ -15,6 +15,7 @@ import {
   ListRow,
   ScreenHeader,
   ScreenScrollView,
+  Text,
   TextField,
 } from '../../../components/ui';
 import { MAX_PLACE_NAME_LENGTH } from '../../../domain/limits';
@@ -61,6 +62,9 @@ export function OwnPlaceScreenView({
         title={t(isNew ? 'places.own.newTitle' : 'places.own.editTitle')}
       />
       <ScreenScrollView keyboardDismissMode="on-drag">
+        <Text aria-hidden variant="label" style={styles.label}>
+          {t('places.own.name')}
+        </Text>
         <TextField
           isOutlined
           autoFocus={isNew}
@@ -81,6 +85,9 @@ export function OwnPlaceScreenView({
             })}
           />
         )}
+        <Text aria-hidden variant="label" style={styles.label}>
+          {t('places.own.address')}
+        </Text>
         <Card style={!hasAddressRow && styles.editorOnly}>
           {hasAddressRow && (
             <ListRow
@@ -119,4 +126,7 @@ export function OwnPlaceScreenView({
   );
 }
 
-const styles = StyleSheet.create({ editorOnly: { paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+  label: { marginBottom: -spacing.xs },
+  editorOnly: { paddingTop: spacing.lg },
+});

@@ -103,7 +103,6 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.xs,
   },
   fields: { flex: 1 },
   field: { flexDirection: 'row', gap: spacing.md },

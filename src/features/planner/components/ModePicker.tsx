@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { MODE_ICONS } from '../../../components/transit';
 import { Callout, Icon, Text, Touchable } from '../../../components/ui';
 import { toggleMode } from '../../../domain/journeys/travelOptions';
@@ -21,6 +21,7 @@ export function ModePicker({
 }: ModePickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const flexBasis = sizes.touchTarget * useWindowDimensions().fontScale;
   const [isErrorShown, setIsErrorShown] = useState(false);
 
   function selectMode(mode: Mode): void {
@@ -43,7 +44,7 @@ export function ModePicker({
         accessibilityLabel={label}
         aria-selected={isSelected}
         onPress={() => selectMode(mode)}
-        style={[styles.tile, isSelected && styles.selectedTile]}
+        style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
       >
         <Icon icon={MODE_ICONS[mode]} color={color} />
         <Text variant="caption" weight="semiBold" color={color}>
@@ -76,10 +77,8 @@ const useStyles = createStylesHook(colors => ({
   },
   tile: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,

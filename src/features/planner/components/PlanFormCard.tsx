@@ -89,14 +89,14 @@ const styles = StyleSheet.create({
   card: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   inset: { paddingRight: spacing.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
   },
   buttons: {
     flexGrow: 1,

@@ -55,8 +55,10 @@ function ScrollingRows({ chips }: { chips: ReactElement[] }): ReactElement {
   return (
     <ScrollView
       horizontal
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.chips, styles.scrollView]}
+      style={styles.scrollView}
     >
       <View style={styles.scrollContent}>
         {[0, 1].map(rowIndex => (
@@ -72,7 +74,7 @@ function ScrollingRows({ chips }: { chips: ReactElement[] }): ReactElement {
 interface ShortcutChipsProps extends ShortcutProps {
   /** The field that the current location fills, where it differs from `field`. */
   currentLocationField?: JourneyEndField;
-  /** Keeps own places from adding rows, and offers to add one only while there is none. */
+  /** Offers to add an own place only while there is none. */
   isCompact?: boolean;
 }
 
@@ -138,18 +140,12 @@ export function ShortcutChips({
     );
   }
 
-  return isCompact && chips.length > 2 * ROW_CHIP_COUNT ? (
-    <ScrollingRows chips={chips} />
-  ) : (
-    <View style={[styles.chips, styles.row, styles.wrapped]}>{chips}</View>
-  );
+  return <ScrollingRows chips={chips} />;
 }
 
 const styles = StyleSheet.create({
-  // The margin cancels the part of each touch target that lies outside its pill.
-  chips: { marginVertical: -spacing.xs },
   row: { flexDirection: 'row', columnGap: spacing.sm },
-  wrapped: { flexWrap: 'wrap' },
-  scrollView: { marginHorizontal: -spacing.lg },
+  // marginVertical cancels the part of each touch target that lies outside its pill.
+  scrollView: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollContent: { paddingHorizontal: spacing.lg },
 });

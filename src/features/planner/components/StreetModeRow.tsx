@@ -12,6 +12,7 @@ import {
 import { formatShortEndLabel } from '../../../i18n/formatJourney';
 import { formatPlaceName } from '../../../i18n/formatPlaceName';
 import { joinSpokenParts } from '../../../i18n/formatText';
+import { i18n } from '../../../i18n/i18n';
 import { spacing } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
 
@@ -24,6 +25,15 @@ interface StreetModeRowProps {
   onChange: (mode: StreetMode) => void;
 }
 
+function formatName(field: JourneyEndField, end: JourneyEnd | null): string {
+  if (end === null) {
+    return i18n.t(`planner.streetMode.emptyEnd.${field}`);
+  }
+  return end.type === 'currentLocation'
+    ? i18n.t('planner.streetMode.currentLocation')
+    : formatShortEndLabel(end);
+}
+
 export function StreetModeRow({
   field,
   end,
@@ -33,9 +43,7 @@ export function StreetModeRow({
 }: StreetModeRowProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`planner.streetMode.${field}`, {
-    name: end
-      ? formatShortEndLabel(end)
-      : t(`planner.streetMode.emptyEnd.${field}`),
+    name: formatName(field, end),
   });
 
   return (

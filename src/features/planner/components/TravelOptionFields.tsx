@@ -18,7 +18,7 @@ function Section({
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <View>
+    <View style={styles.section}>
       <Text weight="semiBold" accessibilityRole="header">
         {title}
       </Text>
@@ -89,6 +89,7 @@ export function TravelOptionFields({
 }
 
 const styles = StyleSheet.create({
+  section: { paddingTop: spacing.xs },
   switchRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

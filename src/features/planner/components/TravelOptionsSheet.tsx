@@ -56,7 +56,13 @@ export function TravelOptionsSheet({
   }
 
   return (
-    <DialogSheet title={t('planner.options.title')} onClose={onClose}>
+    <DialogSheet
+      title={t('planner.options.title')}
+      footer={
+        <Button label={t('planner.options.apply')} onPress={applyOptions} />
+      }
+      onClose={onClose}
+    >
       <View>
         {(['from', 'to'] as const).map(field => (
           <StreetModeRow
@@ -75,7 +81,6 @@ export function TravelOptionsSheet({
         onEdit={() => navigation.navigate('LocationSearch', { field: 'via' })}
         onRemove={() => setVia(null)}
       />
-      <Button label={t('planner.options.apply')} onPress={applyOptions} />
     </DialogSheet>
   );
 }

@@ -1,8 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, Text, type TagProps } from '../../../components/ui';
+import type { TagProps } from '../../../components/ui';
 import type { DisruptionMatch } from '../../../domain/disruptions/disruptionMatches';
 import { getJourneyDepartureTime } from '../../../domain/journeys/journey';
 import { getNightEndTime } from '../../../domain/journeys/night';
@@ -11,7 +10,6 @@ import type { ResultRow } from '../../../domain/planning/resultRows';
 import { capitalizeFirstLetter } from '../../../domain/search/text';
 import type { Journey } from '../../../domain/types';
 import { formatTimeUntil } from '../../../i18n/formatJourney';
-import { joinSpokenParts } from '../../../i18n/formatText';
 import {
   formatDate,
   formatDuration,
@@ -19,15 +17,14 @@ import {
   getCountdownMinutes,
 } from '../../../i18n/formatTime';
 import { i18n } from '../../../i18n/i18n';
-import { createStylesHook, spacing } from '../../../theme';
 import { createDisruptionTag } from '../../disruptions';
-import { JourneyCard } from '../../journeys';
+import { JourneyCard, JourneyListHeading } from '../../journeys';
 
 function listRowTags(row: ResultRow, now: number): TagProps[] {
   const time = getJourneyDepartureTime(row.journey);
   const tags: (TagProps | false)[] = [
     row.lateMinutes > 0 && {
-      label: i18n.t('journeys.results.late', {
+      label: i18n.t('journeys.late', {
         duration: formatDuration(row.lateMinutes),
       }),
       severity: 'danger',
@@ -67,34 +64,13 @@ function NightDivider({
   row: ResultRow;
   now: number;
 }): ReactElement {
-  const styles = useStyles();
   const time = getJourneyDepartureTime(row.journey);
   const dayNames = new Set([formatRelativeDay(time, now), formatDate(time)]);
   const day = capitalizeFirstLetter([...dayNames].join(', '));
   const gap = i18n.t('journeys.results.nightGap', {
     duration: formatDuration(row.nightGapMinutes),
   });
-  return (
-    <View
-      accessible
-      accessibilityRole="header"
-      accessibilityLabel={joinSpokenParts([day, gap])}
-      style={styles.divider}
-    >
-      <Icon icon={Sunrise} />
-      <Text
-        variant="caption"
-        weight="semiBold"
-        color="secondaryText"
-        style={styles.day}
-      >
-        {day}
-      </Text>
-      <Text variant="caption" weight="semiBold" color="secondaryText">
-        {gap}
-      </Text>
-    </View>
-  );
+  return <JourneyListHeading icon={Sunrise} title={day} detail={gap} />;
 }
 
 interface ResultListItemProps extends ResultRow {
@@ -131,16 +107,3 @@ export const ResultListItem = memo(function ResultListItem({
     </>
   );
 });
-
-const useStyles = createStylesHook(colors => ({
-  divider: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.screenBackground,
-  },
-  day: { flexGrow: 1 },
-}));

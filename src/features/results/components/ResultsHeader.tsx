@@ -1,13 +1,14 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bike from 'lucide-react-native/icons/bike';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clock from 'lucide-react-native/icons/clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Chip,
@@ -27,16 +28,18 @@ import { joinSpokenParts } from '../../../i18n/formatText';
 import { formatDayAndTime } from '../../../i18n/formatTime';
 import {
   createStylesHook,
+  estimateLongestWordWidth,
   MAX_BAR_FONT_SCALE,
   radii,
   sizes,
   spacing,
 } from '../../../theme';
 import type { JourneyEndField } from '../../../types/navigation';
+import { ChipBar } from '../../journeys';
 import { formatPlanTime } from '../../planner';
 
-/** In a narrower window, a long street name would not fit beside the other end. */
-const MIN_COLUMN_LAYOUT_WIDTH = 360;
+/** The two buttons, the arrow and the margins beside the ends, in dp. */
+const NON_TEXT_WIDTH = 154;
 
 interface ResultsHeaderProps {
   search: JourneySearch;
@@ -70,9 +73,18 @@ export function ResultsHeader({
   const viaLabel =
     search.via && t('planner.via', { stopName: search.via.name });
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_COLUMN_LAYOUT_WIDTH;
+  const [minFromWidth, minToWidth] = [search.from, search.to].map(
+    end =>
+      estimateLongestWordWidth(formatShortEndLabel(end), 'body') *
+      Math.min(fontScale, MAX_BAR_FONT_SCALE),
+  );
+  // Side by side, the names wrap between words. Without space for that, the ends stack.
+  const isStacked = minFromWidth + minToWidth > width - NON_TEXT_WIDTH;
 
-  function renderEnd(field: JourneyEndField): ReactElement {
+  function renderEnd(
+    field: JourneyEndField,
+    minTextWidth: number,
+  ): ReactElement {
     return (
       <Touchable
         accessibilityLabel={joinSpokenParts([
@@ -80,34 +92,41 @@ export function ResultsHeader({
           formatEndLabel(search[field]),
         ])}
         onPress={() => onEditEnd(field)}
-        style={[styles.end, !isNarrow && styles[`${field}Column`]]}
+        style={[
+          styles.end,
+          !isStacked && { minWidth: Math.max(sizes.touchTarget, minTextWidth) },
+          field === 'to' && styles.destination,
+        ]}
       >
-        <Text
-          weight="semiBold"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.endText}
-        >
+        <Text weight="semiBold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatShortEndLabel(search[field])}
         </Text>
-        {field === 'from' && (
-          <Icon icon={ArrowRight} size="sm" color="captionText" />
-        )}
       </Touchable>
     );
   }
 
   return (
-    <View style={[styles.header, { paddingTop }]}>
+    <View style={{ paddingTop }}>
       <View style={styles.row}>
+        {/* The screen has no visible title. */}
+        <View
+          accessible
+          accessibilityRole="header"
+          accessibilityLabel={t('journeys.results.title')}
+          style={StyleSheet.absoluteFill}
+        />
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel={t('common.back')}
           onPress={onBack}
         />
         <View style={[styles.row, styles.route]}>
-          <View style={[styles.ends, isNarrow && styles.wrappingEnds]}>
-            {renderEnd('from')}
-            {renderEnd('to')}
+          <View
+            style={[styles.ends, styles.row, isStacked && styles.stackedEnds]}
+          >
+            {renderEnd('from', minFromWidth)}
+            <Icon icon={ArrowRight} size="sm" color="captionText" />
+            {renderEnd('to', minToWidth)}
           </View>
           <IconButton
             icon={ArrowLeftRight}
@@ -117,13 +136,10 @@ export function ResultsHeader({
           />
         </View>
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipBar>
         <Chip
           icon={Clock}
+          trailingIcon={ChevronDown}
           label={timeLabel}
           accessibilityLabel={t('planner.time.spokenButton', {
             time: timeLabel,
@@ -147,16 +163,12 @@ export function ResultsHeader({
           isSelected={activeOptionCount > 0}
           onPress={onEditOptions}
         />
-      </ScrollView>
+      </ChipBar>
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  header: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
   row: { flexDirection: 'row', alignItems: 'center' },
   route: {
     flex: 1,
@@ -165,22 +177,13 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.input,
     backgroundColor: colors.inputBackground,
   },
-  ends: {
-    flex: 1,
-    flexDirection: 'row',
-    columnGap: spacing.sm,
-  },
-  wrappingEnds: { flexWrap: 'wrap' },
+  ends: { flex: 1, columnGap: spacing.sm },
+  stackedEnds: { flexWrap: 'wrap' },
   end: {
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
   },
-  fromColumn: { maxWidth: '54%' },
-  toColumn: { flex: 1 },
-  endText: { flexShrink: 1 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  destination: { flexGrow: 1 },
 }));

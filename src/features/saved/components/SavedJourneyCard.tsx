@@ -19,6 +19,7 @@ import {
 } from '../../../i18n/formatJourney';
 import {
   JourneyTimes,
+  LegBar,
   listJourneyTags,
   type GuidanceCardProps,
 } from '../../journeys';
@@ -62,38 +63,34 @@ export function SavedJourneyCard({
       ])}
       style={[styles.card, isPast && styles.past]}
     >
-      <View style={styles.texts}>
-        <Text variant="rowTitle" color={isPast ? 'captionText' : 'text'}>
-          {`${from} → ${to}`}
-        </Text>
-        <Text variant="caption" color="captionText">
-          {`${day} · `}
-          <JourneyTimes
-            journey={journey}
-            variant="caption"
-            color="captionText"
-            isCancelled={isCancellationStatus(status)}
-            isPast={isPast}
-          />
-          {` · ${transfers}`}
-        </Text>
-        <TagList
-          tags={isPast ? tags.map(({ label }) => ({ label })) : tags}
-          style={styles.tags}
-        />
+      <View style={styles.heading}>
+        <View style={styles.texts}>
+          <Text variant="rowTitle" color={isPast ? 'captionText' : 'text'}>
+            {`${from} → ${to}`}
+          </Text>
+          <Text variant="caption" color="captionText">
+            {`${day} · `}
+            <JourneyTimes
+              journey={journey}
+              variant="caption"
+              color="captionText"
+              isCancelled={isCancellationStatus(status)}
+              isPast={isPast}
+            />
+            {` · ${transfers}`}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} color="captionText" />
       </View>
-      <Icon icon={ChevronRight} color="captionText" />
+      {!isPast && <LegBar legs={journey.legs} />}
+      <TagList tags={isPast ? tags.map(({ label }) => ({ label })) : tags} />
     </TouchableCard>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.md,
-  },
+  card: { paddingVertical: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   past: { backgroundColor: colors.screenBackground },
   texts: { flex: 1 },
-  tags: { marginTop: spacing.xs + 2 },
 }));

@@ -11,11 +11,8 @@ import {
   formatLineDirection,
 } from '../../../../i18n/formatLeg';
 import { joinSpokenParts } from '../../../../i18n/formatText';
-import { spacing } from '../../../../theme';
+import { estimateLongestWordWidth, spacing } from '../../../../theme';
 import { formatSpokenStop, StopRowContent, type StopRowProps } from './StopRow';
-
-/** With less space beside the badge, the direction moves below it. */
-const MIN_DIRECTION_WIDTH = 120;
 
 interface BoardingRowProps extends StopRowProps {
   leg: TransitLeg;
@@ -29,7 +26,11 @@ export function BoardingRow({
   ...stop
 }: BoardingRowProps): ReactElement {
   const { t } = useTranslation();
-  const flexBasis = MIN_DIRECTION_WIDTH * useWindowDimensions().fontScale;
+  const direction = formatDirection(leg);
+  // With less space beside the badge, the direction moves below it.
+  const flexBasis =
+    estimateLongestWordWidth(direction, 'label') *
+    useWindowDimensions().fontScale;
   const isTrain = leg.mode === 'train';
   const conditions = createConditionTags(leg);
   return (
@@ -54,6 +55,7 @@ export function BoardingRow({
         <View style={styles.line}>
           <View style={styles.lineName}>
             <LineBadge
+              isCompact
               mode={leg.mode}
               line={leg.line}
               lineColor={leg.lineColor}
@@ -64,7 +66,7 @@ export function BoardingRow({
               weight="medium"
               style={[styles.direction, { flexBasis }]}
             >
-              {formatDirection(leg)}
+              {direction}
             </Text>
           </View>
           <Icon icon={ChevronRight} color="captionText" />

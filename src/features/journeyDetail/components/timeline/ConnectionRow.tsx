@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STREET_MODE_ICONS, TimelineRow } from '../../../../components/transit';
-import { Icon, TagList, Text, Touchable } from '../../../../components/ui';
+import {
+  Icon,
+  TagList,
+  Text,
+  Touchable,
+  type TagProps,
+} from '../../../../components/ui';
 import type { Transfer } from '../../../../domain/journeys/transfers';
 import type { StreetLeg } from '../../../../domain/types';
 import { createTransferTag } from '../../../../i18n/formatJourneyStatus';
@@ -18,12 +24,14 @@ import {
   joinCaptionParts,
   joinSpokenParts,
 } from '../../../../i18n/formatText';
+import { formatDuration } from '../../../../i18n/formatTime';
 import { formatDistance } from '../../../../i18n/formatTransit';
 import { i18n } from '../../../../i18n/i18n';
-import { sizes, spacing, useTheme } from '../../../../theme';
+import { iconSizes, sizes, spacing, useTheme } from '../../../../theme';
 import { getWalkStroke } from './getLegStroke';
 
-const COLLAPSED_STREET_COUNT = 2;
+const COLLAPSED_STREET_COUNT = 1;
+const ICON_GAP = spacing.xs + 2;
 
 interface ConnectionRowProps {
   /** Null for a transfer at one stop. */
@@ -49,6 +57,18 @@ function listCaptionParts(
     : [i18n.t('journeyDetail.timeline.transfer')];
 }
 
+function listTransferTags(transfer: Transfer | null): TagProps[] {
+  if (!transfer || transfer.risk === 'safe') {
+    return [];
+  }
+  if (transfer.risk !== 'missed') {
+    return [createTransferTag(transfer)];
+  }
+  // BlockedBanner has the full warning.
+  const duration = formatDuration(-transfer.spareMinutes);
+  return [{ label: i18n.t('journeys.late', { duration }), severity: 'danger' }];
+}
+
 function formatStreetNames(streetNames: string[], maxCount: number): string {
   const names = streetNames.slice(0, maxCount).join(', ');
   return streetNames.length > maxCount
@@ -67,8 +87,7 @@ export function ConnectionRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const captionParts = listCaptionParts(leg, transfer);
-  const tags =
-    transfer && transfer.risk !== 'safe' ? [createTransferTag(transfer)] : [];
+  const tags = listTransferTags(transfer);
   const streets = leg?.streetNames.length
     ? formatStreetNames(
         leg.streetNames,
@@ -95,22 +114,27 @@ export function ConnectionRow({
           onPress={onPress}
           style={styles.summary}
         >
-          <Icon
-            icon={leg ? STREET_MODE_ICONS[leg.mode] : ArrowRightLeft}
-            size="sm"
-            color="captionText"
-          />
-          <View style={styles.texts}>
-            <Text variant="caption" color="secondaryText">
+          <View style={styles.firstLine}>
+            <Icon
+              icon={leg ? STREET_MODE_ICONS[leg.mode] : ArrowRightLeft}
+              size="sm"
+              color="captionText"
+            />
+            <Text variant="caption" color="secondaryText" style={styles.text}>
               {bindNumbersToUnits(firstLine)}
             </Text>
-            {details !== '' && (
-              <Text variant="caption" weight="regular" color="captionText">
-                {details}
-              </Text>
-            )}
-            <TagList tags={tags} style={styles.tags} />
           </View>
+          {details !== '' && (
+            <Text
+              variant="caption"
+              weight="regular"
+              color="captionText"
+              style={styles.details}
+            >
+              {details}
+            </Text>
+          )}
+          <TagList tags={tags} style={styles.tags} />
         </Touchable>
         {leg && (
           <Touchable
@@ -133,12 +157,12 @@ const styles = StyleSheet.create({
   summary: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs + 2,
+    justifyContent: 'center',
     paddingVertical: spacing.xs,
   },
-  texts: { flex: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'center', gap: ICON_GAP },
+  text: { flex: 1 },
+  details: { marginLeft: iconSizes.sm + ICON_GAP },
   tags: { marginTop: spacing.xs },
   directionsButton: {
     width: sizes.touchTarget,

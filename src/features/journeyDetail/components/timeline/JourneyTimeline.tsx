@@ -1,7 +1,5 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { JourneyProgress } from '../../../../domain/guidance/journeyProgress';
 import { isLegContinued } from '../../../../domain/journeys/journeyStatus';
 import {
@@ -16,19 +14,16 @@ import { formatIsoTime } from '../../../../domain/time/time';
 import type {
   Fallback,
   Journey,
-  Place,
   StreetLeg,
   TransitLeg,
   WalkingSpeed,
 } from '../../../../domain/types';
-import { formatEndName } from '../../../../i18n/formatJourney';
-import { formatLegEndName } from '../../../../i18n/formatLeg';
-import { spacing, useTheme } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { getStepFocus } from '../../journeyMapModel';
 import { ConnectionRow } from './ConnectionRow';
-import { DisclosureRow } from './DisclosureRow';
 import { FallbackRow, PendingFallbackRow } from './FallbackRow';
 import { getLegStroke, getWalkStroke } from './getLegStroke';
+import { ProgressRow } from './ProgressRow';
 import { StopRow } from './StopRow';
 import { TransitLegRows } from './TransitLegRows';
 
@@ -43,7 +38,6 @@ interface JourneyTimelineProps extends TimelineHandlers {
   pendingFallbackIndexes: number[];
   /** Null unless the traveller is under way. */
   progress: JourneyProgress | null;
-  places: Place[];
   walkingSpeed: WalkingSpeed;
   now: number;
   selectedLegIndex: number | undefined;
@@ -54,7 +48,6 @@ export function JourneyTimeline({
   journey,
   pendingFallbackIndexes,
   progress,
-  places,
   walkingSpeed,
   now,
   selectedLegIndex,
@@ -63,7 +56,6 @@ export function JourneyTimeline({
   onOpenDirections,
   onTakeFallback,
 }: JourneyTimelineProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const [hasEarlierSteps, setHasEarlierSteps] = useState(false);
   const { legs } = journey;
@@ -75,24 +67,13 @@ export function JourneyTimeline({
     : 0;
   const firstIndex = hasEarlierSteps ? 0 : earlierLegCount;
 
-  /** A saved journey can be opened far from where it was planned. */
-  function formatName(leg: StreetLeg, end: 'from' | 'to'): string {
-    if (
-      leg === legs.at(end === 'from' ? 0 : -1) &&
-      journey[end].type !== 'gps'
-    ) {
-      return formatEndName(journey, end, places);
-    }
-    return journey.savedAt ? formatLegEndName(leg, end) : leg[`${end}Name`];
-  }
-
   function renderStreetLeg(leg: StreetLeg, index: number): ReactElement {
     const nextLeg = legs.at(index + 1);
     return (
       <>
         {index === 0 && (
           <StopRow
-            name={formatName(leg, 'from')}
+            name={leg.fromName}
             plannedTime={formatIsoTime(getLegDepartureTime(leg))}
             expectedTime={null}
             isPassed={progress !== null}
@@ -109,7 +90,7 @@ export function JourneyTimeline({
         />
         {(!nextLeg || isStreetLeg(nextLeg)) && (
           <StopRow
-            name={formatName(leg, 'to')}
+            name={leg.toName}
             plannedTime={formatIsoTime(getLegArrivalTime(leg))}
             expectedTime={null}
             isPassed={index < currentIndex}
@@ -169,17 +150,13 @@ export function JourneyTimeline({
 
   return (
     <View>
-      {(earlierLegCount > 0 || progress?.isOnBoard) && (
-        <DisclosureRow
-          icon={CircleCheck}
-          captionParts={[
-            t('journeyDetail.timeline.earlierSteps', {
-              count: earlierLegCount,
-            }),
-          ]}
+      {progress && (
+        <ProgressRow
+          journey={journey}
+          earlierLegCount={earlierLegCount}
+          isOnBoard={progress.isOnBoard}
           isExpanded={hasEarlierSteps}
-          onPress={() => setHasEarlierSteps(!hasEarlierSteps)}
-          style={styles.earlierSteps}
+          onToggle={() => setHasEarlierSteps(!hasEarlierSteps)}
         />
       )}
       {legs.map(
@@ -195,7 +172,3 @@ export function JourneyTimeline({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  earlierSteps: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
-});
