@@ -1,8 +1,12 @@
 import { boardScenarios } from './boards';
+import { commuteScenarios } from './commute';
 import { departuresScenarios } from './departures';
 import { disruptionsScenarios } from './disruptions';
 import { extremeScenarios } from './extremes';
-import { journeysScenarios } from './journeys';
+import { detailScenarios } from './journeysDetail';
+import { resultsScenarios } from './journeysResults';
+import { savedScenarios } from './journeysSaved';
+import { underWayScenarios } from './journeysUnderWay';
 import { nearbyScenarios } from './nearby';
 import { placesScenarios } from './places';
 import { plannerScenarios } from './planner';
@@ -15,9 +19,13 @@ import { tripsScenarios } from './trips';
 export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
   Start: startScenarios,
   Planner: plannerScenarios,
+  Commute: commuteScenarios,
+  Results: resultsScenarios,
+  Journeys: detailScenarios,
+  Guidance: underWayScenarios,
+  Saved: savedScenarios,
   Search: searchScenarios,
   Places: placesScenarios,
-  Journeys: journeysScenarios,
   Departures: departuresScenarios,
   Boards: boardScenarios,
   Trips: tripsScenarios,

@@ -39,7 +39,7 @@ export const detailScenarios: Scenario[] = [
     name: 'journeyDetail',
     description: 'An unsaved journey over its route map',
     link: RESULTS_LINK,
-    steps: [OPEN_RESULT],
+    steps: [OPEN_RESULT, { waitFor: /^Gemist\?/ }],
     expectedText: 'Bewaar en volg',
   },
   {

@@ -1,4 +1,5 @@
 import { isTransitLeg } from '../../src/domain/journeys/leg';
+import { ProviderError } from '../../src/services/ProviderError';
 import { createSavedJourney, SAMPLE_JOURNEYS } from './journeysData';
 import type { Scenario } from './Scenario';
 import {
@@ -62,12 +63,14 @@ export const underWayScenarios: Scenario[] = [
     name: 'journeyUnderWay',
     description: 'The stops of the tram count down',
     position: { lat: 52.3712, lon: 4.8902 },
+    steps: [{ waitFor: /^Gemist\?/ }],
     expectedText: /^Uitstappen over/,
   },
   {
     ...createUnderWayOptions('10:17'),
     name: 'journeyTransferring',
     description: 'The walk to the train, whose platform has changed',
+    steps: [{ waitFor: /^Gemist\?/ }],
     expectedText: /^Instappen over/,
   },
   {
@@ -100,6 +103,17 @@ export const underWayScenarios: Scenario[] = [
     expectedText: 'Kaart niet beschikbaar',
   },
   {
+    ...createUnderWayOptions('09:58', BIKE_JOURNEY),
+    name: 'journeyWithoutMapsApp',
+    description: 'The phone has no app that opens the route',
+    configure: ({ directionsService }) => {
+      directionsService.openDirections = () =>
+        Promise.reject(new Error('No app handles the directions URL'));
+    },
+    steps: [{ press: /in je kaarten-app$/ }],
+    expectedText: /^Er is geen kaarten-app/,
+  },
+  {
     ...createUnderWayOptions('10:37', missedTransfer),
     name: 'journeyAtMissedTransfer',
     description: 'At the stop of a transfer that was probably missed',
@@ -110,7 +124,7 @@ export const underWayScenarios: Scenario[] = [
     name: 'journeyTransferConfirmed',
     description: 'Guidance resumes after "Ik heb hem gehaald"',
     steps: [{ press: 'Ik heb hem gehaald' }],
-    expectedText: 'Mooi, we volgen je reis weer',
+    expectedText: 'We volgen je reis weer',
   },
   {
     ...createUnderWayOptions('09:25', cancelled),
@@ -143,6 +157,28 @@ export const underWayScenarios: Scenario[] = [
     position: imminent.from,
     steps: [{ press: 'Plan vanaf hier' }, { press: 'Huidige locatie' }],
     expectedText: 'Vanaf je huidige locatie',
+  },
+  {
+    ...createUnderWayOptions('10:10'),
+    name: 'alternativesApproximate',
+    description: 'An approximate position is no starting point',
+    permissions: { location: 'limited' },
+    steps: [{ press: 'Plan vanaf hier' }, { press: 'Huidige locatie' }],
+    expectedText: /^Je locatie is niet precies genoeg/,
+  },
+  {
+    ...createUnderWayOptions('10:10'),
+    name: 'alternativesIncomplete',
+    description: 'The request for one of two stops fails',
+    configure: ({ travelProvider }) => {
+      const { planJourney } = travelProvider;
+      travelProvider.planJourney = (request, cursor) =>
+        request.from.label === 'Dam'
+          ? Promise.reject(new ProviderError('server', 'Status 503'))
+          : planJourney(request, cursor);
+    },
+    steps: [{ press: 'Plan vanaf hier' }],
+    expectedText: 'Niet alle alternatieven zijn geladen',
   },
   {
     ...createUnderWayOptions('10:10'),

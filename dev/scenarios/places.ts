@@ -45,6 +45,15 @@ export function createOwnPlaceOptions(count: number): FakeServicesOptions {
   return { ...COMMUTER, userData: { ...COMMUTER.userData, places } };
 }
 
+/** Leaves by a link, because Jest does not render the native back button. */
+export const LEAVE_TYPED_NAME_STEPS: ScenarioStep[] = [
+  { press: 'Eigen plek toevoegen' },
+  { type: 'Koor', into: 'Naam van de plek' },
+  {
+    run: ({ deepLinkService }) => deepLinkService.openLink('zometeen://saved'),
+  },
+];
+
 /** Adds a contact with the postcode of Gouda and the town Delft. */
 export const CONFLICTING_CONTACT: FakeServicesOptions = {
   configure: ({ contactService }) =>
@@ -62,12 +71,6 @@ export const CORRECT_CONTACT_STEPS: ScenarioStep[] = [
 ];
 
 const ownPlaceScenarios: Scenario[] = [
-  {
-    ...createOwnPlaceOptions(1),
-    name: 'ownPlaceChip',
-    description: 'An own place completes the second row of chips',
-    expectedText: 'Sportclub',
-  },
   {
     ...createOwnPlaceOptions(10),
     name: 'ownPlaceChipsScrolling',
@@ -96,6 +99,12 @@ const ownPlaceScenarios: Scenario[] = [
       { press: 'Neude 11' },
     ],
     expectedText: 'Geef deze plek een naam.',
+  },
+  {
+    name: 'ownPlaceDiscard',
+    description: 'Leaving with a typed name asks first',
+    steps: LEAVE_TYPED_NAME_STEPS,
+    expectedText: 'Plek niet bewaren?',
   },
   {
     ...createOwnPlaceOptions(2),

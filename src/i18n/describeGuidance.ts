@@ -223,12 +223,17 @@ export function listInstructionWarnings(
 
 /**
  * Returns the parts of "Gemist? 10:26 · aankomst 11:05" for the vehicle `missedLeg`.
- * It names the line and the stop of the connection when they are different ones.
+ * `difference` names the line and the stop of the connection when they are other ones.
  */
 export function describeFallbackConnection(
   { legs }: Fallback,
   missedLeg: TransitLeg,
-): { question: string; departure: string; details: string } {
+): {
+  question: string;
+  departure: string;
+  difference: string;
+  arrival: string;
+} {
   const lastLeg = legs[legs.length - 1];
   const leg = legs.find(isTransitLeg);
   const differences = leg && [
@@ -241,12 +246,10 @@ export function describeFallbackConnection(
     departure: leg
       ? formatClockTime(getLegDepartureTime(leg))
       : i18n.t('guidance.fallback.walk'),
-    details: joinCaptionParts([
-      differences?.filter(Boolean).join(' '),
-      i18n.t('guidance.arrival', {
-        time: formatClockTime(getLegArrivalTime(lastLeg)),
-      }),
-    ]),
+    difference: differences?.filter(Boolean).join(' ') ?? '',
+    arrival: i18n.t('guidance.arrival', {
+      time: formatClockTime(getLegArrivalTime(lastLeg)),
+    }),
   };
 }
 
@@ -262,9 +265,7 @@ export function formatStepFallback(
   if (fallback.isLastConnection) {
     return i18n.t('guidance.fallback.lastConnection');
   }
-  const { question, departure, details } = describeFallbackConnection(
-    fallback,
-    step.leg,
-  );
-  return joinCaptionParts([`${question} ${departure}`, details]);
+  const { question, departure, difference, arrival } =
+    describeFallbackConnection(fallback, step.leg);
+  return joinCaptionParts([`${question} ${departure}`, difference, arrival]);
 }

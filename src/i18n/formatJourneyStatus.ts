@@ -1,6 +1,6 @@
 import type { JourneyStatus } from '../domain/journeys/journeyStatus';
 import type { Transfer } from '../domain/journeys/transfers';
-import { lowercaseFirstLetter } from './formatText';
+import { lowercaseFirstLetter, preventLineBreaks } from './formatText';
 import { formatDuration } from './formatTime';
 import {
   formatDistance,
@@ -59,7 +59,9 @@ export function createStatusTag(status: JourneyStatus): StatusTag {
         i18n.t('guidance.status.platformChange', {
           line: formatLineName(leg),
           stopName: leg.fromName,
-          platform: lowercaseFirstLetter(formatPlatform(leg) ?? ''),
+          platform: preventLineBreaks(
+            lowercaseFirstLetter(formatPlatform(leg) ?? ''),
+          ),
         }),
       );
   }

@@ -22,6 +22,8 @@ type MapMarkerShape =
 export type MapMarkerSymbol = MapMarkerShape & {
   /** A visible name above the shape. */
   label?: string;
+  /** Moves the label to the right, in dp. */
+  labelOffsetX?: number;
   isLabelBelow?: boolean;
   /** Inverts the colours of the label. */
   isLabelProminent?: boolean;

@@ -122,15 +122,24 @@ function Shape({ symbol }: MapSymbolProps): ReactElement {
 /** Draws a marker. The centre of its box is the marker's coordinate. */
 export function MapSymbol({ symbol }: MapSymbolProps): ReactElement {
   const styles = useStyles();
-  const { label, isLabelBelow, isLabelProminent } = symbol;
+  const { label, labelOffsetX = 0, isLabelBelow, isLabelProminent } = symbol;
   if (!label) {
     return <Shape symbol={symbol} />;
   }
+  // A transform would move the label out of the marker's bitmap on Android.
+  const offsetStyle = {
+    marginLeft: 2 * Math.max(0, labelOffsetX),
+    marginRight: 2 * Math.max(0, -labelOffsetX),
+  };
   return (
     <View style={[styles.labelledShape, isLabelBelow && styles.reversed]}>
       <View
         aria-hidden
-        style={[styles.label, isLabelProminent && styles.prominentLabel]}
+        style={[
+          styles.label,
+          offsetStyle,
+          isLabelProminent && styles.prominentLabel,
+        ]}
       >
         <Text
           variant="tag"

@@ -11,11 +11,7 @@ import { formatLegEndName } from '../../i18n/formatLeg';
 import type { MapMarker, MapMarkerSymbol, MapPolyline } from '../../services';
 import type { Colors } from '../../theme/colors';
 import { getLineColor, getVisibleStrokeColor } from '../../theme/lineColors';
-import {
-  assignLabelSides,
-  type MapFrame,
-  type NamedPoint,
-} from './assignLabelSides';
+import { layOutLabels, type MapFrame, type NamedPoint } from './layOutLabels';
 
 /** The legs from `startIndex` up to `endIndex`. Without a leg, it is the start of `legs[startIndex]`. */
 export interface MapFocus {
@@ -31,7 +27,7 @@ interface JourneyMapModel {
 
 type Label = Pick<
   MapMarkerSymbol,
-  'label' | 'isLabelBelow' | 'isLabelProminent'
+  'label' | 'labelOffsetX' | 'isLabelBelow' | 'isLabelProminent'
 >;
 
 /** A traveller who waits for a vehicle needs the way to its stop, not its route. */
@@ -53,12 +49,7 @@ export function getStepFocus(
 function getJunction(legs: Leg[], index: number): NamedPoint {
   const leg = legs[Math.min(index, legs.length - 1)];
   const end = index < legs.length ? 'from' : 'to';
-  const name = formatLegEndName(leg, end);
-  const coordinates = leg[end];
-  return {
-    name: coordinates.stopId ? name : removeTownSuffix(name),
-    coordinates,
-  };
+  return { name: formatLegEndName(leg, end), coordinates: leg[end] };
 }
 
 /** Returns the junctions to label, in order of priority. */
@@ -85,7 +76,7 @@ function createLabels(
 ): Map<number, Label> {
   const indexes = listLabelIndexes(legs, focus);
   const junctions = indexes.map(index => getJunction(legs, index));
-  const sides = assignLabelSides(
+  const layouts = layOutLabels(
     junctions,
     framedCoordinates,
     getJunction(legs, legs.length).coordinates,
@@ -95,8 +86,9 @@ function createLabels(
     indexes.map((junctionIndex, index) => [
       junctionIndex,
       {
-        label: sides[index] && junctions[index].name,
-        isLabelBelow: sides[index] === 'below',
+        label: layouts[index] && removeTownSuffix(junctions[index].name),
+        labelOffsetX: layouts[index]?.offsetX,
+        isLabelBelow: layouts[index]?.side === 'below',
         isLabelProminent: junctionIndex === focus?.endIndex,
       },
     ]),

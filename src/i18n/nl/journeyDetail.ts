@@ -9,7 +9,7 @@ export const journeyDetail = {
   planFromHere: 'Plan vanaf hier',
   planReturn: 'Plan de terugreis',
   confirmTransfer: 'Ik heb hem gehaald',
-  transferConfirmed: 'Mooi, we volgen je reis weer',
+  transferConfirmed: 'We volgen je reis weer',
   limit: {
     title: 'Je hebt al {{maxCount}} reizen bewaard',
     text: 'Verwijder er een, dan bewaren we deze reis meteen.',

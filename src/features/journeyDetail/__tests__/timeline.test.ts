@@ -11,6 +11,7 @@ import {
   createTransitLeg,
   createWalkLeg,
 } from '../../../../dev/testing/factories';
+import { createTestPlace } from '../../../../dev/testing/planFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 const DETAIL = createDetailOptions(SAMPLE_JOURNEYS.imminent);
@@ -71,18 +72,26 @@ test('pressing a train leg opens the trip', async () => {
   expect(await screen.findByText('Arnhem Centraal')).toBeOnTheScreen();
 });
 
-test('a saved journey does not start at "Huidige locatie"', async () => {
-  const from = createLocation({ type: 'gps', label: 'Huidige locatie' });
-  const legs = [createWalkLeg({ fromName: from.label }), createTransitLeg()];
-  const savedAt = createIsoTime('08:00');
+test.each([
+  ['Vertrekpunt', []],
+  ['Thuis', [createTestPlace('home', createLocation())]],
+])(
+  'a saved journey from "Huidige locatie" starts at "%s"',
+  async (expectedName, places) => {
+    const from = createLocation({ type: 'gps', label: 'Huidige locatie' });
+    const legs = [createWalkLeg({ fromName: from.label }), createTransitLeg()];
+    const savedAt = createIsoTime('08:00');
+    const journey = createTestJourney(legs, { from, savedAt });
 
-  await renderApp({
-    ...createDetailOptions(createTestJourney(legs, { from, savedAt })),
-    clockStartTime: savedAt,
-  });
+    await renderApp({
+      ...createDetailOptions(journey),
+      userData: { places, savedJourneys: [journey] },
+      clockStartTime: savedAt,
+    });
 
-  expect(screen.getByText('Vertrekpunt')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  },
+);
 
 test('the front door has one expected time, without the delay of the vehicle', async () => {
   const journey = createTestJourney([

@@ -7,19 +7,19 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TransitMap, useIsMapAvailable } from '../../../components/transit';
 import { IconButton } from '../../../components/ui';
 import type { Leg } from '../../../domain/types';
-import type { MapMarker } from '../../../services';
+import type { MapMarker, MapViewProps } from '../../../services';
 import { spacing, useTheme } from '../../../theme';
 import { MAP_EDGE_PADDING } from '../../../theme/mapStyles';
 import { useDevicePosition } from '../hooks/useDevicePosition';
 import type { MapFraming } from '../hooks/useMapFraming';
 import { buildJourneyMapModel } from '../journeyMapModel';
-import type { MapArea } from './JourneyMapLayout';
 
-interface JourneyMapProps extends MapArea {
+interface JourneyMapProps {
   legs: Leg[];
   framing: MapFraming;
   passedLegCount: number;
   hasDevicePosition: boolean;
+  padding: MapViewProps['padding'];
 }
 
 export function JourneyMap({
@@ -28,7 +28,6 @@ export function JourneyMap({
   passedLegCount,
   hasDevicePosition,
   padding,
-  buttonGap,
 }: JourneyMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -46,9 +45,8 @@ export function JourneyMap({
       buildJourneyMapModel(legs, focus, passedLegCount, colors, {
         width,
         height,
-        buttonGap,
       }),
-    [legs, focus, passedLegCount, colors, width, height, buttonGap],
+    [legs, focus, passedLegCount, colors, width, height],
   );
   const deviceMarkers: MapMarker[] = position
     ? [
@@ -82,7 +80,7 @@ export function JourneyMap({
               : 'journeyDetail.map.showStep',
           )}
           onPress={() => framing.selectTarget(resetTarget)}
-          style={[styles.button, { bottom: padding.bottom + spacing.md }]}
+          style={[styles.button, { bottom: padding.bottom + spacing.sm }]}
         />
       )}
     </TransitMap>

@@ -16,21 +16,14 @@ import { IconButton, MapBackButton, MapSheet } from '../../../components/ui';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { MapViewProps } from '../../../services';
 import { sizes, spacing } from '../../../theme';
-import type { MapFrame } from '../assignLabelSides';
 
 const HANDLE_HEIGHT = 22;
 const ESTIMATED_HEADER_HEIGHT = 62;
 const MAX_COLLAPSED_FRACTION = 0.55;
 const BUTTON_AREA_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
-/** A higher map has space for a label between the route and the buttons. */
-const MIN_MAP_HEIGHT_FOR_GAP = 320;
-const BUTTON_GAP = 42;
-
-export type MapArea = Pick<MapViewProps, 'padding'> &
-  Pick<MapFrame, 'buttonGap'>;
 
 interface JourneyMapLayoutProps extends PropsWithChildren {
-  renderMap: (area: MapArea) => ReactNode;
+  renderMap: (padding: MapViewProps['padding']) => ReactNode;
   /** Stays visible when the sheet is collapsed, above `bottomBanner`. */
   header: ReactNode;
   bottomBanner: ReactNode;
@@ -65,9 +58,6 @@ export function JourneyMapLayout({
     ),
   );
   const initialHeight = Math.round(height * sheetFraction);
-  const sheetHeight = isCollapsed ? collapsedHeight : initialHeight;
-  const buttonGap =
-    height - sheetHeight >= MIN_MAP_HEIGHT_FOR_GAP ? BUTTON_GAP : 0;
   const measuredHeader = (
     <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
       {header}
@@ -80,11 +70,8 @@ export function JourneyMapLayout({
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       {renderMap({
-        padding: {
-          top: insets.top + spacing.lg + buttonGap,
-          bottom: sheetHeight,
-        },
-        buttonGap,
+        top: insets.top + spacing.lg,
+        bottom: (isCollapsed ? collapsedHeight : initialHeight) + spacing.xs,
       })}
       <MapBackButton onPress={onBack} />
       <IconButton

@@ -111,9 +111,9 @@ export function JourneyDetailScreenView({
 
   return (
     <JourneyMapLayout
-      renderMap={area => (
+      renderMap={padding => (
         <JourneyMap
-          {...area}
+          padding={padding}
           legs={journey.legs}
           framing={framing}
           passedLegCount={progress?.legIndex ?? 0}
@@ -170,7 +170,7 @@ const styles = StyleSheet.create({
   alerts: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs + 2,
+    paddingVertical: spacing.sm,
   },
   footer: {
     gap: spacing.sm,

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createOwnPlaceOptions } from '../../../../dev/scenarios/places';
+import {
+  createOwnPlaceOptions,
+  LEAVE_TYPED_NAME_STEPS,
+} from '../../../../dev/scenarios/places';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { loadUserData } from '../../../store/persistence/userDataStorage';
 
@@ -27,6 +30,23 @@ test('a new own place is a chip after a restart', async () => {
   await runSteps([{ press: 'Oma' }]);
 
   expect(screen.getByLabelText('Naar, Oma')).toBeOnTheScreen();
+});
+
+test('"Verder bewerken" keeps a typed name', async () => {
+  const { runSteps } = await renderApp();
+
+  await runSteps([...LEAVE_TYPED_NAME_STEPS, { press: 'Verder bewerken' }]);
+
+  expect(screen.getByLabelText(NAME_FIELD)).toHaveDisplayValue('Koor');
+});
+
+test('"Niet bewaren" leaves without storing the place', async () => {
+  const { services, runSteps } = await renderApp();
+
+  await runSteps([...LEAVE_TYPED_NAME_STEPS, { press: 'Niet bewaren' }]);
+
+  expect(await screen.findByText('Nog geen reizen bewaard')).toBeOnTheScreen();
+  expect(await loadOwnPlaces(services)).toEqual([]);
 });
 
 test.each([

@@ -19,7 +19,7 @@ test('a card reads its times, duration, lines, transfers and status as one sente
   await renderApp({ link });
 
   expect(screen.getByLabelText(/^Vertrek 10:03/)).toHaveAccessibleName(
-    'Vertrek 10:03, aankomst 11:02, 59 minuten, 3 minuten lopen, dan Tram 2, dan Intercity, dan Bus 2, dan 1 minuut lopen, 2 overstappen, instappen 10:06, vanaf Prinsengracht, Intercity in Amsterdam Centraal: spoor 5b (was 4), Snelste, Vertrek over 5 min',
+    'Vertrek 10:03, aankomst 11:02, 59 minuten, 3 minuten lopen, dan Tram 2, dan Intercity, dan Bus 2, dan 1 minuut lopen, 2 overstappen, instappen 10:06, vanaf Prinsengracht, Snelste, Vertrek over 5 min',
   );
 });
 

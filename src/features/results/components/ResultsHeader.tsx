@@ -1,5 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bike from 'lucide-react-native/icons/bike';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -8,46 +6,22 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Chip,
-  Icon,
-  IconButton,
-  Text,
-  Touchable,
-} from '../../../components/ui';
+import { Chip, IconButton } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time/time';
-import type { JourneySearch } from '../../../domain/types';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import {
-  formatEndLabel,
-  formatShortEndLabel,
-} from '../../../i18n/formatJourney';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import { formatDayAndTime } from '../../../i18n/formatTime';
-import {
-  createStylesHook,
-  estimateLongestWordWidth,
-  MAX_BAR_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../../theme';
-import type { JourneyEndField } from '../../../types/navigation';
+import { spacing } from '../../../theme';
 import { ChipBar } from '../../journeys';
 import { formatPlanTime } from '../../planner';
+import { RouteField, type RouteFieldProps } from './RouteField';
 
-/** The two buttons, the arrow and the margins beside the ends, in dp. */
-const NON_TEXT_WIDTH = 154;
-
-interface ResultsHeaderProps {
-  search: JourneySearch;
+interface ResultsHeaderProps extends RouteFieldProps {
   hasBike: boolean;
   activeOptionCount: number;
   onBack: () => void;
-  onEditEnd: (field: JourneyEndField) => void;
-  onSwap: () => void;
   onEditTime: () => void;
   onToggleBike: () => void;
   onEditOptions: () => void;
@@ -65,45 +39,12 @@ export function ResultsHeader({
   onEditOptions,
 }: ResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   // Only the name of the day depends on the current time.
   const now = useCurrentTime(HOUR_MS);
   const timeLabel = formatPlanTime(search, now, formatDayAndTime);
   const viaLabel =
     search.via && t('planner.via', { stopName: search.via.name });
-  const { width, fontScale } = useWindowDimensions();
-  const [minFromWidth, minToWidth] = [search.from, search.to].map(
-    end =>
-      estimateLongestWordWidth(formatShortEndLabel(end), 'body') *
-      Math.min(fontScale, MAX_BAR_FONT_SCALE),
-  );
-  // Side by side, the names wrap between words. Without space for that, the ends stack.
-  const isStacked = minFromWidth + minToWidth > width - NON_TEXT_WIDTH;
-
-  function renderEnd(
-    field: JourneyEndField,
-    minTextWidth: number,
-  ): ReactElement {
-    return (
-      <Touchable
-        accessibilityLabel={joinSpokenParts([
-          t(`planner.field.${field}`),
-          formatEndLabel(search[field]),
-        ])}
-        onPress={() => onEditEnd(field)}
-        style={[
-          styles.end,
-          !isStacked && { minWidth: Math.max(sizes.touchTarget, minTextWidth) },
-          field === 'to' && styles.destination,
-        ]}
-      >
-        <Text weight="semiBold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {formatShortEndLabel(search[field])}
-        </Text>
-      </Touchable>
-    );
-  }
 
   return (
     <View style={{ paddingTop }}>
@@ -120,21 +61,7 @@ export function ResultsHeader({
           accessibilityLabel={t('common.back')}
           onPress={onBack}
         />
-        <View style={[styles.row, styles.route]}>
-          <View
-            style={[styles.ends, styles.row, isStacked && styles.stackedEnds]}
-          >
-            {renderEnd('from', minFromWidth)}
-            <Icon icon={ArrowRight} size="sm" color="captionText" />
-            {renderEnd('to', minToWidth)}
-          </View>
-          <IconButton
-            icon={ArrowLeftRight}
-            color="primaryText"
-            accessibilityLabel={t('planner.swap')}
-            onPress={onSwap}
-          />
-        </View>
+        <RouteField search={search} onEditEnd={onEditEnd} onSwap={onSwap} />
       </View>
       <ChipBar>
         <Chip
@@ -168,22 +95,6 @@ export function ResultsHeader({
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  route: {
-    flex: 1,
-    marginRight: spacing.lg,
-    paddingLeft: spacing.md,
-    borderRadius: radii.input,
-    backgroundColor: colors.inputBackground,
-  },
-  ends: { flex: 1, columnGap: spacing.sm },
-  stackedEnds: { flexWrap: 'wrap' },
-  end: {
-    flexShrink: 1,
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-  },
-  destination: { flexGrow: 1 },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+});

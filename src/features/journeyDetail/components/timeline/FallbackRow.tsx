@@ -6,7 +6,10 @@ import { View } from 'react-native';
 import { Icon, TagList, Text, Touchable } from '../../../../components/ui';
 import type { Fallback, TransitLeg } from '../../../../domain/types';
 import { describeFallbackConnection } from '../../../../i18n/describeGuidance';
-import { joinSpokenParts } from '../../../../i18n/formatText';
+import {
+  joinSpokenParts,
+  preventLineBreaks,
+} from '../../../../i18n/formatText';
 import { createStylesHook, radii, sizes, spacing } from '../../../../theme';
 
 interface FallbackRowProps {
@@ -33,15 +36,14 @@ export function FallbackRow({
       />
     );
   }
-  const { question, departure, details } = describeFallbackConnection(
-    fallback,
-    leg,
-  );
+  const { question, departure, difference, arrival } =
+    describeFallbackConnection(fallback, leg);
   return (
     <Touchable
       accessibilityLabel={joinSpokenParts([
         `${question} ${departure}`,
-        details,
+        difference,
+        arrival,
       ])}
       accessibilityHint={t('journeyDetail.timeline.fallbackHint')}
       onPress={onPress}
@@ -54,7 +56,8 @@ export function FallbackRow({
           <Text variant="caption" weight="bold" color="secondaryText">
             {departure}
           </Text>
-          {` · ${details}`}
+          {` · ${preventLineBreaks(arrival)}`}
+          {difference !== '' && `\n${difference}`}
         </Text>
         <Icon icon={ChevronRight} size="sm" color="captionText" />
       </View>

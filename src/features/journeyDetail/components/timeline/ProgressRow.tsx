@@ -56,6 +56,6 @@ export function ProgressRow({
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
+  row: { marginTop: -spacing.md, paddingHorizontal: spacing.lg },
   arrival: { marginLeft: 'auto' },
 });

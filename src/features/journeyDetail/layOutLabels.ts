@@ -1,6 +1,6 @@
 import { getBounds } from 'geolib';
 import type { Coordinates } from '../../domain/types';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { estimateTextWidth } from '../../theme/textWidth';
 
 type LabelSide = 'above' | 'below';
@@ -17,13 +17,17 @@ const MARKER_SIZE = 24;
 export interface MapFrame {
   width: number;
   height: number;
-  /** The distance from the top edge up to the back and share buttons. */
-  buttonGap: number;
 }
 
 export interface NamedPoint {
   name: string;
   coordinates: Coordinates;
+}
+
+export interface LabelLayout {
+  side: LabelSide;
+  /** The distance in dp to the right of its point. */
+  offsetX: number;
 }
 
 /** `x` and `y` are the centre, from the centre of the frame; `y` grows upwards. */
@@ -41,29 +45,17 @@ function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-/** The buttons lie beside the frame's top corners and its bottom right corner. */
-function listButtonBoxes({ width, height, buttonGap }: MapFrame): Box[] {
-  const size = { width: sizes.touchTarget, height: sizes.touchTarget };
-  const x = (width + size.width) / 2;
-  const y = (height + size.height) / 2 + buttonGap;
-  return [
-    { ...size, x: -x, y },
-    { ...size, x, y },
-    { ...size, x, y: -height / 2 },
-  ];
-}
-
 /**
- * Returns the side for the label of each of `points`, preferably away from the centre.
- * It is undefined for a point that overlaps an earlier labelled point, and when both
- * sides overlap an earlier label, a labelled point, `pin` or a button.
+ * Keeps each label within the width of `frame`, which clears the screen's edges and the
+ * map buttons. A point gets no label when it overlaps an earlier labelled point, or when
+ * both sides overlap such a point, its label or `pin`.
  */
-export function assignLabelSides(
+export function layOutLabels(
   points: NamedPoint[],
   framedCoordinates: Coordinates[],
   pin: Coordinates,
   frame: MapFrame,
-): (LabelSide | undefined)[] {
+): (LabelLayout | undefined)[] {
   const { minLat, minLng, maxLat, maxLng } = getBounds(framedCoordinates);
   const degreesPerDp = Math.max(
     ((maxLng - minLng) * LONGITUDE_SCALE) / frame.width,
@@ -76,7 +68,7 @@ export function assignLabelSides(
     width: MARKER_SIZE,
     height: MARKER_SIZE,
   });
-  const fixedBoxes = [getMarkerBox(pin), ...listButtonBoxes(frame)];
+  const pinBox = getMarkerBox(pin);
   const labelledBoxes: Box[] = [];
 
   return points.map(({ name, coordinates }) => {
@@ -84,22 +76,26 @@ export function assignLabelSides(
     if (labelledBoxes.some(box => areOverlapping(box, marker))) {
       return undefined;
     }
+    const width = estimateTextWidth(name, 'tag') + 2 * spacing.sm;
+    const maxX = Math.max(0, frame.width + spacing.sm - width) / 2;
+    const x = Math.min(maxX, Math.max(-maxX, marker.x));
     const getLabelBox = (side: LabelSide): Box => ({
-      x: marker.x,
+      x,
       y: marker.y + LABEL_OFFSETS[side],
-      width: estimateTextWidth(name, 'tag') + 2 * spacing.sm,
+      width,
       height: LABEL_HEIGHT,
     });
     const sides: LabelSide[] =
       marker.y < 0 ? ['below', 'above'] : ['above', 'below'];
     const freeSide = sides.find(side =>
-      [...fixedBoxes, ...labelledBoxes].every(
+      [pinBox, ...labelledBoxes].every(
         box => !areOverlapping(box, getLabelBox(side)),
       ),
     );
-    if (freeSide) {
-      labelledBoxes.push(marker, getLabelBox(freeSide));
+    if (!freeSide) {
+      return undefined;
     }
-    return freeSide;
+    labelledBoxes.push(marker, getLabelBox(freeSide));
+    return { side: freeSide, offsetX: Math.round(x - marker.x) };
   });
 }
