@@ -58,7 +58,11 @@ export const NEARBY = {
   expectedText: '1 halte binnen 1 km',
 };
 
-export const NEARBY_DEPARTURES = { ...NEARBY, endpoint: 'stopTimes' };
+export const NEARBY_DEPARTURES = {
+  ...NEARBY,
+  endpoint: 'stopTimes',
+  expectedText: /^Rotterdam C/,
+};
 
 export const RESULTS = {
   endpoint: 'plan',

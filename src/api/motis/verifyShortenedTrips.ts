@@ -2,7 +2,7 @@
 // the way. Its `nextStops` do, but they triple a response, so most requests omit them.
 import { z } from 'zod/v3';
 import { groupItems } from '../../domain/collections';
-import { isRecent, MINUTE_MS } from '../../domain/time/time';
+import { isRecent, MINUTE_MS, SECOND_MS } from '../../domain/time/time';
 import { rowsSchema } from '../http/validation';
 import type { MotisClient } from './createMotisClient';
 import { isPossiblyShortened } from './getDestination';
@@ -12,6 +12,8 @@ import { stopTimeSchema, type MotisStopTime } from './schemas';
 const MAX_LOOKUP_AGE_MS = 5 * MINUTE_MS;
 /** For one response. Its later trips follow at the next poll. */
 const MAX_REQUEST_COUNT = 8;
+/** Without its lookup, a bus only lacks a warning until the next poll. A train can get a false one. */
+const MAX_WAIT_MS = SECOND_MS;
 
 type NextStops = MotisStopTime['nextStops'];
 
@@ -73,6 +75,19 @@ async function getNextStops(
   return stopTimeSchema.safeParse(rawRow).data?.nextStops;
 }
 
+function waitAtMost(
+  promise: Promise<unknown>,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise(resolve => {
+    const timerId = setTimeout(resolve, timeoutMs);
+    void promise.finally(() => {
+      clearTimeout(timerId);
+      resolve();
+    });
+  });
+}
+
 /** Returns a client whose departure rows have `nextStops` when their trip seems shortened. */
 export function verifyShortenedTrips(
   client: MotisClient,
@@ -85,15 +100,17 @@ export function verifyShortenedTrips(
         cache.delete(key);
       }
     }
-    const lookups = trips
+    const newTrips = trips
       .filter(trip => !cache.has(getLookupKey(trip)))
-      .slice(0, MAX_REQUEST_COUNT)
-      .map(async trip => {
-        const nextStops = await getNextStops(client, trip[0].row);
-        cache.set(getLookupKey(trip), { nextStops, receivedAt: now });
-      });
+      .slice(0, MAX_REQUEST_COUNT);
+    const lookups = newTrips.map(async trip => {
+      const nextStops = await getNextStops(client, trip[0].row);
+      cache.set(getLookupKey(trip), { nextStops, receivedAt: now });
+    });
     // The board is valid without a lookup, so a failed one leaves its rows unchanged.
-    await Promise.allSettled(lookups);
+    const results = Promise.allSettled(lookups);
+    const hasTrain = newTrips.some(([{ row }]) => row.mode === 'train');
+    await (hasTrain ? results : waitAtMost(results, MAX_WAIT_MS));
   }
 
   function addNextStops(trip: Candidate[]): void {

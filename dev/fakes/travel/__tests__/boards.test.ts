@@ -103,10 +103,13 @@ test('getDepartures rejects with notFound when no stop is near the coordinates',
 });
 
 test.each([
-  ['vijzelgracht', 1],
-  ['leidseplein', 0],
-])('getDepartures for %s returns %i notices', async (id, noticeCount) => {
-  const { notices } = await getBoard({ stop: getSampleStop(id) });
+  ['vijzelgracht', ['Lift buiten gebruik', 'Halte Beukenweg is verplaatst']],
+  ['leidseplein', ['Halte Beukenweg is verplaatst']],
+])(
+  'getDepartures for %s returns the notices of the stop and its lines',
+  async (id, expectedTitles) => {
+    const { notices } = await getBoard({ stop: getSampleStop(id) });
 
-  expect(notices).toHaveLength(noticeCount);
-});
+    expect(notices.map(({ title }) => title)).toEqual(expectedTitles);
+  },
+);

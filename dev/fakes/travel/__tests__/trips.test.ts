@@ -25,11 +25,13 @@ test.each(['leidseplein', 'utrecht-centraal'])(
       const trip = await provider.getTrip(row.tripId);
 
       expect(trip).toMatchObject({ line, destination, cancelled, realtime });
-      expect(trip.stops.find(stop => stop.stopId === stopId)).toMatchObject({
-        departureTime: row.plannedTime,
-        expectedDepartureTime: row.expectedTime,
-        platform,
-      });
+      expect(trip.stops.find(stop => stop.stopId === row.stopId)).toMatchObject(
+        {
+          departureTime: row.plannedTime,
+          expectedDepartureTime: row.expectedTime,
+          platform,
+        },
+      );
     }
   },
 );

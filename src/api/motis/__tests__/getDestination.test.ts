@@ -358,6 +358,23 @@ describe('a bus that seems shortened on a board without nextStops', () => {
     },
   );
 
+  test('shows its last served stop before a slow lookup has ended', async () => {
+    let lookupResponse;
+    context.server.setHandler(
+      PROVIDER_PATHS.stopTimes,
+      (incoming, response) => {
+        if (countLookups() > 0) {
+          lookupResponse = response;
+        } else {
+          createBodyHandler(createBoardResponse([bus]))(incoming, response);
+        }
+      },
+    );
+    const { departures } = await context.provider.getDepartures(request);
+    expect(departures[0].destination).toBe('Jordanlaan, Zeist');
+    expect(lookupResponse.destroyed).toBe(false);
+  });
+
   test('is one of at most 8 lookups for a response', async () => {
     serveRows(
       Array.from({ length: 20 }, (_, index) => ({

@@ -8,20 +8,15 @@ import {
 } from '../../../../dev/testing/boardFactories';
 import { createWireEntry } from '../../../../dev/testing/disruptionFactories';
 import { createFavourite } from '../../../../dev/testing/factories';
+import { resumeApp } from '../../../../dev/testing/resumeApp';
 import { createTabLink } from '../../../domain/links';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { ProviderError } from '../../../services/ProviderError';
 import { getRows, renderBoard } from './renderBoard';
 
-async function resumeAfter({ advanceClock, updateServices }, durationMs) {
-  await updateServices(({ appStateMonitor }) =>
-    appStateMonitor.setActive(false),
-  );
-  await updateServices(({ appStateMonitor, clock }) => {
-    clock.advanceTime(durationMs);
-    appStateMonitor.setActive(true);
-  });
-  await advanceClock(SECOND_MS);
+async function resumeAfter(app, durationMs) {
+  await resumeApp(app, durationMs);
+  await app.advanceClock(SECOND_MS);
 }
 
 test('a scrolled board has no departed rows after 20 minutes in the background', async () => {
