@@ -6,6 +6,7 @@ import {
 import { DAY_MS, isRecent, SECOND_MS } from '../domain/time/time';
 import type { DataLayer } from './DataLayer';
 import { getErrorKind } from './dataState';
+import { getResponseTime } from './getResponseTime';
 import type { CachePolicy, ResponseKey, Timestamped } from './responseCache';
 
 declare module '@tanstack/react-query' {
@@ -58,13 +59,14 @@ export function createQueryOptions<Value>(
   return {
     queryKey: key,
     async queryFn(context) {
+      const requestTime = clock.getCurrentTime();
       const value = await loadValue({
         // Reading `context.signal` is what makes TanStack Query abort.
         signal: isAbortable ? context.signal : undefined,
         previousValue:
           context.client.getQueryData<Timestamped<Value>>(key)?.value,
       });
-      return { value, receivedAt: clock.getCurrentTime() };
+      return { value, receivedAt: getResponseTime(clock, requestTime) };
     },
     initialData: () =>
       cachePolicy && responseCache.readResponse(key, cachePolicy.schema),

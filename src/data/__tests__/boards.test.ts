@@ -246,3 +246,30 @@ test('a search among trains, whose rows hold their calls, takes pages of 50', as
     20, 50, 50, 50,
   ]);
 });
+
+describe('a response that is read after 5 minutes of suspension', () => {
+  async function fetchSuspendedBoard() {
+    const hub = setUpHub();
+    hub.getDepartures.mockImplementationOnce(async request => {
+      const page = createBoardPage(
+        TIMETABLE,
+        request,
+        hub.clock.getCurrentTime(),
+      );
+      hub.clock.advanceTime(5 * MINUTE_MS);
+      return page;
+    });
+    return { ...hub, board: await fetchBoard(hub.dataLayer, SELECTION) };
+  }
+
+  test('is dated within a minute of its request', async () => {
+    const { board } = await fetchSuspendedBoard();
+    expect(board.rows[0].receivedAt).toBeLessThan(parseTestTime('09:59'));
+  });
+
+  test('does not postpone the next request', async () => {
+    const { dataLayer, getDepartures } = await fetchSuspendedBoard();
+    await fetchBoard(dataLayer, SELECTION);
+    expect(getDepartures).toHaveBeenCalledTimes(2);
+  });
+});

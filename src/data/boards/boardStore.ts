@@ -5,6 +5,7 @@ import {
 } from '../../domain/boards/boardResponses';
 import type { StopReference } from '../../domain/types';
 import type { Clock } from '../../services/device';
+import { getResponseTime } from '../getResponseTime';
 import {
   isSameBoard,
   type BoardCache,
@@ -76,7 +77,7 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
     boardId: BoardId,
     response: NewBoardResponse,
     requestIndex: number,
-    receivedAt: number = clock.getCurrentTime(),
+    receivedAt: number,
   ): StopResponses {
     const previousBoard = getBoard(boardId);
     const responses = addBoardResponse(previousBoard.responses, {
@@ -103,19 +104,25 @@ export function createBoardStore(cache: BoardCache, clock: Clock): BoardStore {
 
     startRequest(boardId) {
       const requestIndex = requestCount++;
-      return response =>
-        publishBoard(addResponse(boardId, response, requestIndex));
+      const requestTime = clock.getCurrentTime();
+      return response => {
+        const receivedAt = getResponseTime(clock, requestTime);
+        publishBoard(addResponse(boardId, response, requestIndex, receivedAt));
+      };
     },
 
     startAreaRequest() {
       const requestIndex = requestCount++;
+      const requestTime = clock.getCurrentTime();
       const direction = 'departures';
       return (responses, areaStops) => {
+        const receivedAt = getResponseTime(clock, requestTime);
         for (const response of responses) {
           addResponse(
             { stop: response.stop, direction },
             response,
             requestIndex,
+            receivedAt,
           );
         }
         cache.writeAreaBoards(
