@@ -105,7 +105,7 @@ export const nearbyScenarios: Scenario[] = [
     name: 'nearbyServicesDisabled',
     description: 'Location services are off',
     permissions: { location: 'unavailable' },
-    expectedText: 'Locatievoorzieningen staan uit',
+    expectedText: 'Je telefoon deelt geen locatie',
   },
   {
     ...TAB,

@@ -123,7 +123,7 @@ const currentLocationScenarios: Scenario[] = [
     description: 'Location services are off on the device',
     permissions: { location: 'unavailable' },
     steps: LOCATE_STEPS,
-    expectedText: 'Locatievoorzieningen staan uit',
+    expectedText: 'Je telefoon deelt geen locatie',
   },
   {
     name: 'planLocationTimeout',

@@ -59,7 +59,7 @@ export const states = {
       text: 'Geef Zometeen toegang tot je locatie om haltes in de buurt te zien en vanaf hier te plannen.',
     },
     servicesDisabled: {
-      title: 'Locatievoorzieningen staan uit',
+      title: 'Je telefoon deelt geen locatie',
       text: 'Zet locatie aan in de instellingen van je telefoon.',
     },
     timeout: {

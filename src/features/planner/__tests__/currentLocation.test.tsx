@@ -79,7 +79,7 @@ test('a granted permission with location services off gives their message', asyn
   await runSteps([{ press: 'Huidige locatie' }]);
 
   expect(
-    await screen.findByText('Locatievoorzieningen staan uit'),
+    await screen.findByText('Je telefoon deelt geen locatie'),
   ).toBeOnTheScreen();
 });
 
