@@ -88,7 +88,7 @@ body {
   border-radius: 44px;
   background: var(--cardBackground);
   box-shadow:
-    0 0 0 9px var(--backdrop),
+    0 0 0 9px black,
     0 0 0 11px var(--inactive),
     0 24px 64px rgb(0 0 0 / 25%);
 }
