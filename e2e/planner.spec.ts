@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { openPreview, test } from './previewTest';
 
+/** 844 dp without the insets of 47 and 34 dp, plus the preview's status bar of 20 dp. */
+const SAFE_AREA_HEIGHT = 783;
+
 test('the options sheet returns after the via search and closes completely', async ({
   page,
 }) => {
@@ -35,6 +38,26 @@ test('an arrive-by search shows the last journey that is in time', async ({
   await openPreview(page, { scenario: 'resultsArriveBy' });
 
   await expect(page.getByText('Laatste op tijd')).toBeInViewport();
+});
+
+test('five results fit above the tab bar of a 390×844 phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: SAFE_AREA_HEIGHT });
+  await openPreview(page, { scenario: 'resultsBike' });
+
+  await expect(page.getByLabel(/^Vertrek \d\d:\d\d/).nth(4)).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('a small phone shows the plan button once there is a destination', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { scenario: 'planFilled' });
+
+  await expect(page.getByLabel('Plan je reis')).toBeInViewport({ ratio: 1 });
 });
 
 test('Eerder brings the new journeys into view', async ({ page }) => {

@@ -14,6 +14,8 @@ import { getFallback } from '../domain/recovery/fallbacks';
 import type {
   Fallback,
   Journey,
+  Leg,
+  StreetLeg,
   TransitLeg,
   WalkingSpeed,
 } from '../domain/types';
@@ -25,7 +27,11 @@ import {
   lowercaseFirstLetter,
   preventLineBreaks,
 } from './formatText';
-import { formatClockTime, formatDuration } from './formatTime';
+import {
+  formatClockTime,
+  formatDuration,
+  getCountdownMinutes,
+} from './formatTime';
 import {
   formatConditions,
   formatLineDestination,
@@ -61,16 +67,29 @@ const STATUS_KINDS_BY_STEP_KIND: Record<
   arrive: [],
 };
 
-export function describeStep({ kind, leg }: JourneyStep): StepText {
+/** "Loop naar station Delft", since many stations have the name of their town. */
+function formatStreetInstruction(
+  leg: StreetLeg,
+  nextMode: Leg['mode'] | undefined,
+): string {
+  const name = formatLegEndName(leg, 'to');
+  const needsPrefix = nextMode === 'train' && !/station|centraal/i.test(name);
+  return i18n.t(`guidance.goTo.${leg.mode}`, {
+    name: needsPrefix ? i18n.t('guidance.station', { name }) : name,
+  });
+}
+
+export function describeStep(step: JourneyStep): StepText {
+  const { kind, leg } = step;
   const name = formatLegEndName(leg, 'to');
   switch (kind) {
     case 'depart':
     case 'arrive':
       return {
-        text: i18n.t(
-          kind === 'depart' ? `guidance.goTo.${leg.mode}` : 'guidance.arriveAt',
-          { name },
-        ),
+        text:
+          kind === 'depart'
+            ? formatStreetInstruction(leg, step.nextMode)
+            : i18n.t('guidance.arriveAt', { name }),
         caption: joinCaptionParts(formatStreetLegParts(leg)),
         platform: null,
       };
@@ -110,6 +129,18 @@ export function formatGuidanceTitle({ title, platform }: GuidanceText): string {
   ]);
 }
 
+/** "Instappen over 4 min" or "Nu instappen" */
+function formatStepTitle(
+  kind: Exclude<JourneyStep['kind'], 'staySeated'>,
+  time: number,
+  now: number,
+): string {
+  return (kind === 'board' || kind === 'alight') &&
+    getCountdownMinutes(time, now) === 0
+    ? i18n.t(`guidance.${kind}Now`)
+    : i18n.t(`guidance.${kind}`, { countdown: formatTimeUntil(time, now) });
+}
+
 function describeAlighting(leg: TransitLeg, now: number): GuidanceText {
   const stopCount = countRemainingStops(leg, now);
   const time = getLegArrivalTime(leg);
@@ -124,9 +155,7 @@ function describeAlighting(leg: TransitLeg, now: number): GuidanceText {
         caption: name,
       }
     : {
-        title: i18n.t('guidance.alight', {
-          countdown: formatTimeUntil(time, now),
-        }),
+        title: formatStepTitle('alight', time, now),
         caption: i18n.t('guidance.nextStop', { name }),
       };
 }
@@ -138,19 +167,16 @@ export function describeInstruction(
 ): GuidanceText {
   const { kind, leg, time } = step;
   const { text, caption } = describeStep(step);
-  const countdown = formatTimeUntil(time, now);
   switch (kind) {
     case 'depart':
     case 'arrive':
       return {
-        title: i18n.t(`guidance.${kind}`, { countdown }),
-        caption: i18n.t(`guidance.goTo.${leg.mode}`, {
-          name: formatLegEndName(leg, 'to'),
-        }),
+        title: formatStepTitle(kind, time, now),
+        caption: formatStreetInstruction(leg, step.nextMode),
       };
     case 'board':
       return {
-        title: i18n.t('guidance.board', { countdown }),
+        title: formatStepTitle(kind, time, now),
         platform: leg,
         caption: [text, caption].join('\n'),
       };

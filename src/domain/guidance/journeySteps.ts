@@ -20,7 +20,7 @@ type JourneyEvent = {
   /** The expected time of the event. */
   time: number;
 } & (
-  | { kind: 'depart' | 'arrive'; leg: StreetLeg }
+  | { kind: 'depart' | 'arrive'; leg: StreetLeg; nextMode?: Leg['mode'] }
   | { kind: 'board' | 'staySeated' | 'alight'; leg: TransitLeg }
 );
 
@@ -33,7 +33,12 @@ function listJourneyEvents(legs: Leg[]): JourneyEvent[] {
     const end = { legIndex, time: getLegArrivalTime(leg) };
     return isStreetLeg(leg)
       ? [
-          legIndex === 0 && { ...start, kind: 'depart', leg },
+          legIndex === 0 && {
+            ...start,
+            kind: 'depart',
+            leg,
+            nextMode: legs.at(1)?.mode,
+          },
           legIndex === legs.length - 1 && { ...end, kind: 'arrive', leg },
         ]
       : [

@@ -1,6 +1,7 @@
 import { getBounds } from 'geolib';
 import type { Coordinates } from '../../domain/types';
-import { spacing } from '../../theme/metrics';
+import { MAP_EDGE_PADDING } from '../../theme/mapStyles';
+import { sizes, spacing } from '../../theme/metrics';
 import { estimateTextWidth } from '../../theme/textWidth';
 
 type LabelSide = 'above' | 'below';
@@ -17,6 +18,8 @@ const MARKER_SIZE = 24;
 export interface MapFrame {
   width: number;
   height: number;
+  /** The font scale of the labels. */
+  fontScale: number;
 }
 
 export interface NamedPoint {
@@ -45,10 +48,29 @@ function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
+/** Moves the label inwards as far as a screen edge or a map button requires. */
+function getLabelBox(
+  name: string,
+  marker: Box,
+  side: LabelSide,
+  frame: MapFrame,
+): Box {
+  const width =
+    estimateTextWidth(name, 'tag') * frame.fontScale + 2 * spacing.sm;
+  const y = marker.y + LABEL_OFFSETS[side];
+  // The buttons lie beside the top corners and the bottom right corner of the frame.
+  const isBesideButton =
+    y + LABEL_HEIGHT > frame.height / 2 ||
+    (marker.x > 0 && y - sizes.touchTarget < -frame.height / 2);
+  const margin = isBesideButton ? 0 : MAP_EDGE_PADDING.left - spacing.sm;
+  const maxX = Math.max(0, (frame.width - width) / 2 + margin);
+  const x = Math.min(maxX, Math.max(-maxX, marker.x));
+  return { x, y, width, height: LABEL_HEIGHT };
+}
+
 /**
- * Keeps each label within the width of `frame`, which clears the screen's edges and the
- * map buttons. A point gets no label when it overlaps an earlier labelled point, or when
- * both sides overlap such a point, its label or `pin`.
+ * Prefers the side away from the centre. A point gets no label when it overlaps an earlier
+ * labelled point, or when both sides overlap such a point, its label or `pin`.
  */
 export function layOutLabels(
   points: NamedPoint[],
@@ -76,26 +98,15 @@ export function layOutLabels(
     if (labelledBoxes.some(box => areOverlapping(box, marker))) {
       return undefined;
     }
-    const width = estimateTextWidth(name, 'tag') + 2 * spacing.sm;
-    const maxX = Math.max(0, frame.width + spacing.sm - width) / 2;
-    const x = Math.min(maxX, Math.max(-maxX, marker.x));
-    const getLabelBox = (side: LabelSide): Box => ({
-      x,
-      y: marker.y + LABEL_OFFSETS[side],
-      width,
-      height: LABEL_HEIGHT,
-    });
     const sides: LabelSide[] =
       marker.y < 0 ? ['below', 'above'] : ['above', 'below'];
-    const freeSide = sides.find(side =>
-      [pinBox, ...labelledBoxes].every(
-        box => !areOverlapping(box, getLabelBox(side)),
-      ),
-    );
-    if (!freeSide) {
-      return undefined;
+    for (const side of sides) {
+      const label = getLabelBox(name, marker, side, frame);
+      if (![pinBox, ...labelledBoxes].some(box => areOverlapping(box, label))) {
+        labelledBoxes.push(marker, label);
+        return { side, offsetX: Math.round(label.x - marker.x) };
+      }
     }
-    labelledBoxes.push(marker, getLabelBox(freeSide));
-    return { side: freeSide, offsetX: Math.round(x - marker.x) };
+    return undefined;
   });
 }

@@ -57,7 +57,7 @@ export const journeyDetail = {
     fromPoint: 'Vanaf {{name}}',
     alightAt: 'Uitstappen bij {{name}}',
     approximatePosition:
-      'Je locatie is niet precies genoeg om vanaf te plannen',
+      'Je locatie is niet precies genoeg voor een reisadvies',
     incomplete: 'Niet alle alternatieven zijn geladen',
     empty: 'Vanaf hier vinden we nu geen andere verbinding.',
     back: 'Terug naar je reis',

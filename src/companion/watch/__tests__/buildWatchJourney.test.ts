@@ -110,7 +110,7 @@ describe('buildWatchJourney', () => {
     const legs = [createWalkLeg({ mode: 'bike' }), createTransitLeg()];
     expect(buildJourney(createTestJourney(legs)).steps[0]).toMatchObject({
       streetMode: 'bike',
-      text: 'Fiets naar Leidseplein',
+      text: 'Fiets naar station Leidseplein',
     });
   });
 

@@ -1,6 +1,6 @@
 import { layOutLabels } from '../layOutLabels';
 
-const FRAME = { width: 250, height: 120 };
+const FRAME = { width: 250, height: 120, fontScale: 1 };
 const NORTH = { lat: 52.4, lon: 5 };
 const SOUTH = { lat: 52, lon: 5 };
 const EAST = { lat: 52, lon: 7 };

@@ -2,13 +2,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TransitMap, useIsMapAvailable } from '../../../components/transit';
 import { IconButton } from '../../../components/ui';
 import type { Leg } from '../../../domain/types';
 import type { MapMarker, MapViewProps } from '../../../services';
-import { spacing, useTheme } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useTheme } from '../../../theme';
 import { MAP_EDGE_PADDING } from '../../../theme/mapStyles';
 import { useDevicePosition } from '../hooks/useDevicePosition';
 import type { MapFraming } from '../hooks/useMapFraming';
@@ -40,13 +40,18 @@ export function JourneyMap({
     1,
     screen.height - padding.top - padding.bottom - top - bottom,
   );
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_BAR_FONT_SCALE,
+  );
   const { framedCoordinates, polylines, markers } = useMemo(
     () =>
       buildJourneyMapModel(legs, focus, passedLegCount, colors, {
         width,
         height,
+        fontScale,
       }),
-    [legs, focus, passedLegCount, colors, width, height],
+    [legs, focus, passedLegCount, colors, width, height, fontScale],
   );
   const deviceMarkers: MapMarker[] = position
     ? [

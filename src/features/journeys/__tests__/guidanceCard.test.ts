@@ -4,6 +4,7 @@ import {
   SAMPLE_JOURNEYS,
 } from '../../../../dev/scenarios/journeysData';
 import {
+  BIKE_JOURNEY,
   deviateVehicle,
   VEHICLE_INDEXES,
 } from '../../../../dev/scenarios/underWayData';
@@ -24,7 +25,9 @@ function renderOfflinePlan(clockTime: string, journey = imminent) {
 test.each([
   ['09:57', 'Vertrek over 6 min'],
   ['10:12', 'Uitstappen over 2 haltes'],
+  ['10:15', 'Nu uitstappen'],
   ['10:21', 'Instappen over 4 min · spoor 4'],
+  ['10:25', 'Nu instappen'],
   ['10:40', 'Uitstappen over 10 min'],
   ['11:02', 'Aankomst nu'],
 ])(
@@ -38,6 +41,14 @@ test.each([
     );
   },
 );
+
+test('the way to a train names its station', async () => {
+  await renderOfflinePlan('09:57', BIKE_JOURNEY);
+
+  expect(
+    screen.getByText('Fiets naar station Amsterdam Zuid'),
+  ).toBeOnTheScreen();
+});
 
 test('Plan shows "Blijf zitten" before the vehicle changes its line', async () => {
   await renderOfflinePlan('10:12', createStaySeatedJourney());

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, DialogSheet, Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
 
 interface DiscardNameSheetProps {
   onDiscard: () => void;
@@ -14,7 +16,9 @@ export function DiscardNameSheet({
   const { t } = useTranslation();
   return (
     <DialogSheet title={t('places.own.discard.title')} onClose={onClose}>
-      <Text color="secondaryText">{t('places.own.discard.text')}</Text>
+      <Text color="secondaryText" style={styles.text}>
+        {t('places.own.discard.text')}
+      </Text>
       <Button label={t('places.own.discard.cancel')} onPress={onClose} />
       <Button
         variant="text"
@@ -24,3 +28,5 @@ export function DiscardNameSheet({
     </DialogSheet>
   );
 }
+
+const styles = StyleSheet.create({ text: { marginBottom: spacing.sm } });

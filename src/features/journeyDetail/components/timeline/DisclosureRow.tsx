@@ -9,7 +9,11 @@ import {
   Touchable,
   type TouchableProps,
 } from '../../../../components/ui';
-import { joinCaptionParts, joinSpokenParts } from '../../../../i18n/formatText';
+import {
+  bindNumbersToUnits,
+  joinCaptionParts,
+  joinSpokenParts,
+} from '../../../../i18n/formatText';
 import { sizes, spacing } from '../../../../theme';
 
 interface DisclosureRowProps extends Pick<TouchableProps, 'style' | 'onPress'> {
@@ -35,7 +39,7 @@ export function DisclosureRow({
     >
       {icon && <Icon icon={icon} size="sm" color="captionText" />}
       <Text variant="caption" color="captionText" style={styles.text}>
-        {joinCaptionParts(captionParts)}
+        {bindNumbersToUnits(joinCaptionParts(captionParts))}
       </Text>
       <Icon
         icon={isExpanded ? ChevronUp : ChevronDown}
