@@ -61,7 +61,7 @@ function formatMegabytes(byteCount) {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
-function reportFailure(message) {
+function reportError(message) {
   console.error(message);
   process.exitCode = 1;
 }
@@ -85,12 +85,12 @@ function checkBundle(platform) {
   );
 
   if (totalBytes > MAX_TOTAL_BYTES) {
-    reportFailure(
+    reportError(
       `${platform}: ${totalBytes} bytes exceeds the limit of ${MAX_TOTAL_BYTES}`,
     );
   }
   for (const source of findDevSources(bundlePath)) {
-    reportFailure(`${platform}: the release bundle contains ${source}`);
+    reportError(`${platform}: the release bundle contains ${source}`);
   }
 }
 

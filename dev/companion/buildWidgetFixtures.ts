@@ -39,7 +39,7 @@ import {
 } from './fixtureData';
 
 function createRejection(kind: ProviderErrorKind): PromiseRejectedResult {
-  const reason = new ProviderError(kind, `Simulated failure of kind ${kind}`);
+  const reason = new ProviderError(kind, `Simulated error of kind ${kind}`);
   return { status: 'rejected', reason };
 }
 
@@ -150,7 +150,7 @@ export function buildWidgetFixtures(): Record<string, unknown> {
     'snapshot-not-configured': buildFixtureSnapshot({
       results: createResults({}, null, { errorKind: 'notConfigured' }),
     }),
-    'snapshot-partial-failure': buildFixtureSnapshot({
+    'snapshot-partial-error': buildFixtureSnapshot({
       results: createResults(
         { [tramStop.id]: departuresByStopId[tramStop.id] },
         null,

@@ -21,7 +21,7 @@ function createLegTimes(
 
 const lastRefreshedAt = createFixtureTime('09:56');
 
-const pastJourney = createTestJourney(
+const endedJourney = createTestJourney(
   [createTransitLeg(createLegTimes('07:00', '07:27'))],
   { lastRefreshedAt: createFixtureTime('06:45') },
 );
@@ -93,7 +93,7 @@ const cancelledJourney = createTestJourney(
 );
 
 export const savedJourneys: Journey[] = [
-  pastJourney,
+  endedJourney,
   { ...currentJourney, fallbacks: [fallback] },
   cancelledJourney,
 ];

@@ -13,7 +13,7 @@ export function createFakeContactService(): FakeContactService {
   return {
     async getContacts() {
       if (areReadsFailing) {
-        throw new Error('Simulated failure of getContacts');
+        throw new Error('Simulated error of getContacts');
       }
       return contacts;
     },

@@ -16,7 +16,7 @@ const DEFAULT_POSITION: FakePosition = { lat: 52.3657, lon: 4.8815 };
 const DEFAULT_ACCURACY_METERS = 10;
 
 export interface FakeLocationService extends LocationService {
-  /** Moves the device and ends a failure. */
+  /** Moves the device and clears the error of setErrorKind. */
   setPosition(position: FakePosition): void;
   setErrorKind(errorKind: PositionErrorKind): void;
   getWatcherCount(): number;

@@ -15,7 +15,7 @@ export function createFakeStorage(
 
   function assertWritable(key: string): void {
     if (areWritesFailing) {
-      throw new Error(`Simulated write failure for key "${key}"`);
+      throw new Error(`Simulated write error for key "${key}"`);
     }
   }
 

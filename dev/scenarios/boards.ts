@@ -235,7 +235,7 @@ export const boardScenarios: Scenario[] = [
   {
     ...BOARD,
     name: 'boardFavouriteLimit',
-    description: 'The star is refused at 20 favourites',
+    description: 'The star is rejected at 20 favourites',
     userData: { favourites: FULL_FAVOURITES },
     steps: [{ press: 'Toevoegen aan favorieten' }],
     expectedText: /^Je hebt al 20 favorieten/,

@@ -33,7 +33,7 @@ export const settingsScenarios: Scenario[] = [
   },
   {
     name: 'settingsWidgetLimit',
-    description: 'A fourth widget favourite is refused',
+    description: 'A fourth widget favourite is rejected',
     userData: { favourites: FULL_FAVOURITES },
     steps: [...SETTINGS_STEPS, { press: /^Amsterdam Sloterdijk in widgets/ }],
     expectedText: /^Er passen 3 haltes/,

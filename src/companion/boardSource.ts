@@ -50,7 +50,7 @@ function getUpdateTime(
   }, firstPageTime);
 }
 
-/** A payload has one update time. An older row keeps its news, but does not claim to be on time. */
+/** A payload has one update time. An older row keeps its delay, and without one becomes schedule-only. */
 export function getCachedRows(
   dataLayer: DataLayer,
   query: BoardQuery,

@@ -52,6 +52,6 @@ export async function updateCompanions(
       addedBoards &&
       refreshWidgets(dataLayer, trigger, addedBoards).catch(logError),
   ]);
-  // The update time of a refreshed journey is news, even when nothing else is.
+  // A refreshed journey forces a push, since its update time has changed.
   await updateWatch(dataLayer, hasRefreshedJourney);
 }

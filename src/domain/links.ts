@@ -25,7 +25,7 @@ const decimalSchema = z
   .transform(Number);
 const latitudeSchema = decimalSchema.pipe(z.number().min(-90).max(90));
 const longitudeSchema = decimalSchema.pipe(z.number().min(-180).max(180));
-export const coordinatesSchema = z
+const coordinatesTextSchema = z
   .string()
   .transform(text => text.split(','))
   .pipe(z.tuple([latitudeSchema, longitudeSchema]))
@@ -39,9 +39,9 @@ const stopSchema = z.object({
 });
 
 const resultsSchema = z.object({
-  from: coordinatesSchema,
+  from: coordinatesTextSchema,
   fromLabel: textSchema.nullish(),
-  to: coordinatesSchema,
+  to: coordinatesTextSchema,
   toLabel: textSchema.nullish(),
 });
 

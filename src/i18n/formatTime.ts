@@ -43,14 +43,14 @@ export function formatRelativeDay(time: number, now: number): string {
   }
 }
 
-/** Returns the day of `time`, or null when it is today or in the coming night. */
+/** Returns the day of `time`, or null when it is today or tomorrow before NIGHT_END_HOUR. */
 export function formatDistantDay(time: number, now: number): string | null {
   const dayOffset = calculateDayOffset(time, now);
-  const isInComingNight =
+  const isBeforeNightEnd =
     dayOffset === 1 &&
     getClockTime(time).hour < NIGHT_END_HOUR &&
     getClockTime(now).hour >= NIGHT_END_HOUR;
-  return dayOffset === 0 || isInComingNight
+  return dayOffset === 0 || isBeforeNightEnd
     ? null
     : formatRelativeDay(time, now);
 }

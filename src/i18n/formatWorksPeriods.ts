@@ -36,12 +36,12 @@ export function formatDatedTime(time: number, now: number): string {
 /** "vanavond", "vannacht", "morgen" or "za 9 jan" */
 function formatDay(time: number, now: number): string {
   const dayOffset = calculateDayOffset(time, now);
-  const comingNightOffset = getDayMinutes(now) < FIRST_TRAIN_MINUTES ? 0 : 1;
+  const nightDayOffset = getDayMinutes(now) < FIRST_TRAIN_MINUTES ? 0 : 1;
   const minutes = getDayMinutes(time);
   if (dayOffset === 0 && minutes >= EVENING_MINUTES) {
     return i18n.t('disruptions.period.thisEvening');
   }
-  if (dayOffset === comingNightOffset && minutes < FIRST_TRAIN_MINUTES) {
+  if (dayOffset === nightDayOffset && minutes < FIRST_TRAIN_MINUTES) {
     return i18n.t('disruptions.period.tonight');
   }
   return Math.abs(dayOffset) <= 1

@@ -99,7 +99,7 @@ export function createUserDataStore({
 
   const enqueueTask = createTaskQueue();
   // For writes that the traveller did not ask for.
-  const updateSilently: UpdateCollection = (name, getNextItems) =>
+  const updateCollectionSilently: UpdateCollection = (name, getNextItems) =>
     enqueueTask(() => applyUpdate(name, getNextItems));
 
   function reportStorageError(): void {
@@ -110,7 +110,7 @@ export function createUserDataStore({
   }
 
   const updateCollection: UpdateCollection = async (name, getNextItems) => {
-    const result = await updateSilently(name, getNextItems);
+    const result = await updateCollectionSilently(name, getNextItems);
     if (result === 'writeFailed') {
       reportStorageError();
     }
@@ -126,13 +126,17 @@ export function createUserDataStore({
     actions: {
       ...createFavouriteActions(updateCollection),
       ...createPreferenceActions(updateCollection, getIsoTime),
-      ...createRecentActions(updateCollection, updateSilently, getIsoTime),
-      ...createSavedJourneyActions(
+      ...createRecentActions(
         updateCollection,
-        updateSilently,
+        updateCollectionSilently,
         getIsoTime,
       ),
-      ...createStopRepairActions(updateSilently),
+      ...createSavedJourneyActions(
+        updateCollection,
+        updateCollectionSilently,
+        getIsoTime,
+      ),
+      ...createStopRepairActions(updateCollectionSilently),
       waitForUpdates: () => enqueueTask(async () => {}),
     },
   }));

@@ -15,7 +15,7 @@ const SHORTENED = {
   tripTo: { name: 'Schiedam Centrum', ...moveNorth(ROTTERDAM, 3000) },
 };
 
-function expectAt(clockTime: string): object {
+function createExpectedDeparture(clockTime: string): object {
   return { departure: createIsoTime(clockTime) };
 }
 
@@ -31,11 +31,11 @@ export const ROW_CASES: GlanceCase[] = [
   createCase('delays, early vehicles and their order', {
     rows: [
       createRow('09:50'),
-      createRow('09:55', LIVE, expectAt('10:09')),
-      createRow('10:00', LIVE, expectAt('10:00:30')),
-      createRow('10:02', LIVE, expectAt('10:01:30')),
-      createRow('10:06', LIVE, expectAt('10:03')),
-      createRow('10:07', {}, expectAt('10:20')),
+      createRow('09:55', LIVE, createExpectedDeparture('10:09')),
+      createRow('10:00', LIVE, createExpectedDeparture('10:00:30')),
+      createRow('10:02', LIVE, createExpectedDeparture('10:01:30')),
+      createRow('10:06', LIVE, createExpectedDeparture('10:03')),
+      createRow('10:07', {}, createExpectedDeparture('10:20')),
     ],
   }),
   createCase('platforms', {
@@ -56,9 +56,13 @@ export const ROW_CASES: GlanceCase[] = [
           displayName: '?',
           tripId: '20270108_10:00_nl_IFF:IC:3',
         },
-        expectAt('10:06'),
+        createExpectedDeparture('10:06'),
       ),
-      createRow('10:00', { ...LIVE, ...CANCELLED }, expectAt('10:30')),
+      createRow(
+        '10:00',
+        { ...LIVE, ...CANCELLED },
+        createExpectedDeparture('10:30'),
+      ),
       createRow('10:01', {
         ...BUS,
         cancelled: true,
@@ -134,7 +138,11 @@ export const ROW_CASES: GlanceCase[] = [
       createRow(
         '10:10',
         { ...LIVE, tripId: '20270108_09:10_nl_2' },
-        { scheduledTrack: '11b', track: '12', ...expectAt('10:13') },
+        {
+          scheduledTrack: '11b',
+          track: '12',
+          ...createExpectedDeparture('10:13'),
+        },
       ),
       createRow('10:20', {}, { scheduledTrack: '1' }),
       createRow(

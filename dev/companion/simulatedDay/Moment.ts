@@ -47,7 +47,7 @@ export interface Moment {
   };
 }
 
-export function expectBoard(
+export function createExpectedBoard(
   fields: Partial<ExpectedBoard> &
     Pick<
       ExpectedBoard,
@@ -62,7 +62,7 @@ export function expectBoard(
   };
 }
 
-export function expectJourney(
+export function createExpectedJourney(
   fields: Partial<ExpectedJourney> &
     Pick<ExpectedJourney, 'updateText' | 'stepText'>,
 ): ExpectedJourney {

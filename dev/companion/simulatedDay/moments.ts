@@ -1,5 +1,9 @@
 // A day on which the phone app stays closed. The expected content is stated here, not generated.
-import { expectBoard, expectJourney, type Moment } from './Moment';
+import {
+  createExpectedBoard,
+  createExpectedJourney,
+  type Moment,
+} from './Moment';
 import { STOPS } from './timetable';
 
 function listTrams(...times: string[]): string[] {
@@ -19,19 +23,19 @@ export const MOMENTS: Moment[] = [
     position: STOPS.home,
     journey: { departure: '10:10', isOpen: true },
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '09:30',
         lines: listTrams('09:45', '10:05', '10:25', '10:45'),
         disruptionCount: 1,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '09:30',
         lines: listTrams('09:45', '10:05', '10:25'),
         disruptionCount: 1,
       }),
-      journey: expectJourney({
+      journey: createExpectedJourney({
         updateText: '09:30',
         stepText: 'Intercity naar Nijmegen',
         countdownText: '40 min',
@@ -47,14 +51,14 @@ export const MOMENTS: Moment[] = [
     position: STOPS.amsterdam,
     journey: { departure: '10:10', isOpen: true },
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '09:30',
         isStale: true,
         lines: listTrams('10:25', '10:45'),
         disruptionCount: 1,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Amsterdam Centraal',
         updateText: '10:06',
         lines: [
@@ -64,7 +68,7 @@ export const MOMENTS: Moment[] = [
         ],
         disruptionCount: 1,
       }),
-      journey: expectJourney({
+      journey: createExpectedJourney({
         updateText: '10:06',
         warningText: 'Dit reisadvies vervalt',
         stepText: 'Intercity naar Nijmegen',
@@ -81,13 +85,13 @@ export const MOMENTS: Moment[] = [
     position: STOPS.amsterdam,
     journey: { departure: '10:40', isOpen: false },
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '10:25',
         lines: listTrams('10:25', '10:45', '11:05', '11:25'),
         disruptionCount: 1,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Amsterdam Centraal',
         updateText: '10:25',
         lines: [
@@ -97,7 +101,7 @@ export const MOMENTS: Moment[] = [
         ],
         disruptionCount: 1,
       }),
-      journey: expectJourney({
+      journey: createExpectedJourney({
         updateText: '10:25',
         stepText: 'Intercity naar Nijmegen',
         countdownText: '15 min',
@@ -112,21 +116,21 @@ export const MOMENTS: Moment[] = [
       'On the train the position has expired, and it is time to get off',
     journey: { departure: '10:40', isOpen: true },
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '10:25',
         isStale: true,
         lines: listTrams('11:05', '11:25', '11:45'),
         disruptionCount: 1,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:05',
         isFavourite: true,
         lines: listTrams('11:05', '11:25', '11:45'),
         disruptionCount: 1,
       }),
-      journey: expectJourney({
+      journey: createExpectedJourney({
         updateText: '11:05',
         stepText: 'Uitstappen: Utrecht Centraal',
         countdownText: '2 min',
@@ -140,13 +144,13 @@ export const MOMENTS: Moment[] = [
     hasBackgroundTime: true,
     position: STOPS.utrecht,
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:10',
         lines: listTrams('11:25', '11:45', '12:05', '12:25'),
         disruptionCount: 1,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Utrecht Centraal',
         updateText: '11:10',
         lines: listSprinters('11:37', '12:07', '12:37'),
@@ -162,14 +166,14 @@ export const MOMENTS: Moment[] = [
     isMotisDown: true,
     position: STOPS.utrecht,
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:10',
         hasRefreshError: true,
         lines: listTrams('11:25', '11:45', '12:05', '12:25'),
         disruptionCount: 2,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Utrecht Centraal',
         updateText: '11:10',
         hasRefreshError: true,
@@ -185,13 +189,13 @@ export const MOMENTS: Moment[] = [
     hasBackgroundTime: true,
     isWatchOffline: true,
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:45',
         lines: listTrams('11:45', '12:05', '12:25', '12:45'),
         disruptionCount: 2,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Utrecht Centraal',
         updateText: '11:10',
         isStale: true,
@@ -208,13 +212,13 @@ export const MOMENTS: Moment[] = [
       'The position expires, and the favourite of the last state takes over',
     isWatchOffline: true,
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:45',
         lines: listTrams('12:05', '12:25', '12:45', '13:05'),
         disruptionCount: 2,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:10',
         isFavourite: true,
@@ -231,14 +235,14 @@ export const MOMENTS: Moment[] = [
     description: 'Hours later no row and no count remains',
     isWatchOffline: true,
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:45',
         isStale: true,
         lines: ['Niet meer actueel'],
         disruptionCount: null,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '11:10',
         isFavourite: true,
@@ -257,13 +261,13 @@ export const MOMENTS: Moment[] = [
     hasBackgroundTime: true,
     skipsGlanceRefresh: true,
     expected: {
-      widget: expectBoard({
+      widget: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '14:02',
         lines: listTrams('14:05', '14:25', '14:45', '15:05'),
         disruptionCount: 2,
       }),
-      glance: expectBoard({
+      glance: createExpectedBoard({
         stopName: 'Leidseplein',
         updateText: '14:02',
         isFavourite: true,

@@ -40,7 +40,7 @@ const KINDS_BY_NAME = {
 describe.each(Object.entries(CALLS_BY_ENDPOINT))(
   '%s',
   (endpoint, callProvider) => {
-    const failures = readRecordingIndex()
+    const errorCases = readRecordingIndex()
       .filter(
         ({ path, status }) =>
           path === PROVIDER_PATHS[endpoint] && status !== 200,
@@ -50,7 +50,7 @@ describe.each(Object.entries(CALLS_BY_ENDPOINT))(
         KINDS_BY_NAME[name] ?? KINDS_BY_STATUS[status],
       ]);
 
-    test.each(failures)('%s rejects with kind "%s"', async (name, kind) => {
+    test.each(errorCases)('%s rejects with kind "%s"', async (name, kind) => {
       await expect(
         replayRecording(endpoint, `motis-local/${name}.json`, callProvider),
       ).rejects.toMatchObject({ kind });

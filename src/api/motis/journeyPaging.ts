@@ -3,7 +3,7 @@
 import { removeDuplicates } from '../../domain/collections';
 import { sortJourneys } from '../../domain/journeys/journey';
 import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
-import { omitNeedlessWalks } from '../../domain/planning/sensibleJourneys';
+import { removeDominatedJourneys } from '../../domain/planning/removeDominatedJourneys';
 import type { Journey } from '../../domain/types';
 import type {
   JourneyPage,
@@ -48,7 +48,7 @@ async function fillPage(
   const nextCursor = createCursor(
     batch,
     cursor.direction,
-    omitNeedlessWalks(journeys),
+    removeDominatedJourneys(journeys),
   );
   return nextCursor.surplusJourneys.length < journeys.length
     ? refillPage(loadBatch, nextCursor, maxRequestCount - 1)
@@ -109,7 +109,7 @@ export async function getFirstJourneyPage(
   const direction = arriveBy ? 'earlier' : 'later';
   const oppositeDirection = arriveBy ? 'later' : 'earlier';
   const batch = await loadBatch(null);
-  const journeys = omitNeedlessWalks(
+  const journeys = removeDominatedJourneys(
     removeDuplicates(batch.journeys, journey => journey.id),
   );
   const cursor = createCursor(batch, direction, journeys.filter(isInTime));

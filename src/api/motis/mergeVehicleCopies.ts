@@ -69,7 +69,7 @@ function joinOrigins(copies: Departure[]): string {
   return [...new Set(portions.map(portion => portion.destination))].join('/');
 }
 
-/** The first copy supplies the names; the one with the most news, the trip and times. */
+/** The first copy supplies the names; a cancelled, shortened or delayed one, the trip and times. */
 function mergeDepartures(
   copies: Departure[],
   direction: BoardDirection,

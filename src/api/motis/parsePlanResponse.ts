@@ -4,7 +4,7 @@ import { getStopReference } from '../../domain/places/stop';
 import {
   scheduleStreetJourney,
   selectCompetitiveJourneys,
-} from '../../domain/planning/sensibleJourneys';
+} from '../../domain/planning/streetJourneys';
 import type { Coordinates, Journey, Location } from '../../domain/types';
 import type { PlanRequest } from '../../services/TravelProvider';
 import { parseRows, parseValue, rowsSchema } from '../http/validation';

@@ -5,7 +5,7 @@ import {
 } from '../../domain/journeys/bike';
 import { WALKING_METERS_PER_SECOND } from '../../domain/journeys/travelOptions';
 import { JOURNEY_PAGE_SIZE } from '../../domain/limits';
-import { MAX_STREET_JOURNEY_MINUTES } from '../../domain/planning/sensibleJourneys';
+import { MAX_STREET_JOURNEY_MINUTES } from '../../domain/planning/streetJourneys';
 import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
 import {
   MODES,

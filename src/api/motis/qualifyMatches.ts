@@ -16,7 +16,10 @@ const COMPASS_POINTS = [
   'noordwest',
 ];
 
-type Qualify = (match: SearchMatch, group: SearchMatch[]) => string | null;
+type QualifierGetter = (
+  match: SearchMatch,
+  group: SearchMatch[],
+) => string | null;
 
 function getCompassPoint(
   { result }: SearchMatch,
@@ -29,7 +32,7 @@ function getCompassPoint(
 }
 
 /** In order of preference. */
-const NAMED_QUALIFIERS: Qualify[] = [
+const NAMED_QUALIFIERS: QualifierGetter[] = [
   ({ province }) => province,
   ({ nearestAddress }) => nearestAddress?.street ?? null,
   ({ nearestAddress: address }) =>
@@ -42,7 +45,7 @@ const NAMED_QUALIFIERS: Qualify[] = [
 function findUniqueQualifier(
   match: SearchMatch,
   group: SearchMatch[],
-  qualifiers: Qualify[],
+  qualifiers: QualifierGetter[],
 ): string | null {
   for (const getQualifier of qualifiers) {
     const qualifier = getQualifier(match, group);

@@ -75,7 +75,11 @@ function seekField(pbf: Pbf, field: number, end: number): number {
   return pbf.pos;
 }
 
-function hasContent(pbf: Pbf, end: number, expectedBytes: Uint8Array): boolean {
+function equalsBytes(
+  pbf: Pbf,
+  end: number,
+  expectedBytes: Uint8Array,
+): boolean {
   if (end - pbf.pos !== expectedBytes.length) {
     return false;
   }
@@ -128,7 +132,7 @@ export function readTripVehicles(
     const vehicleStart = pbf.pos;
     const tripEnd = seekField(pbf, VEHICLE_FIELDS.trip, vehicleEnd);
     const tripIdEnd = seekField(pbf, TRIP_FIELDS.tripId, tripEnd);
-    if (hasContent(pbf, tripIdEnd, tripIdBytes)) {
+    if (equalsBytes(pbf, tripIdEnd, tripIdBytes)) {
       // Pbf.readFloat ignores the byteOffset of a view, so the bytes are copied.
       const copy = new Uint8Array(bytes.subarray(vehicleStart, vehicleEnd));
       vehicles.push(new Pbf(copy).readFields(readVehicleField, {}));

@@ -29,7 +29,7 @@ function parseMinuteOfDay(clockTime: string): number {
 }
 
 /** All runs of a frequency-based trip share one GTFS trip id. */
-function isOnRun(
+function matchesRun(
   { startDate, startTime }: FeedVehicle,
   trip: TripIdParts,
 ): boolean {
@@ -78,7 +78,7 @@ export function findVehiclePositions(
   }
   try {
     return readTripVehicles(feed.bytes, trip.gtfsTripId)
-      .filter(vehicle => isOnRun(vehicle, trip))
+      .filter(vehicle => matchesRun(vehicle, trip))
       .flatMap(vehicle => convertVehicle(vehicle, tripId, feed.createdAt) ?? [])
       .sort(
         (first, second) =>

@@ -8,8 +8,8 @@ import { MINUTE_MS } from '../../domain/time/time';
 import {
   createSampleFavourites,
   flushPromises,
-  startPhone,
-} from './startPhone';
+  setUpCompanionSync,
+} from './setUpCompanion';
 
 const favourites = createSampleFavourites('leidseplein', 'utrecht-centraal');
 const journey = createTestJourney([createTransitLeg()], {
@@ -20,7 +20,7 @@ describe('startCompanionSync watch state', () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await startPhone({
+    phone = await setUpCompanionSync({
       userData: { favourites, savedJourneys: [journey] },
     });
   });

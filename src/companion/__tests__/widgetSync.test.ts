@@ -3,8 +3,8 @@ import { MINUTE_MS } from '../../domain/time/time';
 import {
   createSampleFavourites,
   flushPromises,
-  startPhone,
-} from './startPhone';
+  setUpCompanionSync,
+} from './setUpCompanion';
 
 const favourites = createSampleFavourites('leidseplein', 'utrecht-centraal');
 const leidseplein = getSampleStop('leidseplein');
@@ -12,7 +12,7 @@ const rokin = getSampleStop('rokin');
 
 describe('startCompanionSync at start', () => {
   test('gives the disruptions widget the count 2 when the provider returns 2 disruptions', async () => {
-    const phone = await startPhone();
+    const phone = await setUpCompanionSync();
     expect(phone.getSnapshot().disruptions).toMatchObject({
       count: 2,
       link: 'zometeen://disruptions',
@@ -24,7 +24,7 @@ describe('startCompanionSync at start', () => {
   });
 
   test('asks for a favourite when there is none', async () => {
-    const phone = await startPhone();
+    const phone = await setUpCompanionSync();
     expect(phone.getSnapshot()).toMatchObject({
       boards: [],
       emptyText: 'Kies een favoriete halte in Zometeen',
@@ -40,7 +40,7 @@ describe('startCompanionSync at start', () => {
     [[false, true], ['Utrecht Centraal']],
     [[false, false], ['Leidseplein']],
   ])('selects for inWidget %j the boards %j', async (flags, expectedNames) => {
-    const phone = await startPhone({
+    const phone = await setUpCompanionSync({
       userData: {
         favourites: favourites.map((favourite, index) => ({
           ...favourite,
@@ -52,7 +52,7 @@ describe('startCompanionSync at start', () => {
   });
 
   test('writes and sends nothing when hydration fails', async () => {
-    const { services } = await startPhone({
+    const { services } = await setUpCompanionSync({
       configure: ({ storage }) =>
         jest
           .spyOn(storage, 'getAllKeys')
@@ -69,7 +69,7 @@ describe('startCompanionSync after a change', () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await startPhone({ userData: { favourites } });
+    phone = await setUpCompanionSync({ userData: { favourites } });
     phone.getDepartures.mockClear();
     phone.getDisruptions.mockClear();
   });
@@ -168,7 +168,7 @@ describe('startCompanionSync after a change', () => {
 });
 
 test('the sync sends no request when no widget is installed', async () => {
-  const { getDepartures, getDisruptions } = await startPhone({
+  const { getDepartures, getDisruptions } = await setUpCompanionSync({
     userData: { favourites: createSampleFavourites('leidseplein') },
     configure: ({ sharedStore }) => {
       sharedStore.hasWidgets = async () => false;

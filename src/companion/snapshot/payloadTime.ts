@@ -44,7 +44,7 @@ export function formatDateAndTime(time: number): string {
   return `${formatDate(time)} ${formatClockTime(time)}`;
 }
 
-/** Empty until the coming night ends, then "za ", and after a week "za 13 mrt ". */
+/** Empty until NIGHT_END_HOUR of the next day, then "za ", and from DAYS_PER_WEEK days "za 13 mrt ". */
 export function formatDayPrefix(time: number, now: number): string {
   if (time < now || formatDistantDay(time, now) === null) {
     return '';

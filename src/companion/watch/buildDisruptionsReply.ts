@@ -16,7 +16,7 @@ import { buildHeadline } from '../snapshot/buildDisruptionSummary';
 import { createUpdateTime } from '../snapshot/payloadTime';
 import type { DisruptionsReply, ErrorReply, WatchDisruption } from '../types';
 import { buildErrorReply } from './buildReplies';
-import { MAX_REPLY_BYTES, takeWithinSize } from './payloadSize';
+import { MAX_REPLY_BYTES, limitItemsBySize } from './payloadSize';
 
 const MAX_TEXT_LENGTH = 1000;
 const KINDS_BY_CATEGORY: Record<DisruptionCategory, WatchDisruption['kind']> = {
@@ -64,7 +64,7 @@ export function buildDisruptionsReply(
   if (allItems.length === 0 && !isComplete) {
     return buildErrorReply('unavailable');
   }
-  const items = takeWithinSize(allItems, MAX_REPLY_BYTES);
+  const items = limitItemsBySize(allItems, MAX_REPLY_BYTES);
   const remainingCount = allItems.length - items.length;
   return {
     type: 'disruptions',

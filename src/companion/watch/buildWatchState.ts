@@ -18,7 +18,7 @@ import {
   MAX_GLANCE_BYTES,
   MAX_STATE_BYTES,
   serializePayload,
-  takeWithinSize,
+  limitItemsBySize,
 } from './payloadSize';
 
 /** The rows that the second and third board keep for when the phone is out of reach. */
@@ -41,7 +41,7 @@ function limitJourneys(
     ...journeys.filter(journey => !hasEnded(journey)),
     ...journeys.filter(hasEnded).reverse(),
   ];
-  const includedJourneys = takeWithinSize(journeysByPriority, maxBytes);
+  const includedJourneys = limitItemsBySize(journeysByPriority, maxBytes);
   return journeys.filter(journey => includedJourneys.includes(journey));
 }
 

@@ -28,7 +28,7 @@ import { limitRows, MAX_GLANCE_BYTES } from './payloadSize';
 type GlanceBoard = Omit<GlanceReply, 'type' | 'disruptions'>;
 
 /** After an error, the snapshot is that of `cachedResponse`, with its own update time. */
-async function buildFromRequest<Value, Snapshot>(
+async function buildSnapshotFromRequest<Value, Snapshot>(
   request: Promise<Timestamped<Value>>,
   cachedResponse: Timestamped<Value> | undefined,
   buildSnapshot: (
@@ -49,7 +49,7 @@ async function fetchBoardSnapshot(
   dataLayer: DataLayer,
   query: BoardQuery,
 ): Promise<BoardSnapshot> {
-  const board = await buildFromRequest(
+  const board = await buildSnapshotFromRequest(
     fetchRows(dataLayer, query),
     getCachedRows(dataLayer, query),
     (result, previousBoard?: BoardSnapshot) =>
@@ -107,7 +107,7 @@ function fetchDisruptionSummary(
 ): Promise<DisruptionSummary> {
   const query = createDisruptionsQuery(dataLayer, 'active');
   const interests = dataLayer.userDataStore.getState();
-  return buildFromRequest(
+  return buildSnapshotFromRequest(
     fetchResponse(dataLayer, query),
     getCachedResponse(dataLayer, query),
     (result, previousSummary?: DisruptionSummary) =>

@@ -19,7 +19,10 @@ export function serializePayload(payload: unknown): string {
 }
 
 /** Returns the leading items that fit in `maxBytes` as elements of a JSON array. */
-export function takeWithinSize<Item>(items: Item[], maxBytes: number): Item[] {
+export function limitItemsBySize<Item>(
+  items: Item[],
+  maxBytes: number,
+): Item[] {
   let byteCount = 0;
   for (const [index, item] of items.entries()) {
     byteCount += serializePayload(item).length + ','.length;
@@ -38,6 +41,6 @@ export function limitRows(
 ): BoardSnapshot {
   return {
     ...board,
-    rows: takeWithinSize(board.rows.slice(0, maxRowCount), maxBytes),
+    rows: limitItemsBySize(board.rows.slice(0, maxRowCount), maxBytes),
   };
 }

@@ -85,7 +85,7 @@ export function storeSnapshot(
   const { sharedStore, travelProvider, clock } = dataLayer.services;
 
   // Each write of the snapshot redraws the widgets, which the system limits.
-  async function writeIfChanged(
+  async function writeChangedDocument(
     key: string,
     document: unknown,
     previousJson: string | null,
@@ -108,7 +108,11 @@ export function storeSnapshot(
       userData,
       clock.getCurrentTime(),
     );
-    await writeIfChanged(CONFIGURATION_KEY, configuration, configurationJson);
+    await writeChangedDocument(
+      CONFIGURATION_KEY,
+      configuration,
+      configurationJson,
+    );
 
     const queries = configuration.favourites.map(createFavouriteQuery);
     const snapshotJson = await sharedStore.readItem(SNAPSHOT_KEY);
@@ -119,7 +123,7 @@ export function storeSnapshot(
       results: addRecentResponses(dataLayer, queries, results),
       previousSnapshot,
     });
-    await writeIfChanged(SNAPSHOT_KEY, snapshot, snapshotJson);
+    await writeChangedDocument(SNAPSHOT_KEY, snapshot, snapshotJson);
 
     const previousKeys = previousSnapshot?.boards.map(({ key }) => key) ?? [];
     return queries.filter(query => !previousKeys.includes(getBoardKey(query)));

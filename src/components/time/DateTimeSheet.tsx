@@ -68,7 +68,7 @@ export function DateTimeSheet({
     [now, onChange],
   );
 
-  // Until the traveller chooses a day, 00:30 at 23:40 means the coming 00:30.
+  // Until the traveller chooses a day, 00:30 at 23:40 means 00:30 of the next day.
   function selectClockTime(clockTime: ClockTime): void {
     onChange(() =>
       isDayChosen

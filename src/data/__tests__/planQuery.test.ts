@@ -76,7 +76,7 @@ describe('a search that ends by bike, after a saved ride to a stop', () => {
     createTestJourney([ride, train], { from: journey.to, to: journey.from }),
   ];
 
-  async function getRequestFrom(from) {
+  async function getPlanRequest(from) {
     const { travelProvider } = await loadPlan(
       { from, streetModes: { to: 'bike' } },
       { userData: { savedJourneys } },
@@ -85,11 +85,11 @@ describe('a search that ends by bike, after a saved ride to a stop', () => {
   }
 
   test('is planned to that stop', async () => {
-    expect((await getRequestFrom(journey.from)).to).toMatchObject(ride.to);
+    expect((await getPlanRequest(journey.from)).to).toMatchObject(ride.to);
   });
 
   test('starts by bike from that stop', async () => {
-    const { streetModes } = await getRequestFrom({
+    const { streetModes } = await getPlanRequest({
       ...journey.from,
       ...ride.to,
     });

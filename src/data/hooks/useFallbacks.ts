@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import {
   addFallbacks,
-  listComingBoardings,
+  listPendingBoardings,
   shouldPlanFallback,
 } from '../../domain/recovery/fallbacks';
 import type { Journey } from '../../domain/types';
@@ -22,7 +22,7 @@ interface FallbacksState {
   pendingLegIndexes: number[];
 }
 
-/** Returns `journey` with a fallback for each coming boarding, and stores them under `savedId`. */
+/** Returns `journey` with a fallback for each pending boarding, and stores them under `savedId`. */
 export function useFallbacks(
   journey: Journey,
   savedId: string | null,
@@ -31,7 +31,7 @@ export function useFallbacks(
   const dataLayer = useDataLayer();
   const options = useUserData(selectTravelOptions);
   const { storeFallbacks } = useUserDataActions();
-  const boardings = listComingBoardings(journey, now);
+  const boardings = listPendingBoardings(journey, now);
   const queries = boardings.map(boarding =>
     createFallbackQuery(dataLayer, journey, boarding, options),
   );

@@ -41,7 +41,7 @@ export function createFallbackQuery(
     );
   }
 
-  async function requestJourneysAfter(
+  async function requestLaterJourneys(
     missedLeg: TransitLeg,
     signal?: AbortSignal,
   ): Promise<Journey[]> {
@@ -66,7 +66,7 @@ export function createFallbackQuery(
     signal?: AbortSignal,
   ): Promise<Journey[]> {
     const results = await planRateLimiter.scheduleRequest(
-      () => requestJourneysAfter(missedLeg, signal),
+      () => requestLaterJourneys(missedLeg, signal),
       signal,
     );
     const isUsable = ({ legs }: Journey): boolean =>

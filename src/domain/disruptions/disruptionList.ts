@@ -18,7 +18,7 @@ import {
   type DisruptionCategory,
 } from './disruptions';
 
-/** A large station has works in most weeks, so only the coming week is personal. */
+/** A large station has works in most weeks, so a favourite matches only this far ahead. */
 const FAVOURITE_HORIZON_MS = 7 * DAY_MS;
 
 /** Words that travellers add to a station's name, also while "station" is half typed. */
@@ -74,7 +74,10 @@ function findPersonalMatches(
   now: number,
 ): Map<string, PersonalMatch> {
   const restrictions = listRestrictions(disruptions, now);
-  const comingWeek = { startTime: now, endTime: now + FAVOURITE_HORIZON_MS };
+  const favouriteRange = {
+    startTime: now,
+    endTime: now + FAVOURITE_HORIZON_MS,
+  };
   const journeyMatches = [...savedJourneys]
     .sort(
       (first, second) =>
@@ -91,7 +94,7 @@ function findPersonalMatches(
   const favouriteMatches = favourites
     .filter(({ modes }) => modes.includes('train'))
     .flatMap(({ stopName: name, lat, lon }) =>
-      findStationMatches(restrictions, { name, lat, lon }, comingWeek).map(
+      findStationMatches(restrictions, { name, lat, lon }, favouriteRange).map(
         (match): PersonalMatch => ({
           ...match,
           relevance: { reason: 'favourite', stationName: name },

@@ -100,7 +100,7 @@ export function listRestrictions(
     );
 }
 
-function isDuring(restriction: Restriction, range: TimeRange): boolean {
+function overlapsRange(restriction: Restriction, range: TimeRange): boolean {
   return (
     range.endTime >= restriction.startTime &&
     range.startTime < restriction.endTime
@@ -142,10 +142,10 @@ function filterLegRestrictions(
   return restrictions.filter(restriction => {
     const { section } = restriction.match;
     const passageTimes =
-      isDuring(restriction, legTimes) &&
+      overlapsRange(restriction, legTimes) &&
       hasTrainType(leg, section) &&
       findPassageTimes(leg, section);
-    return passageTimes && isDuring(restriction, passageTimes);
+    return passageTimes && overlapsRange(restriction, passageTimes);
   });
 }
 
@@ -188,7 +188,7 @@ export function findStationMatches(
   return selectMatches(
     restrictions.filter(
       restriction =>
-        isDuring(restriction, range) &&
+        overlapsRange(restriction, range) &&
         concernsStation(restriction.match, station),
     ),
   );

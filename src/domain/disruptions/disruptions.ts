@@ -53,7 +53,7 @@ export function listPeriods(
   return periods.filter(({ endTime }) => endTime > now);
 }
 
-export function isAtNight({ startTime, endTime }: TimeRange): boolean {
+export function isNightPeriod({ startTime, endTime }: TimeRange): boolean {
   const startOffsetHours =
     (getClockTime(startTime).hour - NIGHT_START_HOUR + 24) % 24;
   const durationHours = (endTime - startTime) / HOUR_MS;

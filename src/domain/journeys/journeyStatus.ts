@@ -104,7 +104,7 @@ export function getJourneyStatus(
   return statuses.at(0) ?? null;
 }
 
-/** Returns the first status that the traveller cannot get past. */
+/** Returns the first status whose kind is in BLOCKING_KINDS. */
 export function findBlockingStatus(legs: Leg[]): JourneyStatus | null {
   return listJourneyStatuses(legs).find(isBlockingStatus) ?? null;
 }

@@ -9,11 +9,11 @@ const MIN_TRANSFER_WALK_MINUTES = 4;
 export function selectSummaryLegs(legs: Leg[]): Leg[] {
   const isMainLeg = (leg: Leg): boolean =>
     isTransitLeg(leg) || leg === legs.at(0) || leg === legs.at(-1);
-  const notableLegs = legs.filter(
+  const candidateLegs = legs.filter(
     leg =>
       isMainLeg(leg) || calculateLegMinutes(leg) >= MIN_TRANSFER_WALK_MINUTES,
   );
-  return notableLegs.length <= MAX_SUMMARY_LEG_COUNT
-    ? notableLegs
+  return candidateLegs.length <= MAX_SUMMARY_LEG_COUNT
+    ? candidateLegs
     : legs.filter(isMainLeg);
 }

@@ -33,7 +33,7 @@ export type LegUpdate = Pick<
 /** Indexed by `getTransitLegKey`. */
 export type LegUpdates = ReadonlyMap<string, LegUpdate>;
 
-export function hasRealtimeData(leg: LegUpdate): boolean {
+function hasRealtimeData(leg: LegUpdate): boolean {
   return (
     leg.depExpected !== null ||
     leg.arrExpected !== null ||
@@ -98,7 +98,7 @@ function updateLegs(legs: Leg[], updates: LegUpdates): Leg[] {
 }
 
 /** The traveller leaves at the last known time, so a delay that arises later must not move it. */
-function fixPassedDeparture(legs: Leg[], updates: LegUpdates): Leg[] {
+function freezePassedDeparture(legs: Leg[], updates: LegUpdates): Leg[] {
   const [firstLeg, ...laterLegs] = legs;
   const vehicleLeg = legs.find(isTransitLeg);
   const responseTime =
@@ -117,7 +117,9 @@ export function applyLegUpdates(
   updates: LegUpdates,
 ): Journey {
   const legs = updateLegs(
-    journey.savedAt ? fixPassedDeparture(journey.legs, updates) : journey.legs,
+    journey.savedAt
+      ? freezePassedDeparture(journey.legs, updates)
+      : journey.legs,
     updates,
   );
   if (legs === journey.legs) {

@@ -25,7 +25,7 @@ export function isNightGap(earlierTime: number, laterTime: number): boolean {
   );
 }
 
-/** Returns the total wait of a journey that strands until the morning; otherwise 0. */
+/** Returns the total wait of a journey that waits at least MIN_NIGHT_GAP_MS overnight; otherwise 0. */
 export function getOvernightWaitMinutes(legs: Leg[]): number {
   const waitMs = legs
     .slice(1)

@@ -24,7 +24,7 @@ import type {
 import { getAvailableJourneys } from './journeyList';
 import { findOutboundJourney, isNearPlace } from './parkedBike';
 import { createJourneySearch, CURRENT_LOCATION } from './planForm';
-import { postponeStreetJourney } from './sensibleJourneys';
+import { postponeStreetJourney } from './streetJourneys';
 import { findNearestPlace, PLACE_RADIUS_METERS } from './streetModes';
 
 const OUTBOUND_START_HOUR = 5;

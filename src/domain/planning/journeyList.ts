@@ -10,7 +10,7 @@ import { isJourneyFeasible } from '../journeys/journeyStatus';
 import { getLegDepartureTime, isTransitLeg } from '../journeys/leg';
 import { getExpiryTime } from '../time/time';
 import type { Journey } from '../types';
-import { omitNeedlessWalks } from './sensibleJourneys';
+import { removeDominatedJourneys } from './removeDominatedJourneys';
 
 export type PageDirection = 'earlier' | 'later';
 
@@ -21,7 +21,9 @@ export function mergeJourneys(journeys: Journey[], page: Journey[]): Journey[] {
     getTransitKey,
     isSameJourney,
   );
-  return sortJourneys(omitNeedlessWalks(groups.map(([journey]) => journey)));
+  return sortJourneys(
+    removeDominatedJourneys(groups.map(([journey]) => journey)),
+  );
 }
 
 export function hasFirstVehicleDeparted(

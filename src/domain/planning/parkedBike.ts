@@ -18,7 +18,7 @@ export function isNearPlace(
   return isWithinDistance(position, place, PLACE_RADIUS_METERS);
 }
 
-function hasArrivedAt(
+function hasReachedPlace(
   journey: Journey,
   place: Coordinates,
   time: number,
@@ -45,7 +45,7 @@ export function findOutboundJourney(
       getJourneyDepartureTime(journey) >= dayStartTime &&
       (isNearPlace(journey.from, place)
         ? getJourneyDepartureTime(journey) <= time
-        : hasArrivedAt(journey, place, time)),
+        : hasReachedPlace(journey, place, time)),
   );
   const lastJourney = sortJourneys(journeys).at(-1);
   return lastJourney && isNearPlace(lastJourney.from, place)

@@ -39,7 +39,7 @@ export function getTimeAnHourLater(time: number): number {
   return Math.ceil((time + HOUR_MS) / TIME_STEP_MS) * TIME_STEP_MS;
 }
 
-/** Every journey that arrives now has already left, so an arrival gets a coming time. */
+/** Every journey that arrives now has already left, so `arriveBy` replaces a null `time`. */
 export function changeArriveBy(
   time: number | null,
   arriveBy: boolean,
@@ -95,7 +95,7 @@ export function swapEnds(form: PlanForm): PlanForm {
 }
 
 /** Starts a new search for now with `location` at one end, and never at both. */
-export function startFormAt(
+export function restartPlanForm(
   form: PlanForm,
   field: 'from' | 'to',
   location: Location,

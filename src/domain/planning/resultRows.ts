@@ -9,7 +9,7 @@ import { getOvernightWaitMinutes, isNightGap } from '../journeys/night';
 import { calculateMinutesBetween } from '../time/time';
 import type { Journey, PlanTime } from '../types';
 import { findFastestJourney, getAvailableJourneys } from './journeyList';
-import { postponeStreetJourney } from './sensibleJourneys';
+import { postponeStreetJourney } from './streetJourneys';
 
 export interface ResultRow {
   journey: Journey;
@@ -59,7 +59,10 @@ function findNightGaps(
 }
 
 /** A journey of the next morning does not compete with those of tonight. */
-function takeUntilGap(journeys: Journey[], gaps: NightGaps): Journey[] {
+function selectJourneysBeforeGap(
+  journeys: Journey[],
+  gaps: NightGaps,
+): Journey[] {
   const gapIndex = journeys.findIndex(
     (journey, index) => index > 0 && gaps.minutesByJourney.has(journey),
   );
@@ -94,14 +97,14 @@ export function buildResultRows(
           calculateMinutesBetween(time ?? now, getJourneyArrivalTime(journey)),
         )
       : 0;
-  const punctualJourneys = journeys.filter(
+  const inTimeJourneys = journeys.filter(
     journey => getLateMinutes(journey) === 0,
   );
   const nextJourney = getAvailableJourneys(journeys, now).find(hasVehicle);
-  const latestJourney = getAvailableJourneys(punctualJourneys, now).at(-1);
+  const latestJourney = getAvailableJourneys(inTimeJourneys, now).at(-1);
   const gaps = findNightGaps(journeys, arriveBy ? null : (time ?? now));
   const fastestJourney = findFastestJourney(
-    takeUntilGap(getAvailableJourneys(punctualJourneys, now), gaps),
+    selectJourneysBeforeGap(getAvailableJourneys(inTimeJourneys, now), gaps),
     now,
   );
 

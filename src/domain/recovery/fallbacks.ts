@@ -25,7 +25,7 @@ export interface Boarding {
 }
 
 /** Returns the boardings that can still be missed. A blocked journey has alternatives instead. */
-export function listComingBoardings(
+export function listPendingBoardings(
   { legs }: Journey,
   now: number,
 ): Boarding[] {
@@ -120,13 +120,13 @@ export function getFallback(
     : null;
 }
 
-/** Returns the fallback of each coming boarding, by leg index, while it can be taken. */
+/** Returns the fallback of each pending boarding, by leg index, while it can be taken. */
 export function getAvailableFallbacks(
   journey: Journey,
   now: number,
 ): Map<number, Fallback> {
   return new Map(
-    listComingBoardings(journey, now).flatMap(({ legIndex }) => {
+    listPendingBoardings(journey, now).flatMap(({ legIndex }) => {
       const fallback = getFallback(journey, legIndex);
       const hasDeparted =
         fallback?.legs.some(isTransitLeg) &&

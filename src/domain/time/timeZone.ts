@@ -1,7 +1,7 @@
 import type { Moment } from 'moment';
 import moment from 'moment-timezone/moment-timezone';
 
-export const TIME_ZONE = 'Europe/Amsterdam';
+const TIME_ZONE = 'Europe/Amsterdam';
 
 // The output of moment.tz.pack(moment.tz.filterYears(zone, 2020, 2060)).
 // The complete zone database would add 726 kB to the bundle.

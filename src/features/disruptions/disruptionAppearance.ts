@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { DisruptionMatch } from '../../domain/disruptions/disruptionMatches';
 import {
   getDisruptionCategory,
-  isAtNight,
+  isNightPeriod,
   listPeriods,
   type DisruptionCategory,
 } from '../../domain/disruptions/disruptions';
@@ -35,7 +35,7 @@ export function getDisruptionAppearance(
   const appearance = APPEARANCES[getDisruptionCategory(disruption, now)];
   const isNightWorks =
     disruption.type === 'works' &&
-    listPeriods(disruption.phases, now).every(isAtNight);
+    listPeriods(disruption.phases, now).every(isNightPeriod);
   return isNightWorks ? { ...appearance, icon: Moon } : appearance;
 }
 

@@ -26,7 +26,7 @@ test('the first 3 favourites join the widgets', async () => {
   ]);
 });
 
-test('addFavourite refuses the 21st favourite', async () => {
+test('addFavourite rejects the 21st favourite', async () => {
   const results = await Promise.all(
     createStops(21).map(createTestStore().actions.addFavourite),
   );
@@ -92,7 +92,7 @@ test('two concurrent saves of one journey store it once', async () => {
   expect(results).toEqual(['stored', 'duplicate']);
 });
 
-test('saveJourney refuses the 51st journey', async () => {
+test('saveJourney rejects the 51st journey', async () => {
   const journeys = Array.from({ length: 51 }, (_, index) =>
     createTestJourney([createTransitLeg({ line: `${index}` })]),
   );

@@ -90,10 +90,10 @@ export function createFavouriteActions(
 
     moveFavourite: (fromIndex, toIndex) =>
       updateCollection('favourites', favourites => {
-        const reordered = [...favourites];
-        const movedFavourites = reordered.splice(fromIndex, 1);
-        reordered.splice(toIndex, 0, ...movedFavourites);
-        return reordered.map((favourite, order) =>
+        const nextFavourites = [...favourites];
+        const movedFavourites = nextFavourites.splice(fromIndex, 1);
+        nextFavourites.splice(toIndex, 0, ...movedFavourites);
+        return nextFavourites.map((favourite, order) =>
           favourite.order === order ? favourite : { ...favourite, order },
         );
       }),

@@ -36,12 +36,12 @@ function prependItem<Name extends RecentCollectionName>(
 
 export function createRecentActions(
   updateCollection: UpdateCollection,
-  updateSilently: UpdateCollection,
+  updateCollectionSilently: UpdateCollection,
   getIsoTime: () => string,
 ): RecentActions {
   return {
     addRecentStop: stop =>
-      updateSilently('recentStops', recentStops =>
+      updateCollectionSilently('recentStops', recentStops =>
         [
           { ...createStoredStop(stop), usedAt: getIsoTime() },
           ...recentStops.filter(
@@ -51,7 +51,7 @@ export function createRecentActions(
       ),
 
     addRecentLocation: result =>
-      updateSilently('recentLocations', items =>
+      updateCollectionSilently('recentLocations', items =>
         prependItem('recentLocations', items, {
           ...result,
           usedAt: getIsoTime(),
@@ -59,7 +59,7 @@ export function createRecentActions(
       ),
 
     addRecentPlan: (from, to) =>
-      updateSilently('recentPlans', items =>
+      updateCollectionSilently('recentPlans', items =>
         prependItem('recentPlans', items, {
           from,
           to,

@@ -40,7 +40,7 @@ export interface SavedJourneyActions {
 
 export function createSavedJourneyActions(
   updateCollection: UpdateCollection,
-  updateSilently: UpdateCollection,
+  updateCollectionSilently: UpdateCollection,
   getIsoTime: () => string,
 ): SavedJourneyActions {
   function addJourney(
@@ -101,14 +101,14 @@ export function createSavedJourneyActions(
       }),
 
     storeLegUpdates: updates =>
-      updateSilently('savedJourneys', journeys =>
+      updateCollectionSilently('savedJourneys', journeys =>
         journeys.map(journey =>
           replaceEqualDeep(journey, applyLegUpdates(journey, updates)),
         ),
       ),
 
     storeFallbacks: (journeyId, fallbacks) =>
-      updateSilently('savedJourneys', journeys =>
+      updateCollectionSilently('savedJourneys', journeys =>
         journeys.map(journey =>
           journey.id === journeyId ? addFallbacks(journey, fallbacks) : journey,
         ),

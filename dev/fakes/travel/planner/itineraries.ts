@@ -94,7 +94,7 @@ function findOperatingRun(
 function schedulePath(
   path: Path,
   request: PlanRequest,
-  centreMinute: number,
+  centerMinute: number,
   now: number,
 ): Itinerary[] {
   const streetMinutes = listStreetMinutes(path, request);
@@ -126,8 +126,8 @@ function schedulePath(
   }
 
   const itineraries: Itinerary[] = [];
-  let itinerary = findItinerary(centreMinute - WINDOW_RADIUS_MINUTES);
-  while (itinerary.departureMinute <= centreMinute + WINDOW_RADIUS_MINUTES) {
+  let itinerary = findItinerary(centerMinute - WINDOW_RADIUS_MINUTES);
+  while (itinerary.departureMinute <= centerMinute + WINDOW_RADIUS_MINUTES) {
     itineraries.push(itinerary);
     itinerary = findItinerary(itinerary.departureMinute + 1);
   }
@@ -135,7 +135,7 @@ function schedulePath(
 }
 
 /** `other` must not depart before `itinerary`. */
-function isDominatedBy(itinerary: Itinerary, other: Itinerary): boolean {
+function isItineraryDominated(itinerary: Itinerary, other: Itinerary): boolean {
   return (
     other.departureMinute === itinerary.departureMinute ||
     (other.arrivalMinute <= itinerary.arrivalMinute &&
@@ -144,17 +144,17 @@ function isDominatedBy(itinerary: Itinerary, other: Itinerary): boolean {
 }
 
 /**
- * Returns the itineraries around `centreMinute` that no other one improves on.
+ * Returns the itineraries around `centerMinute` that no other one improves on.
  * Their departure minutes are distinct and ascending, so a minute is a cursor.
  */
 export function listItineraries(
   paths: Path[],
   request: PlanRequest,
-  centreMinute: number,
+  centerMinute: number,
   now: number,
 ): Itinerary[] {
   const latestFirst = paths
-    .flatMap(path => schedulePath(path, request, centreMinute, now))
+    .flatMap(path => schedulePath(path, request, centerMinute, now))
     .filter(itinerary => !isInNightGap(itinerary))
     .sort(
       (first, second) =>
@@ -164,7 +164,7 @@ export function listItineraries(
     );
   const itineraries: Itinerary[] = [];
   for (const itinerary of latestFirst) {
-    if (!itineraries.some(other => isDominatedBy(itinerary, other))) {
+    if (!itineraries.some(other => isItineraryDominated(itinerary, other))) {
       itineraries.unshift(itinerary);
     }
   }

@@ -8,12 +8,12 @@ import {
 } from '../../../../src/domain/journeys/journey';
 import { isTransitLeg } from '../../../../src/domain/journeys/leg';
 import { JOURNEY_PAGE_SIZE } from '../../../../src/domain/limits';
+import { removeDominatedJourneys } from '../../../../src/domain/planning/removeDominatedJourneys';
 import {
   MAX_STREET_JOURNEY_MINUTES,
-  omitNeedlessWalks,
   scheduleStreetJourney,
   selectCompetitiveJourneys,
-} from '../../../../src/domain/planning/sensibleJourneys';
+} from '../../../../src/domain/planning/streetJourneys';
 import { formatIsoTime } from '../../../../src/domain/time/time';
 import type {
   Coordinates,
@@ -42,7 +42,7 @@ import {
 const MAX_WALK_MINUTES = 75;
 /** How much longer than the walk to the nearest stop an access walk may be. */
 const MAX_EXTRA_WALK_MINUTES = 13;
-/** Still fills a page after omitNeedlessWalks. */
+/** Still fills a page after removeDominatedJourneys. */
 const CANDIDATE_COUNT = 2 * JOURNEY_PAGE_SIZE;
 const VIA_ALTERNATIVE_COUNT = 3;
 
@@ -215,7 +215,7 @@ export function planJourney(
     request.arriveBy,
   );
   const journeys = sortJourneys(
-    omitNeedlessWalks([...streetJourneys, ...transitJourneys]),
+    removeDominatedJourneys([...streetJourneys, ...transitJourneys]),
   );
   if (request.isEarliestOnly) {
     return { ...EMPTY_JOURNEY_PAGE, journeys: selectEarliestArrival(journeys) };

@@ -123,18 +123,18 @@ test('paging in both directions lists every journey once, in order, for any batc
 });
 
 describe('with needless walks', () => {
-  const sensibleJourneys = Array.from({ length: 12 }, (_value, index) =>
+  const undominatedJourneys = Array.from({ length: 12 }, (_value, index) =>
     createWalkingJourney(15 * index, 15 * index + 40, 2),
   );
   const batches = [0, 3, 6, 9].map(start => [
-    ...sensibleJourneys.slice(start, start + 3),
+    ...undominatedJourneys.slice(start, start + 3),
     createWalkingJourney(15 * start, 15 * start + 40, 25),
   ]);
 
   test('pages still fill and skip nothing else', async () => {
     expect(await loadAllPages(createBatchLoader(batches), false)).toEqual([
-      sensibleJourneys.slice(0, 6),
-      sensibleJourneys.slice(6),
+      undominatedJourneys.slice(0, 6),
+      undominatedJourneys.slice(6),
     ]);
   });
 
@@ -146,7 +146,7 @@ describe('with needless walks', () => {
       false,
     );
     expect(page).toMatchObject({
-      journeys: sensibleJourneys.slice(0, 3),
+      journeys: undominatedJourneys.slice(0, 3),
       laterCursor: { providerCursor: '1' },
     });
   });

@@ -6,8 +6,8 @@ import { MINUTE_MS } from '../../../domain/time/time';
 import { ProviderError } from '../../../services/ProviderError';
 import {
   createSampleFavourites,
-  launchPhone,
-} from '../../__tests__/startPhone';
+  setUpCompanion,
+} from '../../__tests__/setUpCompanion';
 
 const NORTH_SEA = { lat: 53, lon: 3.5 };
 const userData = { favourites: createSampleFavourites('utrecht-centraal') };
@@ -37,7 +37,7 @@ function failMethod({ services }, methodName) {
 
 test('a glance has the nearest board until 30 minutes after the position was measured', async () => {
   expect(
-    await requestGlance(launchPhone({ userData }), {
+    await requestGlance(setUpCompanion({ userData }), {
       epochSeconds: getEpochSeconds('09:40'),
     }),
   ).toMatchObject({
@@ -53,7 +53,7 @@ test.each([
   { epochSeconds: getEpochSeconds('10:58') },
 ])('a glance has the first favourite for the position %j', async position => {
   expect(
-    await requestGlance(launchPhone({ userData }), position),
+    await requestGlance(setUpCompanion({ userData }), position),
   ).toMatchObject({
     board: { stop: { name: 'Utrecht Centraal' } },
     positionExpiryEpochSeconds: null,
@@ -61,7 +61,7 @@ test.each([
 });
 
 test('a glance has no board when no stop is nearby', async () => {
-  expect(await requestGlance(launchPhone(), NORTH_SEA)).toMatchObject({
+  expect(await requestGlance(setUpCompanion(), NORTH_SEA)).toMatchObject({
     board: null,
     emptyText: 'Geen haltes binnen 1 km',
   });
@@ -70,7 +70,7 @@ test('a glance has no board when no stop is nearby', async () => {
 test('a glance applies the line filter of a nearest stop that is a favourite', async () => {
   const lineFilter = [{ mode: 'tram', line: '2', destination: 'Nieuw Sloten' }];
   const { board } = await requestGlance(
-    launchPhone({
+    setUpCompanion({
       userData: { favourites: [createFavourite({ lineFilter })] },
     }),
   );
@@ -82,14 +82,14 @@ test('a glance applies the line filter of a nearest stop that is a favourite', a
 test.each(['getNearbyStops', 'getDepartures'])(
   'a glance keeps its disruptions when %s fails',
   async methodName => {
-    const phone = launchPhone({ userData });
+    const phone = setUpCompanion({ userData });
     failMethod(phone, methodName);
     expect((await requestGlance(phone)).disruptions.count).toBe(2);
   },
 );
 
 test('a glance keeps its board when getDisruptions fails', async () => {
-  const phone = launchPhone();
+  const phone = setUpCompanion();
   failMethod(phone, 'getDisruptions');
   expect(await requestGlance(phone)).toMatchObject({
     board: { stop: { name: 'Leidseplein' } },
@@ -98,7 +98,7 @@ test('a glance keeps its board when getDisruptions fails', async () => {
 });
 
 test('a glance has the earlier rows with their own time when getDepartures fails', async () => {
-  const phone = launchPhone();
+  const phone = setUpCompanion();
   await requestGlance(phone);
   phone.services.clock.advanceTime(5 * MINUTE_MS);
   failMethod(phone, 'getDepartures');

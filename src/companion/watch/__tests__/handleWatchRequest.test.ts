@@ -4,15 +4,15 @@ import nearbyRequest from '../../../../dev/companion/fixtures/request-nearby.jso
 import stateRequest from '../../../../dev/companion/fixtures/request-state.json';
 import { createFavourite } from '../../../../dev/testing/factories';
 import { ProviderError } from '../../../services/ProviderError';
-import { launchPhone } from '../../__tests__/startPhone';
+import { setUpCompanion } from '../../__tests__/setUpCompanion';
 import { handleWatchRequest } from '../handleWatchRequest';
 
 const NORTH_SEA = { lat: 53, lon: 3.5 };
 const lineFilter = [{ mode: 'tram', line: '2', destination: 'Nieuw Sloten' }];
 const userData = { favourites: [createFavourite({ lineFilter })] };
 
-function launchFailingPhone(methodName, kind) {
-  const phone = launchPhone();
+function setUpFailingCompanion(methodName, kind) {
+  const phone = setUpCompanion();
   jest
     .spyOn(phone.services.travelProvider, methodName)
     .mockRejectedValue(new ProviderError(kind, 'Simulated error'));
@@ -21,7 +21,7 @@ function launchFailingPhone(methodName, kind) {
 
 describe('handleWatchRequest', () => {
   test('returns a page of departures and their update time for a board request', async () => {
-    const reply = await launchPhone().sendRequest(boardRequest);
+    const reply = await setUpCompanion().sendRequest(boardRequest);
     expect(reply).toMatchObject({
       version: 2,
       type: 'board',
@@ -31,14 +31,14 @@ describe('handleWatchRequest', () => {
   });
 
   test('sends no second request for a board that is fresh', async () => {
-    const phone = launchPhone();
+    const phone = setUpCompanion();
     await phone.sendRequest(boardRequest);
     await phone.sendRequest(boardRequest);
     expect(phone.getDepartures).toHaveBeenCalledTimes(1);
   });
 
   test('requests arrivals when direction is "arrivals"', async () => {
-    const phone = launchPhone();
+    const phone = setUpCompanion();
     const reply = await phone.sendRequest({
       ...boardRequest,
       direction: 'arrivals',
@@ -48,14 +48,16 @@ describe('handleWatchRequest', () => {
   });
 
   test("applies a favourite's line filter to its departures", async () => {
-    const { board } = await launchPhone({ userData }).sendRequest(boardRequest);
+    const { board } = await setUpCompanion({ userData }).sendRequest(
+      boardRequest,
+    );
     expect(new Set(board.rows.map(row => row.destination))).toEqual(
       new Set(['Nieuw Sloten']),
     );
   });
 
   test('keeps the arrivals of a chosen line from every origin', async () => {
-    const { board } = await launchPhone({ userData }).sendRequest({
+    const { board } = await setUpCompanion({ userData }).sendRequest({
       ...boardRequest,
       direction: 'arrivals',
     });
@@ -68,7 +70,7 @@ describe('handleWatchRequest', () => {
   });
 
   test("returns the 5 stops nearest to the watch's position", async () => {
-    const { stops } = await launchPhone().sendRequest(nearbyRequest);
+    const { stops } = await setUpCompanion().sendRequest(nearbyRequest);
     expect(stops).toHaveLength(5);
     expect(stops[0]).toMatchObject({
       stop: { name: 'Leidseplein' },
@@ -78,7 +80,7 @@ describe('handleWatchRequest', () => {
 
   test('explains an empty nearby reply', async () => {
     expect(
-      await launchPhone().sendRequest({
+      await setUpCompanion().sendRequest({
         ...nearbyRequest,
         position: NORTH_SEA,
       }),
@@ -89,7 +91,7 @@ describe('handleWatchRequest', () => {
   });
 
   test('returns the active disruptions and works', async () => {
-    const { items } = await launchPhone().sendRequest(disruptionsRequest);
+    const { items } = await setUpCompanion().sendRequest(disruptionsRequest);
     expect(items.map(item => item.kindText)).toEqual([
       'Storing',
       'Storing',
@@ -98,7 +100,7 @@ describe('handleWatchRequest', () => {
   });
 
   test('pushes the state for a state request, also when it is unchanged', async () => {
-    const phone = launchPhone({ userData });
+    const phone = setUpCompanion({ userData });
     await phone.sendRequest(stateRequest);
     const pushCount = phone.getWatchStates().length;
     expect(await phone.sendRequest(stateRequest)).toEqual({
@@ -109,7 +111,7 @@ describe('handleWatchRequest', () => {
   });
 
   test('refreshes the snapshot for a state request when no widget is installed', async () => {
-    const phone = launchPhone({ userData });
+    const phone = setUpCompanion({ userData });
     phone.services.sharedStore.hasWidgets = async () => false;
     await phone.sendRequest(stateRequest);
     expect(phone.getWatchStates().at(-1).snapshot.disruptions.count).toBe(2);
@@ -127,7 +129,7 @@ describe('handleWatchRequest errors', () => {
     ['server', 'unavailable', 'Tijdelijk niet beschikbaar'],
     ['invalidResponse', 'unavailable', 'Tijdelijk niet beschikbaar'],
   ])('maps a %s error of a board to code %s', async (kind, code, errorText) => {
-    const phone = launchFailingPhone('getDepartures', kind);
+    const phone = setUpFailingCompanion('getDepartures', kind);
     expect(await phone.sendRequest(boardRequest)).toEqual({
       version: 2,
       type: 'error',
@@ -142,15 +144,16 @@ describe('handleWatchRequest errors', () => {
   ])(
     'returns an error for $request.type when $methodName fails',
     async ({ request, methodName }) => {
-      const reply = await launchFailingPhone(methodName, 'server').sendRequest(
-        request,
-      );
+      const reply = await setUpFailingCompanion(
+        methodName,
+        'server',
+      ).sendRequest(request);
       expect(reply.code).toBe('unavailable');
     },
   );
 
   test('pushes no state when storage is unreadable', async () => {
-    const phone = launchPhone({
+    const phone = setUpCompanion({
       configure: ({ storage }) =>
         jest
           .spyOn(storage, 'getAllKeys')
@@ -161,7 +164,7 @@ describe('handleWatchRequest errors', () => {
   });
 
   test('returns unsupportedVersion for a request of version 1', async () => {
-    const reply = await launchPhone().sendRequest({
+    const reply = await setUpCompanion().sendRequest({
       ...stateRequest,
       version: 1,
     });
@@ -190,7 +193,7 @@ describe('handleWatchRequest errors', () => {
       }),
     ],
   ])('returns invalidRequest for %s', async (_, json) => {
-    const reply = await handleWatchRequest(launchPhone().dataLayer, json);
+    const reply = await handleWatchRequest(setUpCompanion().dataLayer, json);
     expect(JSON.parse(reply).code).toBe('invalidRequest');
   });
 });

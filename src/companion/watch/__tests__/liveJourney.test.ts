@@ -2,7 +2,7 @@ import { createIsoTime } from '../../../../dev/testing/factories';
 import { createDirectJourney } from '../../../../dev/testing/journeyFactories';
 import { MINUTE_MS } from '../../../domain/time/time';
 import { loadUserData } from '../../../store';
-import { launchPhone } from '../../__tests__/startPhone';
+import { setUpCompanion } from '../../__tests__/setUpCompanion';
 import { updateCompanions } from '../../updateCompanions';
 
 const journey = {
@@ -12,7 +12,7 @@ const journey = {
 
 /** Launches a phone whose provider reports `legFields` for the saved 10:10. */
 function launchWithUpdate(legFields, clockTime = '10:06') {
-  const phone = launchPhone({
+  const phone = setUpCompanion({
     userData: { savedJourneys: [journey] },
     clockStartTime: createIsoTime(clockTime),
   });

@@ -15,10 +15,10 @@ import {
   MINUTE_MS,
 } from '../../../domain/time/time';
 import {
-  launchPhone,
+  setUpCompanion,
   serveBusyBoards,
-  startPhone,
-} from '../../__tests__/startPhone';
+  setUpCompanionSync,
+} from '../../__tests__/setUpCompanion';
 import { serializePayload } from '../payloadSize';
 
 const APPLICATION_CONTEXT_LIMIT_BYTES = 262_144;
@@ -75,7 +75,7 @@ async function pushState(savedJourneys, configure) {
       inWidget: order < 3,
     }),
   );
-  const { services } = await startPhone({
+  const { services } = await setUpCompanionSync({
     userData: { favourites, savedJourneys },
     configure,
   });
@@ -124,7 +124,7 @@ test('an oversized state keeps the next journeys and omits past and distant ones
 });
 
 test('a glance with an hour of trains fits in a Wear OS message', async () => {
-  const phone = launchPhone({
+  const phone = setUpCompanion({
     configure: services => serveLongBoards(services, 'Rotterdam Centraal'),
   });
   const position = {
@@ -145,7 +145,7 @@ test.each([
 ])(
   'oversized rows are omitted from the reply to %j',
   async (request, maxBytes) => {
-    const phone = launchPhone({
+    const phone = setUpCompanion({
       userData: { favourites: [createFavourite()] },
       configure: services => serveLongBoards(services, LONG_NAME.repeat(50)),
     });
@@ -156,7 +156,7 @@ test.each([
 );
 
 test('a reply for 150 long disruptions fits in a message and counts the rest', async () => {
-  const phone = launchPhone();
+  const phone = setUpCompanion();
   phone.getDisruptions.mockResolvedValue({
     disruptions: createList(150, index =>
       createDisruption({ id: String(index), text: LONG_NAME.repeat(100) }),

@@ -5,10 +5,10 @@ import { loadUserData } from '../../../store';
 import {
   createSampleFavourites,
   flushPromises,
-  launchPhone,
+  setUpCompanion,
   serveBusyBoards,
-  startPhone,
-} from '../../__tests__/startPhone';
+  setUpCompanionSync,
+} from '../../__tests__/setUpCompanion';
 import { updateCompanions } from '../../updateCompanions';
 
 const userData = {
@@ -20,8 +20,8 @@ function refreshWidgets({ dataLayer }, trigger = 'background') {
 }
 
 /** Returns a phone whose last refresh, at 09:58, was `elapsedMs` ago. */
-async function startRefreshedPhone(elapsedMs = 5 * MINUTE_MS) {
-  const phone = await startPhone({ userData });
+async function setUpRefreshedCompanion(elapsedMs = 5 * MINUTE_MS) {
+  const phone = await setUpCompanionSync({ userData });
   phone.getDepartures.mockClear();
   phone.services.clock.advanceTime(elapsedMs);
   return phone;
@@ -34,20 +34,20 @@ describe('refreshWidgets limit', () => {
   ])(
     'requests %i boards %i s after the last refresh',
     async (requestCount, seconds) => {
-      const phone = await startRefreshedPhone(seconds * SECOND_MS);
+      const phone = await setUpRefreshedCompanion(seconds * SECOND_MS);
       await refreshWidgets(phone);
       expect(phone.countRequestedBoards()).toBe(requestCount);
     },
   );
 
   test('requests each board once for concurrent calls', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     await Promise.all([refreshWidgets(phone), refreshWidgets(phone)]);
     expect(phone.countRequestedBoards()).toBe(2);
   });
 
   test('counts a refresh by the iOS extension', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     const { services, getDepartures } = phone;
     const nowSeconds = services.clock.getCurrentTime() / SECOND_MS;
     await services.sharedStore.writeItem(
@@ -59,7 +59,7 @@ describe('refreshWidgets limit', () => {
   });
 
   test('counts a failed refresh', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     phone.services.travelProvider.setResponseMode('failing');
     await refreshWidgets(phone);
     await refreshWidgets(phone);
@@ -67,7 +67,7 @@ describe('refreshWidgets limit', () => {
   });
 
   test('lets the refresh button repeat a failed refresh at once', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     phone.services.travelProvider.setResponseMode('failing');
     await refreshWidgets(phone);
     phone.services.travelProvider.setResponseMode('normal');
@@ -79,14 +79,17 @@ describe('refreshWidgets limit', () => {
   });
 
   test('lets the refresh button refresh a minute after a refresh', async () => {
-    const phone = await startPhone({ userData, configure: serveBusyBoards });
+    const phone = await setUpCompanionSync({
+      userData,
+      configure: serveBusyBoards,
+    });
     phone.services.clock.advanceTime(MINUTE_MS);
     await refreshWidgets(phone, 'button');
     expect(phone.getSnapshot().boards[0].updatedAt.clockText).toBe('09:59');
   });
 
   test('refreshes after the clock is set back', async () => {
-    const phone = await startRefreshedPhone(-HOUR_MS);
+    const phone = await setUpRefreshedCompanion(-HOUR_MS);
     await refreshWidgets(phone);
     expect(phone.countRequestedBoards()).toBe(2);
   });
@@ -94,7 +97,7 @@ describe('refreshWidgets limit', () => {
 
 describe('refreshWidgets results', () => {
   test('keeps the board of a failing stop and updates the other', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     const [previousBoard] = phone.getSnapshot().boards;
     phone.getDepartures.mockRejectedValueOnce(
       new ProviderError('timeout', 'Simulated error'),
@@ -109,7 +112,7 @@ describe('refreshWidgets results', () => {
   });
 
   test('keeps the data and reports the error when the phone is offline', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     const previousSnapshot = phone.getSnapshot();
     phone.services.travelProvider.setResponseMode('offline');
     await refreshWidgets(phone);
@@ -124,7 +127,7 @@ describe('refreshWidgets results', () => {
   });
 
   test('removes the count when the disruptions source is no longer configured', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     phone.getDisruptions.mockRejectedValue(
       new ProviderError('notConfigured', 'Simulated error'),
     );
@@ -136,7 +139,7 @@ describe('refreshWidgets results', () => {
   });
 
   test('says that a stop is gone, also at the next update without a request', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     phone.getDepartures.mockRejectedValue(
       new ProviderError('notFound', 'Simulated error'),
     );
@@ -151,7 +154,10 @@ describe('refreshWidgets results', () => {
   test.each([0, 5, 20, 120])(
     'covers an hour at 3 rows a minute, %i minutes after the first refresh',
     async minutes => {
-      const phone = await startPhone({ userData, configure: serveBusyBoards });
+      const phone = await setUpCompanionSync({
+        userData,
+        configure: serveBusyBoards,
+      });
       phone.services.clock.advanceTime(minutes * MINUTE_MS);
       await refreshWidgets(phone);
       const nowSeconds = phone.services.clock.getCurrentTime() / SECOND_MS;
@@ -165,7 +171,7 @@ describe('refreshWidgets results', () => {
 
   describe('10 minutes after a refresh at a hub', () => {
     async function refreshAgain() {
-      const phone = await startPhone({
+      const phone = await setUpCompanionSync({
         userData: { favourites: createSampleFavourites('leidseplein') },
         configure: serveBusyBoards,
       });
@@ -189,7 +195,7 @@ describe('refreshWidgets results', () => {
   });
 
   test('distinguishes an empty response from out-of-date data', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     phone.services.travelProvider.setResponseMode('empty');
     await refreshWidgets(phone);
     expect(phone.getSnapshot().boards[0]).toMatchObject({
@@ -201,7 +207,7 @@ describe('refreshWidgets results', () => {
   });
 
   test('marks a board as unavailable when its first request fails', async () => {
-    const phone = await startPhone({
+    const phone = await setUpCompanionSync({
       userData,
       configure: ({ travelProvider }) =>
         travelProvider.setResponseMode('failing'),
@@ -213,7 +219,7 @@ describe('refreshWidgets results', () => {
   });
 
   test('does not restore a favourite that is removed during the request', async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     phone.services.travelProvider.setResponseMode('slow');
     const refresh = refreshWidgets(phone);
     await flushPromises();
@@ -229,21 +235,21 @@ describe('refreshWidgets results', () => {
     '{"version":',
     '{"version":1,"boards":[{"rows":[{"line":"2"}]}]}',
   ])('replaces the unreadable snapshot %s', async json => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     await phone.services.sharedStore.writeItem('widgetSnapshot', json);
     await refreshWidgets(phone);
     expect(phone.getBoardNames()).toEqual(['Leidseplein', 'Utrecht Centraal']);
   });
 
   test("does not change the traveller's stored data", async () => {
-    const phone = await startRefreshedPhone();
+    const phone = await setUpRefreshedCompanion();
     const storedData = await loadUserData(phone.services.storage);
     await refreshWidgets(phone);
     expect(await loadUserData(phone.services.storage)).toEqual(storedData);
   });
 
   test('replaces the configuration of version 1 without an open app', async () => {
-    const phone = launchPhone({ userData });
+    const phone = setUpCompanion({ userData });
     await phone.services.sharedStore.writeItem(
       'widgetConfiguration',
       '{"version":1,"requests":[],"favourites":[]}',

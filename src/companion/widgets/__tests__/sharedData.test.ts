@@ -14,7 +14,7 @@ import {
 } from '../../../api/motis/__tests__/motisFactories';
 import { createStopLink, createTabLink } from '../../../domain/links';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
-import { serveBusyBoards } from '../../__tests__/startPhone';
+import { serveBusyBoards } from '../../__tests__/setUpCompanion';
 import { buildWidgetConfiguration } from '../buildWidgetConfiguration';
 import * as widgetScript from '../widgetScript';
 

@@ -3,7 +3,7 @@ import { splitDeparturesByStop } from '../areaDepartures';
 
 const center = { lat: 52, lon: 5 };
 
-function createStopAt(meters, name, fields = {}) {
+function createOffsetStop(meters, name, fields = {}) {
   return createStop({
     id: name,
     name,
@@ -26,11 +26,14 @@ function getReceivingStopNames(boardingPoint, stops) {
     .map(({ stop }) => stop.name);
 }
 
-const STATION = createStopAt(0, 'Delft', { kind: 'station', modes: ['train'] });
+const STATION = createOffsetStop(0, 'Delft', {
+  kind: 'station',
+  modes: ['train'],
+});
 const STOPS = [
   STATION,
-  createStopAt(120, 'Station Delft'),
-  createStopAt(250, 'Prinsenhof'),
+  createOffsetStop(120, 'Station Delft'),
+  createOffsetStop(250, 'Prinsenhof'),
 ];
 
 test.each([
@@ -38,7 +41,7 @@ test.each([
   ['an unrelated stop near the station', STOPS[2], ['Prinsenhof']],
   [
     'a copy from another feed',
-    createStopAt(320, 'PRINSENHOF 2'),
+    createOffsetStop(320, 'PRINSENHOF 2'),
     ['Prinsenhof'],
   ],
 ])(
@@ -52,7 +55,7 @@ test.each([
   ['stop', false],
   ['station', true],
 ])('a %s 100 m inside the circle has isPartial %s', (kind, isPartial) => {
-  const stops = [createStopAt(300, 'Rand', { kind })];
+  const stops = [createOffsetStop(300, 'Rand', { kind })];
   expect(
     splitDeparturesByStop([], stops, { center, radiusMeters: 400 }),
   ).toMatchObject([{ isPartial }]);

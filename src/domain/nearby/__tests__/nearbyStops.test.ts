@@ -12,7 +12,7 @@ import {
 const position = { lat: 52, lon: 5 };
 const METERS_PER_LATITUDE_DEGREE = 111_300;
 
-function createStopAtDistance(id: string, name: string, meters: number) {
+function createOffsetStop(id: string, name: string, meters: number) {
   const lat = position.lat + meters / METERS_PER_LATITUDE_DEGREE;
   return createStop({ ...position, id, name, lat });
 }
@@ -39,9 +39,9 @@ test('the request radius around roundPosition covers 1 km around any Dutch posit
 
 test('selectNearbyStops returns the stops within 1 km, nearest first', () => {
   const stops = [
-    createStopAtDistance('a', 'A', 990),
-    createStopAtDistance('b', 'B', 1010),
-    createStopAtDistance('c', 'C', 50),
+    createOffsetStop('a', 'A', 990),
+    createOffsetStop('b', 'B', 1010),
+    createOffsetStop('c', 'C', 50),
   ];
 
   expect(selectNearbyStops(stops, position).map(({ stop }) => stop.id)).toEqual(
@@ -51,8 +51,8 @@ test('selectNearbyStops returns the stops within 1 km, nearest first', () => {
 
 test('selectNearbyStops merges two stops with one name that are 30 m apart', () => {
   const stops = [
-    createStopAtDistance('a', 'Markt', 100),
-    createStopAtDistance('b', 'Markt', 130),
+    createOffsetStop('a', 'Markt', 100),
+    createOffsetStop('b', 'Markt', 130),
   ];
 
   expect(selectNearbyStops(stops, position)).toHaveLength(1);

@@ -7,7 +7,7 @@ import {
   applyFormChanges,
   createJourneySearch,
   CURRENT_LOCATION,
-  startFormAt,
+  restartPlanForm,
   swapEnds,
 } from '../planForm';
 
@@ -44,9 +44,9 @@ test.each([
   ['to', origin, { from: CURRENT_LOCATION, to: origin }],
   ['from', otherLocation, { from: otherLocation, to: destination }],
 ])(
-  'startFormAt "%s" gives different ends and "Nu" (%#)',
+  'restartPlanForm "%s" gives different ends and "Nu" (%#)',
   (field, location, expectedEnds) => {
-    expect(startFormAt(form, field, location)).toMatchObject({
+    expect(restartPlanForm(form, field, location)).toMatchObject({
       ...expectedEnds,
       time: null,
       via: null,

@@ -36,11 +36,14 @@ test.each([
     'via is at the destination',
     { via: createStop({ lat: to.lat, lon: to.lon }) },
   ],
-])('validatePlan returns problem %s when %s', (expectedProblem, _, changes) => {
-  expect(validatePlan({ ...form, ...changes }, now).errorKind).toBe(
-    expectedProblem,
-  );
-});
+])(
+  'validatePlan returns errorKind %s when %s',
+  (expectedErrorKind, _, changes) => {
+    expect(validatePlan({ ...form, ...changes }, now).errorKind).toBe(
+      expectedErrorKind,
+    );
+  },
+);
 
 test.each([
   ['dateOutOfRange', '2027-01-06T23:59+01:00'],
@@ -48,10 +51,10 @@ test.each([
   [null, '2027-02-07T23:59+01:00'],
   ['dateOutOfRange', '2027-02-08T00:00+01:00'],
 ])(
-  'validatePlan on 2027-01-08 returns problem %s for time %s',
-  (expectedProblem, isoTime) => {
+  'validatePlan on 2027-01-08 returns errorKind %s for time %s',
+  (expectedErrorKind, isoTime) => {
     expect(
       validatePlan({ ...form, time: Date.parse(isoTime) }, now).errorKind,
-    ).toBe(expectedProblem);
+    ).toBe(expectedErrorKind);
   },
 );

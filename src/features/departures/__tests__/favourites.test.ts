@@ -21,7 +21,7 @@ test('the star stores the stop of the response when a link opened the board', as
   expect(favourites).toEqual([createFavourite()]);
 });
 
-test('the star is refused with a message when 20 favourites are stored', async () => {
+test('the star is rejected with a message when 20 favourites are stored', async () => {
   const { runSteps, services } = await renderBoard({
     userData: { favourites: FULL_FAVOURITES },
   });

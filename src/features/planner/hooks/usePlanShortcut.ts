@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { startFormAt } from '../../../domain/planning/planForm';
+import { restartPlanForm } from '../../../domain/planning/planForm';
 import type { Location } from '../../../domain/types';
 import { usePlanFormStore } from '../../../store';
 import type { JourneyEndField } from '../../../types/navigation';
@@ -13,7 +13,7 @@ export function usePlanShortcut(): (
   const planFormStore = usePlanFormStore();
   return (field, location) => {
     const { form, updateForm } = planFormStore.getState();
-    updateForm(startFormAt(form, field, location));
+    updateForm(restartPlanForm(form, field, location));
     navigation.dispatch(
       StackActions.popTo('Tabs', {
         screen: 'PlanTab',

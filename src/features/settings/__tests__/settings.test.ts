@@ -48,7 +48,7 @@ test('the counter includes the first favourite while none is chosen', async () =
   expect(screen.getByText('1 van 3')).toBeOnTheScreen();
 });
 
-test('a fourth widget favourite is refused with a message', async () => {
+test('a fourth widget favourite is rejected with a message', async () => {
   const { runSteps } = await renderSettings({
     userData: { favourites: FULL_FAVOURITES },
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createWalkingJourney } from '../../../../dev/testing/planFactories';
-import { omitNeedlessWalks } from '../sensibleJourneys';
+import { removeDominatedJourneys } from '../removeDominatedJourneys';
 
 const longWalk = createWalkingJourney(0, 40, 24);
 
@@ -13,7 +13,7 @@ test.each([
 ])(
   'a journey from minute %i to %i with a walk of %i replaces one from 0 to 40 with a walk of 24: %s',
   (start, end, walkMinutes, isOmitted) => {
-    const journeys = omitNeedlessWalks([
+    const journeys = removeDominatedJourneys([
       longWalk,
       createWalkingJourney(start, end, walkMinutes),
     ]);
@@ -23,10 +23,10 @@ test.each([
 
 test('a cancelled journey replaces no other', () => {
   const cancelledJourney = createWalkingJourney(5, 35, 2, { cancelled: true });
-  expect(omitNeedlessWalks([longWalk, cancelledJourney])).toHaveLength(2);
+  expect(removeDominatedJourneys([longWalk, cancelledJourney])).toHaveLength(2);
 });
 
-test('omitNeedlessWalks agrees with a pairwise comparison for any list', () => {
+test('removeDominatedJourneys agrees with a pairwise comparison for any list', () => {
   const input = fc.record({
     start: fc.nat(10),
     end: fc.integer({ min: 50, max: 60 }),
@@ -42,7 +42,7 @@ test('omitNeedlessWalks agrees with a pairwise comparison for any list', () => {
           other =>
             other.start >= start && other.end <= end && other.walk <= walk - 10,
         );
-      expect(omitNeedlessWalks(journeys)).toEqual(
+      expect(removeDominatedJourneys(journeys)).toEqual(
         journeys.filter((_, index) => !isDominated(inputs[index])),
       );
     }),

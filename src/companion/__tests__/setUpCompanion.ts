@@ -29,8 +29,8 @@ export async function flushPromises() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-/** A phone on fake services at 09:58, as after a launch in the background. */
-export function launchPhone(options: FakeServicesOptions = {}) {
+/** Creates the data layer on fake services at 09:58, as after a launch in the background. */
+export function setUpCompanion(options: FakeServicesOptions = {}) {
   jest.useFakeTimers();
   const services = createFakeServices(options);
   const getDepartures = jest.spyOn(services.travelProvider, 'getDepartures');
@@ -63,9 +63,9 @@ export function launchPhone(options: FakeServicesOptions = {}) {
   };
 }
 
-/** Like launchPhone, with the companion sync of the open app. */
-export async function startPhone(options: FakeServicesOptions = {}) {
-  const phone = launchPhone(options);
+/** Like setUpCompanion, with the companion sync of the open app. */
+export async function setUpCompanionSync(options: FakeServicesOptions = {}) {
+  const phone = setUpCompanion(options);
   const stopSync = startCompanionSync(phone.dataLayer);
   await flushPromises();
   return { ...phone, stopSync };

@@ -5,17 +5,11 @@ import {
   getJourneyDepartureTime,
   hasVehicle,
 } from '../journeys/journey';
-import { isJourneyFeasible } from '../journeys/journeyStatus';
-import {
-  isStreetLeg,
-  moveStreetLeg,
-  calculateLegMinutes,
-} from '../journeys/leg';
+import { isStreetLeg, moveStreetLeg } from '../journeys/leg';
 import { MINUTE_MS, truncateToMinute } from '../time/time';
 import type { Journey } from '../types';
 
 export const MAX_STREET_JOURNEY_MINUTES = 60;
-const MIN_WALK_SAVING_MINUTES = 10;
 /** Walking or cycling the whole way is listed unless another journey saves more. */
 const MAX_STREET_JOURNEY_TIME_LOSS_MS = 10 * MINUTE_MS;
 
@@ -63,53 +57,4 @@ export function scheduleStreetJourney(
 ): Journey {
   const offsetMs = arriveBy ? calculateJourneyMinutes(journey) * MINUTE_MS : 0;
   return moveStreetJourney(journey, truncateToMinute(time) - offsetMs);
-}
-
-interface JourneyCost {
-  departureTime: number;
-  arrivalTime: number;
-  walkMinutes: number;
-}
-
-function getJourneyCost(journey: Journey): JourneyCost {
-  return {
-    departureTime: getJourneyDepartureTime(journey),
-    arrivalTime: getJourneyArrivalTime(journey),
-    walkMinutes: journey.legs
-      .filter(leg => leg.mode === 'walk')
-      .reduce((total, leg) => total + calculateLegMinutes(leg), 0),
-  };
-}
-
-/**
- * Omits a journey by public transport when a feasible one leaves no earlier,
- * arrives no later and walks at least MIN_WALK_SAVING_MINUTES less.
- */
-export function omitNeedlessWalks(journeys: Journey[]): Journey[] {
-  const latestFirst = journeys
-    .filter(hasVehicle)
-    .map(journey => ({ journey, ...getJourneyCost(journey) }))
-    .sort(
-      (first, second) =>
-        second.departureTime - first.departureTime ||
-        first.walkMinutes - second.walkMinutes,
-    );
-  // Indexed by walk minutes: the earliest arrival of the journeys visited so far.
-  const arrivalTimes: number[] = [];
-  const omittedJourneys = new Set<Journey>();
-  for (const { journey, arrivalTime, walkMinutes } of latestFirst) {
-    const isDominated = arrivalTimes.some(
-      (time, minutes) =>
-        time <= arrivalTime && walkMinutes - minutes >= MIN_WALK_SAVING_MINUTES,
-    );
-    if (isDominated) {
-      omittedJourneys.add(journey);
-    } else if (isJourneyFeasible(journey.legs)) {
-      arrivalTimes[walkMinutes] = Math.min(
-        arrivalTimes[walkMinutes] ?? Infinity,
-        arrivalTime,
-      );
-    }
-  }
-  return journeys.filter(journey => !omittedJourneys.has(journey));
 }
