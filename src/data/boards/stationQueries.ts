@@ -12,7 +12,7 @@ import { getBoardQueryKey, requestRows, type BoardQuery } from './requestRows';
 
 /** A train can drop a call while its row stays the same. */
 const MAX_CALLS_AGE_MS = 10 * MINUTE_MS;
-/** For the trains that join the selected rows next. */
+/** For the trains that join the selected rows next. A long board adds half of its train count. */
 const EXTRA_TRAIN_COUNT = 8;
 const MAX_REPLACEMENT_PERIOD_MS = 3 * HOUR_MS;
 
@@ -32,21 +32,23 @@ const createTrainCallsRequest: BoardRequestFactory = (
     ({ mode, receivedAt }) =>
       mode === 'train' && isRecent(receivedAt, MAX_CALLS_AGE_MS, now),
   );
-  const times = rows
+  const trainTimes = rows
     .slice(0, rowCount)
     .filter(({ departure }) => departure.mode === 'train')
-    .map(({ departure }) => getDepartureTime(departure))
-    .filter(
-      time =>
-        !trainResponses.some(response => coversTime(response, 'train', time)),
-    );
+    .map(({ departure }) => getDepartureTime(departure));
+  const times = trainTimes.filter(
+    time =>
+      !trainResponses.some(response => coversTime(response, 'train', time)),
+  );
   if (times.length === 0) {
     return null;
   }
   return {
     mode: 'train',
     startTime: Math.min(...times),
-    rowCount: times.length + EXTRA_TRAIN_COUNT,
+    rowCount:
+      times.length +
+      Math.max(EXTRA_TRAIN_COUNT, Math.ceil(trainTimes.length / 2)),
     periodMs,
   };
 };
