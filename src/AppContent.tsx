@@ -29,13 +29,14 @@ function useStorageErrorToast(): void {
 export function AppContent(): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const { queryClient, responseCache } = useDataLayer();
+  const { queryClient, responseCache, boardStore } = useDataLayer();
   useStorageErrorToast();
   useAlightingVibration();
   useStationPrefetch();
 
   function clearCache(): void {
     responseCache.removeAll();
+    boardStore.clearBoards();
     queryClient.clear();
   }
 

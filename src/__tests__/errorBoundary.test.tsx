@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { overrideBoards } from '../../dev/scenarios/boards';
+import { createBoardLink } from '../../dev/scenarios/departures';
 import { renderApp } from '../../dev/testing/renderApp';
 
 async function renderCrashedApp() {
@@ -28,4 +30,19 @@ test('the retry button discards the cached data that caused the error', async ()
   });
   await runSteps([{ press: 'Opnieuw proberen' }]);
   expect(await screen.findByText('Geen treinstoringen')).toBeOnTheScreen();
+});
+
+test('the retry button discards the board rows that caused the error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services, runSteps } = await renderApp({
+    link: createBoardLink('leidseplein'),
+    configure: overrideBoards(board => ({
+      ...board,
+      departures: board.departures.map(row => ({ ...row, noticeTitles: null })),
+    })),
+  });
+  expect(screen.getByText('Er ging iets mis')).toBeOnTheScreen();
+  services.travelProvider.setResponseMode('pending');
+  await runSteps([{ press: 'Opnieuw proberen' }]);
+  expect(await screen.findByLabelText('Bezig met laden')).toBeOnTheScreen();
 });
