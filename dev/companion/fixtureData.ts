@@ -2,9 +2,9 @@
 import { formatIsoTime } from '../../src/domain/time/time';
 import type { Departure, Stop } from '../../src/domain/types';
 import { createStoredStop } from '../../src/domain/places/stop';
+import { createDisruption } from '../testing/createDisruption';
 import {
   createDeparture,
-  createDisruption,
   createFavourite,
   createStop,
 } from '../testing/factories';

@@ -4,6 +4,7 @@ import type {
   LocationResult,
   LocationService,
 } from '../../src/services';
+import { isPermissionGranted } from '../../src/services/isPermissionGranted';
 import { createEmitter } from './createEmitter';
 import type { FakePermissionService } from './createFakePermissionService';
 
@@ -39,7 +40,7 @@ export function createFakeLocationService(
 
   function getResult(): LocationResult {
     const status = permissionService.getStatus('location');
-    return status === 'granted' || status === 'limited'
+    return isPermissionGranted(status)
       ? sensorResult
       : { position: null, errorKind: 'permissionDenied' };
   }

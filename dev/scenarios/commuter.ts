@@ -12,7 +12,7 @@ import { searchLocations } from '../fakes/travel/search';
 import { createTestPlace } from '../testing/planFactories';
 
 /** Returns an earlier time for each higher `index`. */
-function createPastTime(index: number): string {
+function createUsageTime(index: number): string {
   return formatIsoTime(
     Date.parse(DEFAULT_CLOCK_START_TIME) - (24 + index) * HOUR_MS,
   );
@@ -32,7 +32,7 @@ const favourites: Favourite[] = [
 const recentStops: RecentStop[] = ['amsterdam-zuid', 'beurs', 'neude'].map(
   (stopId, index) => ({
     ...createStoredStop(getSampleStop(stopId)),
-    usedAt: createPastTime(index),
+    usedAt: createUsageTime(index),
   }),
 );
 
@@ -42,7 +42,7 @@ const recentLocations: RecentLocation[] = [
   'Schiphol Airport',
 ].map((text, index) => ({
   ...searchLocations({ text, scope: 'all' })[0],
-  usedAt: createPastTime(index),
+  usedAt: createUsageTime(index),
 }));
 
 const homeLocation = getSampleLocation('Kerkstraat 1');
@@ -63,12 +63,12 @@ export const COMMUTER = {
       {
         from: homeLocation,
         to: getSampleLocation('Rotterdam Centraal'),
-        usedAt: createPastTime(0),
+        usedAt: createUsageTime(0),
       },
       {
         from: getSampleLocation('Amsterdam Zuid'),
         to: getSampleLocation('Schiphol Airport'),
-        usedAt: createPastTime(1),
+        usedAt: createUsageTime(1),
       },
     ],
   },

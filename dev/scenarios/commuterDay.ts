@@ -7,7 +7,7 @@ import type { DayState } from './Scenario';
 
 const HOME = 'Kerkstraat 1';
 const WORK = 'Oudegracht 158';
-const OUTING = 'Witte de Withstraat 50';
+const LEISURE_ADDRESS = 'Witte de Withstraat 50';
 const FROM_HOME: StreetModes = { from: 'bike', to: 'walk' };
 const TO_HOME: StreetModes = { from: 'walk', to: 'bike' };
 const SATURDAY = 6;
@@ -19,12 +19,14 @@ function getCurrentAddress(now: number): string | null {
   if (hour < 12) {
     return null;
   }
-  return localTime.isoWeekday() < SATURDAY && hour < 19 ? WORK : OUTING;
+  return localTime.isoWeekday() < SATURDAY && hour < 19
+    ? WORK
+    : LEISURE_ADDRESS;
 }
 
 /** None of them is active at `now`, since guidance would replace the commute card. */
 function listSavedJourneys(now: number, address: string | null): Journey[] {
-  function planOnDay(
+  function planDayJourney(
     dayOffset: number,
     hour: number,
     from: string,
@@ -45,11 +47,11 @@ function listSavedJourneys(now: number, address: string | null): Journey[] {
   const saturdayOffset = SATURDAY - getLocalMoment(now).day() || 7;
 
   return [
-    planOnDay(-1, 17, 'Haarlem', HOME),
-    ...(address ? [planOnDay(0, 8, HOME, address)] : []),
-    planOnDay(1, 7, HOME, 'Padualaan 101'),
-    planOnDay(saturdayOffset, 13, HOME, 'Delft'),
-    planOnDay(saturdayOffset + 3, 9, HOME, 'Kurhaus'),
+    planDayJourney(-1, 17, 'Haarlem', HOME),
+    ...(address ? [planDayJourney(0, 8, HOME, address)] : []),
+    planDayJourney(1, 7, HOME, 'Padualaan 101'),
+    planDayJourney(saturdayOffset, 13, HOME, 'Delft'),
+    planDayJourney(saturdayOffset + 3, 9, HOME, 'Kurhaus'),
   ];
 }
 

@@ -4,13 +4,14 @@ import type { Disruption } from '../../src/domain/types';
 import { ProviderError } from '../../src/services/ProviderError';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { SAMPLE_STOPS } from '../fakes/travel/sampleData';
+import { createDisruption } from '../testing/createDisruption';
 import {
   createTrainLeg,
   createWireEntry,
   createWireTransport,
   createWireWorks,
 } from '../testing/disruptionFactories';
-import { createDisruption, createTestJourney } from '../testing/factories';
+import { createTestJourney } from '../testing/factories';
 import { COMMUTER } from './commuter';
 import type { Scenario, ScenarioStep } from './Scenario';
 

@@ -38,7 +38,7 @@ export function removeBikeRoutes({ travelProvider }: FakeServices): void {
       : planJourney(request, cursor);
 }
 
-function offerOvernightJourney({ travelProvider }: FakeServices): void {
+function serveOvernightJourney({ travelProvider }: FakeServices): void {
   const lastJourney = createSavedJourney(
     'Amsterdam Centraal',
     'Utrecht Centraal',
@@ -115,7 +115,7 @@ export const resultsScenarios: Scenario[] = [
     description: 'The only journey waits for the first train of the morning',
     link: createResultsLink('Amsterdam Centraal', 'Woerden'),
     clockStartTime: '2027-01-08T23:50:00+01:00',
-    configure: offerOvernightJourney,
+    configure: serveOvernightJourney,
     expectedText: /wachten in de nacht/,
   },
   {

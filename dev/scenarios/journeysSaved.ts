@@ -18,7 +18,7 @@ const {
   yesterday,
   old,
 } = SAMPLE_JOURNEYS;
-const disrupted = createSavedJourney(
+const disruptedJourney = createSavedJourney(
   'Utrecht Centraal',
   'Den Haag Centraal',
   '11:00',
@@ -38,7 +38,13 @@ export const SAVED_WITH_FAILED_ROW: FakeServicesOptions = {
 
 export const savedScenarios: Scenario[] = [
   {
-    ...createSavedOptions([underWay, disrupted, tomorrow, yesterday, old]),
+    ...createSavedOptions([
+      underWay,
+      disruptedJourney,
+      tomorrow,
+      yesterday,
+      old,
+    ]),
     name: 'saved',
     description: 'An active, two upcoming and two past journeys',
     expectedText: /^Storing Utrecht/,

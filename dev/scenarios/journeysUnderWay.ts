@@ -5,7 +5,7 @@ import type { Scenario } from './Scenario';
 import {
   BIKE_JOURNEY,
   createUnderWayOptions,
-  deviateVehicle,
+  injectVehicleDeviation,
   VEHICLE_INDEXES,
 } from './underWayData';
 
@@ -137,7 +137,7 @@ export const underWayScenarios: Scenario[] = [
     ...createUnderWayOptions('10:58'),
     name: 'alternativesSkippedStop',
     description: 'On board: the stops before and beyond the skipped one',
-    configure: deviateVehicle(VEHICLE_INDEXES.bus, {
+    configure: injectVehicleDeviation(VEHICLE_INDEXES.bus, {
       skippedStopId: 'domplein',
     }),
     steps: [{ press: 'Bekijk alternatieven' }],

@@ -54,7 +54,7 @@ export function createUnderWayOptions(
 }
 
 /** Returns a callback that gives one vehicle of `journey` a deviation. */
-export function deviateVehicle(
+export function injectVehicleDeviation(
   vehicleIndex: number,
   deviation: TripDeviation,
   journey = SAMPLE_JOURNEYS.imminent,

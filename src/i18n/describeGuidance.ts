@@ -1,42 +1,21 @@
 import { countRemainingStops } from '../domain/guidance/guidance';
 import type { JourneyStep } from '../domain/guidance/journeySteps';
-import {
-  getJourneyStatus,
-  listJourneyStatuses,
-  type JourneyStatus,
-} from '../domain/journeys/journeyStatus';
-import {
-  getLegArrivalTime,
-  getLegDepartureTime,
-  isTransitLeg,
-} from '../domain/journeys/leg';
-import { getFallback } from '../domain/recovery/fallbacks';
-import type {
-  Fallback,
-  Journey,
-  Leg,
-  StreetLeg,
-  TransitLeg,
-  WalkingSpeed,
-} from '../domain/types';
+import type { JourneyStatus } from '../domain/journeys/journeyStatus';
+import { getLegArrivalTime } from '../domain/journeys/leg';
+import type { Leg, StreetLeg, TransitLeg } from '../domain/types';
 import { formatTimeUntil, getArrivalPlatformFields } from './formatJourney';
-import { createStatusTag, type StatusTag } from './formatJourneyStatus';
+import { createStatusTag } from './formatJourneyStatus';
 import { formatLegEndName, formatStreetLegParts } from './formatLeg';
-import {
-  joinCaptionParts,
-  lowercaseFirstLetter,
-  preventLineBreaks,
-} from './formatText';
+import { joinCaptionParts } from './formatText';
 import {
   formatClockTime,
   formatDuration,
   getCountdownMinutes,
 } from './formatTime';
 import {
-  formatConditions,
+  formatInlinePlatform,
   formatLineDestination,
   formatLineName,
-  formatPlatform,
   type PlatformFields,
 } from './formatTransit';
 import { i18n } from './i18n';
@@ -54,18 +33,6 @@ export interface GuidanceText {
   platform?: PlatformFields;
   caption: string;
 }
-
-/** The statuses of its leg that each kind of step shows, most serious first. */
-const STATUS_KINDS_BY_STEP_KIND: Record<
-  JourneyStep['kind'],
-  JourneyStatus['kind'][]
-> = {
-  depart: [],
-  board: ['cancelled', 'boardingSkipped', 'missedTransfer', 'tightTransfer'],
-  staySeated: ['cancelled'],
-  alight: ['cancelled', 'alightingSkipped'],
-  arrive: [],
-};
 
 /** "Loop naar station Delft", since many stations have the name of their town. */
 function formatStreetInstruction(
@@ -117,16 +84,9 @@ export function describeStep(step: JourneyStep): StepText {
   }
 }
 
-function formatLowercasePlatform(fields: PlatformFields): string {
-  return preventLineBreaks(lowercaseFirstLetter(formatPlatform(fields) ?? ''));
-}
-
 /** "Instappen over 4 min · spoor 5" */
 export function formatGuidanceTitle({ title, platform }: GuidanceText): string {
-  return joinCaptionParts([
-    title,
-    platform && formatLowercasePlatform(platform),
-  ]);
+  return joinCaptionParts([title, platform && formatInlinePlatform(platform)]);
 }
 
 /** "Instappen over 4 min" or "Nu instappen" */
@@ -147,7 +107,7 @@ function describeAlighting(leg: TransitLeg, now: number): GuidanceText {
   const name = joinCaptionParts([
     leg.toName,
     formatClockTime(time),
-    formatLowercasePlatform(getArrivalPlatformFields(leg)),
+    formatInlinePlatform(getArrivalPlatformFields(leg)),
   ]);
   return stopCount > 1
     ? {
@@ -202,96 +162,4 @@ export function describeBlockingStatus(status: JourneyStatus): GuidanceText {
       stopName: status.leg.fromName,
     }),
   };
-}
-
-export function createConditionTags(leg: TransitLeg): StatusTag[] {
-  return formatConditions(leg).map(({ text, severity }) => ({
-    label: text,
-    severity,
-  }));
-}
-
-/** Returns the warnings about `step` itself, most serious first. */
-export function listStepWarnings(
-  { legs }: Journey,
-  step: JourneyStep,
-  walkingSpeed: WalkingSpeed,
-): StatusTag[] {
-  const statuses = listJourneyStatuses(legs, walkingSpeed).filter(
-    ({ legIndex }) => legIndex === step.legIndex,
-  );
-  const statusTags = STATUS_KINDS_BY_STEP_KIND[step.kind]
-    .flatMap(statusKind => statuses.filter(({ kind }) => kind === statusKind))
-    .map(createStatusTag);
-  return step.kind === 'board' || step.kind === 'staySeated'
-    ? [...statusTags, ...createConditionTags(step.leg)]
-    : statusTags;
-}
-
-/** Returns the warnings about `step`, then the most serious one about a later leg. */
-export function listInstructionWarnings(
-  journey: Journey,
-  step: JourneyStep,
-  walkingSpeed: WalkingSpeed,
-  now: number,
-): StatusTag[] {
-  const status = getJourneyStatus(journey.legs, now, walkingSpeed);
-  // A reservation cannot wait until the traveller is at the stop.
-  const firstLeg = step.kind === 'depart' && journey.legs.find(isTransitLeg);
-  return [
-    ...listStepWarnings(journey, step, walkingSpeed),
-    ...(firstLeg ? createConditionTags(firstLeg) : []),
-    ...(status && status.legIndex > step.legIndex
-      ? [createStatusTag(status)]
-      : []),
-  ];
-}
-
-/**
- * Returns the parts of "Gemist? 10:26 · aankomst 11:05" for the vehicle `missedLeg`.
- * `difference` names the line and the stop of the connection when they are other ones.
- */
-export function describeFallbackConnection(
-  { legs }: Fallback,
-  missedLeg: TransitLeg,
-): {
-  question: string;
-  departure: string;
-  difference: string;
-  arrival: string;
-} {
-  const lastLeg = legs[legs.length - 1];
-  const leg = legs.find(isTransitLeg);
-  const differences = leg && [
-    formatLineName(leg) !== formatLineName(missedLeg) && formatLineName(leg),
-    leg.fromName !== missedLeg.fromName &&
-      i18n.t('guidance.from', { name: leg.fromName }),
-  ];
-  return {
-    question: i18n.t('guidance.fallback.question'),
-    departure: leg
-      ? formatClockTime(getLegDepartureTime(leg))
-      : i18n.t('guidance.fallback.walk'),
-    difference: differences?.filter(Boolean).join(' ') ?? '',
-    arrival: i18n.t('guidance.arrival', {
-      time: formatClockTime(getLegArrivalTime(lastLeg)),
-    }),
-  };
-}
-
-/** "Gemist? 10:26 · aankomst 11:05" or "Laatste verbinding"; null for a step without a fallback. */
-export function formatStepFallback(
-  journey: Journey,
-  step: JourneyStep,
-): string | null {
-  const fallback = getFallback(journey, step.legIndex);
-  if (step.kind !== 'board' || fallback === null) {
-    return null;
-  }
-  if (fallback.isLastConnection) {
-    return i18n.t('guidance.fallback.lastConnection');
-  }
-  const { question, departure, difference, arrival } =
-    describeFallbackConnection(fallback, step.leg);
-  return joinCaptionParts([`${question} ${departure}`, difference, arrival]);
 }

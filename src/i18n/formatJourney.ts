@@ -8,7 +8,11 @@ import {
 import { selectSummaryLegs } from '../domain/journeys/legSummary';
 import { isSamePosition } from '../domain/places/geometry';
 import { capitalizeFirstLetter } from '../domain/search/text';
-import { calculateDelayMinutes, formatIsoTime } from '../domain/time/time';
+import {
+  calculateDelayMinutes,
+  formatIsoTime,
+  getDisplayedTime,
+} from '../domain/time/time';
 import type { Journey, JourneyEnd, Place, TransitLeg } from '../domain/types';
 import { formatPlaceName } from './formatPlaceName';
 import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
@@ -20,6 +24,7 @@ import {
   getCountdownMinutes,
 } from './formatTime';
 import {
+  formatDelay,
   formatLineName,
   formatPlatform,
   formatSpokenDelay,
@@ -89,6 +94,17 @@ export function formatJourneyTransfers({ legs, transfers }: Journey): string {
   return legs.some(isTransitLeg)
     ? formatTransferCount(transfers)
     : i18n.t(`journeys.streetOnly.${getStreetModes(legs).to}`);
+}
+
+/** "10:00" and "+4". An early vehicle has its expected time, without `delayText`. */
+export function formatTimeAndDelay(
+  plannedTime: string,
+  expectedTime: string | null,
+): { timeText: string; delayText: string | null } {
+  return {
+    timeText: formatClockTime(getDisplayedTime(plannedTime, expectedTime)),
+    delayText: formatDelay(calculateDelayMinutes(plannedTime, expectedTime)),
+  };
 }
 
 /** "10:00, 4 minuten vertraging" */

@@ -1,11 +1,12 @@
 import type { JourneyStatus } from '../domain/journeys/journeyStatus';
 import type { Transfer } from '../domain/journeys/transfers';
-import { lowercaseFirstLetter, preventLineBreaks } from './formatText';
+import type { Departure, TransitLeg } from '../domain/types';
 import { formatDuration } from './formatTime';
 import {
+  formatConditions,
   formatDistance,
+  formatInlinePlatform,
   formatLineName,
-  formatPlatform,
 } from './formatTransit';
 import { i18n } from './i18n';
 
@@ -59,10 +60,17 @@ export function createStatusTag(status: JourneyStatus): StatusTag {
         i18n.t('guidance.status.platformChange', {
           line: formatLineName(leg),
           stopName: leg.fromName,
-          platform: preventLineBreaks(
-            lowercaseFirstLetter(formatPlatform(leg) ?? ''),
-          ),
+          platform: formatInlinePlatform(leg),
         }),
       );
   }
+}
+
+export function createConditionTags(
+  vehicle: TransitLeg | Departure,
+): StatusTag[] {
+  return formatConditions(vehicle).map(({ text, severity }) => ({
+    label: text,
+    severity,
+  }));
 }

@@ -9,11 +9,11 @@ import {
   type JourneyStatus,
 } from '../domain/journeys/journeyStatus';
 import { isStreetLeg } from '../domain/journeys/leg';
-import { calculateDelayMinutes, getDisplayedTime } from '../domain/time/time';
 import type { Journey, StreetLeg, TransitLeg } from '../domain/types';
 import {
   formatEndName,
   formatJourneyTransfers,
+  formatTimeAndDelay,
   getArrivalPlatformFields,
   getPeriodTimes,
 } from './formatJourney';
@@ -24,19 +24,17 @@ import {
 } from './formatLeg';
 import { joinCaptionParts } from './formatText';
 import {
-  formatClockTime,
   formatDate,
   formatDuration,
   formatSpokenClockTime,
 } from './formatTime';
-import { formatConditions, formatDelay, formatPlatform } from './formatTransit';
+import { formatConditions, formatPlatform } from './formatTransit';
 import { i18n } from './i18n';
 
 /** "10:00 +4" */
 function formatTime(plannedTime: string, expectedTime: string | null): string {
-  const time = formatClockTime(getDisplayedTime(plannedTime, expectedTime));
-  const delay = formatDelay(calculateDelayMinutes(plannedTime, expectedTime));
-  return delay ? `${time} ${delay}` : time;
+  const { timeText, delayText } = formatTimeAndDelay(plannedTime, expectedTime);
+  return delayText ? `${timeText} ${delayText}` : timeText;
 }
 
 /** The reader knows neither the sender's position nor the sender's places. */

@@ -7,7 +7,11 @@ import type {
   Mode,
   TripStop,
 } from '../domain/types';
-import { joinSpokenParts, lowercaseFirstLetter } from './formatText';
+import {
+  joinSpokenParts,
+  lowercaseFirstLetter,
+  preventLineBreaks,
+} from './formatText';
 import { i18n } from './i18n';
 
 type LineName = Pick<Line, 'mode' | 'line' | 'trainCategory'>;
@@ -134,6 +138,11 @@ export function formatPlatform(fields: PlatformFields): string | null {
   return hasPlatformChanged(platform, plannedPlatform)
     ? i18n.t('transit.changedPlatform', { platform: text, plannedPlatform })
     : text;
+}
+
+/** "spoor 5b", for use inside a sentence; empty without a platform. */
+export function formatInlinePlatform(fields: PlatformFields): string {
+  return preventLineBreaks(lowercaseFirstLetter(formatPlatform(fields) ?? ''));
 }
 
 /** "+4"; null for a vehicle that is on time or early. */

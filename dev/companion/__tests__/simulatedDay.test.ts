@@ -6,7 +6,7 @@ import {
 import { MOMENTS } from '../simulatedDay/moments';
 import { runSimulatedDay } from '../simulatedDay/runSimulatedDay';
 
-function findNewest(sources) {
+function findNewestSource(sources) {
   const getTime = source => source.updatedAt?.epochSeconds ?? 0;
   return sources.reduce((newest, source) =>
     getTime(source) > getTime(newest) ? source : newest,
@@ -43,10 +43,13 @@ function describeBoard(board, disruptions, rowCount, now) {
 function describeGlance(reply, snapshot, now) {
   const isFavourite = now >= (reply.positionExpiryEpochSeconds ?? 0);
   const { key } = isFavourite ? snapshot.boards[0] : reply.board;
-  const board = findNewest(
+  const board = findNewestSource(
     [reply.board, ...snapshot.boards].filter(item => item.key === key),
   );
-  const disruptions = findNewest([reply.disruptions, snapshot.disruptions]);
+  const disruptions = findNewestSource([
+    reply.disruptions,
+    snapshot.disruptions,
+  ]);
   return { ...describeBoard(board, disruptions, 3, now), isFavourite };
 }
 
@@ -79,14 +82,14 @@ test.each(MOMENTS.map((moment, index) => ({ ...moment, index })))(
       journeyId,
       journeyReplyJson,
     } = recordedMoments[index];
-    const readLatest = fieldName =>
+    const readLatestPayload = fieldName =>
       JSON.parse(
         recordedMoments
           .slice(0, index + 1)
           .findLast(moment => moment[fieldName])[fieldName],
       );
-    const snapshot = readLatest('snapshotJson');
-    const state = readLatest('stateJson');
+    const snapshot = readLatestPayload('snapshotJson');
+    const state = readLatestPayload('stateJson');
     const journey =
       JSON.parse(journeyReplyJson)?.journey ??
       state.journeys.find(({ id }) => id === journeyId);
@@ -94,7 +97,7 @@ test.each(MOMENTS.map((moment, index) => ({ ...moment, index })))(
     expect({
       widget: describeBoard(snapshot.boards[0], snapshot.disruptions, 4, now),
       glance: describeGlance(
-        readLatest('glanceReplyJson'),
+        readLatestPayload('glanceReplyJson'),
         state.snapshot,
         now,
       ),

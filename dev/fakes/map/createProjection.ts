@@ -1,3 +1,7 @@
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  METERS_PER_LONGITUDE_DEGREE,
+} from '../../../src/domain/places/geometry';
 import type { Coordinates } from '../../../src/domain/types';
 import type { MapViewProps } from '../../../src/services';
 import { MAP_EDGE_PADDING } from '../../../src/theme/mapStyles';
@@ -19,9 +23,6 @@ export interface Projection {
   projectCoordinates(coordinates: Coordinates): Point;
 }
 
-const METERS_PER_LATITUDE_DEGREE = 111_270;
-/** At 52° north. */
-const METERS_PER_LONGITUDE_DEGREE = 68_500;
 const MIN_FITTED_LENGTH = 48;
 const SINGLE_POINT_PIXELS_PER_METER = 0.6;
 const MAX_PIXELS_PER_METER = 1.6;

@@ -1,7 +1,7 @@
 import { createJourney } from '../../../src/domain/journeys/journey';
 import { isJourneyFeasible } from '../../../src/domain/journeys/journeyStatus';
 import { isTransitLeg } from '../../../src/domain/journeys/leg';
-import { formatIsoTime, MINUTE_MS } from '../../../src/domain/time/time';
+import { MINUTE_MS, shiftIsoTime } from '../../../src/domain/time/time';
 import type { TransitLeg, TripStop } from '../../../src/domain/types';
 import type { TravelProvider } from '../../../src/services/TravelProvider';
 
@@ -19,7 +19,7 @@ export function injectDeviation(
 ): void {
   const { planJourney, refreshJourney, getTrip } = provider;
   const addDelay = (time: string): string =>
-    formatIsoTime(Date.parse(time) + delayMinutes * MINUTE_MS);
+    shiftIsoTime(time, delayMinutes * MINUTE_MS);
 
   function updateStop(stop: TripStop): TripStop {
     return {

@@ -1,9 +1,8 @@
 import axios, { type AxiosResponse } from 'axios';
 import { SECOND_MS } from '../../domain/time/time';
 import { ProviderError } from '../../services/ProviderError';
+import { MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from './limits';
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
-export const MAX_RESPONSE_BYTES = 8_000_000;
 const DEFAULT_RETRY_DELAYS_MS = [300, SECOND_MS];
 
 export interface HttpRequest {

@@ -1,3 +1,4 @@
+import { getTimetableDestination } from '../../domain/boards/lineFilter';
 import { groupItems } from '../../domain/collections';
 import { hasPlatformChanged } from '../../domain/places/stop';
 import { truncateToMinute } from '../../domain/time/time';
@@ -19,7 +20,7 @@ function getFeedTag({ tripId }: Departure): string | undefined {
 function hasSameEnd(first: BoardEntry, second: BoardEntry): boolean {
   const [firstEnd, secondEnd] = [first.stopTime.tripTo, second.stopTime.tripTo];
   const [firstKey, secondKey] = [first, second].map(({ departure }) =>
-    getStopNameKey(departure.plannedDestination ?? departure.destination),
+    getStopNameKey(getTimetableDestination(departure)),
   );
   if (!firstEnd || !secondEnd) {
     return firstKey === secondKey;

@@ -1,6 +1,6 @@
 import { matchesHouseNumber } from '../../domain/search/addressMatching';
 import { findPostcode } from '../../domain/search/postcode';
-import { normalizeText } from '../../domain/search/text';
+import { containsWords } from '../../domain/search/text';
 import type { SearchResult } from '../../domain/types';
 import type { SearchMatch } from './parseSearchResponse';
 import type { GeocoderQuery } from './searchText';
@@ -31,10 +31,6 @@ export function selectExactMatches(
         result.address?.street === bestStreet &&
         matchesHouseNumber(address, result),
   );
-}
-
-function containsWords(text: string, words: string): boolean {
-  return ` ${normalizeText(text)} `.includes(` ${normalizeText(words)} `);
 }
 
 export function hasTypedStreet({ result }: SearchMatch, text: string): boolean {

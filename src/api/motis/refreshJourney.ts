@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { collectFulfilledValues } from '../../domain/collectFulfilledValues';
 import { getStreetModes } from '../../domain/journeys/bike';
 import { isTransitLeg } from '../../domain/journeys/leg';
 import type { Journey, TransitLeg } from '../../domain/types';
@@ -48,16 +49,10 @@ export async function refreshJourney(
   const itineraryIds = new Set(
     journey.legs.filter(isTransitLeg).flatMap(leg => leg.itineraryId ?? []),
   );
-  const results = await Promise.allSettled(
+  const legLists = await collectFulfilledValues(
     [...itineraryIds].map(itineraryId =>
       refreshItinerary(client, itineraryId, journey),
     ),
   );
-  const rejections = results.filter(result => result.status === 'rejected');
-  if (rejections.length > 0 && rejections.length === results.length) {
-    throw rejections[0].reason;
-  }
-  return results.flatMap(result =>
-    result.status === 'fulfilled' ? result.value : [],
-  );
+  return legLists.flat();
 }

@@ -3,20 +3,14 @@ import {
   type JourneyStep,
 } from '../../domain/guidance/journeySteps';
 import { isStreetLeg, isTransitLeg } from '../../domain/journeys/leg';
-import {
-  calculateDelayMinutes,
-  getDisplayedTime,
-  truncateToMinute,
-} from '../../domain/time/time';
+import { truncateToMinute } from '../../domain/time/time';
 import type { Journey, WalkingSpeed } from '../../domain/types';
-import {
-  describeStep,
-  formatStepFallback,
-  listStepWarnings,
-} from '../../i18n/describeGuidance';
+import { formatStepFallback } from '../../i18n/describeFallback';
+import { describeStep } from '../../i18n/describeGuidance';
+import { formatTimeAndDelay } from '../../i18n/formatJourney';
 import { joinCaptionParts } from '../../i18n/formatText';
 import { formatClockTime } from '../../i18n/formatTime';
-import { formatDelay } from '../../i18n/formatTransit';
+import { listStepWarnings } from '../../i18n/listStepWarnings';
 import { buildBadge, buildPlatform } from '../snapshot/buildVehicleParts';
 import { convertToEpochSeconds } from '../snapshot/payloadTime';
 import type { WatchJourneyStep } from '../types';
@@ -30,14 +24,9 @@ function formatStepTime({
   if (isStreetLeg(leg)) {
     return { timeText: formatClockTime(time), delayText: null };
   }
-  const [plannedTime, expectedTime] =
-    kind === 'alight'
-      ? [leg.arrPlanned, leg.arrExpected]
-      : [leg.depPlanned, leg.depExpected];
-  return {
-    timeText: formatClockTime(getDisplayedTime(plannedTime, expectedTime)),
-    delayText: formatDelay(calculateDelayMinutes(plannedTime, expectedTime)),
-  };
+  return kind === 'alight'
+    ? formatTimeAndDelay(leg.arrPlanned, leg.arrExpected)
+    : formatTimeAndDelay(leg.depPlanned, leg.depExpected);
 }
 
 function isStepCancelled({ kind, leg }: JourneyStep): boolean {

@@ -10,7 +10,7 @@ import {
 const NOW = parseTestTime('09:58');
 const POSITION = { lat: 52.01151, lon: 4.3586 };
 
-function summarizeUntil(clockTime) {
+function createPageSummary(clockTime) {
   return summarizePage(
     { departures: [createDeparture()], endTime: parseTestTime(clockTime) },
     NOW,
@@ -19,8 +19,8 @@ function summarizeUntil(clockTime) {
 
 describe('at a hub', () => {
   const summaries = {
-    inner: summarizeUntil('10:20'),
-    outer: summarizeUntil('10:10'),
+    inner: createPageSummary('10:20'),
+    outer: createPageSummary('10:10'),
   };
 
   test.each([
@@ -40,7 +40,7 @@ describe('at a hub', () => {
 });
 
 describe('in a quiet area', () => {
-  const summaries = { outer: summarizeUntil('23:00') };
+  const summaries = { outer: createPageSummary('23:00') };
 
   test('a poll requests only the outer page', () => {
     expect(listLivePages(summaries, NOW)).toEqual(['outer']);

@@ -65,7 +65,7 @@ function useKnownStops(
 }
 
 /** On a poor connection single polls fail, which is no error while the previous one is live. */
-function useLastingErrorKind(pollState: DataState): LoadErrorKind | null {
+function usePersistentErrorKind(pollState: DataState): LoadErrorKind | null {
   const updatedAt = hasData(pollState) ? pollState.updatedAt : -Infinity;
   const now = useExpiryTimer([updatedAt + MAX_LIVE_AGE_MS]);
   return pollState.errorKind !== 'offline' &&
@@ -112,7 +112,7 @@ export function useNearbyStops(position: Coordinates | null): NearbyState {
   );
   const liveBoards = useCachedBoards(
     nearbyStops.map(({ stop }) => ({ stop, direction: 'departures' })),
-    useLastingErrorKind(pollState),
+    usePersistentErrorKind(pollState),
   );
   const now = dataLayer.services.clock.getCurrentTime();
   const boards = liveBoards.map((board, index) => ({

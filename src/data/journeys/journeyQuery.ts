@@ -1,3 +1,4 @@
+import { collectFulfilledValues } from '../../domain/collectFulfilledValues';
 import { getTransitKey, getTransitLegKey } from '../../domain/journeys/journey';
 import { isTransitLeg } from '../../domain/journeys/leg';
 import {
@@ -18,19 +19,19 @@ import {
   type ProviderQuery,
 } from '../providerQuery';
 
-/** Returns a promise for each of `legs`; null means that the response lacks the leg. */
+/** Returns a promise for each transit leg; a null `update` means that the response lacks the leg. */
 function requestLegUpdates(
   travelProvider: TravelProvider,
   journey: Journey,
-  legs: TransitLeg[],
-): Promise<LegUpdate | null>[] {
+): Promise<{ leg: TransitLeg; update: LegUpdate | null }>[] {
   let itineraryLegs: Promise<TransitLeg[]> | undefined;
-  return legs.map(async leg => {
+  return journey.legs.filter(isTransitLeg).map(async leg => {
     if (leg.itineraryId === null) {
-      return createTripLegUpdate(leg, await travelProvider.getTrip(leg.tripId));
+      const trip = await travelProvider.getTrip(leg.tripId);
+      return { leg, update: createTripLegUpdate(leg, trip) };
     }
     itineraryLegs ??= travelProvider.refreshJourney(journey);
-    return findRefreshedLeg(leg, await itineraryLegs);
+    return { leg, update: findRefreshedLeg(leg, await itineraryLegs) };
   });
 }
 
@@ -39,24 +40,17 @@ async function refreshLegs(
   { services: { travelProvider, clock }, legUpdateStore }: DataLayer,
   journey: Journey,
 ): Promise<void> {
-  const legs = journey.legs.filter(isTransitLeg);
   const recordResponse = legUpdateStore.getState().startRequest();
-  const results = await Promise.allSettled(
-    requestLegUpdates(travelProvider, journey, legs),
+  const results = await collectFulfilledValues(
+    requestLegUpdates(travelProvider, journey),
   );
-  const rejections = results.filter(result => result.status === 'rejected');
-  if (rejections.length > 0 && rejections.length === results.length) {
-    throw rejections[0].reason;
-  }
-
   const refreshedAt = formatIsoTime(clock.getCurrentTime());
   const updates = new Map<string, LegUpdate>();
-  results.forEach((result, index) => {
-    if (result.status === 'fulfilled' && result.value) {
-      const update = { ...result.value, refreshedAt };
-      updates.set(getTransitLegKey(legs[index]), update);
+  for (const { leg, update } of results) {
+    if (update) {
+      updates.set(getTransitLegKey(leg), { ...update, refreshedAt });
     }
-  });
+  }
   recordResponse(updates);
 }
 

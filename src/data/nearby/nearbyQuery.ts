@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { collectFulfilledValues } from '../../domain/collectFulfilledValues';
 import { splitDeparturesByStop } from '../../domain/nearby/areaDepartures';
 import {
   NEARBY_REQUEST_RADIUS_METERS,
@@ -111,12 +112,9 @@ export function createNearbyDeparturesQuery(
         summaries[name] = summarizePage(area, clock.getCurrentTime());
       }
 
-      const results = await Promise.allSettled(
+      await collectFulfilledValues(
         listLivePages(summaries, clock.getCurrentTime()).map(requestPage),
       );
-      if (results.every(result => result.status === 'rejected')) {
-        throw results[0].reason;
-      }
       if (isLaterPageDue(summaries, clock.getCurrentTime())) {
         await Promise.allSettled([requestPage('later')]);
       }

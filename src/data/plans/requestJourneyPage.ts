@@ -2,7 +2,7 @@ import { appendBikeLeg } from '../../domain/journeys/bike';
 import { calculateLegMinutes } from '../../domain/journeys/leg';
 import { collectLegUpdates } from '../../domain/journeys/legUpdates';
 import { getStopReference } from '../../domain/places/stop';
-import { formatIsoTime, MINUTE_MS } from '../../domain/time/time';
+import { MINUTE_MS, shiftIsoTime } from '../../domain/time/time';
 import type { JourneySearch, StreetLeg } from '../../domain/types';
 import type {
   JourneyPage,
@@ -24,7 +24,7 @@ function createBikeStopRequest(
   return {
     ...request,
     to: { ...bikeLeg.from, label: bikeLeg.fromName, type: 'stop' },
-    dateTime: formatIsoTime(Date.parse(request.dateTime) - rideMs),
+    dateTime: shiftIsoTime(request.dateTime, -rideMs),
     streetModes: { ...request.streetModes, to: 'walk' },
   };
 }

@@ -1,6 +1,6 @@
 import { getLegArrivalTime, getLegDepartureTime } from '../journeys/leg';
 import { getRouteCoordinates, isWithinDistance } from '../places/geometry';
-import { getEffectiveTime } from '../time/time';
+import { getStopArrivalTime, getStopDepartureTime } from '../trips/trip';
 import type {
   AffectedSection,
   Coordinates,
@@ -59,11 +59,8 @@ function listCalls(leg: TransitLeg): Call[] {
         ? {
             ...stop.coordinates,
             name: stop.name,
-            arrivalTime: getEffectiveTime(stop.time, stop.expectedTime),
-            departureTime: getEffectiveTime(
-              stop.departureTime,
-              stop.expectedDepartureTime,
-            ),
+            arrivalTime: getStopArrivalTime(stop),
+            departureTime: getStopDepartureTime(stop),
           }
         : [],
     ),

@@ -9,7 +9,8 @@ import {
   isStreetLeg,
   isTransitLeg,
 } from '../journeys/leg';
-import { getEffectiveTime, getExpiryTime, MINUTE_MS } from '../time/time';
+import { getExpiryTime, MINUTE_MS } from '../time/time';
+import { getStopDepartureTime } from '../trips/trip';
 import type { Journey, Leg, StreetLeg, TransitLeg } from '../types';
 
 const MIN_ALERT_LEAD_TIME_MS = MINUTE_MS;
@@ -107,9 +108,7 @@ export function getAlightingAlertTime(
     return null;
   }
   const stop = step.leg.stops.filter(({ cancelled }) => !cancelled).at(-1);
-  const previousStopTime = stop
-    ? getEffectiveTime(stop.departureTime, stop.expectedDepartureTime)
-    : step.startTime;
+  const previousStopTime = stop ? getStopDepartureTime(stop) : step.startTime;
   return Math.max(
     step.startTime,
     step.time - MAX_ALERT_LEAD_TIME_MS,

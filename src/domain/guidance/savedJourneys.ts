@@ -9,8 +9,8 @@ export interface SavedJourneyGroups {
   /** The next departure first; excludes `active`. */
   upcoming: Journey[];
   /** The most recent first. */
-  past: Journey[];
-  /** The part of `past` that can be removed in bulk. */
+  ended: Journey[];
+  /** The part of `ended` that can be removed in bulk. */
   old: Journey[];
 }
 
@@ -30,7 +30,7 @@ export function groupSavedJourneys(
     upcoming: journeys.filter(
       journey => journey !== active && !endedJourneys.includes(journey),
     ),
-    past: endedJourneys,
+    ended: endedJourneys,
     old: endedJourneys.filter(
       journey => getAgeMs(journey) > OLD_JOURNEY_AGE_DAYS * DAY_MS,
     ),

@@ -4,7 +4,7 @@ import {
   isSamePosition,
   reversePolyline,
 } from '../places/geometry';
-import { formatIsoTime, MINUTE_MS } from '../time/time';
+import { MINUTE_MS, shiftIsoTime } from '../time/time';
 import type {
   Journey,
   Leg,
@@ -44,8 +44,8 @@ export function addParkingTime(legs: Leg[]): Leg[] {
     const parkingMinutes = nextLeg
       ? getParkingMinutes(nextLeg.mode, nextLeg.fromName)
       : getParkingMinutes(previousLeg?.mode, previousLeg?.toName);
-    const arrivalTime = Date.parse(leg.arrPlanned) + parkingMinutes * MINUTE_MS;
-    return { ...leg, parkingMinutes, arrPlanned: formatIsoTime(arrivalTime) };
+    const arrPlanned = shiftIsoTime(leg.arrPlanned, parkingMinutes * MINUTE_MS);
+    return { ...leg, parkingMinutes, arrPlanned };
   });
 }
 

@@ -3,6 +3,7 @@ import {
   formatIsoTime,
   getEffectiveTime,
   MINUTE_MS,
+  shiftIsoTime,
 } from '../time/time';
 import type { Leg, TransitLeg, StreetLeg } from '../types';
 
@@ -33,10 +34,6 @@ function getPlannedDurationMs(leg: Leg): number {
   return Date.parse(leg.arrPlanned) - Date.parse(leg.depPlanned);
 }
 
-function shiftTime(isoTime: string, offsetMs: number): string {
-  return formatIsoTime(Date.parse(isoTime) + offsetMs);
-}
-
 /** Returns a walk for which the provider gave no route. */
 export function createEstimatedWalk(
   fields: Pick<StreetLeg, 'from' | 'fromName' | 'to' | 'toName' | 'depPlanned'>,
@@ -46,7 +43,7 @@ export function createEstimatedWalk(
     ...fields,
     mode: 'walk',
     depExpected: null,
-    arrPlanned: shiftTime(fields.depPlanned, minutes * MINUTE_MS),
+    arrPlanned: shiftIsoTime(fields.depPlanned, minutes * MINUTE_MS),
     arrExpected: null,
     geometry: null,
     walkMeters: null,
@@ -79,8 +76,8 @@ function alignLegStart(leg: StreetLeg, previousLeg: Leg): StreetLeg {
     ...leg,
     depPlanned: arrPlanned,
     depExpected: arrExpected,
-    arrPlanned: shiftTime(arrPlanned, durationMs),
-    arrExpected: arrExpected && shiftTime(arrExpected, durationMs),
+    arrPlanned: shiftIsoTime(arrPlanned, durationMs),
+    arrExpected: arrExpected && shiftIsoTime(arrExpected, durationMs),
   };
 }
 
@@ -92,8 +89,8 @@ function alignLegEnd(leg: StreetLeg, nextLeg: Leg): StreetLeg {
   const durationMs = getPlannedDurationMs(leg);
   return {
     ...leg,
-    depPlanned: shiftTime(depPlanned, -durationMs),
-    depExpected: depExpected && shiftTime(depExpected, -durationMs),
+    depPlanned: shiftIsoTime(depPlanned, -durationMs),
+    depExpected: depExpected && shiftIsoTime(depExpected, -durationMs),
     arrPlanned: depPlanned,
     arrExpected: depExpected,
   };

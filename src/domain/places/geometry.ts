@@ -23,14 +23,21 @@ export function isSamePosition(
   return calculateDistanceMeters(first, second) <= MAX_SAME_POSITION_METERS;
 }
 
+export function estimateDistanceMeters(
+  from: Coordinates,
+  to: Coordinates,
+): number {
+  const deltaX = (to.lon - from.lon) * METERS_PER_LONGITUDE_DEGREE;
+  const deltaY = (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE;
+  return Math.sqrt(deltaX ** 2 + deltaY ** 2);
+}
+
 export function isWithinDistance(
   first: Coordinates,
   second: Coordinates,
   maxMeters: number,
 ): boolean {
-  const deltaX = (first.lon - second.lon) * METERS_PER_LONGITUDE_DEGREE;
-  const deltaY = (first.lat - second.lat) * METERS_PER_LATITUDE_DEGREE;
-  return deltaX ** 2 + deltaY ** 2 <= maxMeters ** 2;
+  return estimateDistanceMeters(first, second) <= maxMeters;
 }
 
 export function sortByDistance<Item extends Coordinates>(

@@ -1,5 +1,5 @@
 import { calculateDistanceMeters } from './geometry';
-import { normalizeText } from '../search/text';
+import { containsWords } from '../search/text';
 import type { Location, Mode, Stop, StopReference, StoredStop } from '../types';
 
 export const MODES_BY_PROMINENCE: Mode[] = [
@@ -30,10 +30,7 @@ export function getPrimaryMode(modes: Mode[]): Mode {
 
 /** Returns `town`, or an empty string when `name` already contains it. */
 export function getDistinctTown(name: string, town: string): string {
-  const containsTown = ` ${normalizeText(name)} `.includes(
-    ` ${normalizeText(town)} `,
-  );
-  return containsTown ? '' : town;
+  return containsWords(name, town) ? '' : town;
 }
 
 /** Returns "Leidseplein, Amsterdam", but "Utrecht Centraal". */

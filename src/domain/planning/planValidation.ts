@@ -24,7 +24,7 @@ export function isSameEnd(first: JourneyEnd, second: JourneyEnd): boolean {
     : isSamePosition(first, second);
 }
 
-export function isPlannableTime(time: number, now: number): boolean {
+function isPlannableTime(time: number, now: number): boolean {
   const dayOffset = calculateDayOffset(time, now);
   return dayOffset >= MIN_PLAN_DAY_OFFSET && dayOffset <= MAX_PLAN_DAY_OFFSET;
 }

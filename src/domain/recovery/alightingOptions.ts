@@ -1,5 +1,4 @@
-import { getEffectiveTime } from '../time/time';
-import { findSelectedStop } from '../trips/trip';
+import { findSelectedStop, getStopArrivalTime } from '../trips/trip';
 import {
   hasCoordinates,
   sliceTripGeometry,
@@ -64,9 +63,7 @@ export function listAlightingOptions(
 ): TransitLeg[] {
   const laterStops = trip ? listLaterStops(leg, trip) : [];
   const stopsBefore = leg.stops.filter(isAlightingStop);
-  const stopsAhead = stopsBefore.filter(
-    stop => getEffectiveTime(stop.time, stop.expectedTime) > now,
-  );
+  const stopsAhead = stopsBefore.filter(stop => getStopArrivalTime(stop) > now);
   const stopsBeyond = laterStops.slice(1).filter(isAlightingStop);
 
   function createOption(stop: LocatedTripStop): TransitLeg {

@@ -2,7 +2,7 @@ import { createJourney } from '../journeys/journey';
 import { createEstimatedWalk, isStreetLeg } from '../journeys/leg';
 import { estimateWalkMinutes } from '../nearby/nearbyStops';
 import { calculateDistanceMeters } from '../places/geometry';
-import { formatIsoTime, MINUTE_MS } from '../time/time';
+import { MINUTE_MS, shiftIsoTime } from '../time/time';
 import type {
   Coordinates,
   Journey,
@@ -44,7 +44,7 @@ function extendToOrigin(
     ...leg,
     from,
     fromName: label,
-    arrPlanned: formatIsoTime(Date.parse(leg.arrPlanned) + minutes * MINUTE_MS),
+    arrPlanned: shiftIsoTime(leg.arrPlanned, minutes * MINUTE_MS),
   };
 }
 

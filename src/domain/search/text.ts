@@ -51,6 +51,11 @@ export function matchesQuery(
   return createQueryMatcher(normalizedQuery)(normalizedText);
 }
 
+/** Reports whether `text` has `words` as consecutive whole words, after normalizeText. */
+export function containsWords(text: string, words: string): boolean {
+  return ` ${normalizeText(text)} `.includes(` ${normalizeText(words)} `);
+}
+
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

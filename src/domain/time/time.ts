@@ -26,6 +26,10 @@ export function formatIsoTime(time: number): string {
   return new Date(time).toISOString();
 }
 
+export function shiftIsoTime(isoTime: string, offsetMs: number): string {
+  return formatIsoTime(Date.parse(isoTime) + offsetMs);
+}
+
 export function getClockTime(time: number): ClockTime {
   const localDate = new Date(shiftToLocalTime(time));
   return { hour: localDate.getUTCHours(), minute: localDate.getUTCMinutes() };

@@ -1,5 +1,4 @@
-import { expandPlaceNameAliases } from '../search/placeNameAliases';
-import { normalizeText } from '../search/text';
+import { normalizePlaceName } from '../search/placeNameAliases';
 import type { Departure, Trip, TripStop } from '../types';
 
 export type Destination = Pick<Departure, 'destination' | 'plannedDestination'>;
@@ -13,7 +12,7 @@ export interface NamedCall {
 const ABBREVIATION_PATTERN = /\.| [A-Z]$/;
 
 function splitWords(name: string): string[] {
-  return normalizeText(expandPlaceNameAliases(name)).split(' ');
+  return normalizePlaceName(name).split(' ');
 }
 
 /** Only the words of an abbreviated `destination` match as prefixes. */

@@ -19,6 +19,14 @@ export interface StopTimes {
   expectedTime: string | null;
 }
 
+export function getStopArrivalTime(stop: TripStop): number {
+  return getEffectiveTime(stop.time, stop.expectedTime);
+}
+
+export function getStopDepartureTime(stop: TripStop): number {
+  return getEffectiveTime(stop.departureTime, stop.expectedDepartureTime);
+}
+
 export function getStopTimes(
   stop: TripStop,
   direction: BoardDirection,
@@ -52,10 +60,7 @@ export function findSelectedStop(
 
 export function isStopPassed(stop: TripStop, now: number): boolean {
   // Where a vehicle changes its trip id, only the arrival may have its delay.
-  const time = Math.max(
-    getEffectiveTime(stop.time, stop.expectedTime),
-    getEffectiveTime(stop.departureTime, stop.expectedDepartureTime),
-  );
+  const time = Math.max(getStopArrivalTime(stop), getStopDepartureTime(stop));
   return now >= getExpiryTime(time);
 }
 

@@ -1,12 +1,10 @@
-import { getEffectiveTime, HOUR_MS, SECOND_MS } from '../time/time';
+import { estimateDistanceMeters } from '../places/geometry';
+import { STOP_RADIUS_METERS } from '../places/stationArea';
+import { HOUR_MS, SECOND_MS } from '../time/time';
 import type { Coordinates, Trip, VehiclePosition } from '../types';
+import { getStopArrivalTime } from './trip';
 
 export const MAX_FRESH_POSITION_AGE_SECONDS = 60;
-
-/** The length of a degree of longitude, in degrees of latitude, at 52° north. */
-const LONGITUDE_SCALE = 0.616;
-/** About 50 m. */
-const STOP_RADIUS_DEGREES = 0.00045;
 
 /** A vehicle reports its trip shortly before the start, and can have an unreported delay. */
 const POSITION_MARGIN_MS = HOUR_MS;
@@ -15,9 +13,7 @@ export function canHavePosition(
   { stops, cancelled }: Trip,
   now: number,
 ): boolean {
-  const times = stops.map(stop =>
-    getEffectiveTime(stop.time, stop.expectedTime),
-  );
+  const times = stops.map(getStopArrivalTime);
   return (
     !cancelled &&
     now >= Math.min(...times) - POSITION_MARGIN_MS &&
@@ -43,16 +39,6 @@ export function calculatePositionAgeSeconds(
   return Math.max(0, Math.ceil((now - Date.parse(timestamp)) / SECOND_MS));
 }
 
-function calculatePlanarDistance(
-  first: Coordinates,
-  second: Coordinates,
-): number {
-  return Math.hypot(
-    first.lat - second.lat,
-    (first.lon - second.lon) * LONGITUDE_SCALE,
-  );
-}
-
 /**
  * Returns the position of `point` along `route`: 2.5 is halfway between the
  * points at index 2 and 3. It selects the segment that needs the smallest detour.
@@ -64,12 +50,11 @@ export function calculateRouteProgress(
   let smallestDetour = Infinity;
   let progress = 0;
   for (let index = 0; index < route.length - 1; index++) {
-    const distanceBefore = calculatePlanarDistance(route[index], point);
+    const distanceBefore = estimateDistanceMeters(route[index], point);
     const distanceViaPoint =
-      distanceBefore + calculatePlanarDistance(point, route[index + 1]);
+      distanceBefore + estimateDistanceMeters(point, route[index + 1]);
     const detour =
-      distanceViaPoint -
-      calculatePlanarDistance(route[index], route[index + 1]);
+      distanceViaPoint - estimateDistanceMeters(route[index], route[index + 1]);
     if (detour < smallestDetour && distanceViaPoint > 0) {
       smallestDetour = detour;
       progress = index + distanceBefore / distanceViaPoint;
@@ -87,7 +72,7 @@ function findExitIndex(
   let hasReachedStop = false;
   for (let index = startIndex; index < route.length; index++) {
     const isAtStop =
-      calculatePlanarDistance(route[index], stop) <= STOP_RADIUS_DEGREES;
+      estimateDistanceMeters(route[index], stop) <= STOP_RADIUS_METERS;
     if (hasReachedStop && !isAtStop) {
       return index;
     }

@@ -5,6 +5,7 @@ import { selectNextRuns, type Direction } from '../../domain/boards/directions';
 import { groupItems } from '../../domain/collections';
 import { hasPlatformChanged } from '../../domain/places/stop';
 import type { Line } from '../../domain/types';
+import { createConditionTags } from '../../i18n/formatJourneyStatus';
 import { joinSpokenParts, lowercaseFirstLetter } from '../../i18n/formatText';
 import {
   formatClockTime,
@@ -15,7 +16,6 @@ import {
 import {
   abbreviateStopName,
   formatCancellation,
-  formatConditions,
   formatDelay,
   formatLineDestination,
   formatPlatform,
@@ -79,9 +79,7 @@ function formatTimes(
 
 /** A train always shows its platform, and another vehicle only a changed one. */
 function listVehicleTags({ departure, isReplacement }: LiveRow): TagProps[] {
-  const tags: TagProps[] = formatConditions(departure).map(
-    ({ text, severity }) => ({ label: text, severity }),
-  );
+  const tags: TagProps[] = createConditionTags(departure);
   const platformText = formatPlatform(departure);
   const hasChanged = hasPlatformChanged(
     departure.platform,

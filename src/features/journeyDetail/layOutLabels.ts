@@ -1,4 +1,8 @@
 import { getBounds } from 'geolib';
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  METERS_PER_LONGITUDE_DEGREE,
+} from '../../domain/places/geometry';
 import type { Coordinates } from '../../domain/types';
 import { MAP_EDGE_PADDING } from '../../theme/mapStyles';
 import { sizes, spacing } from '../../theme/metrics';
@@ -7,7 +11,8 @@ import { estimateTextWidth } from '../../theme/textWidth';
 type LabelSide = 'above' | 'below';
 
 /** The length of a degree of longitude at 52° north, in degrees of latitude. */
-const LONGITUDE_SCALE = 0.62;
+const LONGITUDE_SCALE =
+  METERS_PER_LONGITUDE_DEGREE / METERS_PER_LATITUDE_DEGREE;
 
 // Estimates in dp: the map reports neither its projection nor the size of a marker.
 const LABEL_HEIGHT = 26;

@@ -4,9 +4,11 @@ import type { JourneyStatus } from '../../domain/journeys/journeyStatus';
 import { isTransitLeg } from '../../domain/journeys/leg';
 import { getOvernightWaitMinutes } from '../../domain/journeys/night';
 import type { Journey } from '../../domain/types';
-import { createStatusTag } from '../../i18n/formatJourneyStatus';
+import {
+  createConditionTags,
+  createStatusTag,
+} from '../../i18n/formatJourneyStatus';
 import { formatDuration } from '../../i18n/formatTime';
-import { formatConditions } from '../../i18n/formatTransit';
 import { i18n } from '../../i18n/i18n';
 
 function createOvernightTag(waitMinutes: number): TagProps {
@@ -25,9 +27,7 @@ export function listJourneyTags(
   const transitLegs = legs.filter(isTransitLeg);
   const isFirstPlatformChange =
     status?.kind === 'platformChange' && status.leg === transitLegs[0];
-  const conditionTags = transitLegs
-    .flatMap(formatConditions)
-    .map(({ text, severity }) => ({ label: text, severity }));
+  const conditionTags = transitLegs.flatMap(createConditionTags);
   const waitMinutes = getOvernightWaitMinutes(legs);
   return [
     ...(waitMinutes > 0 ? [createOvernightTag(waitMinutes)] : []),

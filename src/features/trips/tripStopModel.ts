@@ -1,12 +1,13 @@
 import {
   calculateDelayMinutes,
   calculateMinutesBetween,
-  getEffectiveTime,
 } from '../../domain/time/time';
 import {
   findNextStopIndex,
   findSelectedStop,
   findTerminusIndex,
+  getStopArrivalTime,
+  getStopDepartureTime,
   getStopTimes,
   type StopTimes,
 } from '../../domain/trips/trip';
@@ -61,11 +62,8 @@ function formatDwell(
   stop: TripStop,
   shownDirection: BoardDirection,
 ): string | null {
-  const arrivalTime = getEffectiveTime(stop.time, stop.expectedTime);
-  const departureTime = getEffectiveTime(
-    stop.departureTime,
-    stop.expectedDepartureTime,
-  );
+  const arrivalTime = getStopArrivalTime(stop);
+  const departureTime = getStopDepartureTime(stop);
   if (
     calculateMinutesBetween(arrivalTime, departureTime) <
     MIN_VISIBLE_DWELL_MINUTES

@@ -1,6 +1,6 @@
 export const saved = {
   upcoming: 'Binnenkort',
-  past: 'Afgelopen',
+  ended: 'Afgelopen',
   spokenEnds: '{{from}} naar {{to}}',
   remove: 'Verwijder',
   removed_one: 'Reis verwijderd',

@@ -30,7 +30,7 @@ function getLastRequest(libraryFunction) {
   return { emitPosition, emitError, options };
 }
 
-function startWatching() {
+function startPositionWatch() {
   const results = [];
   const unsubscribe = nativeLocationService.watchPosition(result =>
     results.push(result),
@@ -71,14 +71,14 @@ test.each([
 );
 
 test('no request allows the Android location dialog', () => {
-  const { singleRequest, watchRequest } = startWatching();
+  const { singleRequest, watchRequest } = startPositionWatch();
 
   expect(singleRequest.options.showLocationDialog).toBe(false);
   expect(watchRequest.options.showLocationDialog).toBe(false);
 });
 
 test('watchPosition reports a timeout when there is no first fix', async () => {
-  const { results, singleRequest } = startWatching();
+  const { results, singleRequest } = startPositionWatch();
 
   await singleRequest.emitError(TIMEOUT_ERROR);
 
@@ -86,7 +86,7 @@ test('watchPosition reports a timeout when there is no first fix', async () => {
 });
 
 test('watchPosition reports no timeout after a position', async () => {
-  const { results, singleRequest, watchRequest } = startWatching();
+  const { results, singleRequest, watchRequest } = startPositionWatch();
 
   watchRequest.emitPosition(LIBRARY_POSITION);
   watchRequest.emitError(TIMEOUT_ERROR);
@@ -96,7 +96,7 @@ test('watchPosition reports no timeout after a position', async () => {
 });
 
 test('watchPosition stops positioning and reporting after unsubscribe', async () => {
-  const { results, singleRequest, unsubscribe } = startWatching();
+  const { results, singleRequest, unsubscribe } = startPositionWatch();
 
   unsubscribe();
   await singleRequest.emitPosition(LIBRARY_POSITION);

@@ -14,12 +14,12 @@ import {
   DELFT,
   DELFT_STOP,
 } from '../../motis/__tests__/motisFactories';
-import { MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from '../sendRequest';
 import {
   createVehicle,
   encodeFeed,
   TRIP_ID,
 } from '../../vehiclePositions/__tests__/feedFactories';
+import { MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from '../limits';
 import { setUpProvider, START_TIME } from './setUpProvider';
 
 const context = setUpProvider();
@@ -83,13 +83,13 @@ function resetConnection(_request, response) {
   response.destroy();
 }
 
-function resetDuringBody(_request, response) {
+function truncateResponseBody(_request, response) {
   response.write('[', () => response.destroy());
 }
 
 const FAULTS = [
   ['a connection reset', 'network', resetConnection],
-  ['a reset during the body', 'network', resetDuringBody],
+  ['a reset during the body', 'network', truncateResponseBody],
   ['status 403', 'rejected', createBodyHandler('', 403)],
   [
     'status 404 from a proxy',

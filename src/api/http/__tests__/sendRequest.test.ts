@@ -1,3 +1,5 @@
+import { MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from '../limits';
+
 // Runs axios's XHR adapter, which the phone uses. The loopback tests run its
 // fetch adapter, because Jest has no XMLHttpRequest.
 const openedRequests = [];
@@ -22,13 +24,12 @@ class FakeXmlHttpRequest extends EventTarget {
   }
 }
 
-let sendRequest, MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS;
+let sendRequest;
 
 beforeAll(() => {
   // axios selects its adapters when it is loaded.
   globalThis.XMLHttpRequest = FakeXmlHttpRequest;
-  ({ sendRequest, MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } =
-    jest.requireActual('../sendRequest'));
+  ({ sendRequest } = jest.requireActual('../sendRequest'));
 });
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

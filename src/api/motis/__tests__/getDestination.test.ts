@@ -246,7 +246,7 @@ test.each([
 describe('a train that seems shortened on a board without nextStops', () => {
   const context = setUpProvider();
 
-  async function getRowAfter(secondResponse) {
+  async function getVerifiedRow(secondResponse) {
     context.serveSequence('stopTimes', [
       [createBoardResponse([createStopTime(TRAIN)])],
       secondResponse,
@@ -260,14 +260,14 @@ describe('a train that seems shortened on a board without nextStops', () => {
       ...TRAIN,
       nextStops: createNextStops('Zwolle', 'Groningen'),
     });
-    expect(await getRowAfter([createBoardResponse([row])])).toMatchObject({
+    expect(await getVerifiedRow([createBoardResponse([row])])).toMatchObject({
       destination: 'Groningen',
       plannedDestination: null,
     });
   });
 
   test('names its last known stop when that request fails', async () => {
-    expect(await getRowAfter([{}, 400])).toMatchObject({
+    expect(await getVerifiedRow([{}, 400])).toMatchObject({
       destination: 'Zwolle',
     });
   });

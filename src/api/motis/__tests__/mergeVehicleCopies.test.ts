@@ -8,7 +8,7 @@ const SECOND_PORTION = {
   tripFrom: { name: 'Leeuwarden', lat: 53.196, lon: 5.792 },
 };
 
-function onTrack(track, scheduledTrack = track) {
+function createTrackFields(track, scheduledTrack = track) {
   return { place: createCall('10:00', { track, scheduledTrack }) };
 }
 
@@ -22,13 +22,13 @@ test.each([
   [
     'a platform',
     { realTime: true },
-    { ...GERMAN_COPY, ...onTrack('6b') },
+    { ...GERMAN_COPY, ...createTrackFields('6b') },
     { platform: '6b', realtime: true },
   ],
   [
     'a platform change',
-    onTrack('6'),
-    { ...GERMAN_COPY, ...onTrack('7', '6') },
+    createTrackFields('6'),
+    { ...GERMAN_COPY, ...createTrackFields('7', '6') },
     { platform: '7', plannedPlatform: '6' },
   ],
   [
@@ -71,7 +71,7 @@ test.each([
   [
     'the platform of a joined portion',
     {},
-    { ...SECOND_PORTION, ...onTrack('11') },
+    { ...SECOND_PORTION, ...createTrackFields('11') },
     { platform: '11' },
   ],
 ])(
@@ -85,8 +85,8 @@ test.each([
 test.each([
   [
     'trains on different tracks',
-    onTrack('11'),
-    { ...SECOND_PORTION, ...onTrack('12') },
+    createTrackFields('11'),
+    { ...SECOND_PORTION, ...createTrackFields('12') },
   ],
   [
     'trains of different categories',

@@ -1,10 +1,10 @@
+import { createDisruption } from '../../../../dev/testing/createDisruption';
 import {
   createWireEntry,
   getStationCoordinates,
   parseWireEntry,
 } from '../../../../dev/testing/disruptionFactories';
 import {
-  createDisruption,
   createFavourite,
   createIsoTime,
   parseTestTime,

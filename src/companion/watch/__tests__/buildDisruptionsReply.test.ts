@@ -1,3 +1,4 @@
+import { createDisruption } from '../../../../dev/testing/createDisruption';
 import {
   createTrainLeg,
   createWireEntry,
@@ -6,7 +7,6 @@ import {
   parseWireEntry,
 } from '../../../../dev/testing/disruptionFactories';
 import {
-  createDisruption,
   createTestJourney,
   parseTestTime,
 } from '../../../../dev/testing/factories';

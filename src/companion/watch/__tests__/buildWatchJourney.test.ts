@@ -22,7 +22,7 @@ function buildJourney(journey) {
   );
 }
 
-function buildFromLegs(...legFields) {
+function buildJourneyFromLegs(...legFields) {
   return buildJourney(createTestJourney(legFields.map(createTransitLeg)));
 }
 
@@ -63,14 +63,14 @@ describe('buildWatchJourney', () => {
 
   test('returns "Spoor 7a (was 5)" for a changed platform', () => {
     expect(
-      buildFromLegs({ platform: '7a', plannedPlatform: '5' }).steps[0],
+      buildJourneyFromLegs({ platform: '7a', plannedPlatform: '5' }).steps[0],
     ).toMatchObject({
       platform: { text: 'Spoor 7a (was 5)', hasChanged: true },
     });
   });
 
   test('returns the planned times with their delays', () => {
-    const { steps } = buildFromLegs({
+    const { steps } = buildJourneyFromLegs({
       depExpected: createIsoTime('10:04'),
       arrExpected: createIsoTime('10:29'),
     });
@@ -81,7 +81,7 @@ describe('buildWatchJourney', () => {
   });
 
   test('marks a cancelled leg and its journey', () => {
-    expect(buildFromLegs({ cancelled: true })).toMatchObject({
+    expect(buildJourneyFromLegs({ cancelled: true })).toMatchObject({
       warningText: 'Dit reisadvies vervalt',
       steps: [
         { warningText: 'Intercity rijdt niet' },
@@ -126,18 +126,20 @@ describe('buildWatchJourney', () => {
   });
 
   test('counts down to the expected time', () => {
-    const { steps } = buildFromLegs({ depExpected: createIsoTime('10:04') });
+    const { steps } = buildJourneyFromLegs({
+      depExpected: createIsoTime('10:04'),
+    });
     expect(steps[0].countdownEpochSeconds).toBe(parseTestTime('10:04') / 1000);
   });
 
   test('alerts only before getting off', () => {
-    expect(buildFromLegs({}).steps.map(step => step.alertEpochSeconds)).toEqual(
-      [null, parseTestTime('10:24') / 1000],
-    );
+    expect(
+      buildJourneyFromLegs({}).steps.map(step => step.alertEpochSeconds),
+    ).toEqual([null, parseTestTime('10:24') / 1000]);
   });
 
   test('has no delay, countdown or alert for a cancelled leg', () => {
-    const { steps } = buildFromLegs({
+    const { steps } = buildJourneyFromLegs({
       cancelled: true,
       depExpected: createIsoTime('10:04'),
     });
@@ -151,18 +153,20 @@ describe('buildWatchJourney', () => {
 
   test('names a boarding condition', () => {
     expect(
-      buildFromLegs({ isReservationRequired: true }).steps[0].noteText,
+      buildJourneyFromLegs({ isReservationRequired: true }).steps[0].noteText,
     ).toBe('Reserveren verplicht');
   });
 
   test('marks a skipped stop', () => {
     expect(
-      buildFromLegs({ isToSkipped: true }).steps.map(step => step.warningText),
+      buildJourneyFromLegs({ isToSkipped: true }).steps.map(
+        step => step.warningText,
+      ),
     ).toEqual([null, 'Stopt niet in Utrecht Centraal']);
   });
 
   test('warns of a missed transfer on the journey and on the boarding step', () => {
-    const { warningText, steps } = buildFromLegs(
+    const { warningText, steps } = buildJourneyFromLegs(
       { arrExpected: createIsoTime('10:34') },
       nextLegTimes,
     );
@@ -171,7 +175,7 @@ describe('buildWatchJourney', () => {
   });
 
   test('warns of a tight transfer only on the boarding step', () => {
-    const { warningText, steps } = buildFromLegs(
+    const { warningText, steps } = buildJourneyFromLegs(
       { arrExpected: createIsoTime('10:31') },
       nextLegTimes,
     );
@@ -181,7 +185,7 @@ describe('buildWatchJourney', () => {
 
   test('returns "Blijf zitten" when bus 3 continues as bus 4', () => {
     const bus = { mode: 'bus', trainCategory: null };
-    const { steps } = buildFromLegs(
+    const { steps } = buildJourneyFromLegs(
       { ...bus, line: '3' },
       { ...bus, ...nextLegTimes, line: '4', isStaySeated: true },
     );

@@ -11,7 +11,7 @@ const journey = {
 };
 
 /** Launches a phone whose provider reports `legFields` for the saved 10:10. */
-function launchWithUpdate(legFields, clockTime = '10:06') {
+function setUpLegUpdate(legFields, clockTime = '10:06') {
   const phone = setUpCompanion({
     userData: { savedJourneys: [journey] },
     clockStartTime: createIsoTime(clockTime),
@@ -33,7 +33,7 @@ test.each([
   ['a journey request', phone => phone.requestJourney()],
   ['background time', phone => updateCompanions(phone.dataLayer, 'background')],
 ])('%s pushes the cancellation of a saved train', async (_, runTrigger) => {
-  const phone = launchWithUpdate({ cancelled: true });
+  const phone = setUpLegUpdate({ cancelled: true });
   await runTrigger(phone);
   expect(phone.getPushedJourney()).toMatchObject({
     warningText: 'Dit reisadvies vervalt',
@@ -42,33 +42,33 @@ test.each([
 });
 
 test('a journey request returns the live journey', async () => {
-  const reply = await launchWithUpdate({
+  const reply = await setUpLegUpdate({
     depExpected: createIsoTime('10:14'),
   }).requestJourney();
   expect(reply.journey.steps[0].delayText).toBe('+4');
 });
 
 test('a journey request stores the update for the phone', async () => {
-  const phone = launchWithUpdate({ cancelled: true });
+  const phone = setUpLegUpdate({ cancelled: true });
   await phone.requestJourney();
   const { savedJourneys } = await loadUserData(phone.services.storage);
   expect(savedJourneys[0].legs[0].cancelled).toBe(true);
 });
 
 test('a journey request returns an error when the provider fails', async () => {
-  const phone = launchWithUpdate({});
+  const phone = setUpLegUpdate({});
   phone.refreshJourney.mockRejectedValue(new Error('Simulated error'));
   expect((await phone.requestJourney()).code).toBe('unavailable');
 });
 
 test('a journey request returns null for a journey that is not saved', async () => {
   expect(
-    (await launchWithUpdate({}).requestJourney('deleted')).journey,
+    (await setUpLegUpdate({}).requestJourney('deleted')).journey,
   ).toBeNull();
 });
 
 test('background time finds a delay after the stored arrival has passed', async () => {
-  const phone = launchWithUpdate(
+  const phone = setUpLegUpdate(
     { arrExpected: createIsoTime('10:57') },
     '10:45',
   );
@@ -77,7 +77,7 @@ test('background time finds a delay after the stored arrival has passed', async 
 });
 
 test('background time pushes the new update time of an unchanged journey', async () => {
-  const phone = launchWithUpdate({});
+  const phone = setUpLegUpdate({});
   await updateCompanions(phone.dataLayer, 'background');
   phone.services.clock.advanceTime(MINUTE_MS);
   await updateCompanions(phone.dataLayer, 'background');
@@ -85,7 +85,7 @@ test('background time pushes the new update time of an unchanged journey', async
 });
 
 test('background time does not refresh a journey that is 4 hours ahead', async () => {
-  const phone = launchWithUpdate({}, '06:10');
+  const phone = setUpLegUpdate({}, '06:10');
   await updateCompanions(phone.dataLayer, 'background');
   expect(phone.refreshJourney).not.toHaveBeenCalled();
 });

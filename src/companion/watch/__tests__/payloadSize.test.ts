@@ -1,5 +1,5 @@
+import { createDisruption } from '../../../../dev/testing/createDisruption';
 import {
-  createDisruption,
   createFavourite,
   createIsoTime,
   createStop,

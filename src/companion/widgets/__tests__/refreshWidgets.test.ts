@@ -170,7 +170,7 @@ describe('refreshWidgets results', () => {
   );
 
   describe('10 minutes after a refresh at a hub', () => {
-    async function refreshAgain() {
+    async function repeatRefresh() {
       const phone = await setUpCompanionSync({
         userData: { favourites: createSampleFavourites('leidseplein') },
         configure: serveBusyBoards,
@@ -182,14 +182,14 @@ describe('refreshWidgets results', () => {
     }
 
     test('requests the first 20 minutes and the last 10 of the hour', async () => {
-      const { getDepartures } = await refreshAgain();
+      const { getDepartures } = await repeatRefresh();
       expect(
         getDepartures.mock.calls.map(([{ periodMs }]) => periodMs / MINUTE_MS),
       ).toEqual([20, 10]);
     });
 
     test('does not present a row of the earlier refresh as live', async () => {
-      const { rows } = (await refreshAgain()).getSnapshot().boards[0];
+      const { rows } = (await repeatRefresh()).getSnapshot().boards[0];
       expect([rows[59].status, rows[60].status]).toEqual(['live', 'scheduled']);
     });
   });

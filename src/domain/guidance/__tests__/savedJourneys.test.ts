@@ -22,8 +22,8 @@ describe('groupSavedJourneys', () => {
     expect(groups.upcoming).toEqual([journeys[3], journeys[4]]);
   });
 
-  test('returns past journeys with the most recent first', () => {
-    expect(groups.past).toEqual([journeys[1], journeys[0]]);
+  test('returns ended journeys with the most recent first', () => {
+    expect(groups.ended).toEqual([journeys[1], journeys[0]]);
   });
 
   test('returns the journeys that ended more than 7 days ago as old', () => {

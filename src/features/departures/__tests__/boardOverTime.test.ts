@@ -14,7 +14,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 import { ProviderError } from '../../../services/ProviderError';
 import { getRows, renderBoard } from './renderBoard';
 
-async function resumeAfter(app, durationMs) {
+async function resumeBoard(app, durationMs) {
   await resumeApp(app, durationMs);
   await app.advanceClock(SECOND_MS);
 }
@@ -27,7 +27,7 @@ test('a scrolled board has no departed rows after 20 minutes in the background',
   });
   await app.user.scrollTo(screen.getByTestId('board-list'), { y: 250 });
 
-  await resumeAfter(app, 20 * MINUTE_MS);
+  await resumeBoard(app, 20 * MINUTE_MS);
 
   expect(getRows()).not.toHaveLength(0);
   expect(screen.queryAllByText('Weg')).toHaveLength(0);
@@ -37,7 +37,7 @@ test('a failing board keeps its rows after the clock is set back', async () => {
   const app = await renderBoard();
   app.services.travelProvider.setResponseMode('failing');
 
-  await resumeAfter(app, -MINUTE_MS);
+  await resumeBoard(app, -MINUTE_MS);
 
   expect(getRows()).not.toHaveLength(0);
   expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
@@ -56,7 +56,7 @@ test.each([
     app.services.travelProvider.getDisruptions = () =>
       Promise.reject(new ProviderError('server', 'status 503'));
 
-    await resumeAfter(app, hours * HOUR_MS);
+    await resumeBoard(app, hours * HOUR_MS);
 
     expect(screen.queryAllByLabelText(/^Storing, /)).toHaveLength(
       expectedCount,

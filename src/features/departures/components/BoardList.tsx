@@ -53,7 +53,7 @@ export function BoardList({
     return Math.min(MAX_ROW_COUNT, pageCount * PAGE_ROW_COUNT);
   }
 
-  function loadRowsAfter(rowIndex: number): void {
+  function preloadRows(rowIndex: number): void {
     const rowCount = calculateRowCount(rowIndex);
     if (rowCount > selection.rowCount) {
       setLength({ rowCount, periodMs });
@@ -98,7 +98,7 @@ export function BoardList({
         ) : null
       }
       onViewableItemsChanged={({ viewableItems }) =>
-        loadRowsAfter(viewableItems.at(-1)?.index ?? 0)
+        preloadRows(viewableItems.at(-1)?.index ?? 0)
       }
       refreshing={loadState.isRefreshing}
       onRefresh={loadState.refreshData}

@@ -24,7 +24,7 @@ export function useFavouriteLines(
   const isDepartures = selection.direction === 'departures';
   const isStored = isSwitchOn && isDepartures && favourite !== undefined;
 
-  async function startStoring(): Promise<void> {
+  async function storeLineFilter(): Promise<void> {
     const nextFilter = lineFilter.length > 0 ? lineFilter : storedFilter;
     setLineFilter(nextFilter);
     if (favourite === undefined) {
@@ -37,7 +37,9 @@ export function useFavouriteLines(
     isStored,
     setIsStored(isOn) {
       setIsSwitchOn(isOn);
-      void (isOn ? startStoring() : actions.setLineFilter(selection.stop, []));
+      void (isOn
+        ? storeLineFilter()
+        : actions.setLineFilter(selection.stop, []));
     },
     changeLineFilter(nextFilter) {
       setLineFilter(nextFilter);

@@ -14,7 +14,7 @@ import { MINUTE_MS } from '../../../domain/time/time';
 const link = 'zometeen://disruptions';
 const ALL_CLEAR = 'Geen treinstoringen';
 
-function createEntryUntil(clockTime) {
+function createEndingEntry(clockTime) {
   return createWireEntry({
     periods: [[createIsoTime('09:12'), createIsoTime(clockTime)]],
   });
@@ -68,7 +68,7 @@ describe('an open sheet', () => {
   async function replaceOpenEntry(...entries) {
     const { advanceClock, runSteps } = await renderApp({
       link,
-      configure: serveWireEntries(createEntryUntil('11:00')),
+      configure: serveWireEntries(createEndingEntry('11:00')),
     });
     await runSteps([
       { press: /^Storing,/ },
@@ -78,7 +78,7 @@ describe('an open sheet', () => {
   }
 
   test('shows the new end of its entry', async () => {
-    await replaceOpenEntry(createEntryUntil('13:00'));
+    await replaceOpenEntry(createEndingEntry('13:00'));
     expect(
       screen.getByLabelText('Sinds 09:12 · tot ongeveer 13:00, Periode'),
     ).toBeOnTheScreen();

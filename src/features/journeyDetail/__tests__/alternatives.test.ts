@@ -8,7 +8,7 @@ import {
 import { OPEN_ALTERNATIVES } from '../../../../dev/scenarios/journeysDetail';
 import {
   createUnderWayOptions,
-  deviateVehicle,
+  injectVehicleDeviation,
   VEHICLE_INDEXES,
 } from '../../../../dev/scenarios/underWayData';
 import { createIsoTime } from '../../../../dev/testing/factories';
@@ -148,7 +148,9 @@ test('"Later" requests the journeys after the last alternative', async () => {
 test('the return after a recovery on the first leg ends at the origin', async () => {
   const { services, runSteps } = await renderApp({
     ...createUnderWayOptions('10:05'),
-    configure: deviateVehicle(VEHICLE_INDEXES.tram, { isCancelled: true }),
+    configure: injectVehicleDeviation(VEHICLE_INDEXES.tram, {
+      isCancelled: true,
+    }),
   });
   await runSteps([
     OPEN_ALTERNATIVES,

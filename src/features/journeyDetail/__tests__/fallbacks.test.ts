@@ -14,14 +14,14 @@ import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
 const DETAIL = createDetailOptions(SAMPLE_JOURNEYS.imminent);
 const FALLBACK_LABEL = /^Gemist\?/;
 
-async function renderWithRequests(options: RenderAppOptions) {
+async function renderSpiedApp(options: RenderAppOptions) {
   const app = await renderApp(options);
   const planJourney = jest.spyOn(app.services.travelProvider, 'planJourney');
   return { ...app, planJourney };
 }
 
 test('each boarding gets a fallback from one small request', async () => {
-  const { advanceClock, planJourney } = await renderWithRequests(DETAIL);
+  const { advanceClock, planJourney } = await renderSpiedApp(DETAIL);
 
   await advanceClock(4 * MINUTE_MS);
 
@@ -55,7 +55,7 @@ test('pressing a fallback replaces the vehicle and what follows it', async () =>
 });
 
 test('a result that is closed at once requests no fallback', async () => {
-  const { runSteps, advanceClock, planJourney } = await renderWithRequests({
+  const { runSteps, advanceClock, planJourney } = await renderSpiedApp({
     link: RESULTS_LINK,
   });
 
@@ -66,7 +66,7 @@ test('a result that is closed at once requests no fallback', async () => {
 });
 
 test('opening 5 results in a row sends 8 fallback requests', async () => {
-  const { runSteps, advanceClock, planJourney } = await renderWithRequests({
+  const { runSteps, advanceClock, planJourney } = await renderSpiedApp({
     link: RESULTS_LINK,
   });
 

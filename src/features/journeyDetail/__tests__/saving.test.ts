@@ -62,7 +62,7 @@ test('a result with new delays is recognized as the saved journey', async () => 
 describe('at 50 saved journeys', () => {
   const DELETE_JOURNEY = { press: /^Verwijder, / };
 
-  async function saveAtLimit(steps: ScenarioStep[]) {
+  async function exceedSaveLimit(steps: ScenarioStep[]) {
     const { services, runSteps } = await renderApp({
       link: RESULTS_LINK,
       userData: { savedJourneys: MAX_SAVED_JOURNEYS },
@@ -73,12 +73,12 @@ describe('at 50 saved journeys', () => {
 
   test('saving stores nothing until a journey is deleted', async () => {
     expect(
-      await saveAtLimit([{ waitFor: 'Je hebt al 50 reizen bewaard' }]),
+      await exceedSaveLimit([{ waitFor: 'Je hebt al 50 reizen bewaard' }]),
     ).toEqual(MAX_SAVED_JOURNEYS);
   });
 
   test('deleting a journey saves the new one', async () => {
-    const journeys = await saveAtLimit([
+    const journeys = await exceedSaveLimit([
       DELETE_JOURNEY,
       { waitFor: 'Verwijder uit Bewaard' },
     ]);
@@ -90,7 +90,7 @@ describe('at 50 saved journeys', () => {
   });
 
   test('undo restores the deleted journey', async () => {
-    const journeys = await saveAtLimit([
+    const journeys = await exceedSaveLimit([
       DELETE_JOURNEY,
       { press: 'Ongedaan maken' },
       { waitFor: 'Bewaar en volg' },

@@ -7,7 +7,7 @@ import { CONDITIONS_JOURNEY } from '../../../../dev/scenarios/journeysUnderWay';
 import {
   BIKE_JOURNEY,
   createUnderWayOptions,
-  deviateVehicle,
+  injectVehicleDeviation,
   VEHICLE_INDEXES,
 } from '../../../../dev/scenarios/underWayData';
 import { dragMap } from '../../../../dev/testing/dragMap';
@@ -78,7 +78,7 @@ test('a journey of one leg without an itinerary id follows the delay of its trip
 
   await renderApp({
     ...createUnderWayOptions('11:08', journey),
-    configure: deviateVehicle(0, { delayMinutes: 6 }, journey),
+    configure: injectVehicleDeviation(0, { delayMinutes: 6 }, journey),
   });
 
   expect(screen.getByText('Uitstappen over 1 min')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ test('a journey of one leg without an itinerary id follows the delay of its trip
 test('"Deel aankomst" shares only the expected arrival', async () => {
   const { services, runSteps } = await renderApp({
     ...createUnderWayOptions('10:40'),
-    configure: deviateVehicle(VEHICLE_INDEXES.bus, { delayMinutes: 5 }),
+    configure: injectVehicleDeviation(VEHICLE_INDEXES.bus, { delayMinutes: 5 }),
   });
 
   await runSteps([{ press: 'Deel aankomst' }]);
@@ -114,7 +114,9 @@ describe('the vibration before the arrival of the tram at 10:15', () => {
     const { services } = await renderApp({
       ...createUnderWayOptions('10:14'),
       link: 'zometeen://disruptions',
-      configure: deviateVehicle(VEHICLE_INDEXES.tram, { delayMinutes: 4 }),
+      configure: injectVehicleDeviation(VEHICLE_INDEXES.tram, {
+        delayMinutes: 4,
+      }),
     });
 
     expect(services.vibrationService.getVibrationCount()).toBe(0);

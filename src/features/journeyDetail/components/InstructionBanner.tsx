@@ -10,13 +10,13 @@ import type { Journey, WalkingSpeed } from '../../../domain/types';
 import {
   describeInstruction,
   formatGuidanceTitle,
-  listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
 import { joinSpokenParts } from '../../../i18n/formatText';
 import {
   formatSpokenCountdown,
   getCountdownMinutes,
 } from '../../../i18n/formatTime';
+import { listInstructionWarnings } from '../../../i18n/listStepWarnings';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { Instruction } from '../../journeys';
 

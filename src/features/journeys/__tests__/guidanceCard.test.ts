@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/scenarios/journeysData';
 import {
   BIKE_JOURNEY,
-  deviateVehicle,
+  injectVehicleDeviation,
   VEHICLE_INDEXES,
 } from '../../../../dev/scenarios/underWayData';
 import { createIsoTime } from '../../../../dev/testing/factories';
@@ -96,7 +96,9 @@ test('a delayed journey leads although its stored arrival passed while the app w
   await renderApp({
     userData: { savedJourneys: [imminent, SAMPLE_JOURNEYS.tightTransfer] },
     clockStartTime: createIsoTime('11:10'),
-    configure: deviateVehicle(VEHICLE_INDEXES.bus, { delayMinutes: 20 }),
+    configure: injectVehicleDeviation(VEHICLE_INDEXES.bus, {
+      delayMinutes: 20,
+    }),
   });
 
   expect(screen.getByLabelText(CARD_LABEL)).toHaveAccessibleName(

@@ -4,19 +4,11 @@ import { LiveMark } from '../../../components/transit';
 import { Text } from '../../../components/ui';
 import { useExpiryTimer } from '../../../data/hooks/useExpiryTimer';
 import { hasPlatformChanged } from '../../../domain/places/stop';
-import {
-  calculateDelayMinutes,
-  getDisplayedTime,
-  isRecent,
-  MAX_LIVE_AGE_MS,
-} from '../../../domain/time/time';
+import { isRecent, MAX_LIVE_AGE_MS } from '../../../domain/time/time';
 import type { TransitLeg } from '../../../domain/types';
-import {
-  preventLineBreaks,
-  lowercaseFirstLetter,
-} from '../../../i18n/formatText';
-import { formatClockTime } from '../../../i18n/formatTime';
-import { formatDelay, formatPlatform } from '../../../i18n/formatTransit';
+import { formatTimeAndDelay } from '../../../i18n/formatJourney';
+import { preventLineBreaks } from '../../../i18n/formatText';
+import { formatInlinePlatform } from '../../../i18n/formatTransit';
 
 interface BoardingLineProps {
   leg: TransitLeg;
@@ -39,8 +31,8 @@ export function BoardingLine({
     !isCancelled &&
     depExpected !== null &&
     isRecent(refreshTime, MAX_LIVE_AGE_MS, now);
-  const delay = formatDelay(calculateDelayMinutes(depPlanned, depExpected));
-  const platform = formatPlatform(leg);
+  const { timeText, delayText } = formatTimeAndDelay(depPlanned, depExpected);
+  const platform = formatInlinePlatform(leg);
   const isNewPlatform = hasPlatformChanged(leg.platform, leg.plannedPlatform);
 
   return (
@@ -51,22 +43,22 @@ export function BoardingLine({
         isTabular
         isStruckThrough={isCancelled}
       >
-        {formatClockTime(getDisplayedTime(depPlanned, depExpected))}
+        {timeText}
       </Text>
-      {delay && !isCancelled && (
+      {delayText && !isCancelled && (
         <Text variant="caption" weight="bold" color="danger">
-          {` ${delay}`}
+          {` ${delayText}`}
         </Text>
       )}
       {` ${t('journeys.from', { name: leg.fromName })}`}
-      {platform && ' · '}
-      {platform && (
+      {platform !== '' && ' · '}
+      {platform !== '' && (
         <Text
           variant="caption"
           weight={isNewPlatform ? 'bold' : 'medium'}
           color={isNewPlatform ? 'danger' : 'captionText'}
         >
-          {preventLineBreaks(lowercaseFirstLetter(platform))}
+          {platform}
         </Text>
       )}
       {isLive && (

@@ -21,11 +21,11 @@ import {
   describeBlockingStatus,
   describeInstruction,
   formatGuidanceTitle,
-  listInstructionWarnings,
 } from '../../../i18n/describeGuidance';
 import { formatEndName, removeTownSuffix } from '../../../i18n/formatJourney';
 import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
+import { listInstructionWarnings } from '../../../i18n/listStepWarnings';
 import { selectTravelOptions, useUserData } from '../../../store';
 import { CardRow } from './CardRow';
 import { Instruction } from './Instruction';

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from '../../../components/ui';
-import {
-  calculateDelayMinutes,
-  getDisplayedTime,
-} from '../../../domain/time/time';
 import type { Journey } from '../../../domain/types';
-import { getPeriodTimes } from '../../../i18n/formatJourney';
-import { formatClockTime } from '../../../i18n/formatTime';
-import { formatDelay } from '../../../i18n/formatTransit';
+import {
+  formatTimeAndDelay,
+  getPeriodTimes,
+} from '../../../i18n/formatJourney';
 import { preventLineBreaks } from '../../../i18n/formatText';
 
 interface JourneyTimesProps extends Pick<TextProps, 'color'> {
@@ -15,7 +12,7 @@ interface JourneyTimesProps extends Pick<TextProps, 'color'> {
   variant?: 'headline' | 'caption';
   isCancelled?: boolean;
   /** Omits the delays. */
-  isPast?: boolean;
+  hasEnded?: boolean;
 }
 
 /**
@@ -26,7 +23,7 @@ export function JourneyTimes({
   journey,
   variant = 'headline',
   isCancelled,
-  isPast,
+  hasEnded,
   color,
 }: JourneyTimesProps): ReactElement {
   const { departure, arrival } = getPeriodTimes(journey);
@@ -35,18 +32,20 @@ export function JourneyTimes({
     plannedTime: string,
     expectedTime: string | null,
   ): ReactElement {
-    const time = getDisplayedTime(plannedTime, expectedTime);
-    const delay = formatDelay(calculateDelayMinutes(plannedTime, expectedTime));
+    const { timeText, delayText } = formatTimeAndDelay(
+      plannedTime,
+      expectedTime,
+    );
     return (
       <>
-        {formatClockTime(time)}
-        {delay && !isCancelled && !isPast && (
+        {timeText}
+        {delayText && !isCancelled && !hasEnded && (
           <Text
             variant={variant === 'headline' ? 'rowTitle' : variant}
             weight="bold"
             color="danger"
           >
-            {preventLineBreaks(` ${delay}`)}
+            {preventLineBreaks(` ${delayText}`)}
           </Text>
         )}
       </>

@@ -27,7 +27,7 @@ import { PageButton } from './PageButton';
 import { PlanNotices } from './PlanNotices';
 import { ResultListItem } from './ResultListItem';
 
-const CENTRE_VIEW_POSITION = 0.5;
+const CENTER_VIEW_POSITION = 0.5;
 
 interface ResultListProps {
   search: JourneySearch;
@@ -58,7 +58,7 @@ export function ResultList({
     listRef.current?.scrollToIndex({
       index,
       animated,
-      viewPosition: CENTRE_VIEW_POSITION,
+      viewPosition: CENTER_VIEW_POSITION,
     });
   }
 

@@ -17,7 +17,7 @@ const SAVED = createSavedOptions([
   tomorrow,
 ]);
 
-test('Saved lists the active journey, then upcoming and then past journeys', async () => {
+test('Saved lists the active journey, then upcoming and then ended journeys', async () => {
   await renderApp(SAVED);
 
   const titles = screen
@@ -35,7 +35,7 @@ test('Saved lists the active journey, then upcoming and then past journeys', asy
   ]);
 });
 
-test('a past journey is grey', async () => {
+test('an ended journey is grey', async () => {
   await renderApp(SAVED);
 
   expect(screen.getByText('Werk → Thuis')).toHaveStyle({

@@ -25,7 +25,7 @@ import {
 } from '../../journeys';
 
 interface SavedJourneyCardProps extends GuidanceCardProps {
-  isPast: boolean;
+  hasEnded: boolean;
 }
 
 export function SavedJourneyCard({
@@ -33,7 +33,7 @@ export function SavedJourneyCard({
   places,
   now,
   extraTags,
-  isPast,
+  hasEnded,
   ...touchableProps
 }: SavedJourneyCardProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function SavedJourneyCard({
   const transfers = formatJourneyTransfers(journey);
   const { walkingSpeed } = useUserData(selectTravelOptions);
   const status = getJourneyStatus(journey.legs, now, walkingSpeed);
-  const conditionTags = isPast ? [] : listJourneyTags(journey, null);
+  const conditionTags = hasEnded ? [] : listJourneyTags(journey, null);
   const tags = [
     ...(status ? [createStatusTag(status)] : []),
     ...conditionTags,
@@ -61,11 +61,11 @@ export function SavedJourneyCard({
         transfers,
         ...tags.map(({ label }) => label),
       ])}
-      style={[styles.card, isPast && styles.past]}
+      style={[styles.card, hasEnded && styles.ended]}
     >
       <View style={styles.heading}>
         <View style={styles.texts}>
-          <Text variant="rowTitle" color={isPast ? 'captionText' : 'text'}>
+          <Text variant="rowTitle" color={hasEnded ? 'captionText' : 'text'}>
             {`${from} → ${to}`}
           </Text>
           <Text variant="caption" color="captionText">
@@ -75,15 +75,15 @@ export function SavedJourneyCard({
               variant="caption"
               color="captionText"
               isCancelled={isCancellationStatus(status)}
-              isPast={isPast}
+              hasEnded={hasEnded}
             />
             {` · ${transfers}`}
           </Text>
         </View>
         <Icon icon={ChevronRight} color="captionText" />
       </View>
-      {!isPast && <LegBar legs={journey.legs} />}
-      <TagList tags={isPast ? tags.map(({ label }) => ({ label })) : tags} />
+      {!hasEnded && <LegBar legs={journey.legs} />}
+      <TagList tags={hasEnded ? tags.map(({ label }) => ({ label })) : tags} />
     </TouchableCard>
   );
 }
@@ -91,6 +91,6 @@ export function SavedJourneyCard({
 const useStyles = createStylesHook(colors => ({
   card: { paddingVertical: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  past: { backgroundColor: colors.screenBackground },
+  ended: { backgroundColor: colors.screenBackground },
   texts: { flex: 1 },
 }));

@@ -8,7 +8,7 @@ import { GuidanceCard, type GuidanceCardProps } from '../../journeys';
 import { SavedJourneyCard } from './SavedJourneyCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
-export type SavedGroupName = 'active' | 'upcoming' | 'past';
+export type SavedGroupName = 'active' | 'upcoming' | 'ended';
 
 interface SavedJourneyRowProps {
   journey: Journey;
@@ -50,7 +50,7 @@ export const SavedJourneyRow = memo(function SavedJourneyRow({
     return group === 'active' ? (
       <GuidanceCard {...cardProps} />
     ) : (
-      <SavedJourneyCard {...cardProps} isPast={group === 'past'} />
+      <SavedJourneyCard {...cardProps} hasEnded={group === 'ended'} />
     );
   }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { createDataAgeTag } from '../../../components/states';
+import { createRowAgeTag } from '../../../components/states';
 import { useRefreshedJourneys } from '../../../data/hooks/useRefreshedJourneys';
 import { groupSavedJourneys } from '../../../domain/guidance/savedJourneys';
 import type { Journey } from '../../../domain/types';
@@ -22,11 +22,9 @@ export function SavedScreen(): ReactElement {
 
   const extraTags = new Map(
     journeys.flatMap(({ id }, index) => {
-      // The banner speaks for the rows that have the state of the list.
-      const hasOwnState = dataStates[index].status !== loadState.status;
       const tags = [
         createDisruptionTag(disruptions[index]),
-        hasOwnState ? createDataAgeTag(dataStates[index], now) : null,
+        createRowAgeTag(dataStates[index], loadState.status, now),
       ].filter(tag => tag !== null);
       return tags.length > 0 ? [[id, tags]] : [];
     }),

@@ -25,7 +25,7 @@ import {
 type ListItem =
   | { group: SavedGroupName; journey: Journey }
   /** The heading of `group`. */
-  | { group: 'upcoming' | 'past'; journey: null };
+  | { group: 'upcoming' | 'ended'; journey: null };
 
 interface SavedScreenViewProps {
   groups: SavedJourneyGroups;
@@ -40,7 +40,7 @@ interface SavedScreenViewProps {
 }
 
 function createListItems(groups: SavedJourneyGroups): ListItem[] {
-  const sectionItems = (['upcoming', 'past'] as const)
+  const sectionItems = (['upcoming', 'ended'] as const)
     .filter(group => groups[group].length > 0)
     .flatMap((group): ListItem[] => [
       { group, journey: null },

@@ -8,7 +8,8 @@ import {
 } from '../../../../dev/testing/renderApp';
 import { createTabLink } from '../../../domain/links';
 import { DAY_MS } from '../../../domain/time/time';
-import { DEBOUNCE_DELAY_MS } from '../hooks/useIsTypingPaused';
+
+const DEBOUNCE_DELAY_MS = 250;
 
 async function openSearch(options?: RenderAppOptions) {
   const app = await renderApp(options);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const DEBOUNCE_DELAY_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
 /** Returns true once `text` has not changed for DEBOUNCE_DELAY_MS. */
 export function useIsTypingPaused(text: string): boolean {

@@ -13,10 +13,11 @@ import {
   SheetHeader,
   Text,
 } from '../../../components/ui';
+import { calculateMinutesBetween } from '../../../domain/time/time';
 import {
-  calculateMinutesBetween,
-  getEffectiveTime,
-} from '../../../domain/time/time';
+  getStopArrivalTime,
+  getStopDepartureTime,
+} from '../../../domain/trips/trip';
 import type { TripSection } from '../../../domain/trips/tripJourney';
 import {
   hasCoordinates,
@@ -55,16 +56,10 @@ function formatCaption(
   row: TripStopModel,
   section: TripSection | null,
 ): string {
-  const arrivalTime = getEffectiveTime(stop.time, stop.expectedTime);
+  const arrivalTime = getStopArrivalTime(stop);
   const rideMinutes =
     section &&
-    calculateMinutesBetween(
-      getEffectiveTime(
-        section.from.departureTime,
-        section.from.expectedDepartureTime,
-      ),
-      arrivalTime,
-    );
+    calculateMinutesBetween(getStopDepartureTime(section.from), arrivalTime);
   const details = [
     formatPlatform(row),
     row.restrictionText,

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { hasData } from '../../../data/hooks/useLoadState';
 import { useTrip } from '../../../data/hooks/useTrip';
-import { formatIsoTime, getEffectiveTime } from '../../../domain/time/time';
-import { findTerminusIndex } from '../../../domain/trips/trip';
+import { formatIsoTime } from '../../../domain/time/time';
+import {
+  findTerminusIndex,
+  getStopArrivalTime,
+} from '../../../domain/trips/trip';
 import {
   createTripJourney,
   createTripStopLocation,
@@ -18,7 +21,7 @@ import { useUpdatePlanForm } from '../../../store';
 import type { ScreenProps } from '../../../types/navigation';
 import { usePlanShortcut } from '../../planner';
 import { useSaveJourney } from '../../saved';
-import { PendingTripView } from '../components/PendingTripView';
+import { TripPlaceholder } from '../components/TripPlaceholder';
 import { useTripNavigation } from '../hooks/useTripNavigation';
 import { TripDetailScreenView } from './TripDetailScreen.view';
 
@@ -39,7 +42,7 @@ export function TripDetailScreen(
   );
 
   if (trip === undefined || !hasData(loadState)) {
-    return <PendingTripView loadState={loadState} />;
+    return <TripPlaceholder loadState={loadState} />;
   }
 
   const createSectionJourney = (section: TripSection): Journey =>
@@ -61,7 +64,7 @@ export function TripDetailScreen(
   }
 
   function planOnward(stop: LocatedTripStop): void {
-    const arrivalTime = getEffectiveTime(stop.time, stop.expectedTime);
+    const arrivalTime = getStopArrivalTime(stop);
     openPlanForm('from', createTripStopLocation(stop));
     updatePlanForm({ time: arrivalTime > now ? arrivalTime : null });
   }

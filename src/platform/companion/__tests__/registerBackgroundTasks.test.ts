@@ -1,8 +1,8 @@
+import { REQUEST_TIMEOUT_MS } from '../../../api/http/limits';
 import { taskRunnerModule } from './nativeModuleMocks';
 import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { REQUEST_TIMEOUT_MS } from '../../../api/http/sendRequest';
 import { createDataLayer } from '../../../data/createDataLayer';
 import { registerBackgroundTasks } from '../registerBackgroundTasks';
 
@@ -16,7 +16,7 @@ const registerHeadlessTask = jest
   .spyOn(AppRegistry, 'registerHeadlessTask')
   .mockImplementation();
 
-function launchInBackground(platform) {
+function startBackgroundProcess(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
   const services = createFakeServices();
   services.appStateMonitor.setActive(false);
@@ -41,7 +41,7 @@ describe('registerBackgroundTasks', () => {
   test.each(['ios', 'android'])(
     'answers the watch on %s without a rendered app',
     async platform => {
-      const { watchChannel } = launchInBackground(platform);
+      const { watchChannel } = startBackgroundProcess(platform);
       const reply = await watchChannel.sendRequest(
         '{"version":2,"type":"disruptions"}',
       );
@@ -50,7 +50,7 @@ describe('registerBackgroundTasks', () => {
   );
 
   test('refreshes and finishes a fetch event on iOS', async () => {
-    const services = launchInBackground('ios');
+    const services = startBackgroundProcess('ios');
     const [, handleEvent] = BackgroundFetch.configure.mock.lastCall;
     await handleEvent('fetch');
     expect(hasRefreshed(services)).toBe(true);
@@ -63,7 +63,7 @@ describe('registerBackgroundTasks', () => {
   ])(
     'gives a second ZometeenWidgetRefresh task with isManual %p the time %s',
     async (isManual, expectedText) => {
-      const { clock, sharedStore } = launchInBackground('android');
+      const { clock, sharedStore } = startBackgroundProcess('android');
       const getTask = new Map(registerHeadlessTask.mock.calls).get(
         'ZometeenWidgetRefresh',
       );
@@ -78,14 +78,14 @@ describe('registerBackgroundTasks', () => {
   );
 
   test('refreshes and finishes a headless fetch', async () => {
-    const services = launchInBackground('android');
+    const services = startBackgroundProcess('android');
     await runHeadlessFetch();
     expect(hasRefreshed(services)).toBe(true);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
   test('finishes a fetch without a refresh when no widget is installed', async () => {
-    const services = launchInBackground('android');
+    const services = startBackgroundProcess('android');
     services.sharedStore.hasWidgets = async () => false;
     await runHeadlessFetch();
     expect(hasRefreshed(services)).toBe(false);
@@ -93,7 +93,7 @@ describe('registerBackgroundTasks', () => {
   });
 
   test('finishes a timeout event without a refresh', async () => {
-    const services = launchInBackground('android');
+    const services = startBackgroundProcess('android');
     await runHeadlessFetch(true);
     expect(hasRefreshed(services)).toBe(false);
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
@@ -101,7 +101,7 @@ describe('registerBackgroundTasks', () => {
 
   test('logs a failed refresh and finishes the fetch', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
-    const services = launchInBackground('android');
+    const services = startBackgroundProcess('android');
     services.sharedStore.setWritesFailing(true);
     await runHeadlessFetch();
     expect(warn).toHaveBeenCalledTimes(1);
@@ -109,13 +109,13 @@ describe('registerBackgroundTasks', () => {
   });
 
   test('starts the timer task when the app enters the background on Android', () => {
-    const { appStateMonitor } = launchInBackground('android');
+    const { appStateMonitor } = startBackgroundProcess('android');
     [true, false].forEach(appStateMonitor.setActive);
     expect(taskRunnerModule.startTask.mock.calls).toEqual([['ZometeenTimers']]);
   });
 
   test('starts the timer task for a fetch event that is not headless', async () => {
-    launchInBackground('android').appStateMonitor.setActive(true);
+    startBackgroundProcess('android').appStateMonitor.setActive(true);
     const [, handleEvent] = BackgroundFetch.configure.mock.lastCall;
     await handleEvent('fetch');
     expect(taskRunnerModule.startTask.mock.calls).toEqual([['ZometeenTimers']]);
@@ -127,7 +127,7 @@ describe('registerBackgroundTasks', () => {
   ])(
     'after %i ms the timer task has finished %i times',
     async (durationMs, expectedCount) => {
-      launchInBackground('android');
+      startBackgroundProcess('android');
       const getTask = new Map(registerHeadlessTask.mock.calls).get(
         'ZometeenTimers',
       );
@@ -139,7 +139,7 @@ describe('registerBackgroundTasks', () => {
   );
 
   test('schedules the fetch on Android only at the first activation', async () => {
-    const { appStateMonitor } = launchInBackground('android');
+    const { appStateMonitor } = startBackgroundProcess('android');
     expect(BackgroundFetch.configure).not.toHaveBeenCalled();
     [true, false, true].forEach(appStateMonitor.setActive);
     expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);

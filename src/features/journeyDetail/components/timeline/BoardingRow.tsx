@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineBadge } from '../../../../components/transit';
 import { Icon, TagList, Text, Touchable } from '../../../../components/ui';
 import type { TransitLeg } from '../../../../domain/types';
-import { createConditionTags } from '../../../../i18n/describeGuidance';
+import { createConditionTags } from '../../../../i18n/formatJourneyStatus';
 import {
   formatDirection,
   formatLineDirection,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, TagList, Text, Touchable } from '../../../../components/ui';
 import type { Fallback, TransitLeg } from '../../../../domain/types';
-import { describeFallbackConnection } from '../../../../i18n/describeGuidance';
+import { describeFallbackConnection } from '../../../../i18n/describeFallback';
 import {
   joinSpokenParts,
   preventLineBreaks,

@@ -25,7 +25,7 @@ function TripSkeleton(): ReactElement {
 }
 
 /** The screen while the trip is loading or has failed to load. */
-export function PendingTripView({
+export function TripPlaceholder({
   loadState,
 }: {
   loadState: LoadState;
