@@ -50,6 +50,23 @@ test('old data shows its time while its refresh is pending', async () => {
   expect(screen.getByText('Niet live · gegevens van 09:58')).toBeOnTheScreen();
 });
 
+test('a response that the app reads 10 minutes after its request is not live', async () => {
+  await renderApp({
+    ...DETAIL,
+    configure({ travelProvider, clock }) {
+      const { refreshJourney } = travelProvider;
+      travelProvider.refreshJourney = async journey => {
+        const legs = await refreshJourney(journey);
+        clock.advanceTime(10 * MINUTE_MS);
+        travelProvider.setResponseMode('pending');
+        return legs;
+      };
+    },
+  });
+
+  expect(screen.getByText('Niet live · gegevens van 09:58')).toBeOnTheScreen();
+});
+
 test('a full disk shows no message when a refresh cannot be stored', async () => {
   await renderApp({
     ...DETAIL,

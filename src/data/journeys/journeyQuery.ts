@@ -13,6 +13,7 @@ import { formatIsoTime } from '../../domain/time/time';
 import type { Journey, TransitLeg } from '../../domain/types';
 import type { TravelProvider } from '../../services/TravelProvider';
 import type { DataLayer } from '../DataLayer';
+import { getResponseTime } from '../getResponseTime';
 import {
   fetchResponse,
   LIVE_REFRESH_INTERVAL_MS,
@@ -40,11 +41,12 @@ async function refreshLegs(
   { services: { travelProvider, clock }, legUpdateStore }: DataLayer,
   journey: Journey,
 ): Promise<void> {
+  const requestTime = clock.getCurrentTime();
   const recordResponse = legUpdateStore.getState().startRequest();
   const results = await collectFulfilledValues(
     requestLegUpdates(travelProvider, journey),
   );
-  const refreshedAt = formatIsoTime(clock.getCurrentTime());
+  const refreshedAt = formatIsoTime(getResponseTime(clock, requestTime));
   const updates = new Map<string, LegUpdate>();
   for (const { leg, update } of results) {
     if (update) {
