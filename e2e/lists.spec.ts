@@ -31,7 +31,7 @@ test('a journey is deleted while layout events are pending', async ({
   await expect(row).toHaveCount(1);
 });
 
-test('journeys move to the past section when their time passes', async ({
+test('journeys move to the ended section when their time passes', async ({
   page,
 }) => {
   await page.clock.install();

@@ -1,7 +1,6 @@
 import { MAX_POSITION_AGE_SECONDS } from '../../src/companion';
 import {
   createFavouriteQuery,
-  createStopReference,
   type BoardQuery,
 } from '../../src/companion/snapshot/boardQuery';
 import { buildBoardSnapshot } from '../../src/companion/snapshot/buildBoardSnapshot';
@@ -24,6 +23,7 @@ import {
 } from '../../src/companion/watch/buildReplies';
 import { buildWatchState } from '../../src/companion/watch/buildWatchState';
 import { selectNearbyStops } from '../../src/domain/nearby/nearbyStops';
+import { createStopReference } from '../../src/domain/places/stop';
 import type { Disruption } from '../../src/domain/types';
 import { EMPTY_USER_DATA, type UserData } from '../../src/store/UserData';
 import { buildFixtureSnapshot, createBoardResult } from './buildWidgetFixtures';

@@ -2,6 +2,7 @@ import { ProviderError } from '../../src/services/ProviderError';
 import type { BoardRequest } from '../../src/services/TravelProvider';
 import type { Board, Departure, LineDirection } from '../../src/domain/types';
 import type { FakeServices } from '../fakes/createFakeServices';
+import { DISCONNECT_STEP } from './commonSteps';
 import { COMMUTER } from './commuter';
 import { createBoardLink, FULL_FAVOURITES } from './departures';
 import type { Scenario } from './Scenario';
@@ -273,10 +274,7 @@ export const boardScenarios: Scenario[] = [
     ...BOARD,
     name: 'boardOffline',
     description: 'Cached rows under the Offline banner',
-    steps: [
-      { waitFor: 'Amstelstation' },
-      { run: services => services.networkMonitor.setOnline(false) },
-    ],
+    steps: [{ waitFor: 'Amstelstation' }, DISCONNECT_STEP],
     expectedText: /^Offline · gegevens van/,
   },
 ];

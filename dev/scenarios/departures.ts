@@ -9,6 +9,7 @@ import type { Favourite } from '../../src/domain/types';
 import { ProviderError } from '../../src/services/ProviderError';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { getSampleStop, SAMPLE_STOPS } from '../fakes/travel/sampleData';
+import { DISCONNECT_STEP } from './commonSteps';
 import { COMMUTER } from './commuter';
 import type { Scenario, ScenarioStep } from './Scenario';
 
@@ -40,7 +41,7 @@ const TAB = { ...COMMUTER, link: createTabLink('departures') };
 const LOADED_CARD = /^Leidseplein, Amsterdam\. Tram/;
 const DISCONNECT_STEPS: ScenarioStep[] = [
   { waitFor: LOADED_CARD },
-  { run: services => services.networkMonitor.setOnline(false) },
+  DISCONNECT_STEP,
 ];
 
 export function rejectLeidseplein({ travelProvider }: FakeServices): void {

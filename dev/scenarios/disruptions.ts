@@ -12,13 +12,11 @@ import {
   createWireWorks,
 } from '../testing/disruptionFactories';
 import { createTestJourney } from '../testing/factories';
+import { DISCONNECT_STEP } from './commonSteps';
 import { COMMUTER } from './commuter';
-import type { Scenario, ScenarioStep } from './Scenario';
+import type { Scenario } from './Scenario';
 
 const link = createTabLink('disruptions');
-const DISCONNECT: ScenarioStep = {
-  run: services => services.networkMonitor.setOnline(false),
-};
 
 /** Returns a `configure` callback that passes the active list through `transformList`. */
 export function overrideActiveDisruptions(
@@ -163,7 +161,7 @@ export const disruptionsScenarios: Scenario[] = [
     description: 'An empty list that can no longer be refreshed',
     link,
     configure: serveWireEntries(),
-    steps: [{ waitFor: 'Geen treinstoringen' }, DISCONNECT],
+    steps: [{ waitFor: 'Geen treinstoringen' }, DISCONNECT_STEP],
     expectedText: /waren er geen storingen gemeld/,
   },
   {
@@ -218,7 +216,7 @@ export const disruptionsScenarios: Scenario[] = [
     name: 'disruptionsOffline',
     description: 'The cached list, offline',
     link,
-    steps: [{ waitFor: 'Zwolle – Meppel' }, DISCONNECT],
+    steps: [{ waitFor: 'Zwolle – Meppel' }, DISCONNECT_STEP],
     expectedText: /^Offline/,
   },
   {

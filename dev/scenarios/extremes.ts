@@ -1,4 +1,4 @@
-import { formatIsoTime, MINUTE_MS } from '../../src/domain/time/time';
+import { MINUTE_MS, shiftIsoTime } from '../../src/domain/time/time';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { COMMUTER } from './commuter';
 import { createDetailOptions, createSavedJourney } from './journeysData';
@@ -8,7 +8,7 @@ import { LEIDSEPLEIN_LINK, overrideTrips } from './trips';
 const DELAY_MINUTES = 120;
 
 function addDelay(plannedTime: string): string {
-  return formatIsoTime(Date.parse(plannedTime) + DELAY_MINUTES * MINUTE_MS);
+  return shiftIsoTime(plannedTime, DELAY_MINUTES * MINUTE_MS);
 }
 
 function delayDepartures({ travelProvider }: FakeServices): void {

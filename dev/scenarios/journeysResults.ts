@@ -6,6 +6,7 @@ import { ProviderError } from '../../src/services/ProviderError';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { EMPTY_JOURNEY_PAGE } from '../fakes/travel/planner/planJourney';
 import { getSampleLocation } from '../fakes/travel/sampleData';
+import { DISCONNECT_STEP } from './commonSteps';
 import { createSlowReturnSteps, PARKED_BIKE_OPTIONS } from './commute';
 import { COMMUTER } from './commuter';
 import { createResultsLink, createSavedJourney } from './journeysData';
@@ -231,11 +232,7 @@ export const resultsScenarios: Scenario[] = [
     name: 'resultsPageError',
     description: 'The connection is lost before a further page',
     link: RESULTS_LINK,
-    steps: [
-      { waitFor: RESULT_LABEL },
-      { run: ({ networkMonitor }) => networkMonitor.setOnline(false) },
-      { press: 'Eerder' },
-    ],
+    steps: [{ waitFor: RESULT_LABEL }, DISCONNECT_STEP, { press: 'Eerder' }],
     expectedText: 'Eerdere reizen laden is niet gelukt',
   },
   {

@@ -46,7 +46,7 @@ export const savedScenarios: Scenario[] = [
       old,
     ]),
     name: 'saved',
-    description: 'An active, two upcoming and two past journeys',
+    description: 'An active, two upcoming and two ended journeys',
     expectedText: /^Storing Utrecht/,
   },
   {

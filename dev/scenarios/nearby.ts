@@ -1,4 +1,5 @@
 import { createTabLink } from '../../src/domain/links';
+import { DISCONNECT_STEP } from './commonSteps';
 import { COMMUTER } from './commuter';
 import type { Scenario } from './Scenario';
 
@@ -79,10 +80,7 @@ export const nearbyScenarios: Scenario[] = [
     ...TAB,
     name: 'nearbyOffline',
     description: 'Known stops under the Offline banner',
-    steps: [
-      { waitFor: LOADED_ROW },
-      { run: services => services.networkMonitor.setOnline(false) },
-    ],
+    steps: [{ waitFor: LOADED_ROW }, DISCONNECT_STEP],
     expectedText: /^Offline · gegevens van/,
   },
   {

@@ -5,6 +5,7 @@ import { extractLine } from '../../src/domain/trips/line';
 import type { Trip } from '../../src/domain/types';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { getSampleStop } from '../fakes/travel/sampleData';
+import { DISCONNECT_STEP } from './commonSteps';
 import type { Scenario, ScenarioStep } from './Scenario';
 
 export const LEIDSEPLEIN_LINK = createStopLink(getSampleStop('leidseplein'));
@@ -52,9 +53,6 @@ export const OPEN_LEG_MAP: ScenarioStep[] = [
 const UTRECHT_LINK = createStopLink(getSampleStop('utrecht-centraal'));
 const TRAM_2_TRIP = { link: LEIDSEPLEIN_LINK, steps: [OPEN_TRAM_2] };
 const TRAM_2_MAP = { link: LEIDSEPLEIN_LINK, steps: OPEN_VEHICLE_MAP };
-const GO_OFFLINE: ScenarioStep = {
-  run: services => services.networkMonitor.setOnline(false),
-};
 
 export const tripsScenarios: Scenario[] = [
   {
@@ -150,7 +148,7 @@ export const tripsScenarios: Scenario[] = [
     ...TRAM_2_TRIP,
     name: 'tripOffline',
     description: 'A trip after the connection is lost',
-    steps: [OPEN_TRAM_2, { waitFor: 'Jouw halte' }, GO_OFFLINE],
+    steps: [OPEN_TRAM_2, { waitFor: 'Jouw halte' }, DISCONNECT_STEP],
     expectedText: /^Offline/,
   },
   {
@@ -222,7 +220,11 @@ export const tripsScenarios: Scenario[] = [
     ...TRAM_2_MAP,
     name: 'vehicleMapOffline',
     description: 'The last position, after the connection is lost',
-    steps: [...OPEN_VEHICLE_MAP, { waitFor: 'Positie van Tram 2' }, GO_OFFLINE],
+    steps: [
+      ...OPEN_VEHICLE_MAP,
+      { waitFor: 'Positie van Tram 2' },
+      DISCONNECT_STEP,
+    ],
     expectedText: /^Offline/,
   },
 ];

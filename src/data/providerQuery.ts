@@ -17,7 +17,7 @@ declare module '@tanstack/react-query' {
 
 export const LIVE_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
-/** One question to the provider, for screens and background tasks alike. */
+/** One provider request with its refresh and cache policy, for screens and background tasks alike. */
 export interface ProviderQuery<Value> {
   key: ResponseKey;
   loadValue: (context: {

@@ -6,7 +6,6 @@ import type {
   BoardStop,
   Favourite,
   LineDirection,
-  StopReference,
 } from '../../domain/types';
 import type { BoardRequest } from '../../services/TravelProvider';
 
@@ -18,16 +17,6 @@ export interface BoardQuery {
   stop: BoardStop;
   direction: BoardDirection;
   lineFilter: LineDirection[];
-}
-
-/** Omits the fields of `stop` that no payload declares. */
-export function createStopReference({
-  id,
-  name,
-  lat,
-  lon,
-}: StopReference): StopReference {
-  return { id, name, lat, lon };
 }
 
 export function createFavouriteQuery(favourite: Favourite): BoardQuery {

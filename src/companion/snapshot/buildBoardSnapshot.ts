@@ -6,17 +6,13 @@ import {
 } from '../../domain/boards/board';
 import { applyLineFilter } from '../../domain/boards/lineFilter';
 import { createStopLink } from '../../domain/links';
+import { createStopReference } from '../../domain/places/stop';
 import { getExpiryTime, MINUTE_MS } from '../../domain/time/time';
 import type { Board } from '../../domain/types';
 import { formatClockTime } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
 import type { BoardSnapshot } from '../types';
-import {
-  createStopReference,
-  getBoardKey,
-  MAX_ROW_COUNT,
-  type BoardQuery,
-} from './boardQuery';
+import { getBoardKey, MAX_ROW_COUNT, type BoardQuery } from './boardQuery';
 import { buildRowSnapshot } from './buildRowSnapshot';
 import { createUpdateTime, formatDayPrefix } from './payloadTime';
 import {

@@ -54,7 +54,7 @@ export interface WatchJourney {
   timeText: string;
   /** "Dit reisadvies vervalt" or "Overstap waarschijnlijk niet haalbaar" */
   warningText: string | null;
-  /** From this instant the journey is in the past. */
+  /** From this instant the journey has ended. */
   endEpochSeconds: number;
   /** The time of the oldest data among the legs that are still ahead. */
   updatedAt: UpdateTime;

@@ -1,10 +1,10 @@
 import { NEARBY_RADIUS_METERS } from '../../domain/limits';
+import { createStopReference } from '../../domain/places/stop';
 import type { Favourite, StopReference } from '../../domain/types';
 import type { RequestFactory } from '../../services/TravelProvider';
 import {
   createBoardRequest,
   createFavouriteQuery,
-  createStopReference,
   getBoardKey,
 } from '../snapshot/boardQuery';
 import type { GlanceConfiguration } from '../types';

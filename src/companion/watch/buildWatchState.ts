@@ -29,7 +29,7 @@ type WatchUserData = Pick<
   'favourites' | 'savedJourneys' | 'places' | 'travelOptions'
 >;
 
-/** Beyond `maxBytes`, omits the oldest past journeys and then the latest ones. */
+/** Beyond `maxBytes`, omits the oldest ended journeys and then the latest ones. */
 function limitJourneys(
   journeys: WatchJourney[],
   maxBytes: number,

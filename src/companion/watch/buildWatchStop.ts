@@ -1,6 +1,5 @@
-import { getPrimaryMode } from '../../domain/places/stop';
+import { createStopReference, getPrimaryMode } from '../../domain/places/stop';
 import type { Stop } from '../../domain/types';
-import { createStopReference } from '../snapshot/boardQuery';
 import type { WatchStop } from '../types';
 
 export function buildWatchStop(stop: Stop, caption: string): WatchStop {

@@ -37,7 +37,7 @@ export async function refreshWidgets(
     : addedBoards;
   const disruptionsQuery = {
     ...createDisruptionsQuery(dataLayer, 'active'),
-    // The list's own interval of 2 minutes would make the button seem broken.
+    // With the query's own `refreshIntervalMs`, the button would often send no request.
     ...(trigger === 'button' && {
       refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     }),

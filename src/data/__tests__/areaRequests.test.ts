@@ -39,7 +39,7 @@ describe('at a hub', () => {
   });
 });
 
-describe('in a quiet area', () => {
+describe('in a low-frequency area', () => {
   const summaries = { outer: createPageSummary('23:00') };
 
   test('a poll requests only the outer page', () => {
@@ -47,7 +47,7 @@ describe('in a quiet area', () => {
     expect(isLaterPageDue(summaries, NOW)).toBe(false);
   });
 
-  test('the request shrinks to the rows of the coming hours', () => {
+  test('the request shrinks to the rows within TARGET_PERIOD_MS', () => {
     expect(createAreaRequest('outer', summaries, POSITION, NOW).rowCount).toBe(
       31,
     );

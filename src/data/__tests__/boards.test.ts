@@ -171,7 +171,7 @@ test.each([
   },
 );
 
-test('the 60 stops of an area request survive a restart and evict no board', async () => {
+test('the 60 stops of an area request persist across a restart and evict no board', async () => {
   const { dataLayer, getRowsAfterRestart } = setUpHub();
   const stops = createOtherStops(60);
   await fetchBoard(dataLayer, SELECTION);

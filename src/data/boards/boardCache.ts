@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import type { BoardResponse } from '../../domain/boards/boardResponses';
 import { findFavourite } from '../../domain/boards/favourites';
-import { isSameStop } from '../../domain/places/stop';
+import { createStopReference, isSameStop } from '../../domain/places/stop';
 import type { BoardDirection, StopReference } from '../../domain/types';
 import type { Clock } from '../../services/device';
 import type { UserDataStore } from '../../store/userDataStore';
@@ -44,8 +44,7 @@ export function isSameBoard(first: BoardId, second: BoardId): boolean {
 }
 
 function createRecordKey({ stop, direction }: BoardId): ResponseKey {
-  const { id, name, lat, lon } = stop;
-  return [BOARD_GROUP, { direction, stop: { id, name, lat, lon } }];
+  return [BOARD_GROUP, { direction, stop: createStopReference(stop) }];
 }
 
 function parseRecordKey([, boardId]: ResponseKey): BoardId | undefined {

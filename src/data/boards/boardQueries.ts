@@ -26,7 +26,7 @@ import {
   BOARD_QUERY_GROUP,
   getBoardQueryKey,
   requestRows,
-  type BoardQuery,
+  type BoardRequestQuery,
 } from './requestRows';
 
 const LINES_GROUP = 'stopLines';
@@ -43,7 +43,7 @@ export const OFFLINE_PERIOD = { periodMs: HOUR_MS, maxAgeMs: HOUR_MS };
 export function createFirstPageQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
-): BoardQuery {
+): BoardRequestQuery {
   return {
     key: getBoardQueryKey('firstPage', selection),
     async loadValue({ signal }) {
@@ -73,7 +73,7 @@ export function createFirstPageQuery(
 export function createLaterRowsQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
-): BoardQuery {
+): BoardRequestQuery {
   async function requestMissingRows(signal?: AbortSignal): Promise<void> {
     for (let count = 0; count < MAX_CONSECUTIVE_PAGE_COUNT; count++) {
       if (

@@ -12,7 +12,7 @@ import type { BoardRequestFactory } from './boardRequests';
 export const BOARD_QUERY_GROUP = 'boardRequest';
 
 /** The rows go to the board store, so the query itself has no value. */
-export type BoardQuery = ProviderQuery<void>;
+export type BoardRequestQuery = ProviderQuery<void>;
 
 export function getBoardQueryKey(
   name: string,

@@ -8,7 +8,11 @@ import {
 import { HOUR_MS, isRecent, MINUTE_MS } from '../../domain/time/time';
 import type { DataLayer } from '../DataLayer';
 import { createPeriodRequest, type BoardRequestFactory } from './boardRequests';
-import { getBoardQueryKey, requestRows, type BoardQuery } from './requestRows';
+import {
+  getBoardQueryKey,
+  requestRows,
+  type BoardRequestQuery,
+} from './requestRows';
 
 /** A train can drop a call while its row stays the same. */
 const MAX_CALLS_AGE_MS = 10 * MINUTE_MS;
@@ -73,7 +77,7 @@ const createReplacementBusRequest: BoardRequestFactory = (
 export function createTrainCallsQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
-): BoardQuery {
+): BoardRequestQuery {
   const { rowCount, periodMs } = selection;
   return {
     key: [...getBoardQueryKey('trainCalls', selection), rowCount, periodMs],
@@ -88,7 +92,7 @@ export function createTrainCallsQuery(
 export function createReplacementBusQuery(
   dataLayer: DataLayer,
   selection: BoardSelection,
-): BoardQuery {
+): BoardRequestQuery {
   return {
     key: getBoardQueryKey('replacementBuses', selection),
     async loadValue() {

@@ -91,7 +91,7 @@ function getStopState(
     : dataState;
 }
 
-/** Returns the stops within 1 km of `position`, nearest first, and keeps their rows up to date. */
+/** Returns the stops within NEARBY_RADIUS_METERS of `position`, nearest first, and keeps their rows up to date. */
 export function useNearbyStops(position: Coordinates | null): NearbyState {
   const dataLayer = useDataLayer();
   const stopsQueries = position

@@ -80,7 +80,7 @@ export function listLivePages(
   now: number,
 ): PageName[] {
   const { outer } = summaries;
-  // In a quiet area, the outer page costs no more than the inner one and holds all its rows.
+  // In a low-frequency area, the outer page costs no more than the inner one and holds all its rows.
   if (
     outer?.nextStartTime === null &&
     outer.rowCount <= PAGES.inner.maxRowCount

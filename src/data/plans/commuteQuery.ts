@@ -43,7 +43,7 @@ export function createCommuteQuery(
   };
 }
 
-/** A refresh that changes nothing but its own time is not worth a write. */
+/** Omits `refreshedAt` and `lastRefreshedAt`, so that a refresh without changes causes no write. */
 function serializeContent(journeys: Journey[]): string {
   return JSON.stringify(journeys, (key, value) =>
     key === 'refreshedAt' || key === 'lastRefreshedAt' ? undefined : value,

@@ -3,7 +3,7 @@ import { formatIsoTime } from '../../domain/time/time';
 import type { Journey, TravelOptions } from '../../domain/types';
 import type { JourneyRequest } from '../plans/requestJourneyPage';
 
-/** A stranded traveller accepts a transfer, and every mode that the journey already uses. */
+/** Ignores `isDirectOnly`, and the `excludedModes` that the journey already uses. */
 export function createRecoveryRequest(
   { legs, to }: Journey,
   { location, streetMode, parkedBikeLeg }: RecoveryPoint,

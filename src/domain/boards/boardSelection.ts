@@ -25,7 +25,7 @@ export interface BoardSelection {
   rowCount: number;
   /** The period for which all rows must be known, whatever `rowCount` is. */
   periodMs?: number;
-  /** Rows that only need to be known are requested again at this age. The default is 30 minutes. */
+  /** Rows that only need to be known are requested again at this age. The default is MAX_COVERAGE_AGE_MS. */
   maxAgeMs?: number;
   /** The period for which all rows are kept up to date, whatever `rowCount` is. */
   livePeriodMs?: number;

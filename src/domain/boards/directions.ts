@@ -21,7 +21,7 @@ export interface Direction<Row extends BoardRow = BoardRow> {
 }
 
 export interface NextRuns<Row extends BoardRow> {
-  /** At most three vehicles that run, in order of time. */
+  /** At most RUN_COUNT vehicles that run, in order of time. */
   rows: Row[];
   /** The index of the first row that can be reached on foot, or -1. */
   reachableIndex: number;
@@ -82,7 +82,7 @@ export function listDirections<Row extends BoardRow>(
     );
 }
 
-/** Selects the next three vehicles, or later ones until one of them can be reached. */
+/** Selects the next RUN_COUNT vehicles, or later ones until one of them can be reached. */
 export function selectNextRuns<Row extends BoardRow>(
   { rows }: Direction<Row>,
   walkMinutes: number,

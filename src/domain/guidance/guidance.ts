@@ -90,7 +90,7 @@ function isJourneySuperseded(
   );
 }
 
-/** Returns the journey that leads. `journeys` must be in order of departure. */
+/** Returns the first active journey that is not superseded. `journeys` must be in order of departure. */
 export function findActiveJourney(
   journeys: Journey[],
   now: number,
@@ -132,7 +132,7 @@ export function isJourneyPolled(journey: Journey, now: number): boolean {
 
 /**
  * Returns the journeys to refresh for guidance: the active one, and earlier
- * ones that lead again when their passed arrival turns out to be delayed.
+ * ones that become active again when their passed arrival turns out to be delayed.
  */
 export function listGuidanceCandidates(
   journeys: Journey[],

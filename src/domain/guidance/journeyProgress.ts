@@ -10,7 +10,7 @@ import {
 import { getExpiryTime } from '../time/time';
 import type { Journey } from '../types';
 
-/** Where the clock puts the traveller. */
+/** The current leg, derived from the expected times and `now`. */
 export interface JourneyProgress {
   /** The leg in progress, or the one that the traveller waits for. */
   legIndex: number;

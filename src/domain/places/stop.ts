@@ -70,3 +70,13 @@ export function getStopReference(end: Location): StopReference | null {
   const { stopId, label, lat, lon } = end;
   return stopId ? { id: stopId, name: label, lat, lon } : null;
 }
+
+/** Returns only the StopReference fields of a stop. */
+export function createStopReference({
+  id,
+  name,
+  lat,
+  lon,
+}: StopReference): StopReference {
+  return { id, name, lat, lon };
+}

@@ -58,7 +58,7 @@ function findNightGaps(
   return gaps;
 }
 
-/** A journey of the next morning does not compete with those of tonight. */
+/** Omits the journeys after the first night gap, so that none of them is marked as fastest. */
 function selectJourneysBeforeGap(
   journeys: Journey[],
   gaps: NightGaps,

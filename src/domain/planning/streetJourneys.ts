@@ -13,7 +13,7 @@ export const MAX_STREET_JOURNEY_MINUTES = 60;
 /** Walking or cycling the whole way is listed unless another journey saves more. */
 const MAX_STREET_JOURNEY_TIME_LOSS_MS = 10 * MINUTE_MS;
 
-/** Returns those of `streetJourneys` that compete with every other journey. */
+/** Returns those of `streetJourneys` within MAX_STREET_JOURNEY_TIME_LOSS_MS of the best journey. */
 export function selectCompetitiveJourneys(
   streetJourneys: Journey[],
   transitJourneys: Journey[],

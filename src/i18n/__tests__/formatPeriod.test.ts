@@ -47,7 +47,7 @@ test.each([
   },
 );
 
-test('the end of a disruption in the coming night is named as such', () => {
+test('the end of a disruption before FIRST_TRAIN_MINUTES reads "vannacht"', () => {
   const entry = createWireEntry({
     periods: [[createIsoTime('03:29'), '2027-01-09T02:00:00+0100']],
   });

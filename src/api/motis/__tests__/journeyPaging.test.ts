@@ -122,7 +122,7 @@ test('paging in both directions lists every journey once, in order, for any batc
   );
 });
 
-describe('with needless walks', () => {
+describe('with dominated journeys', () => {
   const undominatedJourneys = Array.from({ length: 12 }, (_value, index) =>
     createWalkingJourney(15 * index, 15 * index + 40, 2),
   );

@@ -124,7 +124,7 @@ describe('buildBoardSnapshot times', () => {
     expect([rows[0].timeText, rows[184].timeText]).toEqual(['10:01', '11:02']);
   });
 
-  test('keeps 40 rows of a quiet stop', () => {
+  test('keeps 40 rows of a low-frequency stop', () => {
     expect(buildBoard(listDepartures(185, 10 * MINUTE_MS)).rows).toHaveLength(
       40,
     );

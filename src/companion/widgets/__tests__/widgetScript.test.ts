@@ -128,7 +128,7 @@ describe('the widget script in an empty JavaScript context', () => {
     },
   );
 
-  test('says that a stop is gone when the server knows neither its id nor its position', () => {
+  test('reports a stop as not found when the server matches neither its id nor its position', () => {
     const body = JSON.stringify({
       place: { ...place, stopId: undefined },
       stopTimes: [],

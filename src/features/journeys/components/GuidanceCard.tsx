@@ -102,7 +102,7 @@ export function GuidanceCard({
       />
       <LegBar
         legs={journey.legs}
-        mutedLegCount={getJourneyProgress(journey, now)?.legIndex}
+        mutedLegCount={getJourneyProgress(journey, now).legIndex}
       />
       <TagList tags={tags} />
       {isBlocked && (

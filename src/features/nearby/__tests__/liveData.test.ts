@@ -137,7 +137,7 @@ test('Nearby shows a cancellation that only a board has received', async () => {
   expect(getRowLabels()[0]).toMatch(/Tram 2 naar Nieuw Sloten[^.]*rijdt niet/);
 });
 
-test('the stops and their rows survive an offline restart', async () => {
+test('the stops and their rows persist across an offline restart', async () => {
   const { advanceClock, restartApp, runSteps } = await renderNearby();
   await advanceClock(LIVE_REFRESH_INTERVAL_MS);
   const expectedLabels = getRowLabels();

@@ -139,7 +139,7 @@ test('the Aankomst segment sets arriveBy in the request', async () => {
   expect((await submitPlan())?.arriveBy).toBe(true);
 });
 
-test('Aankomst has a coming time when its sheet is closed', async () => {
+test('Aankomst has a future time when its sheet is closed', async () => {
   const { runSteps, submitPlan } = await renderPlanner();
 
   await runSteps([{ press: 'Aankomst' }, { press: 'Sluiten' }]);

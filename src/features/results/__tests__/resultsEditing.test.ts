@@ -118,7 +118,7 @@ test('when cycling finds nothing, walking journeys are listed under a message', 
   expect(screen.getAllByLabelText(RESULT_LABEL)).toHaveLength(6);
 });
 
-test('"Laatste reis" marks the last journey of the coming night', async () => {
+test('"Laatste reis" marks the last journey before NIGHT_END_HOUR', async () => {
   const { runSteps } = await renderResults();
 
   await runSteps(LAST_JOURNEY_STEPS);

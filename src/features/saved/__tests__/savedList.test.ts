@@ -55,7 +55,7 @@ test('a journey from a device position is named after its first stop', async () 
   expect(screen.getByText('Amsterdam Centraal → Woerden')).toBeOnTheScreen();
 });
 
-test('only the journeys of the coming hours are polled', async () => {
+test('only the journeys within POLLING_LEAD_TIME_MS are polled', async () => {
   const { services, advanceClock } = await renderApp(SAVED);
   const refreshJourney = jest.spyOn(services.travelProvider, 'refreshJourney');
 
