@@ -7,7 +7,9 @@ import type { DayState } from './Scenario';
 
 const HOME = 'Kerkstraat 1';
 const WORK = 'Oudegracht 158';
-const LEISURE_ADDRESS = 'Witte de Withstraat 50';
+const LEISURE_ADDRESS = 'Coolsingel 40';
+/** A minute from Leidseplein, so that Nearby lists departures that can be caught. */
+const POSITION_NEAR_HOME = { lat: 52.3645, lon: 4.8824 };
 const FROM_HOME: StreetModes = { from: 'bike', to: 'walk' };
 const TO_HOME: StreetModes = { from: 'walk', to: 'bike' };
 const SATURDAY = 6;
@@ -59,7 +61,7 @@ function listSavedJourneys(now: number, address: string | null): Journey[] {
 export function createCommuterDay(now: number): DayState {
   const address = getCurrentAddress(now);
   return {
-    position: address ? getSampleLocation(address) : undefined,
+    position: address ? getSampleLocation(address) : POSITION_NEAR_HOME,
     savedJourneys: listSavedJourneys(now, address),
   };
 }

@@ -97,7 +97,11 @@ export function JourneyCard({
           {hasTransferIcon && (
             <Icon icon={ArrowRightLeft} size="sm" color="captionText" />
           )}
-          <Text variant="caption" color="captionText">
+          <Text
+            variant="caption"
+            color="captionText"
+            style={styles.summaryText}
+          >
             {hasTransferIcon ? `${journey.transfers}x` : transfers}
             {' · '}
             <Text weight="bold" color={color}>
@@ -141,7 +145,13 @@ const useStyles = createStylesHook(colors => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.cardBackground,
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summaryText: { flexShrink: 1 },
+  summary: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   skeleton: {
     gap: spacing.sm,
     paddingTop: spacing.md,

@@ -109,7 +109,9 @@ export function SavedScreenView({
         }
         refreshing={loadState.isRefreshing}
         onRefresh={() => retryLoad(loadState)}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={
+          groups.active ? styles.list : styles.listWithHeading
+        }
       />
       <DataAgeBanner loadState={loadState} />
     </>
@@ -118,5 +120,7 @@ export function SavedScreenView({
 
 const styles = StyleSheet.create({
   list: { paddingVertical: spacing.md },
+  // A first heading has its own top padding.
+  listWithHeading: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
