@@ -31,6 +31,8 @@ interface TimeTexts {
   earlierText: string;
   /** Empty when no vehicle can be reached. */
   reachableText: string;
+  /** Set when `reachableText` is the last number of minutes. */
+  unitText: string;
   laterText: string;
 }
 
@@ -65,15 +67,19 @@ function formatTimes(
   );
   const texts = values.map((value, index) => `${value} ${units[index]}`.trim());
   if (reachableIndex === -1) {
-    return { earlierText: '', reachableText: '', laterText: texts.join(', ') };
+    return {
+      earlierText: '',
+      reachableText: '',
+      unitText: '',
+      laterText: texts.join(', '),
+    };
   }
   const day = formatDistantDay(times[reachableIndex], now) ?? '';
   return {
     earlierText: [...texts.slice(0, reachableIndex), day].join(', ').trim(),
     reachableText: values[reachableIndex],
-    laterText: [units[reachableIndex], ...texts.slice(reachableIndex + 1)]
-      .filter(Boolean)
-      .join(', '),
+    unitText: units[reachableIndex],
+    laterText: texts.slice(reachableIndex + 1).join(', '),
   };
 }
 

@@ -25,8 +25,9 @@ function createModel(runs, { walkMinutes = 0, isFresh = true } = {}) {
   return createDirectionRowModel({ rows }, walkMinutes, NOW);
 }
 
-function formatTimes({ earlierText, reachableText, laterText }) {
-  return `${earlierText} [${reachableText}] ${laterText}`.trim();
+function formatTimes({ earlierText, reachableText, unitText, laterText }) {
+  const trailingText = [unitText, laterText].filter(Boolean).join(', ');
+  return `${earlierText} [${reachableText}] ${trailingText}`.trim();
 }
 
 function getTagLabels(runs) {
@@ -48,6 +49,13 @@ test.each([
     expect(formatTimes(createModel(runs, { walkMinutes }))).toBe(expectedText);
   },
 );
+
+test('the unit stays with the emphasised number when only clock times follow', () => {
+  expect(createModel(['10:55', '11:55'])).toMatchObject({
+    unitText: 'min',
+    laterText: '11:55',
+  });
+});
 
 test('a delayed vehicle counts down to its expected time and shows its delay', () => {
   expect(

@@ -87,12 +87,15 @@ function DirectionDetails({
 function DirectionTimes({
   earlierText,
   reachableText,
+  unitText,
   laterText,
   isLive,
   laterTimesWidth,
 }: DirectionRowProps): ReactElement {
-  // A text that starts with the unit belongs to the emphasised number.
-  const textAlign = /^\d/.test(laterText) || !reachableText ? 'right' : 'left';
+  const trailingText = [unitText, laterTimesWidth !== null && laterText]
+    .filter(Boolean)
+    .join(', ');
+  const textAlign = unitText ? 'left' : 'right';
   return (
     <View style={styles.times}>
       {earlierText !== '' && (
@@ -106,15 +109,13 @@ function DirectionTimes({
       <View style={styles.liveMark}>
         <LiveMark isLive={isLive} />
       </View>
-      {laterTimesWidth !== null && (
-        <Text
-          variant="caption"
-          color="captionText"
-          style={[styles.laterTimes, { minWidth: laterTimesWidth, textAlign }]}
-        >
-          {laterText}
-        </Text>
-      )}
+      <Text
+        variant="caption"
+        color="captionText"
+        style={[styles.laterTimes, { minWidth: laterTimesWidth, textAlign }]}
+      >
+        {trailingText}
+      </Text>
     </View>
   );
 }
