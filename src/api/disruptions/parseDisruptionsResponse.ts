@@ -13,22 +13,23 @@ import { formatHeading, formatSection, joinParagraphs } from './entryText';
 import { entrySchema, type CalamityEntry, type SectionEntry } from './schemas';
 
 const RESOLVED_PHASE_ID = '4';
+const UNKNOWN_END_PATTERN = /^\D+$|^(?!.*\btot\b).*(on|niet )bekend/i;
+const LOWER_BOUND_PATTERN =
+  /ten ?minste|minstens|minimaal|\bzeker\b|in (ieder|elk) geval/i;
 
 /** Without an `endTime`, the `end` of a disruption is only the end of the service day. */
 function convertEnd({
   end,
   expectedDuration,
 }: SectionEntry): Pick<Disruption, 'end' | 'endKind'> {
-  const description = expectedDuration?.description ?? '';
+  const description = formatHeading(expectedDuration?.description);
   if (/rest van de dag/i.test(description)) {
     return { end, endKind: 'restOfDay' };
   }
-  const isUnknown = description !== '' && !/\d/.test(description);
+  const isUnknown = UNKNOWN_END_PATTERN.test(description);
   return {
     end: isUnknown ? null : (expectedDuration?.endTime ?? end),
-    endKind: /ten ?minste|minstens|minimaal/i.test(description)
-      ? 'lowerBound'
-      : 'estimate',
+    endKind: LOWER_BOUND_PATTERN.test(description) ? 'lowerBound' : 'estimate',
   };
 }
 

@@ -19,10 +19,20 @@ interface Situation {
 }
 
 const SENTENCE_PATTERN = /^(?:([^:]+): )?(.+?)(?: (door .+))?$/;
-const CLAUSE_SEPARATOR = / en (?=tussen |van,? )/i;
+const CLAUSE_SEPARATOR = /(?: en|[,.;]) (?=tussen |van,? )/i;
 const CLAUSE_PATTERN =
   /^(van(?:, via)? en naar (.+?)|van (.+?) naar (.+?)|tussen (.+?) en (.+?)) ((?:rijden|rijdt|is|zijn|kunnen|gebruik) .+)$/i;
 const MAX_SENTENCE_LENGTH = 1000;
+
+/** Rewrites a sentence so that its location precedes its effect. The first matching pattern applies. */
+const WORD_ORDERS: [RegExp, string][] = [
+  [
+    /^(Door [^:]+?) rijden er (tussen .+?) ((?:geen|minder|\w*bussen)\b.*)/,
+    '$1: $2 rijden er $3',
+  ],
+  [/^(Door [^:]+?) rijden er (.+?) (tussen .+)/, '$1: $3 rijden er $2'],
+  [/^Er rijden (.+?) (tussen .+?)( door .+)?$/, '$2 rijden er $1$3'],
+];
 
 /** Turns an inverted clause into a heading. The first matching pattern applies. */
 const EFFECT_HEADINGS: [RegExp, string][] = [
@@ -39,11 +49,16 @@ const EFFECT_HEADINGS: [RegExp, string][] = [
   [/^gebruik .+/, '$&'],
 ];
 
+function matchSentence(sentence: string): RegExpExecArray | null {
+  const order = WORD_ORDERS.find(([pattern]) => pattern.test(sentence));
+  return SENTENCE_PATTERN.exec(order ? sentence.replace(...order) : sentence);
+}
+
 function parseClause(text: string): SituationClause | null {
   const match = CLAUSE_PATTERN.exec(text);
   return (
     match && {
-      location: match[1],
+      location: match[1].replace(/^./, letter => letter.toLowerCase()),
       stationNames: match.slice(2, 7).filter(Boolean),
       isOneWay: match[3] !== undefined,
       effect: match[7],
@@ -62,9 +77,7 @@ function formatEffect({ effect }: SituationClause): string | null {
  */
 export function parseSituation(sentence: string): Situation {
   const [, leadingCause, body = '', trailingCause] =
-    (sentence.length <= MAX_SENTENCE_LENGTH &&
-      SENTENCE_PATTERN.exec(sentence)) ||
-    [];
+    (sentence.length <= MAX_SENTENCE_LENGTH && matchSentence(sentence)) || [];
   const clauses = body.split(CLAUSE_SEPARATOR).map(parseClause);
   if (!clauses.every(clause => clause !== null)) {
     return { title: sentence, clauses: [] };

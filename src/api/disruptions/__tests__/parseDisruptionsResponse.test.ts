@@ -56,6 +56,18 @@ test('MAINTENANCE has the type "works", and a title without the obvious cause', 
   });
 });
 
+test.each([
+  ['Dit duurt zeker tot 11:00 uur.', { endKind: 'lowerBound' }],
+  ['Dit duurt ten\u00a0minste tot 11:00 uur.', { endKind: 'lowerBound' }],
+  ['De duur is onbekend. Om 11:00 uur volgt meer informatie.', { end: null }],
+])('the expected duration "%s" gives %j', (description, expectedFields) => {
+  const entry = createWireEntry({
+    end: createIsoTime('11:00'),
+    expectedDuration: { description },
+  });
+  expect(parseEntry(entry)).toMatchObject(expectedFields);
+});
+
 test('an empty end is valid', () => {
   const entry = createWireEntry({ periods: [[createIsoTime('09:00'), '']] });
   expect(parseEntry(entry).end).toBeNull();
@@ -111,6 +123,25 @@ test.each([
       ['Zwolle', 'Meppel'],
       ['Assen', 'Groningen'],
     ],
+  ],
+  [
+    'Tussen Zwolle en Meppel rijden er bussen. Tussen Assen en Groningen rijden er minder treinen.',
+    [
+      ['Zwolle', 'Meppel'],
+      ['Assen', 'Groningen'],
+    ],
+  ],
+  [
+    'Door ijzel rijden er tussen Meppel en Assen geen treinen.',
+    [['Meppel', 'Assen']],
+  ],
+  [
+    'Door ijzel rijden er geen treinen tussen Meppel en Assen.',
+    [['Meppel', 'Assen']],
+  ],
+  [
+    'Er rijden bussen tussen Meppel en Assen door ijzel.',
+    [['Meppel', 'Assen']],
   ],
   ['Er is hinder.', [NORTHERN_LINE]],
 ])('"%s" affects %j', (situation, expectedNames) => {
