@@ -10,6 +10,7 @@ import {
   movePostcodeToStart,
   removePostcode,
 } from '../../domain/search/postcode';
+import { cleanTypedText } from '../../domain/search/text';
 
 /** The geocoder returns an empty array for shorter text. */
 const MIN_GEOCODER_TEXT_LENGTH = 3;
@@ -32,20 +33,6 @@ export interface GeocoderQuery {
   isStopRequested: boolean;
 }
 
-function cleanTypedText(typedText: string): string {
-  return (
-    typedText
-      .trim()
-      .slice(0, MAX_SEARCH_TEXT_LENGTH)
-      // No name holds an emoji, and encodeURIComponent throws for half of one.
-      .replace(/[\ud800-\udfff]/g, '')
-      .replace(/[‘’ʼ`´]/g, "'")
-      .replace(/[‐‑–—]/g, '-')
-      .normalize('NFKC')
-      .replace(/\s+/g, ' ')
-  );
-}
-
 /** The geocoder reads a house number as one word: "48f" for "48 f", "12-3" for "12 / 3". */
 function joinSuffix(suffix: string): string {
   return suffix.replace(/[ /-]+/g, '-').replace(/^-(?=[a-z]\b)/i, '');
@@ -53,9 +40,11 @@ function joinSuffix(suffix: string): string {
 
 /** Returns null when the geocoder cannot match anything. */
 export function buildGeocoderQuery(typedText: string): GeocoderQuery | null {
-  const fullText = movePostcodeToStart(
-    separateHouseNumber(cleanTypedText(typedText)),
-  );
+  // The slice can leave half an emoji, for which encodeURIComponent throws.
+  const cleanText = cleanTypedText(
+    typedText.trim().slice(0, MAX_SEARCH_TEXT_LENGTH),
+  ).replace(/\s+/g, ' ');
+  const fullText = movePostcodeToStart(separateHouseNumber(cleanText));
   // Beside a street, a postcode spoils the match.
   const text = expandPlaceNameAliases(
     removePostcode(fullText.replace(STOP_WORD_PATTERN, '')),

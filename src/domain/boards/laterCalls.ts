@@ -1,5 +1,8 @@
-import { normalizePlaceName } from '../search/placeNameAliases';
-import { matchesQuery, normalizeText } from '../search/text';
+import {
+  normalizeStationName,
+  removeStationWords,
+} from '../search/placeNameAliases';
+import { matchesQuery } from '../search/text';
 import type { Departure } from '../types';
 
 const MAIN_CALL_COUNT = 2;
@@ -30,9 +33,15 @@ export function searchCallNames(
   const names = departures
     .filter(({ mode, laterCalls }) => mode === 'train' && laterCalls !== null)
     .flatMap(getCallNames);
-  const queryKey = normalizePlaceName(query).replace(/\bstation\b/, '');
-  return [...new Set(names)]
-    .map(name => ({ name, key: normalizeText(name) }))
+  const calls = [...new Set(names)].map(name => ({
+    name,
+    key: normalizeStationName(name),
+  }));
+  const typedKey = normalizeStationName(query);
+  const queryKey = calls.some(({ key }) => matchesQuery(key, typedKey))
+    ? typedKey
+    : removeStationWords(typedKey);
+  return calls
     .filter(({ key }) => matchesQuery(key, queryKey))
     .sort((first, second) => first.key.localeCompare(second.key))
     .map(({ name }) => name);

@@ -1,6 +1,9 @@
 import { removeDuplicates } from '../collections';
-import { normalizePlaceName } from '../search/placeNameAliases';
-import { matchesQuery, normalizeText } from '../search/text';
+import {
+  normalizeStationName,
+  removeStationWords,
+} from '../search/placeNameAliases';
+import { matchesQuery } from '../search/text';
 import { DAY_MS } from '../time/time';
 import type { Disruption, DisruptionPhase, Favourite, Journey } from '../types';
 import {
@@ -20,9 +23,6 @@ import {
 
 /** A large station has works in most weeks, so a favourite matches only this far ahead. */
 const FAVOURITE_HORIZON_MS = 7 * DAY_MS;
-
-/** Words that travellers add to a station's name, also while "station" is half typed. */
-const STATION_WORD_PATTERN = /\b(ns|(trein)?stat(i|io|ion)?)\b| centraal\b/g;
 
 export const DISRUPTION_GROUPS = ['personal', 'current', 'planned'] as const;
 export type DisruptionGroup = (typeof DISRUPTION_GROUPS)[number];
@@ -158,14 +158,14 @@ export function searchDisruptionEntries(
   entries: DisruptionEntry[],
   searchText: string,
 ): DisruptionSearchResult {
-  const query = normalizePlaceName(searchText);
+  const query = removeStationWords(normalizeStationName(searchText));
   const matches = new Set(
     entries.filter(
       ({ disruption: { section, title, stationNames } }) =>
         query === '' ||
         matchesQuery(
-          normalizeText([section, title, ...stationNames].join(' ')),
-          query.replace(STATION_WORD_PATTERN, ''),
+          normalizeStationName([section, title, ...stationNames].join(' ')),
+          query,
         ),
     ),
   );

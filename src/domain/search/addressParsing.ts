@@ -1,4 +1,5 @@
 import { findPostcode, removePostcode } from './postcode';
+import { cleanTypedText } from './text';
 
 /** Missing parts are empty strings. */
 export interface ParsedAddress {
@@ -27,14 +28,15 @@ const STREET = '[^a-z]*[a-z].*?';
 const HOUSE_NUMBER = String.raw`(?!1[5-9]\d\d(?:-\d+)? \d)\d{1,5}`;
 const SUFFIX = String.raw`(?:[ /-]{1,3}\d{1,4}|[ /-]{0,3}(?:hs|huis|bis|bg|hoog|rood|zwart|rd|zw|iii?|iv|[a-z]\d{0,3})\b)`;
 const STREET_LINE_PATTERN = new RegExp(
-  `^(${STREET}) (${HOUSE_NUMBER})(${SUFFIX}{0,3})(?: (.+))?$`,
+  `^(${STREET}) (${HOUSE_NUMBER})(${SUFFIX}{0,3})(?:[.]? (?:(?:-|te|in) )?(.+))?$`,
   'i',
 );
 
-/** Returns "mekelweg 4 delft" for "mekelweg4delft". */
+/** Returns "mekelweg 4 delft" for "mekelweg4delft" and "mekelweg nr. 4 delft". */
 export function separateHouseNumber(text: string): string {
   return text
     .replace(/([a-zà-ÿ]{3}\.?)(\d)/i, '$1 $2')
+    .replace(/ (?:nr\.?|nummer) ?(?=\d)/i, ' ')
     .replace(/( \d+)([a-z]{4})/i, '$1 $2')
     .replace(POSTCODE_LIKE_NUMBER_PATTERN, '$1-$2');
 }
@@ -65,7 +67,9 @@ function parseLines(
 
 /** Parses a Dutch address on one or more lines; drops its addressee and country. */
 export function parseAddress(text: string, knownTown = ''): ParsedAddress {
-  const separatedText = separateHouseNumber(text.replace(/[\r\n]+/g, ','));
+  const separatedText = separateHouseNumber(
+    cleanTypedText(text).replace(/[\r\n;]+/g, ','),
+  );
   return {
     ...parseLines(splitAddressLines(separatedText), knownTown.trim()),
     postcode: findPostcode(separatedText) ?? '',

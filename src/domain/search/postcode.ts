@@ -1,7 +1,7 @@
 // The first lookahead excludes a number that is followed by a town, as in
 // "Rijksstraatweg 1200 De Meern" and "Plein 1944 te Nijmegen".
 const POSTCODE_PATTERN =
-  /\b([1-9]\d{3})(?! (?:De|te) [A-Z])\s{0,3}([A-Za-z]{2})(?![A-Za-zÀ-ÿ])/;
+  /\b(?:[Nn][Ll]-)?([1-9]\d{3})(?! (?:De|te) [A-Z])\s{0,3}([A-Za-z]{2})(?![A-Za-zÀ-ÿ])/;
 
 export function containsPostcode(text: string): boolean {
   return POSTCODE_PATTERN.test(text);

@@ -1,6 +1,6 @@
 import { calculateDistanceMeters } from '../places/geometry';
 import type { Coordinates, Station, Stop } from '../types';
-import { normalizePlaceName } from './placeNameAliases';
+import { normalizeStationName } from './placeNameAliases';
 import { createQueryMatcher } from './text';
 
 const MAX_STATION_COUNT = 5;
@@ -15,14 +15,6 @@ const MAIN_STATION_WORDS = ['centraal', 'centrum'];
 interface StationEntry extends Station {
   nameText: string;
   compactName: string;
-}
-
-/** Applies the abbreviations of the timetable: "Laan v NOI", "Alphen a/d Rijn". */
-function normalizeStationName(text: string): string {
-  return normalizePlaceName(text)
-    .replace(/\bvan\b/, 'v')
-    .replace(/\baan den?\b/, 'a d')
-    .replace(/\bhollands? ?spoor\b/, 'hs');
 }
 
 function removeSpaces(text: string): string {

@@ -14,7 +14,7 @@ const BASE_LETTERS: Record<string, string> = {
   þ: 'th',
 };
 const NON_BASE_LETTER_PATTERN = new RegExp(
-  `[\\u0300-\\u036f${Object.keys(BASE_LETTERS).join('')}]`,
+  `[\\u0300-\\u036f\\u00ad${Object.keys(BASE_LETTERS).join('')}]`,
   'g',
 );
 /** The two ranges hold the scripts other than Latin. */
@@ -28,6 +28,19 @@ export function normalizeText(text: string): string {
     .replace(NON_BASE_LETTER_PATTERN, letter => BASE_LETTERS[letter] ?? '')
     .replace(SEPARATOR_PATTERN, ' ')
     .trim();
+}
+
+/** Matches emoji, direction marks, soft hyphens and zero-width characters. */
+const NON_TEXT_PATTERN =
+  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2600-\u27bf\ud800-\udfff]|\ufe0f/g;
+
+/** Returns typed or pasted text with plain quotes and hyphens, without NON_TEXT_PATTERN. */
+export function cleanTypedText(text: string): string {
+  return text
+    .replace(NON_TEXT_PATTERN, '')
+    .replace(/[‘’ʼ`´]/g, "'")
+    .replace(/[‐‑–—]/g, '-')
+    .normalize('NFKC');
 }
 
 /** Returns `matchesQuery` for one query, which a long list then splits only once. */

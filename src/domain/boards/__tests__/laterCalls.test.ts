@@ -4,6 +4,7 @@ import { getMainCallNames, searchCallNames } from '../laterCalls';
 const train = createDeparture({
   mode: 'train',
   laterCalls: [
+    { name: 'Alphen a/d Rijn', importance: 0.1 },
     { name: 'Houten', importance: 0.1 },
     { name: "'s-Hertogenbosch", importance: 0.5 },
     { name: 'Mariënberg', importance: 0.2 },
@@ -23,6 +24,9 @@ test.each([
   ['den bosch', "'s-Hertogenbosch"],
   [' MARIENBERG ', 'Mariënberg'],
   ['eindhoven cs', 'Eindhoven Centraal'],
+  ['maastricht centraal', 'Maastricht'],
+  ['ns station houten', 'Houten'],
+  ['alphen aan den rijn', 'Alphen a/d Rijn'],
   ['station maas', 'Maastricht'],
 ])('searchCallNames finds "%s"', (query, expectedName) => {
   expect(searchCallNames([train, train], query)).toEqual([expectedName]);

@@ -80,7 +80,12 @@ describe('searchDisruptionEntries', () => {
     { id: 'other' },
     {
       id: 'match',
-      stationNames: ["'s-Hertogenbosch", 'Mariënberg', 'Haarlem'],
+      stationNames: [
+        "'s-Hertogenbosch",
+        'Mariënberg',
+        'Den Haag HS',
+        'Haarlem',
+      ],
     },
     { id: 'nationwide', section: '', stationNames: [], start: null },
   ]);
@@ -93,6 +98,8 @@ describe('searchDisruptionEntries', () => {
     'station haarlem',
     'Haarlem station',
     'haarlem cs',
+    'centraal station haarlem',
+    'hollands spoor',
   ])('returns the match and the nationwide entry for "%s"', searchText => {
     expect(
       getIds(searchDisruptionEntries(entries, searchText).entries),

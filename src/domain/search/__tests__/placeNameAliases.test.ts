@@ -8,6 +8,8 @@ test.each([
   ['a’dam cs', 'Amsterdam Centraal'],
   ["R'dam Blaak", 'Rotterdam Blaak'],
   ['Johannes van den Bosch', 'Johannes van den Bosch'],
+  ['den-bosch', "'s-Hertogenbosch"],
+  ['a‘dam c.s. ', 'Amsterdam Centraal'],
   ['Olympics', 'Olympics'],
 ])('expandPlaceNameAliases("%s") returns "%s"', (text, expectedText) => {
   expect(expandPlaceNameAliases(text)).toBe(expectedText);

@@ -44,6 +44,8 @@ test.each([
   ['hollands spoor', 'Den Haag HS'],
   ['laan van noi', 'Den Haag Laan v NOI'],
   ['alphen aan den rijn', 'Alphen a/d Rijn'],
+  ['alphen aan', 'Alphen a/d Rijn'],
+  ['alphen aan d', 'Alphen a/d Rijn'],
   ['bergenopzoom', 'Bergen op Zoom'],
   ['lunetten', 'Utrecht Lunetten'],
 ])('searchStations for "%s" lists %s first', (text, expectedName) => {

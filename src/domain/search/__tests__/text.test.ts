@@ -8,6 +8,7 @@ test.each([
   ['Đorđe', 'dorde'],
   ['Æbelø', 'aebelo'],
   ['Ĳsbrand Dĳk', 'ijsbrand dijk'],
+  ['Haar\u00adlem', 'haarlem'],
   ['Cœur', 'coeur'],
   ['Þórður', 'thordur'],
   ['Аптека (Noord)', 'аптека noord'],
