@@ -111,6 +111,36 @@ export const ROW_CASES: GlanceCase[] = [
       }),
     ],
   }),
+  createCase('a last stop whose name resembles the headsign', {
+    rows: [
+      ['Groningen', 'Groningen Europapark'],
+      ['Schiphol', 'Schiphol Airport'],
+      ['Alphen aan den Rijn', 'Alphen a/d Rijn'],
+    ].map(([headsign, name], index) =>
+      createRow(`10:0${index}`, {
+        ...LIVE,
+        headsign,
+        tripTo: { name, ...ROTTERDAM },
+      }),
+    ),
+  }),
+  createCase('other spellings of lines and stops', {
+    rows: [
+      createRow('10:00', { displayName: 'IC direct', headsign: 'Praha (CZ)' }),
+      createRow('10:01', { displayName: 'Stopbus' }),
+      createRow('10:02', { ...BUS, displayName: 'SB58' }),
+      createRow('10:02', {
+        ...BUS,
+        ...CANCELLED,
+        tripId: '20270108_10:02_de_1',
+        displayName: 'Bus SB 58',
+      }),
+      createRow('10:03', BUS, {
+        name: 'Delft, Hoofdstation (Perron C10)',
+        ...moveNorth(DELFT, 200),
+      }),
+    ],
+  }),
   createCase('lines and their badges', {
     rows: [
       { displayName: 'Sprinter 5100' },

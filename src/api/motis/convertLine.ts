@@ -25,7 +25,10 @@ const TRAIN_LINE_CODE_PATTERN = /^[A-Z]{1,3}( ?\d{1,2})?\b/;
 
 /** Matches "Stopbus ipv trein", "Treinvervangend vervoer", "NS-bus" and "SEV RE19". */
 const REPLACEMENT_NAME_PATTERN =
-  /\b(i ?p ?v|in plaats van) (de )?(\w*trein|sprinter|intercity)|trein ?vervang|^ns ?(snel|stop)?bus|\bsev\b|ersatzverkehr/;
+  /\b(i ?p ?v|in plaats van|vervangt) (de )?(\w*trein|sprinter|intercity|ic\b)|trein ?vervang|^ns ?(snel|stop)?bus|\bsev\d*\b|ersatz(verkehr|bus)/;
+
+/** Matches "Snelbus" and "Vervangend vervoer", which replace a train only on a rail route. */
+const BUS_NAME_PATTERN = /\b(snel|stop|pendel)?bus\b|vervang(end vervoer|bus)/i;
 
 /** The extended GTFS route type of a rail replacement bus. */
 const REPLACEMENT_ROUTE_TYPE = 714;
@@ -37,13 +40,18 @@ function getReplacementBusLine(name: string): TrainLine {
 
 /** Returns "350" for "Bus 350 (20021)". The badge has its own mode icon. */
 function getLineNumber(name: string): string {
-  return name.replace(/^(bus|tram|metro|lijn) (?=[a-z]?\d)| \(\d+\)$/gi, '');
+  return name.replace(
+    /^(bus|tram|metro|lijn) (?=[a-z]{0,2} ?\d|[a-z]$)| \(\d+\)$/gi,
+    '',
+  );
 }
 
 function getTrainLine(name: string, tripId: string): TrainLine {
   // An added train has no name, but its id can end with "IFF:IC:303533".
   const label = name || (/IFF:([A-Z]+):/.exec(tripId)?.[1] ?? '');
-  const words = `${normalizeText(label.replace(/\d/g, ' '))} `;
+  const words = `${normalizeText(label.replace(/\d/g, ' '))} `
+    .replace(/^ns /, '')
+    .replace(/^(ic|ec) direct /, '$1d ');
   const category = TRAIN_CATEGORIES.find(
     ({ line, trainCategory }) =>
       words.startsWith(`${trainCategory.toLowerCase()} `) ||
@@ -66,7 +74,8 @@ export function convertLine(motisLine: MotisLine): Line {
         : null,
     isReplacementBus:
       motisLine.routeType === REPLACEMENT_ROUTE_TYPE ||
-      REPLACEMENT_NAME_PATTERN.test(normalizeText(name)),
+      REPLACEMENT_NAME_PATTERN.test(normalizeText(name)) ||
+      (mode === 'train' && BUS_NAME_PATTERN.test(name)),
     isReservationRequired: motisLine.reservation === 'COMPULSORY',
   };
   if (line.isReplacementBus) {

@@ -1,5 +1,5 @@
 /** Some operators append an English translation after "--". */
-const TRANSLATION_SEPARATOR_PATTERN = /[\s|]--(?!-*>)|--[\s|]/;
+const TRANSLATION_SEPARATOR_PATTERN = /(?:[\s|]|(?<=[.!?]))--(?!-*>)|--[\s|]/;
 
 export function removeTranslation(text: string): string {
   return (
@@ -12,7 +12,7 @@ export function removeTranslation(text: string): string {
 export function cleanFeedText(text: string): string {
   return text
     .replace(/(\w) \| (?=[A-Z])/g, '$1 – ')
-    .replace(/[|\t ]+/g, ' ')
+    .replace(/[|\t \u00a0]+/g, ' ')
     .replace(/ ([,.:;!?])(?=\s|$)/g, '$1')
     .replace(/([^.])\.[.,;](?!\.)/g, '$1.')
     .replace(/^[\s,.:;/*-]+|[\s,:;/*-]{1,20}$/g, '');

@@ -14,6 +14,10 @@ type Run = Pick<
   'mode' | 'headsign' | 'realTime' | 'tripFrom' | 'tripTo' | 'nextStops'
 >;
 
+/** Matches "Europapark" and "Zuid", but no word that denotes a town's main station. */
+const DISTRICT_PATTERN =
+  /^(?!Centr|CS|Station|Airport|Int|Gare|Nord|\w*([Bb]ahnhof|[Bb]f))[A-Z]/;
+
 export function getHeadsign({ headsign }: Pick<Run, 'headsign'>): string {
   return headsign && !isPlaceholderName(headsign)
     ? cleanStopName(headsign)
@@ -36,13 +40,21 @@ function canBeShortened(
   return pickupType === undefined ? mode === 'train' : pickupType === 'NORMAL';
 }
 
+/** False for a train to "Groningen" at "Groningen Europapark", which is another station. */
+export function isHeadsignStop(run: Run, stopName: string): boolean {
+  const headsign = getHeadsign(run);
+  const isDistrictStation =
+    run.mode === 'train' &&
+    stopName.startsWith(`${headsign} `) &&
+    DISTRICT_PATTERN.test(stopName.slice(headsign.length + 1));
+  return !isDistrictStation && isNamedByHeadsign(stopName, headsign);
+}
+
 /** Also true for a live vehicle that changes its trip id before it reaches its headsign. */
 export function isPossiblyShortened(run: Run): boolean {
   const { tripTo } = run;
   return Boolean(
-    tripTo &&
-    canBeShortened(run, tripTo) &&
-    !isNamedByHeadsign(tripTo.name, getHeadsign(run)),
+    tripTo && canBeShortened(run, tripTo) && !isHeadsignStop(run, tripTo.name),
   );
 }
 

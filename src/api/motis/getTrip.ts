@@ -1,5 +1,4 @@
 import { getRouteCoordinates } from '../../domain/places/geometry';
-import { isNamedByHeadsign } from '../../domain/trips/destination';
 import { encodeRoute } from '../../domain/trips/tripRoute';
 import type {
   EncodedPolyline,
@@ -12,7 +11,7 @@ import { convertCalls, getStopId } from './calls';
 import { convertLine } from './convertLine';
 import { getGeometry, getOperator } from './convertTransitLeg';
 import type { MotisClient } from './createMotisClient';
-import { getHeadsign } from './getDestination';
+import { getHeadsign, isHeadsignStop } from './getDestination';
 import { parseNotices } from './parseNotices';
 import {
   legListSchema,
@@ -41,9 +40,7 @@ function selectOnwardLegs(legs: MotisTransitLeg[]): MotisTransitLeg[] {
 /** Returns the number of `legs` that the vehicle needs to reach its first headsign. */
 function countTripLegs(legs: MotisTransitLeg[]): number {
   const headsign = getHeadsign(legs[0]);
-  const lastIndex = legs.findIndex(leg =>
-    isNamedByHeadsign(leg.to.name, headsign),
-  );
+  const lastIndex = legs.findIndex(leg => isHeadsignStop(legs[0], leg.to.name));
   if (lastIndex !== -1) {
     return lastIndex + 1;
   }

@@ -35,9 +35,14 @@ function hasSameEnd(first: BoardEntry, second: BoardEntry): boolean {
 function hasOtherTrack(first: Departure, second: Departure): boolean {
   const [firstTrack, secondTrack] = [first, second].map(
     ({ plannedPlatform, platform }) =>
-      (plannedPlatform ?? platform)?.replace(/(\d)[a-z]$/i, '$1'),
+      (plannedPlatform ?? platform)?.replace(/(\d) ?[a-z](-[a-z])?$/i, '$1'),
   );
   return Boolean(firstTrack && secondTrack && firstTrack !== secondTrack);
+}
+
+/** Returns equal keys for "SB58" and "sb 58". */
+function getLineKey({ line }: Departure): string {
+  return line.replace(/ /g, '').toUpperCase();
 }
 
 function isSameService(first: Departure, second: Departure): boolean {
@@ -51,7 +56,7 @@ function isSameService(first: Departure, second: Departure): boolean {
     );
   }
   // Feeds disagree on the category of a train, but not on the number of a bus.
-  return isOnSameTrack || first.line === second.line;
+  return isOnSameTrack || getLineKey(first) === getLineKey(second);
 }
 
 function isSameVehicle(first: BoardEntry, second: BoardEntry): boolean {

@@ -8,11 +8,11 @@ export const UNNAMED_STOP_NAME = 'Naamloze halte';
 
 /** Matches the country and mode in "Maastricht (NL)", "Emmerich(D)" and "Station (Bus)". */
 const QUALIFIER_PATTERN =
-  / ?[([](NL|NLD|B|BE|D|DE|F|FR|L|LU|A|AT|CH|GB|UK|Nederland|Netherlands|Niederlande|Pays-Bas|België|Duitsland|Bus)[)\]]/g;
+  / ?[([](NL|NLD|B|BE|BEL|D|DE|DEU|F|FR|L|LU|A|AT|CH|CZ|GB|UK|Nederland|Netherlands|Niederlande|Pays-Bas|Belgi[eë]|Belgium|Belgique|Duitsland|Deutschland|Germany|Bus)[)\]]/g;
 
 /** Matches the end of "Station perron D", "Station (Perron D)" and "Gare - Quai 3". */
 const PLATFORM_SUFFIX_PATTERN =
-  /,?( -)? \(?(?:perron|spoor|quai|gleis|bussteig|bus stop) ([a-z]{1,2}\d?|\d{1,2}[a-z]?)\)?$/i;
+  /,?( -)? \(?(?:perron|platform|spoor|quai|gleis|(?:bus)?steig|bstg\.?|bus stop) ([a-z]{1,2}\d{0,2}|\d{1,2}[a-z]?)\)?$/i;
 
 /** Matches the town in "MAASTRICHT Markt". A shorter word is an abbreviation. */
 const UPPER_CASE_TOWN_PATTERN = /^[A-ZÀ-Þ]{5,}(?=,? .*[a-z])/;
@@ -71,7 +71,9 @@ export function getStopNameKey(name: string): string {
   const words = normalizeText(name)
     .replace(/\b(bahnhof|bf|gare)\b/g, 'station')
     .replace(/\bcentral\b/g, 'centraal')
-    .replace(/str\b/g, 'straat')
+    .replace(/\b(cs|hbf|hauptbahnhof)\b/g, 'centraal station')
+    .replace(/str(asse)?\b/g, 'straat')
+    .replace(/\bsint\b/g, 'st')
     .split(' ');
   return [...new Set(words)].sort().join(' ');
 }

@@ -11,14 +11,14 @@ const MAX_BOARDING_POINT_DISTANCE_METERS = 450;
 
 /** Also matches a stop without a name, as some metro platforms are in the feed. */
 const STATION_WORD_PATTERN =
-  /\b((bus|trein|metro)?station|stationsplein|cs|ns|bahnhof|hbf|gare)\b|^(onbekend|naamloze halte)$/;
+  /\b((bus|trein|metro|hoofd|noorder)?station|stationsplein|cs|ns|bahnhof|hbf|gare)\b|^(onbekend|naamloze halte)$/;
 
 type NamedPosition = Omit<StopReference, 'id'>;
 
 /** Reduces "Laan van NOI perron A" and "Laan v NOI" to "laan v noi", and "Amstelstation" to "amstel". */
 function getCoreName(name: string): string {
   return normalizeText(name.replace(/[/(].*/, ''))
-    .replace(/ (perron|halte|spoor) .*/, '')
+    .replace(/ (perron|halte|spoor) .*| \w+zijde\b.*/, '')
     .replace(/station$/, '')
     .replace(/\bvan\b/g, 'v');
 }

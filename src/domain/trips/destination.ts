@@ -1,4 +1,4 @@
-import { normalizePlaceName } from '../search/placeNameAliases';
+import { normalizeStationName } from '../search/placeNameAliases';
 import type { Departure, Trip, TripStop } from '../types';
 
 export type Destination = Pick<Departure, 'destination' | 'plannedDestination'>;
@@ -12,7 +12,7 @@ export interface NamedCall {
 const ABBREVIATION_PATTERN = /\.| [A-Z]$/;
 
 function splitWords(name: string): string[] {
-  return normalizePlaceName(name).split(' ');
+  return normalizeStationName(name).split(' ');
 }
 
 /** Only the words of an abbreviated `destination` match as prefixes. */

@@ -4,6 +4,8 @@ import { TRIP_ID } from './motisFactories';
 test.each([
   ['Intercity', 'IC', 'Intercity'],
   ['Intercity direct', 'ICD', 'Intercity direct'],
+  ['IC direct 2400', 'ICD', 'Intercity direct'],
+  ['NS Sprinter', 'SPR', 'Sprinter'],
   ['Sprinter', 'SPR', 'Sprinter'],
   ['Stoptrein RS18', 'ST', 'Stoptrein'],
   ['ICE 123', 'ICE', 'ICE'],
@@ -49,6 +51,10 @@ test.each([
   [{ displayName: 'Stopbus ipv trein' }, 'Stopbus'],
   [{ displayName: 'Snelbus i.p.v. trein' }, 'Snelbus'],
   [{ displayName: 'Treinvervangend vervoer', mode: 'train' }, 'Bus'],
+  [{ displayName: 'Bus vervangt trein' }, 'Bus'],
+  [{ displayName: 'Snelbus ipv IC' }, 'Snelbus'],
+  [{ displayName: 'Stopbus', mode: 'train' }, 'Stopbus'],
+  [{ displayName: 'SEV19' }, 'Bus'],
   [{ displayName: 'SEV RE19' }, 'Bus'],
   [{ displayName: 'RS18', routeType: 714 }, 'Bus'],
 ])(
@@ -67,6 +73,8 @@ test.each([
 
 test.each([
   ['Bus 350', '350'],
+  ['Bus SB58', 'SB58'],
+  ['Snelbus 401', 'Snelbus 401'],
   ['350 (20021)', '350'],
   ['FlixBus 180', 'FlixBus 180'],
 ])(

@@ -60,6 +60,26 @@ test.each([
     'Zwolle',
     'Groningen',
   ],
+  [
+    'a train shortened to another station of its last town',
+    {
+      ...TRAIN,
+      tripTo: { name: 'Groningen Europapark', ...INTERMEDIATE_STOP },
+    },
+    'Groningen Europapark',
+    'Groningen',
+  ],
+  ...[
+    ['Schiphol', 'Schiphol Airport'],
+    ['Eindhoven', 'Eindhoven Centraal'],
+    ['Alphen aan den Rijn', 'Alphen a/d Rijn'],
+    ['Aachen Hbf', 'Aachen Hauptbahnhof'],
+  ].map(([headsign, name]) => [
+    `a train to "${headsign}" that ends at "${name}"`,
+    { ...TRAIN, headsign, tripTo: { name, ...INTERMEDIATE_STOP } },
+    headsign,
+    null,
+  ]),
   ['a through-running train', { ...TRAIN, realTime: false }, 'Groningen', null],
   [
     'a live through-running train with nextStops',

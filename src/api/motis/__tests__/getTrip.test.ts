@@ -100,6 +100,18 @@ describe('a vehicle that changes its trip id in Rotterdam', () => {
     ]);
   });
 
+  test('continues after a change of trip id at another station of its last town', async () => {
+    const south = { name: 'Dordrecht Zuid', lat: 51.79, lon: 4.671 };
+    const nextLeg = createMotisLeg('10:15', '10:30', {
+      tripId: 'next',
+      interlineWithPreviousLeg: true,
+      from: createCall('10:15', south),
+      to: createCall('10:30', { name: 'Dordrecht', lat: 51.807, lon: 4.668 }),
+    });
+    const trip = await getTrip({ to: createCall('10:12', south) }, nextLeg);
+    expect(trip.stops.at(-1).name).toBe('Dordrecht');
+  });
+
   test('ends in Rotterdam when the second trip is cancelled', async () => {
     const { stops } = await getThroughTrip({ cancelled: true });
     expect(stops.map(stop => stop.cancelled)).toEqual([false, false, true]);

@@ -20,6 +20,18 @@ test.each([
     { cancelled: true, ...GERMAN_COPY },
   ],
   [
+    'the cancellation of a bus with another spelling',
+    { mode: 'BUS', displayName: 'SB58' },
+    { ...GERMAN_COPY, mode: 'BUS', displayName: 'SB 58', tripCancelled: true },
+    { line: 'SB58', cancelled: true },
+  ],
+  [
+    'the cancellation of a train with platform sections',
+    createTrackFields('6'),
+    { ...GERMAN_COPY, ...createTrackFields('6 A-C'), tripCancelled: true },
+    { platform: '6', cancelled: true },
+  ],
+  [
     'a platform',
     { realTime: true },
     { ...GERMAN_COPY, ...createTrackFields('6b') },

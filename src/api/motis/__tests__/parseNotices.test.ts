@@ -79,6 +79,8 @@ test.each([
   ],
   ['Halte vervalt|--|Stop closed', 'Halte vervalt'],
   ['Halte vervalt.\n--\nStop closed.', 'Halte vervalt.'],
+  ['Halte vervalt.--Stop closed.', 'Halte vervalt.'],
+  ['Werk van 10--12 jan', 'Werk van 10--12 jan'],
   ['Oorzaak : Werkzaamheden ;', 'Oorzaak: Werkzaamheden'],
   ['- Omleiding. . Volg de borden.. -', 'Omleiding. Volg de borden.'],
   [

@@ -14,6 +14,9 @@ import {
 
 test.each([
   ['Maastricht (NL)', 'Maastricht'],
+  ['Bad Bentheim (Deutschland)', 'Bad Bentheim'],
+  ['CS Jaarbeurszijde (Perron C10)', 'CS Jaarbeurszijde'],
+  ['Zwolle,\u00a0Centrum', 'Centrum, Zwolle'],
   ['Emmerich(D)', 'Emmerich'],
   ['Essen (B), Station', 'Station, Essen'],
   ['MAASTRICHT Station (Perron D)', 'Maastricht Station'],
@@ -54,6 +57,9 @@ describe('stops at one position', () => {
     ['MAASTRICHT Markt', 'Maastricht, Markt'],
     ['Maastricht Markt perron B', 'Maastricht, Markt'],
     ['MAASTRICHT Gare - Quai 2', 'Maastricht, Station Maastricht'],
+    ['Nijmegen Hbf Bstg. 2', 'Nijmegen, Centraal Station'],
+    ['Vaals Kerkstraße', 'Vaals, Kerkstraat'],
+    ['St.-Jansteen Kerk', 'Sint Jansteen, Kerk'],
     ['Vaals (NL) Maastrichterstr.', 'Vaals, Maastrichterstraat'],
   ])('"%s" merges into "%s"', (foreignName, dutchName) => {
     expect(mergeStops(foreignName, dutchName)).toMatchObject([

@@ -7,6 +7,8 @@ test.each([
   ['Naamloze halte', 60, 'Rotterdam Centraal', true],
   ['CS Jaarbeurszijde', 240, 'Utrecht Centraal', true],
   ['Amstelstation', 120, 'Amsterdam Amstel', true],
+  ['Hoofdstation', 150, 'Groningen', true],
+  ['Leiden Centraal Westzijde', 120, 'Leiden Centraal', true],
   ['Blaak', 80, 'Rotterdam Blaak', true],
   ['Laan van NOI', 70, 'Den Haag Laan v NOI', true],
   ['Airport/Plaza', 120, 'Schiphol Airport', true],
