@@ -2,6 +2,9 @@ import { MAX_PLACE_NAME_LENGTH } from '../limits';
 import { normalizeText } from '../search/text';
 import type { OwnPlace, Place, StandardPlace } from '../types';
 
+/** Includes zero-width spaces and direction marks, but not the joiner of an emoji sequence. */
+const WHITESPACE_PATTERN = /[\s\u200b\u200e\u200f\u2060]+/g;
+
 export type PlaceNameErrorKind = 'empty' | 'tooLong' | 'duplicate';
 
 export function isOwnPlace(place: Place): place is OwnPlace {
@@ -13,7 +16,7 @@ export function selectStandardPlaces(places: Place[]): StandardPlace[] {
 }
 
 export function cleanPlaceName(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text.replace(WHITESPACE_PATTERN, ' ').trim();
 }
 
 /** normalizeText reduces a name of only emoji to nothing. */

@@ -32,10 +32,11 @@ const STREET_LINE_PATTERN = new RegExp(
   'i',
 );
 
-/** Returns "mekelweg 4 delft" for "mekelweg4delft" and "mekelweg nr. 4 delft". */
+/** Returns "mekelweg 4 delft" for "mekelweg4delft" and "mekelweg nr. 4 delft", and "Neude 11" for "Neude, 11". */
 export function separateHouseNumber(text: string): string {
   return text
     .replace(/([a-zà-ÿ]{3}\.?)(\d)/i, '$1 $2')
+    .replace(/([a-zà-ÿ]) ?, ?(\d{1,3}[a-z]?)(?= ?,|$)/i, '$1 $2')
     .replace(/ (?:nr\.?|nummer) ?(?=\d)/i, ' ')
     .replace(/( \d+)([a-z]{4})/i, '$1 $2')
     .replace(POSTCODE_LIKE_NUMBER_PATTERN, '$1-$2');

@@ -17,6 +17,7 @@ test('parseAddress splits an address that is stored on one line', () => {
 
 test.each([
   'Neude 11 Utrecht',
+  'Neude, 11, Utrecht',
   '  Neude   11 ,  Utrecht ',
   'Neude 11 3512AE Utrecht Nederland',
   'Neude 11\r\n3512 AE  Utrecht\r\nThe Netherlands',
