@@ -1,6 +1,6 @@
 import { isSamePosition } from '../places/geometry';
 import { calculateDayOffset } from '../time/time';
-import type { JourneyEnd, JourneySearch, PlanForm } from '../types';
+import type { JourneyEnd, JourneySearch, PlanForm, PlanTime } from '../types';
 
 export const MIN_PLAN_DAY_OFFSET = -1;
 export const MAX_PLAN_DAY_OFFSET = 30;
@@ -24,8 +24,13 @@ export function isSameEnd(first: JourneyEnd, second: JourneyEnd): boolean {
     : isSamePosition(first, second);
 }
 
-function isPlannableTime(time: number, now: number): boolean {
-  const dayOffset = calculateDayOffset(time, now);
+/** The `time` of a last journey is the end of its night, on the day after the chosen one. */
+function isPlannableTime(
+  { time, isLastJourney }: PlanTime,
+  now: number,
+): boolean {
+  const dayOffset =
+    calculateDayOffset(time ?? now, now) - (isLastJourney ? 1 : 0);
   return dayOffset >= MIN_PLAN_DAY_OFFSET && dayOffset <= MAX_PLAN_DAY_OFFSET;
 }
 
@@ -48,7 +53,7 @@ function findSearchErrorKind(
   if (isViaAtEnd(search)) {
     return 'viaAtEnd';
   }
-  return isPlannableTime(search.time ?? now, now) ? null : 'dateOutOfRange';
+  return isPlannableTime(search, now) ? null : 'dateOutOfRange';
 }
 
 export function validatePlan(input: PlanForm, now: number): PlanValidation {

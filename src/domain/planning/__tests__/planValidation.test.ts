@@ -58,3 +58,12 @@ test.each([
     ).toBe(expectedErrorKind);
   },
 );
+
+test('validatePlan accepts the last journey of the 30th day', () => {
+  const time = Date.parse('2027-02-08T04:00+01:00');
+
+  expect(
+    validatePlan({ ...form, time, arriveBy: true, isLastJourney: true }, now)
+      .errorKind,
+  ).toBeNull();
+});
