@@ -7,6 +7,7 @@ import {
   SAMPLE_JOURNEYS,
 } from './journeysData';
 import type { Scenario } from './Scenario';
+import { injectVehicleDeviation, VEHICLE_INDEXES } from './underWayData';
 
 const {
   underWay,
@@ -54,6 +55,15 @@ export const savedScenarios: Scenario[] = [
     name: 'savedWithWarnings',
     description: 'A missed transfer, a cancellation and a tight transfer',
     expectedText: 'Sprinter rijdt niet',
+  },
+  {
+    ...createSavedOptions([underWay, imminent]),
+    name: 'savedWithDelay',
+    description: 'A delayed vehicle between two walks',
+    configure: injectVehicleDeviation(VEHICLE_INDEXES.bus, {
+      delayMinutes: 12,
+    }),
+    expectedText: 'Bus 2 +12',
   },
   {
     ...createSavedOptions([imminent, tomorrow]),

@@ -16,4 +16,8 @@ export { JourneyTimes } from './components/JourneyTimes';
 export { LegBar } from './components/LegBar';
 export { UpdateTime } from './components/UpdateTime';
 export { useRemoveJourneys } from './hooks/useRemoveJourneys';
-export { listJourneyTags } from './journeyTags';
+export {
+  listDelayTags,
+  listJourneyTags,
+  listLaterDelayTags,
+} from './journeyTags';

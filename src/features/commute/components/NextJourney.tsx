@@ -26,7 +26,12 @@ import {
 import { i18n } from '../../../i18n/i18n';
 import { selectTravelOptions, useUserData } from '../../../store';
 import { createDisruptionTag, useJourneyDisruptions } from '../../disruptions';
-import { CardRow, JourneyOutline, listJourneyTags } from '../../journeys';
+import {
+  CardRow,
+  JourneyOutline,
+  listJourneyTags,
+  listLaterDelayTags,
+} from '../../journeys';
 import { CommuteHeading, formatCommuteOrigin } from './CommuteHeading';
 
 function listCommuteTags(state: CommuteState, now: number): TagProps[] {
@@ -86,6 +91,7 @@ export function NextJourney({
       journey,
       getJourneyStatus(journey.legs, now, walkingSpeed),
     ),
+    ...listLaterDelayTags(journey.legs),
     ...(disruptionTag ? [disruptionTag] : []),
     ...listCommuteTags(state, now),
   ];

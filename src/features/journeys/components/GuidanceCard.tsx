@@ -27,6 +27,7 @@ import { joinCaptionParts, joinSpokenParts } from '../../../i18n/formatText';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { listInstructionWarnings } from '../../../i18n/listStepWarnings';
 import { selectTravelOptions, useUserData } from '../../../store';
+import { listDelayTags } from '../journeyTags';
 import { CardRow } from './CardRow';
 import { Instruction } from './Instruction';
 import { LegBar } from './LegBar';
@@ -60,8 +61,12 @@ export function GuidanceCard({
     return null;
   }
 
+  const { legIndex } = getJourneyProgress(journey, now);
   const warnings = step
-    ? listInstructionWarnings(journey, step, walkingSpeed, now)
+    ? [
+        ...listInstructionWarnings(journey, step, walkingSpeed, now),
+        ...listDelayTags(journey.legs.slice(legIndex)),
+      ]
     : [];
   const tags = [...warnings, ...extraTags];
   const phase = t(
@@ -100,10 +105,7 @@ export function GuidanceCard({
         titleColor={isBlocked ? 'danger' : 'text'}
         captionColor="secondaryText"
       />
-      <LegBar
-        legs={journey.legs}
-        mutedLegCount={getJourneyProgress(journey, now).legIndex}
-      />
+      <LegBar legs={journey.legs} mutedLegCount={legIndex} />
       <TagList tags={tags} />
       {isBlocked && (
         <Text variant="label" color="primaryText">

@@ -31,7 +31,7 @@ import { preventLineBreaks, joinSpokenParts } from '../../../i18n/formatText';
 import { formatDistantDay, formatDuration } from '../../../i18n/formatTime';
 import { selectTravelOptions, useUserData } from '../../../store';
 import { createStylesHook, spacing } from '../../../theme';
-import { listJourneyTags } from '../journeyTags';
+import { listJourneyTags, listLaterDelayTags } from '../journeyTags';
 import { CardRow } from './CardRow';
 import { JourneyOutline } from './JourneyOutline';
 import { JourneyTimes } from './JourneyTimes';
@@ -66,7 +66,12 @@ export function JourneyCard({
   const status = getJourneyStatus(journey.legs, now, walkingSpeed);
   // A later vehicle's platform does not affect the choice; the detail shows it.
   const warning = status?.kind === 'platformChange' ? null : status;
-  const tags = [...listJourneyTags(journey, warning), ...extraTags];
+  const tags = [
+    ...listJourneyTags(journey, warning),
+    // JourneyTimes shows the delay of the last leg.
+    ...listLaterDelayTags(journey.legs.slice(0, -1)),
+    ...extraTags,
+  ];
   const minutes = calculateJourneyMinutes(journey);
   const transfers = formatJourneyTransfers(journey);
   const hasTransferIcon =

@@ -20,6 +20,7 @@ import {
 import {
   JourneyTimes,
   LegBar,
+  listDelayTags,
   listJourneyTags,
   type GuidanceCardProps,
 } from '../../journeys';
@@ -45,9 +46,12 @@ export function SavedJourneyCard({
   const { walkingSpeed } = useUserData(selectTravelOptions);
   const status = getJourneyStatus(journey.legs, now, walkingSpeed);
   const conditionTags = hasEnded ? [] : listJourneyTags(journey, null);
+  // JourneyTimes shows the delay of the last leg.
+  const delayTags = hasEnded ? [] : listDelayTags(journey.legs.slice(0, -1));
   const tags = [
     ...(status ? [createStatusTag(status)] : []),
     ...conditionTags,
+    ...delayTags,
     ...extraTags,
   ];
 
