@@ -8,7 +8,11 @@ import {
   describeDisruption,
   formatSpokenDisruption,
 } from '../../../i18n/describeDisruption';
-import { bindNumbersToUnits, joinSpokenParts } from '../../../i18n/formatText';
+import {
+  bindNumbersToUnits,
+  joinCaptionParts,
+  joinSpokenParts,
+} from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
 import { getDisruptionAppearance } from '../disruptionAppearance';
 
@@ -28,6 +32,10 @@ export const DisruptionRow = memo(function DisruptionRow({
   const hasLargeText = useHasLargeText();
   const description = describeDisruption({ disruption, phase }, now);
   const { typeText, heading, summary, locationText, periodText } = description;
+  // With large text there is no icon to show the type.
+  const caption = hasLargeText
+    ? joinCaptionParts([typeText, periodText])
+    : (periodText ?? typeText);
 
   return (
     <Touchable
@@ -55,7 +63,7 @@ export const DisruptionRow = memo(function DisruptionRow({
           </Text>
         )}
         <Text variant="caption" color="captionText">
-          {bindNumbersToUnits(periodText ?? typeText)}
+          {bindNumbersToUnits(caption)}
         </Text>
         {relevanceText && (
           <View style={styles.relevance}>
