@@ -20,7 +20,7 @@ import { selectTravelOptions, useUserData } from '../../store';
 import { COMMUTE_INTERVAL_MS, createCommuteQuery } from '../plans/commuteQuery';
 import { useDataLayer } from './DataLayerContext';
 import { useLiveJourneys } from './useLiveJourneys';
-import type { DataState } from './useLoadState';
+import type { DataState, LoadState } from './useLoadState';
 import { usePlanPosition } from './usePlanPosition';
 import { useQueryWithBackoff } from './useQueryWithBackoff';
 import { useRefreshedJourneys } from './useRefreshedJourneys';
@@ -33,7 +33,7 @@ export interface CommuteState {
   dataState: DataState;
   isWalkingFallback: boolean;
   isPositionApproximate: boolean;
-  retryRequest: () => void;
+  refreshData: LoadState['refreshData'];
 }
 
 export function useCommute(commutePlaces: CommutePlaces): CommuteState {
@@ -45,7 +45,7 @@ export function useCommute(commutePlaces: CommutePlaces): CommuteState {
   const commute = selectCommute(commutePlaces, position, now);
   const search = createCommuteSearch(commute, savedJourneys, now);
 
-  const { value, dataState, retryRequest } = useQueryWithBackoff(
+  const { value, dataState, refreshData } = useQueryWithBackoff(
     {
       ...createCommuteQuery(
         useDataLayer(),
@@ -80,6 +80,6 @@ export function useCommute(commutePlaces: CommutePlaces): CommuteState {
     ),
     isPositionApproximate:
       commute.origin === null && position !== null && position.isApproximate,
-    retryRequest,
+    refreshData,
   };
 }

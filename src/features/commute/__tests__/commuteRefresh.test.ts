@@ -4,6 +4,7 @@ import { overrideRefreshedLeg } from '../../../../dev/scenarios/journeysData';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { resumeApp } from '../../../../dev/testing/resumeApp';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/time';
+import { ProviderError } from '../../../services/ProviderError';
 
 const NEXT_JOURNEY_LABEL = /^Naar werk, Vertrek/;
 
@@ -41,6 +42,25 @@ test('the retry button loads a failed commute', async () => {
   await runSteps([{ press: 'Opnieuw proberen' }]);
 
   expect(await screen.findByLabelText(NEXT_JOURNEY_LABEL)).toBeOnTheScreen();
+});
+
+test('a failed retry sends one request and starts another backoff', async () => {
+  const { planJourney, runSteps, advanceClock } =
+    await renderCommute('failing');
+
+  await runSteps([{ press: 'Opnieuw proberen' }]);
+  await advanceClock(4 * MINUTE_MS);
+
+  expect(planJourney).toHaveBeenCalledTimes(2);
+});
+
+test('a retry after status 429 says that the provider is still busy', async () => {
+  const { planJourney, runSteps } = await renderCommute('failing');
+  planJourney.mockRejectedValue(new ProviderError('rateLimited', 'Status 429'));
+
+  await runSteps([{ press: 'Opnieuw proberen' }]);
+
+  expect(await screen.findByText(/^Het is nog te druk/)).toBeOnTheScreen();
 });
 
 test.each([

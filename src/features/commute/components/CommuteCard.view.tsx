@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { retryLoad } from '../../../components/states';
 import {
   Button,
   Card,
@@ -73,7 +74,7 @@ function CommuteFooter({
   const { errorKind } = state.dataState;
   const action: Action =
     errorKind !== null && errorKind !== 'offline'
-      ? { label: t('common.retry'), onPress: state.retryRequest }
+      ? { label: t('common.retry'), onPress: () => retryLoad(state) }
       : { label: t('journeys.commute.showAll'), onPress: onShowAll };
 
   function renderLaterJourney(journey: Journey): ReactElement {

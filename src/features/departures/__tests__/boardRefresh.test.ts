@@ -50,6 +50,17 @@ test('pull to refresh sends 1 request', async () => {
   expect(takeRequests()).toHaveLength(1);
 });
 
+test('pull to refresh says that the device is still offline', async () => {
+  const { updateServices } = await renderBoard();
+  await updateServices(({ networkMonitor }) => networkMonitor.setOnline(false));
+
+  await fireEventAsync(screen.getByTestId('board-list'), 'refresh');
+
+  expect(
+    await screen.findByText('Je hebt nog geen verbinding'),
+  ).toBeOnTheScreen();
+});
+
 test('a failed refresh keeps the rows, without live marks, under the Offline banner', async () => {
   const { advanceClock, services } = await renderBoard();
   services.travelProvider.setResponseMode('timeout');

@@ -101,7 +101,7 @@ export function BoardList({
         preloadRows(viewableItems.at(-1)?.index ?? 0)
       }
       refreshing={loadState.isRefreshing}
-      onRefresh={loadState.refreshData}
+      onRefresh={() => retryLoad(loadState)}
       contentContainerStyle={{ paddingBottom }}
     />
   );
