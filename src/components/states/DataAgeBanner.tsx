@@ -81,7 +81,11 @@ export function DataAgeBanner({
           color={color}
         />
       )}
-      <Text {...textProps} aria-live="polite" style={styles.label}>
+      <Text
+        {...textProps}
+        accessibilityLiveRegion="polite"
+        style={styles.label}
+      >
         {label}
       </Text>
       <Touchable

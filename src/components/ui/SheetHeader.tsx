@@ -26,7 +26,7 @@ export function SheetHeader({
           <Text
             variant="headline"
             accessibilityRole="header"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}

@@ -45,7 +45,7 @@ export function StateMessage({
       <Text
         variant="section"
         accessibilityRole="header"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.centeredText}
       >
         {title}

@@ -25,6 +25,8 @@ export interface TextProps extends NativeTextProps {
   /** Gives all digits one width; for times and countdowns. */
   isTabular?: boolean;
   isStruckThrough?: boolean;
+  /** React Native's Text ignores it. Use `accessibilityLiveRegion`. */
+  'aria-live'?: never;
 }
 
 /** Returns the font scale above which a word of `text` breaks, or undefined while none does. */
