@@ -35,6 +35,14 @@ test('Saved lists the active journey, then upcoming and then ended journeys', as
   ]);
 });
 
+test('the transfer count stays on the line of its noun', async () => {
+  await renderApp(createSavedOptions([tightTransfer]));
+
+  expect(
+    screen.getByText(/1\u00A0overstap$/, { normalizer: text => text }),
+  ).toBeOnTheScreen();
+});
+
 test('an ended journey is grey', async () => {
   await renderApp(SAVED);
 

@@ -8,7 +8,7 @@ import {
   isCancellationStatus,
 } from '../../../domain/journeys/journeyStatus';
 import { createStatusTag } from '../../../i18n/formatJourneyStatus';
-import { joinSpokenParts } from '../../../i18n/formatText';
+import { joinSpokenParts, preventLineBreaks } from '../../../i18n/formatText';
 import { selectTravelOptions, useUserData } from '../../../store';
 import { createStylesHook, spacing } from '../../../theme';
 import {
@@ -81,7 +81,7 @@ export function SavedJourneyCard({
               isCancelled={isCancellationStatus(status)}
               hasEnded={hasEnded}
             />
-            {` · ${transfers}`}
+            {` · ${preventLineBreaks(transfers)}`}
           </Text>
         </View>
         <Icon icon={ChevronRight} color="captionText" />
